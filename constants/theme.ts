@@ -1,0 +1,44 @@
+const light = {
+  paper: '#FFFFFF',
+  raised: '#FFFFFF',
+  field: '#F3F5F6',
+  wash: '#E7F0F2',
+  rail: '#CFE0E4',
+  accent: '#17708A',
+  ink: '#18202A',
+  soft: '#55616E',
+  hairline: '#E1E6EA',
+  action: '#18202A',
+  onAction: '#FFFFFF',
+  alert: '#BE3229',
+};
+
+export type Palette = typeof light;
+export type Tone = keyof Palette;
+export type Scheme = 'light' | 'dark';
+
+export const PALETTES: Record<Scheme, Palette> = {
+  light,
+  dark: {
+    paper: '#000000',
+    raised: '#1D282C',
+    field: '#171C1F',
+    wash: '#101A1D',
+    rail: '#2C4045',
+    accent: '#74C3DB',
+    ink: '#F4F7F8',
+    soft: '#A2B0BA',
+    hairline: '#2A3338',
+    action: '#74C3DB',
+    onAction: '#06222B',
+    alert: '#FF8A80',
+  },
+};
+
+/** Mood and group colours are the same in both themes, so their ink is too. */
+export const INK_ON_COLOR = light.ink;
+
+export const SHADOWS = {
+  card: {boxShadow: '0 1px 4px rgba(0, 0, 0, 0.06)'},
+  floating: {boxShadow: '0 2px 10px rgba(0, 0, 0, 0.18)'},
+} as const;

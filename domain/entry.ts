@@ -1,0 +1,38 @@
+import {daysBetween, type When} from './dates';
+import {formatPoint} from './geo';
+import type {Entry, Point} from './records';
+
+export type PlacedEntry = Entry & Point;
+
+export const hasPlace = (entry: Entry): entry is PlacedEntry =>
+  entry.lat !== null && entry.lng !== null;
+
+export const placeLabel = (entry: Entry) =>
+  entry.placeName ?? (hasPlace(entry) ? formatPoint(entry) : 'No place');
+
+export const nightsOf = ({localDate, lastDate}: Entry) =>
+  lastDate ? Math.max(0, daysBetween(localDate, lastDate)) : 0;
+
+export const createEntry = (
+  fields: Pick<Entry, 'id' | 'userId' | 'createdAt'> & When & Partial<Entry>,
+): Entry => ({
+  kind: 'moment',
+  lat: null,
+  lng: null,
+  placeName: null,
+  city: null,
+  countryCode: null,
+  lookedUp: false,
+  title: null,
+  body: '',
+  lastDate: null,
+  route: null,
+  distanceM: null,
+  mood: null,
+  weather: null,
+  groupId: null,
+  resurface: true,
+  updatedAt: fields.createdAt,
+  deleted: false,
+  ...fields,
+});

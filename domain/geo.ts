@@ -1,0 +1,20 @@
+import type {Point} from './records';
+
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS = Math.PI / 180;
+
+/** Maps report longitudes beyond ±180 once the world has been scrolled round. */
+export const wrapLongitude = (lng: number) =>
+  Math.abs(lng) <= 180 ? lng : ((((lng + 180) % 360) + 360) % 360) - 180;
+
+export function metresBetween(a: Point, b: Point) {
+  const haversine =
+    Math.sin(((b.lat - a.lat) * RADIANS) / 2) ** 2 +
+    Math.cos(a.lat * RADIANS) *
+      Math.cos(b.lat * RADIANS) *
+      Math.sin(((b.lng - a.lng) * RADIANS) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
+}
+
+export const formatPoint = ({lat, lng}: Point) =>
+  `${lat.toFixed(4)}, ${lng.toFixed(4)}`;

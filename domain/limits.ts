@@ -1,0 +1,21 @@
+/** Lengths count UTF-16 units, as JavaScript and the Firestore rules do. */
+export const LIMITS = {
+  id: 128,
+  title: 100,
+  body: 10_000,
+  placeName: 200,
+  /** An encoded route; a longer one is simplified until it fits. */
+  route: 100_000,
+  groupName: 30,
+  attachments: 10,
+  videoSeconds: 60,
+  videoBytes: 100 * 1024 * 1024,
+  photoEdge: 2048,
+  photoQuality: 0.8,
+  remotePath: 400,
+  tzOffsetMin: 18 * 60,
+  /** Years 1000 to 9999, so that a date is always YYYY-MM-DD. */
+  earliest: Date.UTC(1000, 0, 2),
+  latest: Date.UTC(9999, 11, 30),
+  recentlyDeletedDays: 30,
+} as const;

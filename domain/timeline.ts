@@ -1,0 +1,61 @@
+import {wallTime} from './dates';
+import type {Entry} from './records';
+
+/**
+ * Entries newest first, by their own clocks. So local dates never rise along a
+ * timeline, and a range of days is one slice of it.
+ */
+export type Timeline = readonly Entry[];
+
+export const newestFirst = (a: Entry, b: Entry) =>
+  wallTime(b) - wallTime(a) || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
+
+/** How many entries lead the timeline while `leads` holds. */
+function countLeading(timeline: Timeline, leads: (entry: Entry) => boolean) {
+  let low = 0;
+  let high = timeline.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (leads(timeline[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Where the entry stands, or would stand. */
+export const positionOf = (timeline: Timeline, entry: Entry) =>
+  countLeading(timeline, other => newestFirst(other, entry) < 0);
+
+/** Both days are included. */
+export const entriesBetween = (timeline: Timeline, from: string, to: string) =>
+  timeline.slice(
+    countLeading(timeline, entry => entry.localDate > to),
+    countLeading(timeline, entry => entry.localDate >= from),
+  );
+
+/** A new timeline, made by copying the unchanged stretches whole. */
+export function reviseTimeline(
+  timeline: Timeline,
+  gone: Entry[],
+  added: Entry[],
+): Timeline {
+  const steps = [
+    ...added.map(entry => ({entry, add: true})),
+    ...gone.map(entry => ({entry, add: false})),
+  ].sort((a, b) => newestFirst(a.entry, b.entry));
+
+  const stretches: Timeline[] = [];
+  let copied = 0;
+  let run: Entry[] = [];
+  for (const {entry, add} of steps) {
+    const position = positionOf(timeline, entry);
+    if (position > copied) {
+      stretches.push(run, timeline.slice(copied, position));
+      run = [];
+      copied = position;
+    }
+    if (add) run.push(entry);
+    else copied = position + 1;
+  }
+  return ([] as Entry[]).concat(...stretches, run, timeline.slice(copied));
+}

@@ -1,0 +1,15 @@
+import type {Auth} from 'firebase/auth';
+import {getFunctions} from 'firebase/functions';
+
+import {createAuthService} from '@/services/auth/auth';
+
+import {createCall} from './call';
+
+/** The services that speak to the Firebase project that `auth` belongs to. */
+export const createBackend = (
+  auth: Auth,
+  askGoogleForIdToken: () => Promise<string>,
+) => ({
+  auth: createAuthService(auth, askGoogleForIdToken),
+  call: createCall(getFunctions(auth.app)),
+});

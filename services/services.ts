@@ -1,0 +1,38 @@
+import type {ComponentType} from 'react';
+
+import type {AuthService} from './auth/auth';
+import type {CallFunction} from './backend/call';
+import type {KeyValueStore} from './storage/keys';
+
+export type DateTimeInputProps = {
+  label: string;
+  mode: 'date' | 'time';
+  /** Wall times, as in domain/dates. */
+  value: number;
+  min?: number;
+  max?: number;
+  onChange(wall: number): void;
+};
+
+/** The outside world, as an entry point hands it to the app. */
+export type Services = {
+  storage: KeyValueStore;
+  auth: AuthService;
+  call: CallFunction;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  openSystemSettings(): void;
+  /** Makes the system's own controls, such as the keyboard, follow the theme. */
+  applyTheme(theme: 'light' | 'dark' | 'system'): void;
+};
+
+let provided: Services | undefined;
+
+export function provideServices(value: Services) {
+  provided = value;
+}
+
+/** Not a React context, because stores and background tasks need them too. */
+export function services() {
+  if (!provided) throw new Error('The entry point has provided no services.');
+  return provided;
+}

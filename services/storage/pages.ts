@@ -1,0 +1,50 @@
+import type {KeyValueStore} from './keys';
+
+const FORMAT = 1;
+
+// Enough reads in flight to keep the disk busy while a page is parsed, and few
+// enough that a large diary's text is never in memory twice.
+const READ_AHEAD = 8;
+
+type Content<T> = {rows: T[]; size: number};
+
+export const encodePage = (rows: string[]) =>
+  `{"format":${FORMAT},"rows":[${rows.join(',')}]}`;
+
+async function readPage<T>(
+  storage: KeyValueStore,
+  key: string,
+  idOf: (row: T) => string,
+): Promise<Content<T> | undefined> {
+  try {
+    const json = (await storage.getItem(key)) ?? '';
+    const {format, rows} = JSON.parse(json) as {format: number; rows: T[]};
+    const whole =
+      format === FORMAT && rows.every(row => typeof idOf(row) === 'string');
+    return whole ? {rows, size: json.length} : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Hands over each page in order, without content if it cannot be read. */
+export async function readPages<T>(
+  storage: KeyValueStore,
+  prefix: string,
+  allKeys: readonly string[],
+  idOf: (row: T) => string,
+  onPage: (number: number, content?: Content<T>) => void,
+) {
+  const numbers = allKeys
+    .filter(key => key.startsWith(prefix))
+    .map(key => Number(key.slice(prefix.length)))
+    .sort((a, b) => a - b);
+  const read = (number: number) => readPage(storage, prefix + number, idOf);
+
+  const reads = numbers.slice(0, READ_AHEAD).map(read);
+  for (const [index, number] of numbers.entries()) {
+    onPage(number, await reads.shift());
+    if (index + READ_AHEAD < numbers.length)
+      reads.push(read(numbers[index + READ_AHEAD]));
+  }
+}
