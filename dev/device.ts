@@ -1,0 +1,4 @@
+import {createDeviceServices} from '@/services/phone/device';
+
+/** A development build runs on a phone, which needs no stand-ins. */
+export const device = createDeviceServices();

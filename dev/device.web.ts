@@ -1,0 +1,21 @@
+import type {Services} from '@/services/services';
+import {notify} from '@/store/noticeStore';
+
+import DateTimeInput from './browser/DateTimeInput';
+import {storage} from './browser/storage';
+
+/** Stand-ins for what a phone provides and a browser cannot. */
+export const device = {
+  storage,
+  DateTimeInput,
+  openSystemSettings: () =>
+    notify({
+      message:
+        "A phone opens its settings here. Use the browser's site settings.",
+    }),
+  applyTheme(theme) {
+    const scheme = theme === 'system' ? 'light dark' : theme;
+    document.documentElement.style.colorScheme = scheme;
+    localStorage.setItem('color-scheme', scheme);
+  },
+} satisfies Partial<Services>;

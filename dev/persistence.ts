@@ -1,0 +1,1 @@
+export {persistence} from '@/services/phone/authPersistence';

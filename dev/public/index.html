@@ -1,0 +1,46 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Inkmile</title>
+    <link rel="icon" href="data:," />
+    <script>
+      // Stands in for the splash, before the app's code has loaded.
+      document.documentElement.style.colorScheme =
+        localStorage.getItem('color-scheme') ?? 'light dark';
+    </script>
+    <style>
+      html,
+      body {
+        height: 100%;
+        overflow: hidden;
+      }
+      html {
+        background: light-dark(#fff, #000);
+      }
+      /* The transform keeps modals, which are fixed, inside the phone's width. */
+      html > body {
+        max-width: 430px;
+        margin: 0 auto;
+        transform: translateZ(0);
+        box-shadow: 0 0 0 1px #8884;
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      /* As on a phone: a field grows with its text, and its caret shows focus. */
+      textarea {
+        field-sizing: content;
+      }
+      input:focus,
+      textarea:focus {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,8 @@
+const path = require('node:path');
+
+const app = require('../tailwind.config');
+
+module.exports = {
+  ...app,
+  content: [...app.content, path.join(__dirname, '**/*.tsx')],
+};

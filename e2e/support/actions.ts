@@ -1,0 +1,38 @@
+import {expect, type Page} from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
+
+export const field = (page: Page, name: string) =>
+  page.getByRole('textbox', {name, exact: true});
+
+export const chip = (page: Page, name: string) =>
+  page.getByRole('checkbox', {name, exact: true});
+
+/** Screens below the open one stay in the page, hidden. */
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).and(page.locator(':visible:not([aria-hidden=true] *)'));
+
+export const cards = (page: Page) =>
+  page.getByRole('button').and(page.getByTestId('entry-card'));
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', {name, exact: true}).click();
+
+export async function signIn(page: Page, login = 'Empty diary') {
+  await button(page, 'Continue with Google').click();
+  await button(page, login).click();
+  await expect(page.getByRole('tab', {name: 'Map'})).toBeVisible();
+}
+
+/** Fills the open editor and saves. */
+export async function writeAndSave(
+  page: Page,
+  body: string,
+  ...chips: string[]
+) {
+  await field(page, 'Body').fill(body);
+  for (const name of chips) await chip(page, name).click();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Body')).toBeHidden();
+}

@@ -1,0 +1,74 @@
+import {test as base, expect} from '@playwright/test';
+
+import {createAccount} from '@/__tests__/support/accounts';
+import {aDiary} from '@/__tests__/support/entries';
+import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
+
+import {signIn} from './actions';
+import {accessStorage} from './storage';
+
+/** Saves the records through the app's own store, as if written on this device. */
+async function seed(page, uid, records) {
+  const storage = createMemoryStorage();
+  const diary = await aDiary({storage, uid});
+  for (const [collection, list] of Object.entries(records))
+    await diary.put(
+      collection,
+      list.map(record => ({...record, userId: uid})),
+    );
+
+  await page.route('**/blank', route => route.fulfill({body: ''}), {times: 1});
+  await page.goto('/blank');
+  await accessStorage(page, [...storage.values]);
+}
+
+export const test = base.extend({
+  /**
+   * Opens the app on a new device, signed in to a new account or to `account`.
+   * Other options go to the browser context. An uncaught error fails the test.
+   */
+  async openDevice({browser}, provide) {
+    const contexts = [];
+    const uncaught = [];
+
+    await provide(
+      async ({
+        account,
+        entries = [],
+        groups = [],
+        signedIn = true,
+        ...options
+      } = {}) => {
+        account ??= await createAccount();
+        const context = await browser.newContext(options);
+        contexts.push(context);
+        // Under `npm run dev`, an edited file must not reload the page mid-test.
+        await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+        // The "Empty diary" login becomes this test's own account.
+        await context.route('**/accounts:signInWithIdp*', route =>
+          route.continue({
+            postData: route
+              .request()
+              .postData()
+              ?.replaceAll('empty', account.email.split('@')[0]),
+          }),
+        );
+
+        const page = await context.newPage();
+        page.on('pageerror', error =>
+          uncaught.push(error.stack ?? error.message),
+        );
+        if (entries.length || groups.length)
+          await seed(page, account.uid, {entries, groups});
+        await page.goto('/');
+        if (signedIn) await signIn(page);
+        return {page, context, account};
+      },
+    );
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(uncaught).toEqual([]);
+  },
+});
+
+export {expect};

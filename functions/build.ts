@@ -1,0 +1,11 @@
+import {buildSync} from 'esbuild';
+
+buildSync({
+  absWorkingDir: __dirname,
+  entryPoints: ['src/index.ts'],
+  outfile: 'lib/index.js',
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  external: ['firebase-admin', 'firebase-functions'],
+});

@@ -1,0 +1,60 @@
+import {mkdtempSync, readFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {startEmulators} from './lib/emulators';
+import {requireChromium} from './lib/prerequisites';
+import {start, stopAll, supervise} from './lib/processes';
+import {serveWebBuild} from './lib/webBuild';
+
+const reports = mkdtempSync(path.join(tmpdir(), 'inkmile-'));
+const readReport = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
+
+async function runJest() {
+  const file = path.join(reports, 'jest.json');
+  const code = await start('npx', [
+    'jest',
+    '--maxWorkers=100%',
+    '--json',
+    `--outputFile=${file}`,
+  ]).exited;
+  const report = readReport(file);
+  return {
+    code,
+    passed: report.numPassedTests,
+    failed: report.numFailedTests + report.numRuntimeErrorTestSuites,
+    skipped: report.numPendingTests,
+  };
+}
+
+async function runChromium(address: string) {
+  const file = path.join(reports, 'playwright.json');
+  const code = await start(
+    'npx',
+    ['playwright', 'test', '--reporter=list,json'],
+    {
+      extraEnv: {APP_URL: address, PLAYWRIGHT_JSON_OUTPUT_FILE: file},
+    },
+  ).exited;
+  const {stats, errors} = readReport(file);
+  return {
+    code,
+    passed: stats.expected,
+    failed: stats.unexpected + errors.length,
+    skipped: stats.skipped,
+  };
+}
+
+supervise(async () => {
+  requireChromium();
+  await startEmulators();
+  const address = await serveWebBuild();
+  const runs = [await runJest(), await runChromium(address)];
+  await stopAll();
+
+  const total = (count: keyof (typeof runs)[number]) =>
+    runs.reduce((sum, run) => sum + run[count], 0);
+  const skipped = total('skipped') ? `, ${total('skipped')} skipped` : '';
+  console.log(`${total('passed')} passed, ${total('failed')} failed${skipped}`);
+  return total('code') ? 1 : 0;
+});
