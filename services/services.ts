@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 
 import type {AuthService} from './auth/auth';
 import type {CallFunction} from './backend/call';
@@ -12,6 +12,8 @@ export type DateTimeInputProps = {
   min?: number;
   max?: number;
   onChange(wall: number): void;
+  /** For a platform whose picker has no control of its own to open it. */
+  renderButton(open: () => void): ReactElement;
 };
 
 /** The outside world, as an entry point hands it to the app. */

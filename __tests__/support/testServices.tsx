@@ -1,0 +1,20 @@
+import DateTimeInput from '@/services/phone/DateTimeInput';
+
+import {UID} from './entries';
+import {createMemoryStorage} from './memoryStorage';
+
+export const ACCOUNT = {uid: UID, email: 'diarist@example.com'};
+
+/** A phone with no connection. */
+export const createTestServices = (overrides = {}) => ({
+  storage: createMemoryStorage(),
+  auth: {
+    signIn: jest.fn(async () => ACCOUNT),
+    signOut: jest.fn(async () => {}),
+  },
+  call: jest.fn(() => Promise.reject(new Error('Network request failed'))),
+  DateTimeInput,
+  openSystemSettings: jest.fn(),
+  applyTheme: jest.fn(),
+  ...overrides,
+});

@@ -1,0 +1,41 @@
+import {Text, View} from 'react-native';
+
+import Banner from '@/components/common/Banner';
+import Button from '@/components/common/Button';
+import SafeArea from '@/components/common/SafeArea';
+import ScrollBody from '@/components/common/ScrollBody';
+import Wordmark from '@/components/common/Wordmark';
+import MapDrawing from '@/components/signIn/MapDrawing';
+import {useSignIn} from '@/hooks/useSignIn';
+
+export default function SignInRoute() {
+  const {status, start} = useSignIn();
+  return (
+    <SafeArea top className="flex-1 bg-paper">
+      <ScrollBody>
+        <MapDrawing />
+        <View className="gap-1 py-2">
+          <Wordmark />
+          <Text className="text-body text-soft">
+            A private diary on a map. Write where it happened, and find it there
+            years later.
+          </Text>
+        </View>
+        {status === 'failed' && (
+          <Banner alert message="Sign-in failed, try again" />
+        )}
+        <Button
+          label="Continue with Google"
+          icon="google"
+          busy={status === 'busy'}
+          onPress={start}
+          className="py-3.5"
+        />
+        <Text className="text-center text-caption text-soft">
+          Your diary is never shared with other people. Inkmile keeps your email
+          address to back it up, and collects no analytics.
+        </Text>
+      </ScrollBody>
+    </SafeArea>
+  );
+}

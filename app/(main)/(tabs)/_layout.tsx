@@ -1,0 +1,12 @@
+import {Tabs} from 'expo-router/js-tabs';
+
+import TabBar from '@/components/navigation/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{headerShown: false}}
+    />
+  );
+}

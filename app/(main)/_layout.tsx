@@ -1,0 +1,18 @@
+import {Stack} from 'expo-router';
+
+import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
+import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
+import {useDiaryStore} from '@/store/diaryStore';
+
+export const unstable_settings = {anchor: '(tabs)'};
+
+export default function SignedInLayout() {
+  const failed = useDiaryStore(state => state.status === 'failed');
+  useRecoveredDrafts();
+
+  return failed ? (
+    <DiaryUnreadable />
+  ) : (
+    <Stack screenOptions={{headerShown: false}} />
+  );
+}

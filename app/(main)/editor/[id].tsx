@@ -1,0 +1,34 @@
+import {useLocalSearchParams} from 'expo-router';
+import {useRef} from 'react';
+import {View} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+
+import Banner from '@/components/common/Banner';
+import SafeArea from '@/components/common/SafeArea';
+import ScrollBody from '@/components/common/ScrollBody';
+import EditorHeader from '@/components/editor/EditorHeader';
+import EntryForm from '@/components/editor/EntryForm';
+import {useEditor} from '@/hooks/useEditor';
+
+export default function EditorRoute() {
+  const {id} = useLocalSearchParams<{id: string}>();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const {draft, errors, failure, saving, save} = useEditor(id, () =>
+    scroller.current?.scrollTo({y: 0}),
+  );
+  if (!draft) return null;
+
+  return (
+    <SafeArea top className="flex-1 bg-paper">
+      <EditorHeader isNew={draft.isNew} saving={saving} onSave={save} />
+      {failure && (
+        <View className="px-4 pt-2">
+          <Banner alert message={failure} />
+        </View>
+      )}
+      <ScrollBody ref={scroller}>
+        <EntryForm draft={draft} errors={errors} saving={saving} />
+      </ScrollBody>
+    </SafeArea>
+  );
+}

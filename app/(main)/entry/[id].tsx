@@ -1,0 +1,44 @@
+import {useLocalSearchParams} from 'expo-router';
+
+import EmptyState from '@/components/common/EmptyState';
+import IconButton from '@/components/common/IconButton';
+import Loading from '@/components/common/Loading';
+import StackScreen from '@/components/common/StackScreen';
+import EntryPage from '@/components/entry/EntryPage';
+import {useEntryDetail} from '@/hooks/useEntryDetail';
+
+export default function EntryRoute() {
+  const {id} = useLocalSearchParams<{id: string}>();
+  const {entry, loading, edit, remove} = useEntryDetail(id);
+
+  if (!entry)
+    return (
+      <StackScreen paper title="Entry">
+        {loading ? (
+          <Loading />
+        ) : (
+          <EmptyState
+            icon="text-box-remove-outline"
+            title="This entry is not in your diary"
+            hint="If it was deleted, look under Recently deleted in Settings."
+          />
+        )}
+      </StackScreen>
+    );
+
+  const actions = (
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        label="Delete entry"
+        onPress={remove}
+      />
+      <IconButton icon="pencil-outline" label="Edit" onPress={edit} />
+    </>
+  );
+  return (
+    <StackScreen paper title="Entry" actions={actions}>
+      <EntryPage key={id} entry={entry} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import {Text, View} from 'react-native';
+
+import Button from './Button';
+import Card from './Card';
+import Icon, {type IconName} from './Icon';
+import IconButton from './IconButton';
+
+type Props = {
+  message: string;
+  icon?: IconName;
+  alert?: boolean;
+  action?: {label: string; onPress(): void};
+  onDismiss?(): void;
+};
+
+export default function Banner({
+  message,
+  icon,
+  alert,
+  action,
+  onDismiss,
+}: Props) {
+  return (
+    <Card
+      role={alert ? 'alert' : 'status'}
+      className={`min-h-12 flex-row items-center gap-3 border border-hairline pl-4 ${onDismiss ? 'pr-1' : 'pr-4'}`}
+    >
+      <Icon
+        name={icon ?? (alert ? 'alert-circle-outline' : 'information-outline')}
+        tone={alert ? 'alert' : 'accent'}
+      />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text className="shrink py-2.5 text-sm text-ink">{message}</Text>
+        {action && <Button look="link" {...action} />}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          tone="soft"
+          onPress={onDismiss}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import type {ReactNode} from 'react';
+import {Text, View} from 'react-native';
+
+import Icon, {type IconName} from './Icon';
+import Tap from './Tap';
+
+export type RowProps = {
+  label: string;
+  icon?: IconName;
+  /** In the icon's place. */
+  leading?: ReactNode;
+  /** A second line. */
+  detail?: string;
+  /** Shown at the right. */
+  value?: string;
+  danger?: boolean;
+  onPress?(): void;
+  /** Controls at the right, in the chevron's place. */
+  children?: ReactNode;
+};
+
+export default function Row({
+  label,
+  icon,
+  leading,
+  detail,
+  value,
+  danger,
+  onPress,
+  children,
+}: RowProps) {
+  const className = 'min-h-[52px] flex-row items-center gap-3';
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone={danger ? 'alert' : 'ink'} /> : leading}
+      <View className="flex-1 py-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text
+            className={`shrink text-base ${danger ? 'text-alert' : 'text-ink'}`}
+          >
+            {label}
+          </Text>
+          {value ? (
+            <Text className="shrink text-label text-soft">{value}</Text>
+          ) : null}
+        </View>
+        {detail ? (
+          <Text className="text-caption text-soft">{detail}</Text>
+        ) : null}
+      </View>
+      {children ??
+        (onPress && !danger && (
+          <Icon name="chevron-right" size={20} tone="soft" />
+        ))}
+    </>
+  );
+  return onPress ? (
+    <Tap onPress={() => onPress()}>
+      <View className={className}>{content}</View>
+    </Tap>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+}

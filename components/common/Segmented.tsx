@@ -1,0 +1,53 @@
+import {Text, View} from 'react-native';
+
+import {haptics} from '@/services/haptics';
+
+import Tap from './Tap';
+
+type Props<Value extends string> = {
+  label: string;
+  looks: Record<Value, {label: string}>;
+  value: Value;
+  onChange(value: Value): void;
+  /** Darkens the track, which would vanish on the wash. */
+  onWash?: boolean;
+};
+
+export default function Segmented<Value extends string>({
+  label,
+  looks,
+  value,
+  onChange,
+  onWash,
+}: Props<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row flex-wrap rounded-xl ${onWash ? 'bg-rail' : 'bg-field'}`}
+    >
+      {(Object.keys(looks) as Value[]).map(option => (
+        <Tap
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          className="grow p-1"
+          onPress={() => {
+            haptics.select();
+            onChange(option);
+          }}
+        >
+          <View
+            className={`grow items-center justify-center rounded-lg border px-3 ${option === value ? 'border-hairline bg-raised' : 'border-transparent'}`}
+          >
+            <Text
+              className={`text-label font-medium ${option === value ? 'text-ink' : 'text-soft'}`}
+            >
+              {looks[option].label}
+            </Text>
+          </View>
+        </Tap>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {Text, View} from 'react-native';
+
+import {goBack} from '@/services/navigation';
+
+import IconButton from './IconButton';
+import SafeArea from './SafeArea';
+
+type Props = {
+  title: string;
+  /** At the right of the header. */
+  actions?: ReactNode;
+  /** On paper, for reading, and not on the wash. */
+  paper?: boolean;
+  children: ReactNode;
+};
+
+/** A screen that is opened from another, with the way back. */
+export default function StackScreen({title, actions, paper, children}: Props) {
+  return (
+    <SafeArea top className={`flex-1 ${paper ? 'bg-paper' : 'bg-wash'}`}>
+      <View className="min-h-14 flex-row items-center gap-1 px-2">
+        <IconButton icon="arrow-left" label="Back" onPress={goBack} />
+        <Text
+          role="heading"
+          numberOfLines={2}
+          className="flex-1 text-body font-bold text-ink"
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </SafeArea>
+  );
+}

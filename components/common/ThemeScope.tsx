@@ -1,0 +1,27 @@
+import {vars} from 'nativewind';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {PALETTES, type Palette, type Scheme} from '@/constants/theme';
+import {useScheme} from '@/hooks/useTheme';
+
+const toVariables = (palette: Palette) =>
+  vars(
+    Object.fromEntries(
+      Object.entries(palette).map(([name, color]) => [`--${name}`, color]),
+    ),
+  );
+
+const VARIABLES: Record<Scheme, object> = {
+  light: toVariables(PALETTES.light),
+  dark: toVariables(PALETTES.dark),
+};
+
+/** Gives the colour classes below it their values. Each modal needs its own. */
+export default function ThemeScope({children}: {children: ReactNode}) {
+  return (
+    <View className="flex-1" style={VARIABLES[useScheme()]}>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import {View} from 'react-native';
+
+import FieldError from '@/components/common/FieldError';
+import TextField from '@/components/common/TextField';
+import type {Draft, DraftErrors} from '@/domain/draft';
+import {placeLabel} from '@/domain/entry';
+import {changeEntry} from '@/store/draftStore';
+
+import FeelingField from './FeelingField';
+import WhenField from './WhenField';
+import WordsFields from './WordsFields';
+
+type Props = {draft: Draft; errors: DraftErrors; saving: boolean};
+
+export default function EntryForm({draft, errors, saving}: Props) {
+  const {entry} = draft;
+  const {id} = entry;
+  return (
+    // What was changed during a save would not be in it.
+    <View className={`gap-3 ${saving ? 'pointer-events-none' : ''}`}>
+      <View className="flex-row flex-wrap gap-2">
+        <View className="grow-[99] basis-44">
+          <TextField
+            icon="map-marker-outline"
+            label="Place name"
+            placeholder={placeLabel(entry)}
+            value={entry.placeName ?? ''}
+            readOnly={saving}
+            onChangeText={text => changeEntry(id, {placeName: text || null})}
+          />
+        </View>
+        <WhenField draft={draft} />
+      </View>
+      <FieldError message={errors.placeName} />
+      <FieldError message={errors.when} />
+      <WordsFields entry={entry} errors={errors} readOnly={saving} />
+      <FeelingField id={id} field="mood" value={entry.mood} />
+      <FeelingField id={id} field="weather" value={entry.weather} />
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import {Text, View} from 'react-native';
+
+import Icon from '@/components/common/Icon';
+import ScrollBody from '@/components/common/ScrollBody';
+import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import {wallTime} from '@/domain/dates';
+import {placeLabel} from '@/domain/entry';
+import type {Entry} from '@/domain/records';
+import {formats} from '@/services/formats';
+import {selectGroup, useDiaryStore} from '@/store/diaryStore';
+
+import {describeKind, dotted} from './describeEntry';
+import Fact from './Fact';
+
+const describeDate = (entry: Entry) =>
+  entry.lastDate && entry.lastDate !== entry.localDate
+    ? `${formats.longDate(entry.localDate)} – ${formats.longDate(entry.lastDate)}`
+    : dotted(formats.fullDate(entry.localDate), formats.time(wallTime(entry)));
+
+export default function EntryPage({entry}: {entry: Entry}) {
+  const group = useDiaryStore(selectGroup(entry.groupId));
+  const {title, body, mood, weather, kind} = entry;
+
+  return (
+    <ScrollBody>
+      <View className="gap-1">
+        <Text className="text-label font-semibold text-accent">
+          {describeDate(entry)}
+        </Text>
+        {title && (
+          <Text
+            selectable
+            className="text-title font-bold tracking-tight text-ink"
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      {(mood || weather || group || kind !== 'moment') && (
+        <View className="flex-row flex-wrap gap-2">
+          {mood && <Fact {...MOOD_LOOKS[mood]} />}
+          {weather && <Fact {...WEATHER_LOOKS[weather]} />}
+          {kind !== 'moment' && (
+            <Fact icon={KIND_LOOKS[kind].icon} label={describeKind(entry)} />
+          )}
+          {group && (
+            <Fact
+              icon="folder-outline"
+              label={group.name}
+              color={group.color}
+            />
+          )}
+        </View>
+      )}
+      {body ? (
+        <Text selectable className="text-body text-ink">
+          {body}
+        </Text>
+      ) : null}
+      <View className="gap-2 pt-2">
+        <View className="flex-row items-center gap-1.5">
+          <Icon name="map-marker-outline" size={18} tone="soft" />
+          <Text selectable className="flex-1 text-label text-soft">
+            {placeLabel(entry)}
+          </Text>
+        </View>
+      </View>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,15 @@
+import Badge from '@/components/common/Badge';
+import {MOOD_LOOKS} from '@/constants/looks';
+import type {Mood} from '@/domain/records';
+
+export default function MoodBadge({
+  mood,
+  size,
+}: {
+  mood: Mood | null;
+  size?: number;
+}) {
+  return (
+    <Badge icon="map-marker" {...(mood && MOOD_LOOKS[mood])} size={size} />
+  );
+}

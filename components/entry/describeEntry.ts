@@ -1,0 +1,23 @@
+import {KIND_LOOKS} from '@/constants/looks';
+import {wallTime} from '@/domain/dates';
+import {nightsOf} from '@/domain/entry';
+import type {Entry} from '@/domain/records';
+import {formats} from '@/services/formats';
+
+export const dotted = (...parts: (string | null | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
+/** "Stay · 3 nights". Empty for a moment, which needs no saying. */
+export const describeKind = (entry: Entry) =>
+  dotted(
+    entry.kind !== 'moment' && KIND_LOOKS[entry.kind].label,
+    entry.kind === 'stay' && formats.count(nightsOf(entry), 'night'),
+    entry.distanceM !== null && formats.distance(entry.distanceM),
+  );
+
+/** By how much of it the list around a card has already said. */
+export const DESCRIBE_WHEN = {
+  time: (entry: Entry) => formats.time(wallTime(entry)),
+  day: (entry: Entry) => formats.dayAndMonth(entry.localDate),
+  date: (entry: Entry) => formats.shortDate(entry.localDate),
+};

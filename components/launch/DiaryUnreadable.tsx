@@ -1,0 +1,15 @@
+import EmptyState from '@/components/common/EmptyState';
+import {openDiary} from '@/store/diaryStore';
+import {currentUid} from '@/store/sessionStore';
+
+/** Stands in for the whole app, since a failed read must not look like an empty diary. */
+export default function DiaryUnreadable() {
+  return (
+    <EmptyState
+      icon="book-alert-outline"
+      title="Your diary could not be opened"
+      hint="This device's storage did not answer. Nothing has been changed."
+      action={{label: 'Try again', onPress: () => openDiary(currentUid())}}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type {BottomTabBarProps} from 'expo-router/js-tabs';
+import {Text, View} from 'react-native';
+
+import Icon, {type IconName} from '@/components/common/Icon';
+import SafeArea from '@/components/common/SafeArea';
+import Tap from '@/components/common/Tap';
+
+const TABS: {name: string; label: string; icon: IconName}[] = [
+  {name: 'index', label: 'Map', icon: 'map-outline'},
+  {name: 'on-this-day', label: 'On This Day', icon: 'history'},
+  {name: 'search', label: 'Search', icon: 'magnify'},
+  {name: 'settings', label: 'Settings', icon: 'cog-outline'},
+];
+
+export default function TabBar({state, navigation}: BottomTabBarProps) {
+  return (
+    <SafeArea
+      bottom
+      role="tablist"
+      className="flex-row border-t border-hairline bg-paper"
+    >
+      {TABS.map(({name, label, icon}) => {
+        const selected = state.routes[state.index].name === name;
+        return (
+          <Tap
+            key={name}
+            role="tab"
+            aria-label={label}
+            aria-selected={selected}
+            className="flex-1 items-center gap-0.5 py-2"
+            onPress={() => navigation.navigate(name)}
+          >
+            <View
+              className={`h-8 w-14 items-center justify-center overflow-hidden rounded-full ${selected ? 'bg-rail' : ''}`}
+            >
+              <Icon name={icon} tone={selected ? 'ink' : 'soft'} />
+            </View>
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
+              className={`text-xs ${selected ? 'font-bold text-ink' : 'text-soft'}`}
+            >
+              {label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </SafeArea>
+  );
+}

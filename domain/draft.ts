@@ -1,0 +1,93 @@
+import {dequal} from 'dequal';
+import * as v from 'valibot';
+
+import {wallAtOffset, wallInZone} from './dates';
+import {hasPlace} from './entry';
+import {LIMITS} from './limits';
+import {PointSchema, type Attachment, type Entry} from './records';
+import {wellFormed} from './text';
+
+export type DraftContent = {entry: Entry; attachments: readonly Attachment[]};
+
+export type Draft = DraftContent & {
+  isNew: boolean;
+  /** As the editor found it. */
+  opened: DraftContent;
+};
+
+export type DraftErrors = Partial<
+  Record<'placeName' | 'when' | 'title' | 'body', string>
+>;
+
+export const isChanged = ({entry, attachments, opened}: Draft) =>
+  !dequal({entry, attachments}, opened);
+
+export const FUTURE_MESSAGE = 'The date and time cannot be in the future.';
+
+/**
+ * A new entry takes the device's zone. An edit keeps the entry's own offset,
+ * so that travelling never moves a memory.
+ */
+export const redated = ({isNew, entry}: Draft, wall: number, zone: string) =>
+  isNew ? wallInZone(wall, zone) : wallAtOffset(wall, entry.tzOffsetMin);
+
+const tidy = (text: string | null) => wellFormed(text ?? '').trim() || null;
+
+/** The entry to store. A draft keeps what another kind needed, in case of a slip. */
+export function finishedEntry({entry}: Draft): Entry {
+  const isWalk = entry.kind === 'walk';
+  return {
+    ...entry,
+    placeName: tidy(entry.placeName),
+    title: tidy(entry.title),
+    body: wellFormed(entry.body),
+    lastDate:
+      entry.kind === 'stay' ? (entry.lastDate ?? entry.localDate) : null,
+    route: isWalk ? entry.route : null,
+    distanceM: isWalk ? entry.distanceM : null,
+  };
+}
+
+/** The attachments that were added, moved or taken off. */
+export function changedAttachments(
+  {attachments, opened}: Draft,
+  now: number,
+): Attachment[] {
+  const placed = attachments.map((attachment, order) => ({
+    ...attachment,
+    order,
+  }));
+  return [
+    ...placed.filter(
+      ({id, order}) =>
+        !opened.attachments.some(old => old.id === id && old.order === order),
+    ),
+    ...opened.attachments
+      .filter(old => !placed.some(({id}) => id === old.id))
+      .map(old => ({...old, removedAt: now})),
+  ];
+}
+
+export function checkDraft(draft: Draft, now: number): DraftErrors {
+  const entry = finishedEntry(draft);
+  const errors: DraftErrors = {};
+
+  for (const field of ['placeName', 'title', 'body'] as const) {
+    const excess = (entry[field]?.length ?? 0) - LIMITS[field];
+    if (excess > 0)
+      errors[field] =
+        `The limit is ${LIMITS[field].toLocaleString('en')} characters. Remove ${excess.toLocaleString('en')} to save.`;
+  }
+  if (!entry.body.trim() && !draft.attachments.length && !entry.route)
+    errors.body = 'Write something, or add a photo or video.';
+  if (hasPlace(entry) && !v.is(PointSchema, entry))
+    errors.placeName = 'This point is not on the map. Move the pin.';
+
+  // A date that came from an import or a faster clock must not block a typo's fix.
+  const dateIsOurs =
+    draft.isNew || entry.occurredAt !== draft.opened.entry.occurredAt;
+  if (dateIsOurs && entry.occurredAt > now) errors.when = FUTURE_MESSAGE;
+  if (entry.lastDate && entry.lastDate < entry.localDate)
+    errors.when = 'The last day cannot be before the first.';
+  return errors;
+}

@@ -1,0 +1,66 @@
+import {startOf} from './dates';
+
+export type Conventions = {
+  locale: string;
+  uses24HourClock?: boolean | null;
+  miles?: boolean;
+};
+
+const METRES_PER_MILE = 1609.344;
+const METRES_PER_FOOT = 0.3048;
+
+/** Dates are YYYY-MM-DD and times are wall times, shown as they were lived. */
+export function createFormats({locale, uses24HourClock, miles}: Conventions) {
+  // Each is made on first use, since making one is slow on Hermes.
+  const clock = (options: Intl.DateTimeFormatOptions) => {
+    let format: Intl.DateTimeFormat | undefined;
+    return (wall: number) =>
+      (format ??= new Intl.DateTimeFormat(locale, {
+        ...options,
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      })).format(wall);
+  };
+  const calendar = (options: Intl.DateTimeFormatOptions) => {
+    const format = clock(options);
+    return (date: string) => format(startOf(date));
+  };
+  const numbers = new Intl.NumberFormat(locale, {maximumFractionDigits: 1});
+  const number = (value: number) => numbers.format(value);
+
+  return {
+    number,
+    time: clock({
+      hour: 'numeric',
+      minute: '2-digit',
+      ...(uses24HourClock != null && {
+        hourCycle: uses24HourClock ? 'h23' : 'h12',
+      }),
+    }),
+    dayAndMonth: calendar({day: 'numeric', month: 'short'}),
+    shortDate: calendar({day: 'numeric', month: 'short', year: 'numeric'}),
+    longDate: calendar({day: 'numeric', month: 'long', year: 'numeric'}),
+    fullDate: calendar({
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+    monthAndYear: calendar({month: 'long', year: 'numeric'}),
+    month: calendar({month: 'short'}),
+    weekdayLetter: calendar({weekday: 'narrow'}),
+    count: (amount: number, one: string, many = `${one}s`) =>
+      `${number(amount)} ${amount === 1 ? one : many}`,
+    entries: (amount: number) =>
+      `${number(amount)} ${amount === 1 ? 'entry' : 'entries'}`,
+    distance(metres: number) {
+      const long = metres / (miles ? METRES_PER_MILE : 1000);
+      if (miles && long < 0.1)
+        return `${number(Math.round(metres / METRES_PER_FOOT))} ft`;
+      if (!miles && long < 1) return `${number(Math.round(metres))} m`;
+      return `${number(long < 100 ? long : Math.round(long))} ${miles ? 'mi' : 'km'}`;
+    },
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;

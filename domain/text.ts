@@ -1,0 +1,15 @@
+const HALF_A_PAIR =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+/** Firestore changes half an emoji, after which devices would disagree. */
+export const wellFormed = (text: string) => text.replace(HALF_A_PAIR, '\ufffd');
+
+const EXCERPT_LENGTH = 200;
+
+/** The start of a text on one line: all that a card has room to lay out. */
+export const excerpt = (text: string) =>
+  text
+    .trimStart()
+    .slice(0, EXCERPT_LENGTH)
+    .replace(HALF_A_PAIR, '')
+    .replace(/\s+/g, ' ');

@@ -1,0 +1,82 @@
+import {useIsFocused} from 'expo-router';
+import {usePreventRemove} from 'expo-router/react-navigation';
+import {useEffect, useRef, useState} from 'react';
+
+import {checkDraft, isChanged, type DraftErrors} from '@/domain/draft';
+import {causeOf} from '@/domain/failure';
+import {haptics} from '@/services/haptics';
+import {goBack} from '@/services/navigation';
+import {confirmLoss} from '@/store/dialogStore';
+import {
+  dropDraft,
+  getDraft,
+  saveDraft,
+  useDraftStore,
+} from '@/store/draftStore';
+
+import {useLastDefined} from './useLastDefined';
+
+const NO_ERRORS: DraftErrors = {};
+
+export function useEditor(id: string, onRefused: () => void) {
+  const live = useDraftStore(state => state.drafts[id]);
+  const draft = useLastDefined(live);
+  const [checkedAt, setCheckedAt] = useState<number>();
+  const [saving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const saveUnderWay = useRef(false);
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!live && isFocused) goBack();
+  }, [live, isFocused]);
+
+  // Cancel, Android's back button and the swipe back all arrive here.
+  usePreventRemove(live !== undefined && isChanged(live), async () => {
+    const discard = await confirmLoss({
+      title: 'Discard changes?',
+      message: 'What you have added since the last save will be lost.',
+      proceed: 'Discard',
+      stay: 'Keep writing',
+    });
+    if (discard) await dropDraft(id);
+  });
+
+  useEffect(
+    () => () => {
+      const left = getDraft(id);
+      if (left && !isChanged(left)) void dropDraft(id);
+    },
+    [id],
+  );
+
+  function refuse() {
+    haptics.refuse();
+    onRefused();
+  }
+
+  async function save() {
+    const current = getDraft(id);
+    if (!current || saveUnderWay.current) return;
+    const now = Date.now();
+    setCheckedAt(now);
+    setFailure(undefined);
+    if (Object.keys(checkDraft(current, now)).length) return refuse();
+
+    saveUnderWay.current = true;
+    setSaving(true);
+    try {
+      await saveDraft(current);
+      haptics.succeed();
+      await dropDraft(id);
+    } catch (error) {
+      saveUnderWay.current = false;
+      setSaving(false);
+      setFailure(`Not saved. ${causeOf(error)} Your words are still here.`);
+      refuse();
+    }
+  }
+
+  const errors = draft && checkedAt ? checkDraft(draft, checkedAt) : NO_ERRORS;
+  return {draft, errors, failure, saving, save};
+}

@@ -1,0 +1,44 @@
+import type {Draft} from '@/domain/draft';
+import {accountKey, type KeyValueStore} from '@/services/storage/keys';
+
+/**
+ * Writes each draft as it changes, with no timer that a kill could outrun.
+ * What is typed during one write goes out together in the next.
+ */
+export function createDraftStorage(storage: KeyValueStore, uid: string) {
+  const prefix = accountKey(uid, 'drafts/');
+  const waiting = new Map<string, Draft | null>();
+  let queue: Promise<unknown> = Promise.resolve();
+  let closed = false;
+
+  async function flush(id: string) {
+    const draft = waiting.get(id);
+    if (!waiting.delete(id)) return;
+    if (draft) await storage.setItem(prefix + id, JSON.stringify(draft));
+    else await storage.multiRemove([prefix + id]);
+  }
+
+  return {
+    /** One that cannot be read is left where it is. */
+    async readAll() {
+      const keys = (await storage.getAllKeys()).filter(key =>
+        key.startsWith(prefix),
+      );
+      return Promise.allSettled(
+        keys.map(
+          async key => JSON.parse((await storage.getItem(key)) ?? '') as Draft,
+        ),
+      );
+    },
+    write(id: string, draft: Draft | null) {
+      if (!closed) waiting.set(id, draft);
+      const turn = queue.then(() => flush(id));
+      queue = turn.catch(() => {});
+      return turn;
+    },
+    async close() {
+      closed = true;
+      await queue;
+    },
+  };
+}

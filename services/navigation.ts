@@ -1,0 +1,11 @@
+import {router} from 'expo-router';
+
+/** A screen opened by a link has nothing behind it, so it leaves for the Map. */
+export const goBack = () =>
+  router.canGoBack() ? router.back() : router.replace('/');
+
+export const showEntry = (id: string) =>
+  router.push({pathname: '/entry/[id]', params: {id}});
+
+export const showEditor = (id: string) =>
+  router.navigate({pathname: '/editor/[id]', params: {id}});

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Linking from 'expo-linking';
+import {Appearance} from 'react-native';
+
+import type {Services} from '@/services/services';
+
+import DateTimeInput from './DateTimeInput';
+
+/** What the phone itself provides, to the release and to a development build. */
+export const createDeviceServices = () =>
+  ({
+    storage: AsyncStorage,
+    DateTimeInput,
+    openSystemSettings: () => void Linking.openSettings(),
+    applyTheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  }) satisfies Partial<Services>;
