@@ -4,7 +4,11 @@ import path from 'node:path';
 import {PROJECT_ID} from '@/dev/addresses';
 import config from '@/firebase.json';
 
-import {requireEmulatorPrograms, requireFreePorts} from './prerequisites';
+import {
+  isTaken,
+  requireEmulatorPrograms,
+  requireFreePorts,
+} from './prerequisites';
 import {ROOT, run, start} from './processes';
 
 const {auth, firestore, functions} = config.emulators;
@@ -70,4 +74,9 @@ export async function startEmulators({dataFolder, lan}: Options = {}) {
     );
   });
   return {exited};
+}
+
+/** Uses the emulators of `npm run dev`, or of an earlier call, if they run. */
+export async function ensureEmulators() {
+  if (!(await isTaken(functions.port, functions.host))) await startEmulators();
 }

@@ -31,7 +31,7 @@ export const requireChromium = () =>
     'Install Chromium, or set CHROMIUM to its path.',
   );
 
-const isTaken = (port: number, host: string) =>
+export const isTaken = (port: number, host: string) =>
   new Promise<boolean>(resolve => {
     const server = createServer()
       .once('error', (error: NodeJS.ErrnoException) =>
