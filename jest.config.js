@@ -14,6 +14,7 @@ const UNTRANSPILED = [
   '@shopify',
   '@rnmapbox',
   'uuid',
+  'exifreader',
 ];
 
 const inNode = name => ({

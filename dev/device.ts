@@ -1,3 +1,5 @@
+import '@/tasks/walkTask';
+
 import {createDeviceServices} from '@/services/phone/device';
 
 /** A development build runs on a phone, which needs no stand-ins. */

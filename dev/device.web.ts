@@ -2,11 +2,15 @@ import type {Services} from '@/services/services';
 import {notify} from '@/store/noticeStore';
 
 import DateTimeInput from './browser/DateTimeInput';
+import {reminder} from './browser/reminder';
 import {storage} from './browser/storage';
+import {tracker} from './browser/tracker';
 
 /** Stand-ins for what a phone provides and a browser cannot. */
 export const device = {
   storage,
+  reminder,
+  tracker,
   DateTimeInput,
   openSystemSettings: () =>
     notify({

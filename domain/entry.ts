@@ -23,6 +23,7 @@ export const createEntry = (
   city: null,
   countryCode: null,
   lookedUp: false,
+  autoNamed: false,
   title: null,
   body: '',
   lastDate: null,

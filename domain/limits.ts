@@ -12,6 +12,9 @@ export const LIMITS = {
   videoBytes: 100 * 1024 * 1024,
   photoEdge: 2048,
   photoQuality: 0.8,
+  thumbnailEdge: 360,
+  /** Of files that the media server also holds. */
+  mediaCacheBytes: 500 * 1024 * 1024,
   remotePath: 400,
   tzOffsetMin: 18 * 60,
   /** Years 1000 to 9999, so that a date is always YYYY-MM-DD. */

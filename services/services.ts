@@ -2,7 +2,9 @@ import type {ComponentType, ReactElement} from 'react';
 
 import type {AuthService} from './auth/auth';
 import type {CallFunction} from './backend/call';
+import type {ReminderService} from './reminder/reminder';
 import type {KeyValueStore} from './storage/keys';
+import type {Tracker} from './walks/tracker';
 
 export type DateTimeInputProps = {
   label: string;
@@ -21,6 +23,8 @@ export type Services = {
   storage: KeyValueStore;
   auth: AuthService;
   call: CallFunction;
+  tracker: Tracker;
+  reminder: ReminderService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   openSystemSettings(): void;
   /** Makes the system's own controls, such as the keyboard, follow the theme. */

@@ -19,3 +19,15 @@ jest.mock('expo-localization', () => ({
     {timeZone: 'Europe/Lisbon', uses24hourClock: true, firstWeekday: 2},
   ]),
 }));
+// FlashList's own jestSetup swaps in an export that version 2 no longer has.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (width, height) => () => ({x: 0, y: 0, width, height});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(400, 900),
+    measureFirstChildLayout: box(400, 900),
+    measureItemLayout: box(400, 100),
+  };
+});

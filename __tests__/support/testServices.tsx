@@ -1,6 +1,8 @@
 import DateTimeInput from '@/services/phone/DateTimeInput';
 
 import {UID} from './entries';
+import {createFakeReminder} from './fakeReminder';
+import {createFakeTracker} from './fakeTracker';
 import {createMemoryStorage} from './memoryStorage';
 
 export const ACCOUNT = {uid: UID, email: 'diarist@example.com'};
@@ -13,6 +15,8 @@ export const createTestServices = (overrides = {}) => ({
     signOut: jest.fn(async () => {}),
   },
   call: jest.fn(() => Promise.reject(new Error('Network request failed'))),
+  reminder: createFakeReminder(),
+  tracker: createFakeTracker(),
   DateTimeInput,
   openSystemSettings: jest.fn(),
   applyTheme: jest.fn(),

@@ -17,7 +17,7 @@ export type EntryCardProps = {
   entry: Entry;
   when?: keyof typeof DESCRIBE_WHEN;
   /** Picks the passage of a text to show, and may mark words in it. */
-  present?(text: string): ReactNode;
+  present?(text: string, lines: number): ReactNode;
   onPress?(id: string): void;
 };
 
@@ -55,12 +55,12 @@ export default memo(function EntryCard({
               numberOfLines={1}
               className="flex-1 text-base font-semibold text-ink"
             >
-              {present(title ?? place)}
+              {present(title ?? place, 1)}
             </Text>
           </View>
           {body ? (
             <Text numberOfLines={2} className="text-label text-ink">
-              {present(body)}
+              {present(body, 2)}
             </Text>
           ) : null}
           <View className="flex-row items-center gap-1">
@@ -75,7 +75,7 @@ export default memo(function EntryCard({
               <Text numberOfLines={1} className="shrink text-caption text-soft">
                 {kind}
                 {kind && title ? ' · ' : null}
-                {title ? present(place) : null}
+                {title ? present(place, 1) : null}
               </Text>
             ) : null}
             <Text className="text-caption text-soft">

@@ -5,11 +5,15 @@ import {Appearance} from 'react-native';
 import type {Services} from '@/services/services';
 
 import DateTimeInput from './DateTimeInput';
+import {reminder} from './reminder';
+import {tracker} from './tracker';
 
 /** What the phone itself provides, to the release and to a development build. */
 export const createDeviceServices = () =>
   ({
     storage: AsyncStorage,
+    reminder,
+    tracker,
     DateTimeInput,
     openSystemSettings: () => void Linking.openSettings(),
     applyTheme: theme =>
