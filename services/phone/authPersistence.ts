@@ -1,4 +1,18 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
 import {getReactNativePersistence} from 'firebase/auth';
 
-export const persistence = getReactNativePersistence(AsyncStorage);
+// Readable while a walk is recorded with the screen off, and in no backup.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+// Firebase's keys hold colons and brackets, which SecureStore refuses.
+const allowed = (key: string) => key.replace(/[^\w.-]/g, '_');
+
+/** Keeps Firebase's tokens in the iOS keychain, or under Android's Keystore. */
+export const persistence = getReactNativePersistence({
+  getItem: key => SecureStore.getItemAsync(allowed(key), OPTIONS),
+  setItem: (key, value) =>
+    SecureStore.setItemAsync(allowed(key), value, OPTIONS),
+  removeItem: key => SecureStore.deleteItemAsync(allowed(key), OPTIONS),
+});
