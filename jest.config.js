@@ -14,6 +14,10 @@ const UNTRANSPILED = [
   '@shopify',
   '@rnmapbox',
   'uuid',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+  'marked',
   'exifreader',
 ];
 

@@ -2,6 +2,7 @@ import type {Services} from '@/services/services';
 import {notify} from '@/store/noticeStore';
 
 import DateTimeInput from './browser/DateTimeInput';
+import {deviceLock} from './browser/deviceLock';
 import {reminder} from './browser/reminder';
 import {storage} from './browser/storage';
 import {tracker} from './browser/tracker';
@@ -11,6 +12,7 @@ export const device = {
   storage,
   reminder,
   tracker,
+  deviceLock,
   DateTimeInput,
   openSystemSettings: () =>
     notify({

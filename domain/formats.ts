@@ -53,6 +53,14 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
       `${number(amount)} ${amount === 1 ? one : many}`,
     entries: (amount: number) =>
       `${number(amount)} ${amount === 1 ? 'entry' : 'entries'}`,
+    /** 0:07, 12:30 or 1:05:00. */
+    duration(seconds: number) {
+      const whole = Math.round(seconds);
+      const clock = new Date(whole * 1000).toISOString().slice(14, 19);
+      return whole < 3600
+        ? clock.replace(/^0/, '')
+        : `${Math.floor(whole / 3600)}:${clock}`;
+    },
     distance(metres: number) {
       const long = metres / (miles ? METRES_PER_MILE : 1000);
       if (miles && long < 0.1)

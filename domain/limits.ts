@@ -12,7 +12,8 @@ export const LIMITS = {
   videoBytes: 100 * 1024 * 1024,
   photoEdge: 2048,
   photoQuality: 0.8,
-  thumbnailEdge: 360,
+  photoBytes: 16 * 1024 * 1024,
+  thumbnailEdge: 480,
   /** Of files that the media server also holds. */
   mediaCacheBytes: 500 * 1024 * 1024,
   remotePath: 400,

@@ -2,6 +2,7 @@ import type {ComponentType, ReactElement} from 'react';
 
 import type {AuthService} from './auth/auth';
 import type {CallFunction} from './backend/call';
+import type {DeviceLock} from './lock/deviceLock';
 import type {ReminderService} from './reminder/reminder';
 import type {KeyValueStore} from './storage/keys';
 import type {Tracker} from './walks/tracker';
@@ -23,6 +24,7 @@ export type Services = {
   storage: KeyValueStore;
   auth: AuthService;
   call: CallFunction;
+  deviceLock: DeviceLock;
   tracker: Tracker;
   reminder: ReminderService;
   DateTimeInput: ComponentType<DateTimeInputProps>;

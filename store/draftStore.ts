@@ -21,11 +21,14 @@ type DraftState = {
   drafts: Partial<Record<string, Draft>>;
   /** Drafts that outlived the app, and whose editors are yet to reopen. */
   recovered: string[];
+  /** A stored draft could not be read, so files that look unused may be its. */
+  unreadable: boolean;
 };
 
 export const useDraftStore = createAccountStore<DraftState>(() => ({
   drafts: {},
   recovered: [],
+  unreadable: false,
 }));
 
 export const getDraft = (id: string) => useDraftStore.getState().drafts[id];
@@ -37,7 +40,10 @@ let storage: ReturnType<typeof createDraftStorage> | undefined;
 
 export async function openDrafts(uid: string) {
   storage = createDraftStorage(services().storage, uid);
-  const report = reportFailure('An unfinished entry could not be read.');
+  const report = (error: unknown) => {
+    useDraftStore.setState({unreadable: true});
+    reportFailure('An unfinished entry could not be read.')(error);
+  };
   const recovered: string[] = [];
   for (const result of (await storage.readAll().catch(report)) ?? []) {
     if (result.status === 'rejected') report(result.reason);

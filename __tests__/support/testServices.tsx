@@ -17,6 +17,11 @@ export const createTestServices = (overrides = {}) => ({
   call: jest.fn(() => Promise.reject(new Error('Network request failed'))),
   reminder: createFakeReminder(),
   tracker: createFakeTracker(),
+  deviceLock: {
+    verifyOwner: jest.fn(async () => 'passed'),
+    hideInAppSwitcher: jest.fn(async () => {}),
+    showInAppSwitcher: jest.fn(async () => {}),
+  },
   DateTimeInput,
   openSystemSettings: jest.fn(),
   applyTheme: jest.fn(),

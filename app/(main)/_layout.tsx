@@ -1,6 +1,7 @@
 import {Stack} from 'expo-router';
 
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
+import {useOpenRecording} from '@/hooks/useOpenRecording';
 import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
 import {useDiaryStore} from '@/store/diaryStore';
 
@@ -9,6 +10,7 @@ export const unstable_settings = {anchor: '(tabs)'};
 export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
   useRecoveredDrafts();
+  useOpenRecording();
 
   return failed ? (
     <DiaryUnreadable />

@@ -3,6 +3,8 @@ import {Modal, Pressable, ScrollView, Text, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useOnceUnlocked} from '@/hooks/useOnceUnlocked';
+
 import IconButton from './IconButton';
 import SafeArea from './SafeArea';
 import ThemeScope from './ThemeScope';
@@ -13,6 +15,7 @@ type Props = {title: string; onClose(): void; children: ReactNode};
 export default function Sheet({title, onClose, children}: Props) {
   return (
     <Modal
+      visible={useOnceUnlocked()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -2,6 +2,8 @@ import {View} from 'react-native';
 
 import FieldError from '@/components/common/FieldError';
 import TextField from '@/components/common/TextField';
+import KindFields from '@/components/walks/KindFields';
+import KindSwitch from '@/components/walks/KindSwitch';
 import type {Draft, DraftErrors} from '@/domain/draft';
 import {placeLabel} from '@/domain/entry';
 import {changeEntry} from '@/store/draftStore';
@@ -18,6 +20,7 @@ export default function EntryForm({draft, errors, saving}: Props) {
   return (
     // What was changed during a save would not be in it.
     <View className={`gap-3 ${saving ? 'pointer-events-none' : ''}`}>
+      <KindSwitch id={id} kind={entry.kind} />
       <View className="flex-row flex-wrap gap-2">
         <View className="grow-[99] basis-44">
           <TextField
@@ -32,6 +35,7 @@ export default function EntryForm({draft, errors, saving}: Props) {
         <WhenField draft={draft} />
       </View>
       <FieldError message={errors.placeName} />
+      <KindFields draft={draft} />
       <FieldError message={errors.when} />
       <WordsFields entry={entry} errors={errors} readOnly={saving} />
       <FeelingField id={id} field="mood" value={entry.mood} />

@@ -43,6 +43,12 @@ export async function startEmulators({dataFolder, lan}: Options = {}) {
   });
   await run('npm', ['run', '-s', 'build:functions']);
 
+  // The emulator would ask Google for any secret that this file lacks.
+  writeFileSync(
+    path.join(ROOT, 'functions/.secret.local'),
+    `MEDIA_SECRET_KEY=${process.env.MEDIA_SECRET_KEY || 'unset'}\n`,
+  );
+
   if (dataFolder) mkdirSync(dataFolder, {recursive: true});
   const {child, exited} = start(
     'firebase',

@@ -5,6 +5,7 @@ import {Appearance} from 'react-native';
 import type {Services} from '@/services/services';
 
 import DateTimeInput from './DateTimeInput';
+import {deviceLock} from './deviceLock';
 import {reminder} from './reminder';
 import {tracker} from './tracker';
 
@@ -14,6 +15,7 @@ export const createDeviceServices = () =>
     storage: AsyncStorage,
     reminder,
     tracker,
+    deviceLock,
     DateTimeInput,
     openSystemSettings: () => void Linking.openSettings(),
     applyTheme: theme =>
