@@ -8,8 +8,22 @@ const READ_AHEAD = 8;
 
 type Content<T> = {rows: T[]; size: number};
 
-export const encodePage = (rows: string[]) =>
-  `{"format":${FORMAT},"rows":[${rows.join(',')}]}`;
+const NOT_ASCII = /[\u0080-\uffff]/g;
+const ASCII_RUN = /[^\u0080-\uffff]+/g;
+const WORTH_ESCAPING = 0.1;
+
+const escapeUnit = (unit: string) =>
+  `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/**
+ * One curly quote sends a whole page through the slow UTF-8 decoder, which is
+ * half the cost of loading it. So a page that is nearly ASCII is made wholly so.
+ */
+export function encodePage(rows: string[]) {
+  const json = `{"format":${FORMAT},"rows":[${rows.join(',')}]}`;
+  const share = json.replace(ASCII_RUN, '').length / json.length;
+  return share < WORTH_ESCAPING ? json.replace(NOT_ASCII, escapeUnit) : json;
+}
 
 async function readPage<T>(
   storage: KeyValueStore,
