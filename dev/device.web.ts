@@ -6,6 +6,7 @@ import {deviceLock} from './browser/deviceLock';
 import {reminder} from './browser/reminder';
 import {storage} from './browser/storage';
 import {tracker} from './browser/tracker';
+import {mapLibre} from './map/mapLibre';
 
 /** Stand-ins for what a phone provides and a browser cannot. */
 export const device = {
@@ -13,6 +14,7 @@ export const device = {
   reminder,
   tracker,
   deviceLock,
+  map: mapLibre,
   DateTimeInput,
   openSystemSettings: () =>
     notify({

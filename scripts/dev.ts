@@ -6,6 +6,7 @@ import {PORTS} from '@/dev/addresses';
 import {startEmulators} from './lib/emulators';
 import {requireFreePorts} from './lib/prerequisites';
 import {ROOT, start, supervise} from './lib/processes';
+import {buildBasemap} from './map/buildBasemap';
 
 supervise(async () => {
   const {lan} = parseArgs({options: {lan: {type: 'boolean'}}}).values;
@@ -14,6 +15,7 @@ supervise(async () => {
     dataFolder: path.join(ROOT, '.dev-data'),
     lan,
   });
+  buildBasemap();
   const metro = start(
     'npx',
     [

@@ -3,8 +3,10 @@ import type {ComponentType, ReactElement} from 'react';
 import type {AuthService} from './auth/auth';
 import type {CallFunction} from './backend/call';
 import type {DeviceLock} from './lock/deviceLock';
+import type {MapService} from './map/mapView';
 import type {ReminderService} from './reminder/reminder';
 import type {KeyValueStore} from './storage/keys';
+import type {SyncServer} from './sync/server';
 import type {Tracker} from './walks/tracker';
 
 export type DateTimeInputProps = {
@@ -24,6 +26,8 @@ export type Services = {
   storage: KeyValueStore;
   auth: AuthService;
   call: CallFunction;
+  syncServer(uid: string): SyncServer;
+  map: MapService;
   deviceLock: DeviceLock;
   tracker: Tracker;
   reminder: ReminderService;

@@ -8,7 +8,6 @@ import type {
 } from '@/domain/records';
 import {liveRecord, type Row} from '@/domain/rows';
 import {newestFirst, reviseTimeline, type Timeline} from '@/domain/timeline';
-import {newId} from '@/services/device';
 import {Diary} from '@/services/diary/diary';
 import type {Committed, LocalStore} from '@/services/diary/localStore';
 import {services} from '@/services/services';
@@ -62,7 +61,6 @@ export async function openDiary(uid: string) {
   const attempt = Diary.open(uid, {
     storage: services().storage,
     now: () => Date.now(),
-    newId,
   });
   opening = attempt;
   const diary = await attempt.catch(() => null);

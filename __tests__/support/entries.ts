@@ -29,4 +29,4 @@ export const aDiary = ({
   storage = createMemoryStorage(),
   now = Date.now,
   uid = UID,
-} = {}) => Diary.open(uid, {storage, now, newId: randomUUID});
+} = {}) => Diary.open(uid, {storage, now});

@@ -1,9 +1,11 @@
 import DateTimeInput from '@/services/phone/DateTimeInput';
 
 import {UID} from './entries';
+import {createFakeMap} from './fakeMap';
 import {createFakeReminder} from './fakeReminder';
 import {createFakeTracker} from './fakeTracker';
 import {createMemoryStorage} from './memoryStorage';
+import {createOfflineServer} from './sync/memoryServer';
 
 export const ACCOUNT = {uid: UID, email: 'diarist@example.com'};
 
@@ -22,6 +24,8 @@ export const createTestServices = (overrides = {}) => ({
     hideInAppSwitcher: jest.fn(async () => {}),
     showInAppSwitcher: jest.fn(async () => {}),
   },
+  syncServer: createOfflineServer,
+  map: createFakeMap(),
   DateTimeInput,
   openSystemSettings: jest.fn(),
   applyTheme: jest.fn(),

@@ -3,12 +3,14 @@ import {Stack} from 'expo-router';
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
 import {useOpenRecording} from '@/hooks/useOpenRecording';
 import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
+import {useSync} from '@/hooks/useSync';
 import {useDiaryStore} from '@/store/diaryStore';
 
 export const unstable_settings = {anchor: '(tabs)'};
 
 export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
+  useSync();
   useRecoveredDrafts();
   useOpenRecording();
 

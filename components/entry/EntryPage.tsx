@@ -2,6 +2,7 @@ import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import ScrollBody from '@/components/common/ScrollBody';
+import MiniMap from '@/components/map/MiniMap';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
@@ -58,6 +59,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
         </Text>
       ) : null}
       <View className="gap-2 pt-2">
+        <MiniMap entry={entry} className="h-40" />
         <View className="flex-row items-center gap-1.5">
           <Icon name="map-marker-outline" size={18} tone="soft" />
           <Text selectable className="flex-1 text-label text-soft">

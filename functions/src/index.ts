@@ -1,1 +1,5 @@
-export {};
+import {initializeApp} from 'firebase-admin/app';
+
+initializeApp();
+
+export {openAccount} from './account/openAccount';

@@ -4,10 +4,12 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import {ROOT, run} from './processes';
+import {buildBasemap} from '../map/buildBasemap';
 
 /** Builds the dev entry as for production, serves it, and returns its address. */
 export async function serveWebBuild() {
   const dev = path.join(ROOT, 'dev');
+  buildBasemap();
   await run('npx', ['expo', 'export', '--platform=web'], {
     cwd: dev,
     stdio: ['ignore', 'ignore', 'inherit'],

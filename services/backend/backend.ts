@@ -2,6 +2,7 @@ import type {Auth} from 'firebase/auth';
 import {getFunctions} from 'firebase/functions';
 
 import {createAuthService} from '@/services/auth/auth';
+import {createFirestoreServer} from '@/services/sync/firestoreServer';
 
 import {createCall} from './call';
 
@@ -11,5 +12,6 @@ export const createBackend = (
   askGoogleForIdToken: () => Promise<string>,
 ) => ({
   auth: createAuthService(auth, askGoogleForIdToken),
+  syncServer: (uid: string) => createFirestoreServer(auth, uid),
   call: createCall(getFunctions(auth.app)),
 });

@@ -6,16 +6,18 @@ import type {Services} from '@/services/services';
 
 import DateTimeInput from './DateTimeInput';
 import {deviceLock} from './deviceLock';
+import {createMapbox} from './mapbox';
 import {reminder} from './reminder';
 import {tracker} from './tracker';
 
 /** What the phone itself provides, to the release and to a development build. */
-export const createDeviceServices = () =>
+export const createDeviceServices = ({mapboxToken}: {mapboxToken: string}) =>
   ({
     storage: AsyncStorage,
     reminder,
     tracker,
     deviceLock,
+    map: createMapbox(mapboxToken),
     DateTimeInput,
     openSystemSettings: () => void Linking.openSettings(),
     applyTheme: theme =>
