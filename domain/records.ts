@@ -26,6 +26,7 @@ export const WEATHERS = [
   'foggy',
 ] as const;
 export const KINDS = ['moment', 'stay', 'walk', 'city'] as const;
+const VERSION_REASONS = ['conflict', 'deleted', 'replaced'] as const;
 export const GROUP_COLORS = {
   Red: '#F0504A',
   Orange: '#FF8A2B',
@@ -73,6 +74,8 @@ export const EntrySchema = v.looseObject({
   countryCode: v.nullable(v.pipe(v.string(), v.regex(/^[A-Z]{2}$/))),
   /** The lookup has answered for this point, if only with "open sea". */
   lookedUp: v.boolean(),
+  /** placeName came from the lookup, and not from the diarist. */
+  autoNamed: v.boolean(),
   title: v.nullable(text(LIMITS.title)),
   body: text(LIMITS.body),
   occurredAt: instant,
@@ -115,10 +118,10 @@ export const AttachmentSchema = v.looseObject({
   removedAt: v.nullable(instant),
 });
 
-/** An entry as it once was: words that lost a conflict, or were deleted. */
+/** An entry as it once was: before a conflict, a delete or a restore. */
 export const VersionSchema = v.looseObject({
   ...live,
-  reason: v.picklist(['conflict', 'deleted']),
+  reason: v.picklist(VERSION_REASONS),
   keptAt: instant,
   entry: EntrySchema,
 });
@@ -150,6 +153,13 @@ export type Records = {
   entries: Entry;
 };
 export type Collection = keyof Records;
+
+export const SCHEMAS = {
+  versions: VersionSchema,
+  groups: GroupSchema,
+  attachments: AttachmentSchema,
+  entries: EntrySchema,
+};
 
 /** In writing order: words are kept as a version before they are replaced. */
 export const COLLECTIONS = [

@@ -1,15 +1,41 @@
 import type {Collection, Records, Tombstone} from './records';
+import type {Sighting} from './sync/words';
 
-/** A record as this device holds it. Only `record` goes to the server. */
+/** A record as this device holds it. */
 export type Row<C extends Collection = Collection> = {
   record: Records[C] | Tombstone;
   syncState: 'pending' | 'synced' | 'error';
   /** What made the unsynced change. Only an edit can win a conflict. */
   origin?: 'edit' | 'automatic' | 'import';
+  /** The states of an entry that its unsynced edits were made on top of. */
+  seen?: Sighting[];
+  /** Imported, and not edited since. This alone goes up with the record. */
+  imported?: true;
+  /** A version that the diarist has yet to be told of. */
+  unread?: true;
 };
 
 /** A row to store, or with `row: null` to drop. */
 export type Change = {collection: Collection; id: string; row: Row | null};
 
+export type Located = Change & {row: Row};
+
 export const liveRecord = <C extends Collection>(row?: Row<C> | null) =>
   row && !row.record.deleted ? (row.record as Records[C]) : undefined;
+
+export const located = (collection: Collection, row: Row): Located => ({
+  collection,
+  id: row.record.id,
+  row,
+});
+
+export const tombstoneOf = ({
+  id,
+  userId,
+  updatedAt,
+}: Omit<Tombstone, 'deleted'>): Tombstone => ({
+  id,
+  userId,
+  updatedAt,
+  deleted: true,
+});

@@ -1,34 +1,22 @@
-import type {
-  Attachment,
-  Collection,
-  Entry,
-  Records,
-  Tombstone,
-  Version,
-} from '@/domain/records';
-import {liveRecord, type Change, type Row} from '@/domain/rows';
+import type {Attachment, Collection, Entry, Records} from '@/domain/records';
+import {liveRecord, located, tombstoneOf} from '@/domain/rows';
+import {edited, kept} from '@/domain/sync/changes';
+import {sameWords} from '@/domain/sync/words';
 import type {KeyValueStore} from '@/services/storage/keys';
 
 import {LocalStore} from './localStore';
 
-export type DiaryEnvironment = {
+type Environment = {
   storage: KeyValueStore;
   now: () => number;
-  newId: () => string;
 };
 
-/** Every way in which this device changes a diary. */
+/** How this device writes to a diary. Restoring is in ./restore. */
 export class Diary {
-  private constructor(
-    readonly store: LocalStore,
-    private environment: DiaryEnvironment,
-  ) {}
+  private constructor(readonly store: LocalStore) {}
 
-  static async open(uid: string, environment: DiaryEnvironment) {
-    return new Diary(
-      await LocalStore.open(environment.storage, uid),
-      environment,
-    );
+  static async open(uid: string, {storage, now}: Environment) {
+    return new Diary(await LocalStore.open(storage, uid, now));
   }
 
   /** `opened` is the entry as the editor found it, or null for a new one. */
@@ -37,27 +25,35 @@ export class Diary {
     opened: Entry | null,
     attachments: Attachment[] = [],
   ) {
-    return this.store.commit(() => {
-      const stored = liveRecord(this.store.row('entries', entry.id));
-      const changedMeanwhile = stored && stored.updatedAt !== opened?.updatedAt;
+    const {store} = this;
+    // One that was saved before and is now gone has lost its file too.
+    const exists = ({id, remotePath, removedAt}: Attachment) => {
+      const row = store.row('attachments', id);
+      return row ? !row.record.deleted : !remotePath && removedAt === null;
+    };
+    return store.commit(() => {
+      const stored = liveRecord(store.row('entries', entry.id));
+      const changedUnderEditor =
+        stored && !sameWords(stored, opened) && !sameWords(stored, entry);
       return [
-        ...(changedMeanwhile ? [this.kept(stored, 'conflict')] : []),
-        ...attachments.map(attachment =>
-          this.edited('attachments', attachment),
-        ),
-        this.edited('entries', entry),
+        ...(changedUnderEditor ? kept(store, stored, 'conflict') : []),
+        ...attachments
+          .filter(exists)
+          .map(attachment => edited(store, 'attachments', attachment)),
+        edited(store, 'entries', {...stored, ...entry}),
       ];
     });
   }
 
-  /** Moves the entry to Recently deleted. */
+  /** Moves the entry to Recently deleted, where its attachments wait with it. */
   deleteEntry(id: string) {
-    return this.store.commit(() => {
-      const stored = liveRecord(this.store.row('entries', id));
+    const {store} = this;
+    return store.commit(() => {
+      const stored = liveRecord(store.row('entries', id));
       return stored
         ? [
-            this.kept(stored, 'deleted'),
-            this.edited('entries', this.tombstone(id)),
+            ...kept(store, stored, 'deleted'),
+            edited(store, 'entries', tombstoneOf(stored)),
           ]
         : [];
     });
@@ -66,14 +62,19 @@ export class Diary {
   /** The diarist's own new or changed records. */
   put<C extends Collection>(collection: C, records: Records[C][]) {
     return this.store.commit(() =>
-      records.map(record => this.edited(collection, record)),
+      records.map(record => edited(this.store, collection, record)),
     );
   }
 
   /** Deletes for good. */
   remove(collection: Collection, ids: string[]) {
     return this.store.commit(() =>
-      ids.map(id => this.edited(collection, this.tombstone(id))),
+      ids.flatMap(id => {
+        const record = liveRecord(this.store.row(collection, id));
+        return record
+          ? edited(this.store, collection, tombstoneOf(record))
+          : [];
+      }),
     );
   }
 
@@ -92,11 +93,12 @@ export class Diary {
         const record = liveRecord(row);
         const fields = record && patch(record);
         return fields
-          ? pending(
-              collection,
-              {...record, ...fields},
-              row?.origin ?? 'automatic',
-            )
+          ? located(collection, {
+              origin: 'automatic',
+              ...row,
+              record: {...record, ...fields},
+              syncState: 'pending',
+            })
           : [];
       }),
     );
@@ -113,63 +115,30 @@ export class Diary {
     return this.store.commit(() =>
       records
         .filter(record => this.canImport(collection, record.id))
-        .map(record => pending(collection, record, 'import')),
-    );
-  }
-
-  /** Removes those of the records whose updatedAt is still the import's. */
-  undoImported(collection: Collection, ids: string[], importedAt: number) {
-    return this.store.commit(() =>
-      ids
-        .filter(
-          id =>
-            liveRecord(this.store.row(collection, id))?.updatedAt ===
-            importedAt,
-        )
-        .map(id =>
-          pending(
-            collection,
-            {...this.tombstone(id), updatedAt: importedAt, undone: true},
-            'automatic',
-          ),
+        .map(record =>
+          located(collection, {
+            record,
+            syncState: 'pending',
+            origin: 'import',
+            imported: true,
+          }),
         ),
     );
   }
 
-  private edited(collection: Collection, record: Row['record']) {
-    const stored = this.store.row(collection, record.id)?.record;
-    // A slow clock must not date an edit before the one that it replaces.
-    const updatedAt = Math.max(
-      this.environment.now(),
-      (stored?.updatedAt ?? 0) + 1,
+  /** Removes those of the records that this import added and nobody has edited. */
+  undoImported(collection: Collection, ids: string[], importedAt: number) {
+    return this.store.commit(() =>
+      ids.flatMap(id => {
+        const row = this.store.row(collection, id);
+        return row?.imported && row.record.updatedAt === importedAt
+          ? located(collection, {
+              record: {...tombstoneOf(row.record), undone: true},
+              syncState: 'pending',
+              origin: 'automatic',
+            })
+          : [];
+      }),
     );
-    return pending(collection, {...record, updatedAt}, 'edit');
-  }
-
-  private kept(entry: Entry, reason: Version['reason']) {
-    const keptAt = this.environment.now();
-    return this.edited('versions', {
-      id: this.environment.newId(),
-      userId: this.store.uid,
-      updatedAt: keptAt,
-      deleted: false,
-      reason,
-      keptAt,
-      entry,
-    });
-  }
-
-  private tombstone(id: string): Tombstone {
-    return {id, userId: this.store.uid, updatedAt: 0, deleted: true};
   }
 }
-
-const pending = (
-  collection: Collection,
-  record: Row['record'],
-  origin: Row['origin'],
-): Change => ({
-  collection,
-  id: record.id,
-  row: {record, syncState: 'pending', origin},
-});

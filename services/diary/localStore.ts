@@ -1,35 +1,67 @@
 import {COLLECTIONS, type Collection, type Records} from '@/domain/records';
 import {liveRecord, type Change, type Row} from '@/domain/rows';
+import {resumeCheckpoint, type Checkpoint} from '@/domain/sync/checkpoint';
+import type {ServerDocument} from '@/domain/sync/documents';
+import {keptIfLost} from '@/domain/sync/merge';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {PagedTable, type Stored} from '@/services/storage/pagedTable';
+import {createTurns} from '@/services/turns';
+
+import {byCollection, UnsyncedIndex} from './unsyncedIndex';
 
 export type Committed = Stored<Row> & {collection: Collection};
 
-/** One account's records on this device. */
+type Address = {collection: Collection; id: string};
+
+const pathOf = ({collection, id}: Address) => `${collection}/${id}`;
+const checkpointKey = (uid: string) => accountKey(uid, 'checkpoint');
+
+/** One account's records on this device, and how far they follow the server's. */
 export class LocalStore {
-  private tables = {} as Record<Collection, PagedTable<Row>>;
+  readonly unsynced = new UnsyncedIndex();
+  checkpoint = resumeCheckpoint(null, []);
+
+  private tables: Record<Collection, PagedTable<Row>>;
+  private setAsideTable: PagedTable<ServerDocument>;
   private listeners = new Set<(changes: Committed[]) => void>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private inTurn = createTurns();
+  private needsRepair = false;
   private closed = false;
 
-  private constructor(readonly uid: string) {}
+  private constructor(
+    private storage: KeyValueStore,
+    readonly uid: string,
+    readonly now: () => number,
+  ) {
+    const table = <T>(name: string, idOf: (row: T) => string) =>
+      new PagedTable(storage, accountKey(uid, `${name}/`), idOf);
+    this.tables = byCollection(name => table<Row>(name, row => row.record.id));
+    this.setAsideTable = table<ServerDocument>('unreadable', pathOf);
+  }
 
-  static async open(storage: KeyValueStore, uid: string) {
-    const store = new LocalStore(uid);
+  static async open(storage: KeyValueStore, uid: string, now = Date.now) {
+    const store = new LocalStore(storage, uid, now);
     const keys = await storage.getAllKeys();
-    for (const collection of COLLECTIONS) {
-      const prefix = accountKey(uid, `${collection}/`);
-      store.tables[collection] = await new PagedTable<Row>(
-        storage,
-        prefix,
-        row => row.record.id,
-      ).load(keys);
-    }
+    for (const collection of COLLECTIONS)
+      for (const row of (await store.tables[collection].load(keys)).all())
+        if (row.syncState !== 'synced')
+          store.unsynced.note(collection, row.record.id, row);
+    await store.setAsideTable.load(keys);
+
+    const {damagedPages} = store;
+    const json = await storage.getItem(checkpointKey(uid));
+    store.checkpoint = resumeCheckpoint(json, damagedPages);
+    const rewound = store.checkpoint.damaged === damagedPages;
+    store.needsRepair = rewound || store.tables.entries.shadowed.length > 0;
+    // A full disk must not keep the diary shut. The next write tries again.
+    await store.repair().catch(() => {});
     return store;
   }
 
   get damagedPages() {
-    return COLLECTIONS.flatMap(collection => this.tables[collection].damaged);
+    return [...Object.values(this.tables), this.setAsideTable].flatMap(
+      table => table.damaged,
+    );
   }
 
   row<C extends Collection>(collection: C, id: string) {
@@ -47,17 +79,33 @@ export class LocalStore {
       .filter(Boolean) as Records[C][];
   }
 
+  /** What came from the server and did not parse. A later app may read it. */
+  unreadable() {
+    return this.setAsideTable.all();
+  }
+
+  isUnreadable(address: Address) {
+    return this.setAsideTable.get(pathOf(address)) !== undefined;
+  }
+
   /**
    * Commits run one at a time, and `plan` runs when its turn comes, so it
    * decides on the rows as they then are. Collections are written in order.
    */
   commit(plan: () => Change[]) {
-    const turn = this.queue.then(() => {
-      if (this.closed) throw new Error('The diary is closed.');
-      return this.write(plan());
-    });
-    this.queue = turn.catch(() => {});
-    return turn;
+    return this.writing(() => this.write(plan()));
+  }
+
+  saveCheckpoint(fields: Partial<Checkpoint>) {
+    return this.writing(() => this.writeCheckpoint(fields));
+  }
+
+  setAside(unreadable: ServerDocument[], readable: Address[]) {
+    const changes = new Map<string, ServerDocument | null>();
+    for (const address of readable)
+      if (this.isUnreadable(address)) changes.set(pathOf(address), null);
+    for (const document of unreadable) changes.set(pathOf(document), document);
+    return this.writing(() => this.setAsideTable.write(changes));
   }
 
   subscribe(listener: (changes: Committed[]) => void) {
@@ -66,10 +114,43 @@ export class LocalStore {
   }
 
   /** Resolves once nothing more will be written. */
-  async close() {
+  close() {
     this.closed = true;
     this.listeners.clear();
-    await this.queue;
+    return this.inTurn(() => {});
+  }
+
+  private writing(task: () => Promise<void>) {
+    return this.inTurn(async () => {
+      if (this.closed) throw new Error('The diary is closed.');
+      await this.repair();
+      await task();
+    });
+  }
+
+  /**
+   * Comes before any other write, which would outdate a damaged page without
+   * the cursor knowing, or tidy away a hidden row with unsynced words in it.
+   */
+  private async repair() {
+    if (!this.needsRepair) return;
+    await this.writeCheckpoint({});
+    const {entries} = this.tables;
+    await this.write(
+      entries.shadowed.flatMap(row => {
+        const entry =
+          row.origin === 'edit' && liveRecord(row as Row<'entries'>);
+        return entry ? keptIfLost(this, entry, entries.get(entry.id)) : [];
+      }),
+    );
+    await entries.write(new Map());
+    this.needsRepair = false;
+  }
+
+  private async writeCheckpoint(fields: Partial<Checkpoint>) {
+    const next = {...this.checkpoint, ...fields};
+    await this.storage.setItem(checkpointKey(this.uid), JSON.stringify(next));
+    this.checkpoint = next;
   }
 
   private async write(changes: Change[]) {
@@ -80,7 +161,10 @@ export class LocalStore {
         if (!rows.length) continue;
         await this.tables[collection].write(
           new Map(rows.map(({id, row}) => [id, row])),
-          stored => committed.push({collection, ...stored}),
+          stored => {
+            this.unsynced.note(collection, stored.id, stored.after);
+            committed.push({collection, ...stored});
+          },
         );
       }
     } finally {

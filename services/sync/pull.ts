@@ -1,0 +1,104 @@
+import {COLLECTIONS, type Collection} from '@/domain/records';
+import {liveRecord, type Located, type Row} from '@/domain/rows';
+import type {Position} from '@/domain/sync/checkpoint';
+import {readDocument, type ServerDocument} from '@/domain/sync/documents';
+import {merged} from '@/domain/sync/merge';
+import type {LocalStore} from '@/services/diary/localStore';
+
+import type {Round} from './round';
+
+const PAGE_SIZE = 500;
+
+// Screens redo work on the whole diary after a commit. So each commit of a long
+// pull holds this share of those before it, which keeps their total linear.
+const COMMIT_GROWTH = 1 / 8;
+
+/** A conflict that another device settled is news here too. */
+function flagged(store: LocalStore, pulled: Located): Located {
+  const {collection, id, row} = pulled;
+  const isNews =
+    collection === 'versions' &&
+    store.checkpoint.filled === null &&
+    liveRecord(row as Row<'versions'>)?.reason === 'conflict' &&
+    (store.row(collection, id)?.unread ?? !store.row(collection, id));
+  return isNews ? {...pulled, row: {...row, unread: true}} : pulled;
+}
+
+/** Merges the documents that parse, and sets the others aside. */
+export async function takeIn(store: LocalStore, documents: ServerDocument[]) {
+  const rows: Located[] = [];
+  const unreadable: ServerDocument[] = [];
+  for (const document of documents) {
+    const row = readDocument(document);
+    if (row) rows.push(row);
+    else unreadable.push(document);
+  }
+  await store.commit(() =>
+    rows.flatMap(row => merged(store, flagged(store, row))),
+  );
+  await store.setAside(unreadable, rows);
+}
+
+async function pullCollection(
+  {store, server, pace}: Round,
+  collection: Collection,
+  head: number,
+  onFilled: (count: number) => void,
+) {
+  const {cursor, reached} = store.checkpoint;
+  const size = Math.ceil(PAGE_SIZE * pace);
+  let {filled} = store.checkpoint;
+  let after = reached[collection];
+  let held: (ServerDocument & Position)[] = [];
+  let stored = 0;
+
+  async function storeHeld() {
+    const documents = held;
+    held = [];
+    if (!documents.length) return;
+    await takeIn(store, documents);
+    await store.saveCheckpoint({
+      reached: {...reached, [collection]: after},
+      filled,
+    });
+    stored += documents.length;
+  }
+
+  try {
+    for (;;) {
+      const page = await server.readPage({
+        collection,
+        cursor,
+        head,
+        after,
+        size,
+      });
+      const last = page.at(-1);
+      if (last) after = {seq: last.seq, id: last.id};
+      held.push(...page);
+      if (filled !== null && collection === 'entries') {
+        filled += page.filter(({data}) => !data.deleted).length;
+        onFilled(filled);
+      }
+      if (page.length < size) return;
+      if (held.length >= stored * COMMIT_GROWTH) await storeHeld();
+    }
+  } finally {
+    await storeHeld();
+  }
+}
+
+/** Brings the device up to `head`: rows first, and the cursor last. */
+export async function pull(round: Round, head: number) {
+  const {store, server, onFilling} = round;
+  const {filled} = store.checkpoint;
+  const total = filled === null ? 0 : await server.countEntries();
+  const report = (done: number) =>
+    onFilling({done: Math.min(done, total), total});
+
+  if (filled !== null) report(filled);
+  for (const collection of COLLECTIONS)
+    await pullCollection(round, collection, head, report);
+  await store.saveCheckpoint({cursor: head, reached: {}, filled: null});
+  if (filled !== null) onFilling(null);
+}

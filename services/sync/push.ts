@@ -1,0 +1,121 @@
+import {COLLECTIONS} from '@/domain/records';
+import {located, type Change, type Located, type Row} from '@/domain/rows';
+import {isSourceId} from '@/domain/sourceId';
+import {confirmed} from '@/domain/sync/changes';
+import {documentText, type ServerDocument} from '@/domain/sync/documents';
+import {isUndone} from '@/domain/sync/merge';
+import type {LocalStore} from '@/services/diary/localStore';
+
+import {takeIn} from './pull';
+import type {Round} from './round';
+
+const BATCH_RECORDS = 400;
+// In UTF-16 units of at most 3 bytes each. A request may be 10 MiB.
+const BATCH_LENGTH = 1_000_000;
+
+type Outgoing = Located & ServerDocument;
+
+/** A version goes up before what replaces it, and goes away after its restore. */
+function* pendingRows({unsynced: {pending}}: LocalStore) {
+  const last: Row[] = [];
+  for (const collection of COLLECTIONS)
+    for (const row of pending[collection].values()) {
+      if (collection === 'versions' && row.record.deleted) last.push(row);
+      else yield located(collection, row);
+    }
+  for (const row of last) yield located('versions', row);
+}
+
+function nextBatch({store, pace}: Round) {
+  const batch: Outgoing[] = [];
+  let length = 0;
+  for (const next of pendingRows(store)) {
+    const text = documentText(next.row);
+    batch.push({...next, data: JSON.parse(text)});
+    length += text.length;
+    if (batch.length >= BATCH_RECORDS * pace || length >= BATCH_LENGTH * pace)
+      break;
+  }
+  return batch;
+}
+
+function unchanged(store: LocalStore, sent: Located) {
+  const row = store.row(sent.collection, sent.id);
+  return row?.record === sent.row.record ? row : undefined;
+}
+
+/** A row that has changed since it was sent stays pending. */
+const settle = (
+  store: LocalStore,
+  batch: Outgoing[],
+  outcome: (row: Located) => Change,
+) =>
+  store.commit(() =>
+    batch.flatMap(sent => {
+      const row = unchanged(store, sent);
+      return row ? outcome(located(sent.collection, row)) : [];
+    }),
+  );
+
+const stuck = ({collection, row}: Located) =>
+  located(collection, {...row, syncState: 'error'});
+
+/** Halves a refused batch until the bad record is alone and refused again. */
+async function send(
+  round: Round,
+  batch: Outgoing[],
+  refusedBefore = false,
+): Promise<boolean> {
+  if (!batch.length) return true;
+  const {store, server} = round;
+  const {diaryId, cursor} = store.checkpoint;
+  if (await server.push({diaryId, seq: cursor + 1}, batch)) {
+    await settle(store, batch, confirmed);
+    await store.saveCheckpoint({cursor: cursor + 1});
+    return true;
+  }
+
+  const head = await server.readHead();
+  if (head?.seq !== cursor || head.diaryId !== diaryId || head.pendingDelete)
+    return false;
+  if (batch.length === 1 && refusedBefore) {
+    await settle(store, batch, stuck);
+    return true;
+  }
+  const half = Math.ceil(batch.length / 2);
+  return (
+    (await send(round, batch.slice(0, half), true)) &&
+    send(round, batch.slice(half), true)
+  );
+}
+
+/**
+ * Our own archive brings records under ids whose tombstones the device has
+ * dropped, so the server is asked whether they were deleted.
+ */
+async function withoutDeleted({store, server}: Round, batch: Outgoing[]) {
+  const doubtful = batch.filter(
+    ({id, row}) =>
+      (row.origin === 'import' || isUndone(row)) && !isSourceId(id),
+  );
+  for (const name of new Set(doubtful.map(each => each.collection))) {
+    const ids = doubtful.flatMap(each =>
+      each.collection === name ? each.id : [],
+    );
+    await takeIn(store, await server.readDocuments(name, ids));
+  }
+  return batch.filter(sent => unchanged(store, sent));
+}
+
+/** Sends all that is pending. False if the head moved, so that a pull is due. */
+export async function push(round: Round) {
+  const {store} = round;
+  for (let batch; (batch = nextBatch(round)).length;) {
+    // Words that this app cannot read could not be kept as a version.
+    const blind = batch.filter(row => store.isUnreadable(row));
+    if (blind.length) await settle(store, blind, stuck);
+    else if (!(await send(round, await withoutDeleted(round, batch))))
+      return false;
+  }
+  return true;
+}

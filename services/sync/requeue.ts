@@ -1,0 +1,41 @@
+import {COLLECTIONS, type Collection} from '@/domain/records';
+import {located, type Row} from '@/domain/rows';
+import {REWOUND} from '@/domain/sync/checkpoint';
+import {readDocument} from '@/domain/sync/documents';
+import type {LocalStore} from '@/services/diary/localStore';
+
+import {takeIn} from './pull';
+
+/** Gives what is stuck another chance: the app or the rules may be newer now. */
+export async function requeueStuck(store: LocalStore) {
+  await takeIn(store, store.unreadable().filter(readDocument));
+  await store.commit(() =>
+    COLLECTIONS.flatMap(collection =>
+      [...store.unsynced.error[collection].values()].map(row =>
+        located(collection, {...row, syncState: 'pending'}),
+      ),
+    ),
+  );
+}
+
+function requeued(collection: Collection, row: Row) {
+  const {record} = row;
+  return located(collection, {
+    ...row,
+    record: 'remotePath' in record ? {...record, remotePath: null} : record,
+    syncState: 'pending',
+    origin: row.imported ? 'import' : 'edit',
+  });
+}
+
+/** Makes the device's whole diary new to the server, whose copy was removed. */
+export async function requeueAll(store: LocalStore) {
+  await store.commit(() =>
+    COLLECTIONS.flatMap(collection =>
+      store.rows(collection).map(row => requeued(collection, row)),
+    ),
+  );
+  await store.setAside([], store.unreadable());
+  // Last, so that after a crash the diarist is simply asked again.
+  await store.saveCheckpoint({...REWOUND, diaryId: null});
+}

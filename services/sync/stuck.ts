@@ -1,0 +1,39 @@
+import {COLLECTIONS} from '@/domain/records';
+import {faultyField, type ServerDocument} from '@/domain/sync/documents';
+import type {LocalStore} from '@/services/diary/localStore';
+
+export type StuckRecord = ServerDocument & {
+  /** `held` is a change here to a record that is unreadable on the server. */
+  cause: 'refused' | 'unreadable' | 'held';
+};
+
+export function stuckRecords(store: LocalStore) {
+  const {error} = store.unsynced;
+  const stuck: StuckRecord[] = [];
+  for (const collection of COLLECTIONS)
+    error[collection].forEach(({record}, id) => {
+      const held = store.isUnreadable({collection, id});
+      stuck.push({
+        collection,
+        id,
+        data: record,
+        cause: held ? 'held' : 'refused',
+      });
+    });
+  for (const document of store.unreadable())
+    if (!error[document.collection].has(document.id))
+      stuck.push({...document, cause: 'unreadable'});
+  return stuck;
+}
+
+/** What went wrong and what to do, for the diarist. */
+export function explainStuck(stuck: StuckRecord) {
+  if (stuck.cause === 'unreadable')
+    return 'This version of Inkmile cannot read it. It is safe in your backup. Update the app to see it.';
+  if (stuck.cause === 'held')
+    return 'This version of Inkmile cannot read the backed-up copy, so your change stays on this device. Update the app to sync it.';
+  const field = faultyField(stuck);
+  return field
+    ? `The server refused it, because “${field}” is not valid. It is safe on this device. Correct it and save again.`
+    : 'The server refused it. It is safe on this device. Try Sync now, or update the app.';
+}
