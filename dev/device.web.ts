@@ -3,10 +3,12 @@ import {notify} from '@/store/noticeStore';
 
 import DateTimeInput from './browser/DateTimeInput';
 import {deviceLock} from './browser/deviceLock';
+import {files} from './browser/files';
 import {reminder} from './browser/reminder';
 import {storage} from './browser/storage';
 import {tracker} from './browser/tracker';
 import {mapLibre} from './map/mapLibre';
+import {inspectVideo} from './media/inspectVideo';
 
 /** Stand-ins for what a phone provides and a browser cannot. */
 export const device = {
@@ -15,6 +17,8 @@ export const device = {
   tracker,
   deviceLock,
   map: mapLibre,
+  files,
+  inspectVideo,
   DateTimeInput,
   openSystemSettings: () =>
     notify({

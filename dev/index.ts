@@ -5,10 +5,12 @@ import {createBackend} from '@/services/backend/backend';
 
 import {device} from './device';
 import {connectEmulators} from './emulators';
+import {chooseMediaStore} from './media/mediaStore';
 import {fillSampleDiary} from './sample/fillSampleDiary';
 import {chooseTestLogin} from './testLogins';
 
-registerRootComponent(
-  createApp({...device, ...createBackend(connectEmulators(), chooseTestLogin)}),
-);
+const backend = createBackend(connectEmulators(), chooseTestLogin);
+const mediaStore = chooseMediaStore(backend.call, device.files);
+
+registerRootComponent(createApp({...device, ...backend, mediaStore}));
 fillSampleDiary();

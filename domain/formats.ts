@@ -48,6 +48,7 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
     }),
     monthAndYear: calendar({month: 'long', year: 'numeric'}),
     month: calendar({month: 'short'}),
+    longMonth: calendar({month: 'long'}),
     weekdayLetter: calendar({weekday: 'narrow'}),
     count: (amount: number, one: string, many = `${one}s`) =>
       `${number(amount)} ${amount === 1 ? one : many}`,

@@ -2,8 +2,11 @@ import type {ComponentType, ReactElement} from 'react';
 
 import type {AuthService} from './auth/auth';
 import type {CallFunction} from './backend/call';
+import type {Files} from './files/files';
 import type {DeviceLock} from './lock/deviceLock';
 import type {MapService} from './map/mapView';
+import type {InspectVideo} from './media/jpeg';
+import type {MediaStore} from './media/mediaStore';
 import type {ReminderService} from './reminder/reminder';
 import type {KeyValueStore} from './storage/keys';
 import type {SyncServer} from './sync/server';
@@ -26,6 +29,9 @@ export type Services = {
   storage: KeyValueStore;
   auth: AuthService;
   call: CallFunction;
+  files: Files;
+  mediaStore: MediaStore;
+  inspectVideo: InspectVideo;
   syncServer(uid: string): SyncServer;
   map: MapService;
   deviceLock: DeviceLock;

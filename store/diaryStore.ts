@@ -109,7 +109,10 @@ function follow(store: LocalStore, changes: Committed[]) {
 }
 
 /** Records gone and added; null if at most their sync state changed. */
-function difference<C extends Collection>(changes: Committed[], collection: C) {
+export function difference<C extends Collection>(
+  changes: Committed[],
+  collection: C,
+) {
   const gone: Records[C][] = [];
   const added: Records[C][] = [];
   for (const change of changes) {

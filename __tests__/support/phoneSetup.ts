@@ -31,3 +31,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(400, 100),
   };
 });
+jest.mock('expo-video', () => require('./fakeVideo'));

@@ -2,6 +2,7 @@ import DateTimeInput from '@/services/phone/DateTimeInput';
 
 import {UID} from './entries';
 import {createFakeMap} from './fakeMap';
+import {createFakeMedia} from './fakeMedia';
 import {createFakeReminder} from './fakeReminder';
 import {createFakeTracker} from './fakeTracker';
 import {createMemoryStorage} from './memoryStorage';
@@ -26,6 +27,7 @@ export const createTestServices = (overrides = {}) => ({
   },
   syncServer: createOfflineServer,
   map: createFakeMap(),
+  ...createFakeMedia(),
   DateTimeInput,
   openSystemSettings: jest.fn(),
   applyTheme: jest.fn(),

@@ -2,6 +2,7 @@ import {Stack} from 'expo-router';
 
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
 import {useOpenRecording} from '@/hooks/useOpenRecording';
+import {usePlaceNaming} from '@/hooks/usePlaceNaming';
 import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
 import {useSync} from '@/hooks/useSync';
 import {useDiaryStore} from '@/store/diaryStore';
@@ -11,6 +12,7 @@ export const unstable_settings = {anchor: '(tabs)'};
 export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
   useSync();
+  usePlaceNaming();
   useRecoveredDrafts();
   useOpenRecording();
 

@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 
 import FieldError from '@/components/common/FieldError';
-import TextField from '@/components/common/TextField';
+import NameOffer from '@/components/places/NameOffer';
+import PlaceField from '@/components/places/PlaceField';
 import KindFields from '@/components/walks/KindFields';
 import KindSwitch from '@/components/walks/KindSwitch';
+import PinField from '@/components/walks/PinField';
 import type {Draft, DraftErrors} from '@/domain/draft';
-import {placeLabel} from '@/domain/entry';
-import {changeEntry} from '@/store/draftStore';
 
 import FeelingField from './FeelingField';
 import WhenField from './WhenField';
@@ -20,20 +20,15 @@ export default function EntryForm({draft, errors, saving}: Props) {
   return (
     // What was changed during a save would not be in it.
     <View className={`gap-3 ${saving ? 'pointer-events-none' : ''}`}>
+      <PinField entry={entry} />
       <KindSwitch id={id} kind={entry.kind} />
       <View className="flex-row flex-wrap gap-2">
         <View className="grow-[99] basis-44">
-          <TextField
-            icon="map-marker-outline"
-            label="Place name"
-            placeholder={placeLabel(entry)}
-            value={entry.placeName ?? ''}
-            readOnly={saving}
-            onChangeText={text => changeEntry(id, {placeName: text || null})}
-          />
+          <PlaceField entry={entry} readOnly={saving} />
         </View>
         <WhenField draft={draft} />
       </View>
+      <NameOffer entry={entry} />
       <FieldError message={errors.placeName} />
       <KindFields draft={draft} />
       <FieldError message={errors.when} />

@@ -3,3 +3,11 @@ import {initializeApp} from 'firebase-admin/app';
 initializeApp();
 
 export {openAccount} from './account/openAccount';
+export {
+  deleteAccount,
+  deletionStatus,
+  resumeDeletion,
+  sweepDeletions,
+} from './account/deletion';
+export {removeDormantDiaries} from './account/dormancy';
+export * from './media/mediaFunctions';

@@ -1,5 +1,6 @@
 import type {Draft} from '@/domain/draft';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
+import {createTurns} from '@/services/turns';
 
 /**
  * Writes each draft as it changes, with no timer that a kill could outrun.
@@ -8,7 +9,7 @@ import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 export function createDraftStorage(storage: KeyValueStore, uid: string) {
   const prefix = accountKey(uid, 'drafts/');
   const waiting = new Map<string, Draft | null>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const inTurn = createTurns();
   let closed = false;
 
   async function flush(id: string) {
@@ -32,13 +33,11 @@ export function createDraftStorage(storage: KeyValueStore, uid: string) {
     },
     write(id: string, draft: Draft | null) {
       if (!closed) waiting.set(id, draft);
-      const turn = queue.then(() => flush(id));
-      queue = turn.catch(() => {});
-      return turn;
+      return inTurn(() => flush(id));
     },
     async close() {
       closed = true;
-      await queue;
+      await inTurn(() => {});
     },
   };
 }

@@ -6,6 +6,8 @@ import type {Services} from '@/services/services';
 
 import DateTimeInput from './DateTimeInput';
 import {deviceLock} from './deviceLock';
+import {files} from './files';
+import {inspectVideo} from './inspectVideo';
 import {createMapbox} from './mapbox';
 import {reminder} from './reminder';
 import {tracker} from './tracker';
@@ -18,6 +20,8 @@ export const createDeviceServices = ({mapboxToken}: {mapboxToken: string}) =>
     tracker,
     deviceLock,
     map: createMapbox(mapboxToken),
+    files,
+    inspectVideo,
     DateTimeInput,
     openSystemSettings: () => void Linking.openSettings(),
     applyTheme: theme =>

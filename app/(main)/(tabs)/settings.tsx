@@ -1,6 +1,10 @@
+import AccountBanner from '@/components/account/AccountBanner';
+import PrivacyRow from '@/components/account/PrivacyRow';
 import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
+import Section from '@/components/common/Section';
 import Wordmark from '@/components/common/Wordmark';
+import PlaceCredit from '@/components/places/PlaceCredit';
 import AccountSection from '@/components/settings/AccountSection';
 import ThemeSection from '@/components/settings/ThemeSection';
 
@@ -9,8 +13,13 @@ export default function SettingsRoute() {
     <SafeArea top className="flex-1 bg-wash">
       <ScrollBody aboveBar>
         <Wordmark />
+        <AccountBanner />
         <ThemeSection />
+        <Section label="Diary">
+          <PrivacyRow />
+        </Section>
         <AccountSection />
+        <PlaceCredit />
       </ScrollBody>
     </SafeArea>
   );
