@@ -1,9 +1,37 @@
-import Button from '@/components/common/Button';
-import {showEditor} from '@/services/navigation';
-import {draftNewEntry} from '@/store/draftStore';
+import {View} from 'react-native';
+
+import EntriesMap from '@/components/map/EntriesMap';
+import LocateButton from '@/components/map/LocateButton';
+import MapControls from '@/components/map/MapControls';
+import MapNotices from '@/components/map/MapNotices';
+import {useDraftPin} from '@/hooks/useDraftPin';
+import {useLiveRoute} from '@/hooks/useLiveRoute';
+import {useMapCamera} from '@/hooks/useMapCamera';
+import {useTimeline} from '@/hooks/useTimeline';
+import {rememberRegion} from '@/store/mapStore';
 
 export default function MapRoute() {
+  const entries = useTimeline();
+  const {target, showsPosition} = useMapCamera();
+  const {pin, writeAt} = useDraftPin();
+  const track = useLiveRoute();
+
   return (
-    <Button label="Write here" onPress={() => showEditor(draftNewEntry({}))} />
+    <View className="flex-1 bg-field">
+      {target && (
+        <EntriesMap
+          entries={entries}
+          framing={target}
+          raised={pin}
+          track={track}
+          showsPosition={showsPosition}
+          controls={<MapControls onWrite={writeAt} />}
+          previewControls={<LocateButton />}
+          onLongPress={writeAt}
+          onRegionChange={rememberRegion}
+        />
+      )}
+      <MapNotices />
+    </View>
   );
 }

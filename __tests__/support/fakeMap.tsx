@@ -1,0 +1,7 @@
+import {View} from 'react-native';
+
+/** Draws nothing, and shows its props on the view that has the map's label. */
+export const createFakeMap = () => ({
+  View: props => <View aria-label={props.label} {...props} />,
+  clearData: jest.fn(async () => {}),
+});

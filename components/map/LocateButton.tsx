@@ -1,0 +1,16 @@
+import IconButton from '@/components/common/IconButton';
+import {useBusy} from '@/hooks/useBusy';
+import {showMyLocation} from '@/store/mapStore';
+
+export default function LocateButton() {
+  const [busy, locate] = useBusy(showMyLocation);
+  return (
+    <IconButton
+      floating
+      icon={busy ? 'crosshairs' : 'crosshairs-gps'}
+      tone={busy ? 'accent' : 'ink'}
+      label="My location"
+      onPress={locate}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {router} from 'expo-router';
+import {View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import IconButton from '@/components/common/IconButton';
+import RecordButton from '@/components/walks/RecordButton';
+import {SHADOWS} from '@/constants/theme';
+import type {Point} from '@/domain/records';
+import {useBusy} from '@/hooks/useBusy';
+import {hereOrMapCentre} from '@/store/mapStore';
+
+import LocateButton from './LocateButton';
+
+export default function MapControls({onWrite}: {onWrite(at: Point): void}) {
+  const [locating, write] = useBusy(async () =>
+    onWrite(await hereOrMapCentre()),
+  );
+  return (
+    <>
+      <IconButton
+        floating
+        icon="earth"
+        label="Atlas"
+        onPress={() => router.push('/atlas')}
+      />
+      <RecordButton />
+      <LocateButton />
+      <View className="rounded-full" style={SHADOWS.floating}>
+        <Button
+          label="Write here"
+          icon="pencil-outline"
+          busy={locating}
+          onPress={write}
+          className="min-h-12"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import {View} from 'react-native';
+
+import AccountBanner from '@/components/account/AccountBanner';
+import Banner from '@/components/common/Banner';
+import SafeArea from '@/components/common/SafeArea';
+import PlaceSearch from '@/components/places/PlaceSearch';
+import SyncBanners from '@/components/sync/SyncBanners';
+import RecordingBar from '@/components/walks/RecordingBar';
+import {services} from '@/services/services';
+import {useDiaryStore} from '@/store/diaryStore';
+import {dismissDenial, useMapStore} from '@/store/mapStore';
+import {selectAwaitingDiary, useSyncStore} from '@/store/syncStore';
+
+function DeniedBanner() {
+  const shown = useMapStore(
+    state => state.access === 'denied' && !state.denialDismissed,
+  );
+  return shown ? (
+    <Banner
+      icon="crosshairs-off"
+      message="Location is off."
+      action={{label: 'Open settings', onPress: services().openSystemSettings}}
+      onDismiss={dismissDenial}
+    />
+  ) : null;
+}
+
+function DiaryState() {
+  const loading = useDiaryStore(state => state.status === 'loading');
+  const isEmpty = useDiaryStore(
+    ({entries, diary}) => !entries.length && !diary?.store.damagedPages.length,
+  );
+  const awaited = useSyncStore(selectAwaitingDiary);
+  if (loading)
+    return <Banner icon="book-open-outline" message="Opening your diary…" />;
+  return isEmpty && !awaited ? (
+    <Banner
+      icon="gesture-tap-hold"
+      message="Long-press the map to leave your first entry."
+    />
+  ) : null;
+}
+
+/** The column at the top of the Map. */
+export default function MapNotices() {
+  return (
+    <SafeArea top pointerEvents="box-none" className="absolute inset-0">
+      <View pointerEvents="box-none" className="shrink gap-2 p-4 pt-3">
+        <PlaceSearch />
+        <AccountBanner />
+        <RecordingBar />
+        <SyncBanners />
+        <DeniedBanner />
+        <DiaryState />
+      </View>
+    </SafeArea>
+  );
+}

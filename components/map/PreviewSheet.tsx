@@ -1,0 +1,126 @@
+import BottomSheet, {
+  BottomSheetView,
+  useBottomSheet,
+  useBottomSheetScrollableCreator,
+} from '@gorhom/bottom-sheet';
+import {useFocusEffect} from 'expo-router';
+import {useCallback, type ReactNode} from 'react';
+import {BackHandler, Platform, Text, View} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import IconButton from '@/components/common/IconButton';
+import Tap from '@/components/common/Tap';
+import EntryCard from '@/components/entry/EntryCard';
+import EntryList from '@/components/timeline/EntryList';
+import {SHADOWS} from '@/constants/theme';
+import type {Timeline} from '@/domain/timeline';
+import {formats} from '@/services/formats';
+
+const LIST_HEIGHT = ['60%'];
+
+// The library's own ground and handle announce themselves as sliders.
+function Ground() {
+  return (
+    <View
+      className="absolute inset-0 rounded-t-sheet bg-wash"
+      style={SHADOWS.floating}
+    />
+  );
+}
+
+function Handle() {
+  const {close} = useBottomSheet();
+  return (
+    <Tap
+      aria-label="Close preview"
+      onPress={() => close()}
+      className="-mb-5 items-center pt-2.5"
+    >
+      <View className="h-1 w-10 rounded-full bg-soft opacity-50" />
+    </Tap>
+  );
+}
+
+function ClusterList({entries}: {entries: Timeline}) {
+  const {close} = useBottomSheet();
+  return (
+    <>
+      <View className="flex-row items-center pl-4 pr-2">
+        <Text role="heading" className="flex-1 text-body font-bold text-ink">
+          {formats.entries(entries.length)} here
+        </Text>
+        <IconButton
+          icon="close"
+          label="Close"
+          tone="soft"
+          onPress={() => close()}
+        />
+      </View>
+      <EntryList
+        aboveBar
+        entries={entries}
+        subject={entries[0].id}
+        renderScrollComponent={useBottomSheetScrollableCreator()}
+      />
+    </>
+  );
+}
+
+type Props = {
+  entries: Timeline;
+  onClose(): void;
+  /** Laid over what the sheet leaves of the map. */
+  children?: ReactNode;
+};
+
+/** One entry's card, or a list of those that share a spot. */
+export default function PreviewSheet({entries, onClose, children}: Props) {
+  const top = useSharedValue(0);
+  const above = useAnimatedStyle(() => ({height: top.value}));
+  const isOne = entries.length === 1;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => back.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <>
+      <View className="absolute inset-0" pointerEvents="box-none">
+        <Animated.View style={above} pointerEvents="box-none">
+          {children}
+        </Animated.View>
+      </View>
+      <BottomSheet
+        key={String(isOne)}
+        accessible={false}
+        enablePanDownToClose
+        enableDynamicSizing={isOne}
+        snapPoints={isOne ? undefined : LIST_HEIGHT}
+        animatedPosition={top}
+        backgroundComponent={Ground}
+        handleComponent={Handle}
+        onClose={onClose}
+      >
+        {isOne ? (
+          <BottomSheetView>
+            <View className="px-4 pb-4">
+              <EntryCard entry={entries[0]} />
+            </View>
+          </BottomSheetView>
+        ) : (
+          <ClusterList entries={entries} />
+        )}
+      </BottomSheet>
+    </>
+  );
+}

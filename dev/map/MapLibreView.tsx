@@ -1,0 +1,69 @@
+import {Marker, type Map as MapLibre} from 'maplibre-gl';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import type {Region} from '@/domain/map/camera';
+import type {MapViewProps} from '@/services/map/mapView';
+
+import {borrowMap, imagesLoaded} from './engine';
+import {listenTo} from './gestures';
+import {createStyleWriter} from './styleWriter';
+
+type Running = {map: MapLibre; style: ReturnType<typeof createStyleWriter>};
+
+const cameraAt = ({lat, lng, zoom}: Region) => ({center: {lat, lng}, zoom});
+
+function followDevice(map: MapLibre) {
+  const element = document.createElement('div');
+  const marker = new Marker({element, className: 'device-position'});
+  element.ariaHidden = 'true';
+  const watch = navigator.geolocation.watchPosition(({coords}) =>
+    marker.setLngLat([coords.longitude, coords.latitude]).addTo(map),
+  );
+  return () => {
+    navigator.geolocation.clearWatch(watch);
+    marker.remove();
+  };
+}
+
+export default function MapLibreView(props: MapViewProps) {
+  const {label, scheme, sources, region, interactive, showsPosition} = props;
+  const host = useRef<HTMLDivElement>(null);
+  const latest = useEffectEvent(() => props);
+  const [hasImages, setHasImages] = useState(false);
+  const [running, setRunning] = useState<Running>();
+
+  useEffect(() => void imagesLoaded.then(() => setHasImages(true)), []);
+
+  useEffect(() => {
+    if (!hasImages || !host.current) return;
+    const {map, giveBack} = borrowMap(host.current, interactive);
+    map.jumpTo(cameraAt(latest().region));
+    Object.assign(map.getCanvas(), {role: 'img', ariaLabel: label});
+    const stopListening = listenTo(map, () => latest());
+    const style = createStyleWriter(map);
+    setRunning({map, style});
+    return () => {
+      stopListening();
+      giveBack();
+      style.close();
+    };
+  }, [hasImages, interactive, label]);
+
+  useEffect(
+    () => running?.style.write(scheme, sources),
+    [running, scheme, sources],
+  );
+
+  const moveTo = useEffectEvent((to: Region) => {
+    if (props.moveMs)
+      running?.map.flyTo({...cameraAt(to), duration: props.moveMs});
+    else running?.map.jumpTo(cameraAt(to));
+  });
+  useEffect(() => moveTo(region), [region]);
+
+  useEffect(() => {
+    if (running && showsPosition) return followDevice(running.map);
+  }, [running, showsPosition]);
+
+  return <div ref={host} />;
+}

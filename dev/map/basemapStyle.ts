@@ -1,0 +1,118 @@
+import type {
+  LayerSpecification,
+  StyleSpecification,
+  SymbolLayerSpecification,
+} from 'maplibre-gl';
+
+import {PALETTES, type Scheme} from '@/constants/theme';
+
+import {TILE_SETS} from './tileSets';
+
+const COLORS = {
+  light: {land: '#F1F2EF', water: '#C5DCE5', town: '#E2E1DA', line: '#B9C0C4'},
+  dark: {land: '#171E21', water: '#0A2630', town: '#262F33', line: '#425057'},
+};
+
+const CREDITS = {land: 'Natural Earth', names: 'GeoNames'};
+
+const from = (source: keyof typeof TILE_SETS, layer: string, id = layer) => ({
+  id,
+  source,
+  'source-layer': layer,
+});
+
+function groundLayers(scheme: Scheme): LayerSpecification[] {
+  const {land, water, town, line} = COLORS[scheme];
+  return [
+    {id: 'sea', type: 'background', paint: {'background-color': water}},
+    {...from('land', 'land'), type: 'fill', paint: {'fill-color': land}},
+    {
+      ...from('names', 'towns', 'built-up'),
+      type: 'circle',
+      minzoom: 6,
+      maxzoom: 13,
+      paint: {
+        'circle-color': town,
+        'circle-blur': 0.8,
+        'circle-opacity': ['interpolate', ['linear'], ['zoom'], 11, 0.8, 13, 0],
+        'circle-radius': [
+          'interpolate',
+          ['exponential', 2],
+          ['zoom'],
+          6,
+          ['get', 'km'],
+          13,
+          ['*', ['get', 'km'], 2 ** 7],
+        ],
+      },
+    },
+    {...from('land', 'lakes'), type: 'fill', paint: {'fill-color': water}},
+    {
+      ...from('land', 'rivers'),
+      type: 'line',
+      minzoom: 3,
+      maxzoom: 9,
+      paint: {'line-color': water, 'line-width': 1.2},
+    },
+    {
+      ...from('land', 'states'),
+      type: 'line',
+      minzoom: 2.5,
+      maxzoom: 9,
+      paint: {'line-color': line, 'line-opacity': 0.45},
+    },
+    {...from('land', 'borders'), type: 'line', paint: {'line-color': line}},
+  ];
+}
+
+function nameLayers(scheme: Scheme): LayerSpecification[] {
+  const paint: SymbolLayerSpecification['paint'] = {
+    'text-color': PALETTES[scheme].soft,
+    'text-halo-color': COLORS[scheme].land,
+    'text-halo-width': 1.2,
+  };
+  const layout: SymbolLayerSpecification['layout'] = {
+    'text-field': ['get', 'name'],
+    'text-font': ['Roboto'],
+    'text-padding': 10,
+  };
+  return [
+    {
+      ...from('names', 'towns'),
+      type: 'symbol',
+      filter: ['>=', ['zoom'], ['get', 'minzoom']],
+      layout: {...layout, 'text-size': ['get', 'size']},
+      paint,
+    },
+    {
+      ...from('names', 'countries'),
+      type: 'symbol',
+      maxzoom: 6,
+      layout: {
+        ...layout,
+        'text-size': 10.5,
+        'text-transform': 'uppercase',
+        'text-letter-spacing': 0.14,
+        'text-max-width': 7,
+      },
+      paint,
+    },
+  ];
+}
+
+/** It names no glyphs, so labels are drawn with the computer's own fonts. */
+export const basemapStyle = (scheme: Scheme): StyleSpecification => ({
+  version: 8,
+  sources: Object.fromEntries(
+    Object.entries(TILE_SETS).map(([set, maxzoom]) => [
+      set,
+      {
+        type: 'vector',
+        tiles: [`basemap://${set}/{z}/{x}/{y}`],
+        maxzoom,
+        attribution: CREDITS[set as keyof typeof CREDITS],
+      },
+    ]),
+  ),
+  layers: [...groundLayers(scheme), ...nameLayers(scheme)],
+});

@@ -1,0 +1,22 @@
+div.maplibregl-map {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+}
+
+.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  margin-right: 4px;
+  background: none;
+  color: var(--soft);
+  font: 9px/16px system-ui;
+}
+
+.device-position {
+  width: 20px;
+  height: 20px;
+  border: 3px solid white;
+  border-radius: 50%;
+  background: var(--accent);
+  box-shadow: 0 0 0 8px color-mix(in srgb, var(--accent) 20%, transparent);
+  pointer-events: none;
+}

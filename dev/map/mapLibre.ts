@@ -1,0 +1,7 @@
+import type {MapService} from '@/services/map/mapView';
+
+import {clearData} from './engine';
+import MapLibreView from './MapLibreView';
+
+/** Stands in for Mapbox, whose browser library needs an account. */
+export const mapLibre: MapService = {View: MapLibreView, clearData};

@@ -1,0 +1,72 @@
+import type {
+  CircleLayerSpecification,
+  GeoJSONSourceSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type {ComponentType} from 'react';
+
+import type {Scheme} from '@/constants/theme';
+import type {Region} from '@/domain/map/camera';
+import type {Point} from '@/domain/records';
+
+export type MapLayer =
+  | Omit<CircleLayerSpecification, 'source'>
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<SymbolLayerSpecification, 'source'>;
+
+export type MapSource = {
+  id: string;
+  geojson: string;
+  options?: Pick<
+    GeoJSONSourceSpecification,
+    | 'cluster'
+    | 'clusterRadius'
+    | 'clusterMaxZoom'
+    | 'clusterProperties'
+    | 'maxzoom'
+  >;
+  /** Bottom first. */
+  layers: MapLayer[];
+  tappable?: boolean;
+};
+
+/** A tap on the topmost tappable source that has something under the finger. */
+export type SourceTap = {
+  point: Point;
+  features: GeoJSON.Feature[];
+  /** The zoom at which a cluster falls apart. */
+  splitZoomOf(cluster: GeoJSON.Feature): Promise<number>;
+  membersOf(cluster: GeoJSON.Feature): Promise<GeoJSON.Feature[]>;
+};
+
+export type MapViewProps = {
+  label: string;
+  scheme: Scheme;
+  /** Bottom first. */
+  sources: MapSource[];
+  /** The camera starts here, and moves whenever this is another object. */
+  region: Region;
+  moveMs: number;
+  interactive: boolean;
+  /** Draws the device's position. Only once that is permitted. */
+  showsPosition?: boolean;
+  /** A tap that no source took. */
+  onPress?(point: Point): void;
+  onSourceTap?(tap: SourceTap): void;
+  onLongPress?(point: Point): void;
+  /** May be called for every frame of a move. */
+  onMove?(region: Region): void;
+};
+
+export type MapService = {
+  View: ComponentType<MapViewProps>;
+  /** Removes all that the engine keeps on the device. */
+  clearData(): Promise<void>;
+};
+
+/** The side of the square around a finger in which a feature counts as tapped. */
+export const TAP_BOX = 16;
+
+/** Long enough to drop frames if it were parsed on the main thread. */
+export const isBulky = (geojson: string) => geojson.length > 50_000;

@@ -1,0 +1,29 @@
+import * as Location from 'expo-location';
+
+import type {Point} from '@/domain/records';
+import {withTimeout} from '@/services/backend/timeout';
+import {systemTrip} from '@/services/lock/systemTrip';
+
+export type LocationAccess = `${Location.PermissionStatus}`;
+
+const RECENT = {maxAge: 30_000, requiredAccuracy: 100};
+
+export const readLocationAccess = async (): Promise<LocationAccess> =>
+  (await Location.getForegroundPermissionsAsync()).status;
+
+export const askLocationAccess = async (): Promise<LocationAccess> =>
+  (await systemTrip(() => Location.requestForegroundPermissionsAsync())).status;
+
+async function takeFix(): Promise<Point> {
+  const {coords} =
+    (await Location.getLastKnownPositionAsync(RECENT)) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    }));
+  return {lat: coords.latitude, lng: coords.longitude};
+}
+
+/** Null if location is switched off, or no fix comes in time. */
+export const findPosition = (withinMs: number) =>
+  withTimeout(takeFix(), withinMs).catch(() => null);

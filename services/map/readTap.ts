@@ -1,0 +1,27 @@
+import {metresBetween} from '@/domain/geo';
+import {pointAt, regionToSplit, type Region} from '@/domain/map/camera';
+
+import type {SourceTap} from './mapView';
+
+const idOf = (feature: GeoJSON.Feature): string[] =>
+  feature.properties?.id ? [feature.properties.id] : [];
+
+/** What a tap asks for: a closer look at a cluster, or these entries. */
+export async function readTap(
+  tap: SourceTap,
+): Promise<{region: Region} | {ids: string[]}> {
+  const pointOf = ({geometry}: GeoJSON.Feature) =>
+    geometry.type === 'Point' ? pointAt(geometry.coordinates) : tap.point;
+  const distance = (feature: GeoJSON.Feature) =>
+    metresBetween(pointOf(feature), tap.point);
+  const nearest = tap.features.reduce((best, feature) =>
+    distance(feature) < distance(best) ? feature : best,
+  );
+  if (!nearest.properties?.cluster) return {ids: idOf(nearest)};
+
+  const splitZoom = await tap.splitZoomOf(nearest);
+  const region = regionToSplit(pointOf(nearest), splitZoom);
+  return region
+    ? {region}
+    : {ids: (await tap.membersOf(nearest)).flatMap(idOf)};
+}

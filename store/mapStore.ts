@@ -1,0 +1,122 @@
+import {
+  atZoom,
+  RegionSchema,
+  WORLD,
+  ZOOM,
+  type Region,
+} from '@/domain/map/camera';
+import type {Point} from '@/domain/records';
+import {
+  askLocationAccess,
+  findPosition,
+  readLocationAccess,
+  type LocationAccess,
+} from '@/services/map/position';
+import {accountKey} from '@/services/storage/keys';
+import {readValue, writeValue} from '@/services/storage/storedValue';
+
+import {createAccountStore} from './createAccountStore';
+import {notify, reportFailure} from './noticeStore';
+import {currentUid} from './sessionStore';
+
+type MapState = {
+  /** Where the Map tab was last sent. Null until the stored region is read. */
+  target: Region | null;
+  /** Where it has come to rest. */
+  viewed: Region;
+  access: LocationAccess;
+  /** The diarist has put away the banner about denied location. */
+  denialDismissed: boolean;
+};
+
+export const useMapStore = createAccountStore<MapState>(() => ({
+  target: null,
+  viewed: WORLD,
+  access: 'undetermined',
+  denialDismissed: false,
+}));
+
+/** Writing must not wait long for a fix. */
+const WRITING_PATIENCE_MS = 3000;
+const LOOKING_PATIENCE_MS = 12_000;
+
+const regionKey = () => accountKey(currentUid(), 'region');
+
+export const lastRegion = () => useMapStore.getState().viewed;
+
+export function flyTo(point: Point, zoom: number = ZOOM.district) {
+  const target = atZoom(point, zoom);
+  useMapStore.setState({target, viewed: target});
+}
+
+async function restoreRegion() {
+  // The world will do in place of a region that cannot be read.
+  const stored = await readValue(regionKey(), RegionSchema).catch(() => null);
+  const region = stored ?? WORLD;
+  if (!useMapStore.getState().target)
+    useMapStore.setState({target: region, viewed: region});
+}
+
+export function rememberRegion(viewed: Region) {
+  if (!useMapStore.getState().target) return;
+  useMapStore.setState({viewed});
+  writeValue(regionKey(), viewed).catch(
+    reportFailure('Your place on the map is not being kept.'),
+  );
+}
+
+async function learnAccess(learn: () => Promise<LocationAccess>) {
+  const access = await learn().catch(() => 'undetermined' as const);
+  useMapStore.setState({access});
+  return access === 'granted';
+}
+
+/** Whether location is permitted, without asking for it. */
+export const checkLocationAccess = () => learnAccess(readLocationAccess);
+
+/** Asks for permission if need be. Null if it is refused or there is no fix. */
+async function locate(withinMs: number) {
+  const permitted =
+    (await checkLocationAccess()) || (await learnAccess(askLocationAccess));
+  return permitted ? findPosition(withinMs) : null;
+}
+
+const flyToDevice = (here: Point) =>
+  flyTo(here, Math.max(lastRegion().zoom, ZOOM.district));
+
+/** On the last region. With none, on the device if that needs no asking. */
+export async function openMap() {
+  await restoreRegion();
+  if (lastRegion() !== WORLD || !(await checkLocationAccess())) return;
+  const here = await findPosition(WRITING_PATIENCE_MS);
+  if (here && useMapStore.getState().target === WORLD) flyToDevice(here);
+}
+
+export const dismissDenial = () =>
+  useMapStore.setState({denialDismissed: true});
+
+export async function showMyLocation() {
+  useMapStore.setState({denialDismissed: false});
+  const here = await locate(LOOKING_PATIENCE_MS);
+  if (here) flyToDevice(here);
+  else if (useMapStore.getState().access !== 'denied')
+    notify({
+      message: 'Your position was not found. Check that location is on.',
+    });
+}
+
+/** Where a new entry goes when the diarist has pointed at nothing. */
+export async function hereOrMapCentre(): Promise<Point> {
+  const [here] = await Promise.all([
+    locate(WRITING_PATIENCE_MS),
+    restoreRegion(),
+  ]);
+  if (here) flyToDevice(here);
+  else if (useMapStore.getState().access === 'granted')
+    notify({
+      message:
+        "Your position was not found, so the pin is at the map's centre.",
+    });
+  const {lat, lng} = lastRegion();
+  return {lat, lng};
+}
