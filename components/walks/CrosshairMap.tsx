@@ -1,0 +1,67 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import Icon from '@/components/common/Icon';
+import IconButton from '@/components/common/IconButton';
+import SafeArea from '@/components/common/SafeArea';
+import MapCanvas from '@/components/map/MapCanvas';
+import {SHADOWS} from '@/constants/theme';
+import type {Crosshair} from '@/hooks/useCrosshair';
+
+const ARROWS = [
+  {icon: 'chevron-left', way: 'west', step: [-1, 0]},
+  {icon: 'chevron-up', way: 'north', step: [0, -1]},
+  {icon: 'chevron-down', way: 'south', step: [0, 1]},
+  {icon: 'chevron-right', way: 'east', step: [1, 0]},
+] as const;
+
+type Props = Omit<
+  ComponentProps<typeof MapCanvas>,
+  'framing' | 'onRegionChange'
+> & {
+  crosshair: Crosshair;
+  /** Floats at the top of the map. */
+  overlay?: ReactNode;
+  /** The panel below the map. */
+  children: ReactNode;
+};
+
+/** A map for choosing points, which can be worked with buttons alone. */
+export default function CrosshairMap({
+  crosshair,
+  overlay,
+  children,
+  ...map
+}: Props) {
+  return (
+    <>
+      <View className="flex-1">
+        <MapCanvas
+          {...map}
+          framing={crosshair.framing}
+          onRegionChange={crosshair.follow}
+        />
+        <View className="pointer-events-none absolute inset-0 items-center justify-center">
+          <Icon name="crosshairs" size={40} />
+        </View>
+        <View
+          className="absolute bottom-11 right-4 flex-row rounded-full bg-raised"
+          style={SHADOWS.floating}
+        >
+          {ARROWS.map(({icon, way, step: [east, south]}) => (
+            <IconButton
+              key={way}
+              icon={icon}
+              label={`Move ${way}`}
+              onPress={() => crosshair.nudge(east, south)}
+            />
+          ))}
+        </View>
+        {overlay && <View className="absolute inset-x-4 top-3">{overlay}</View>}
+      </View>
+      <SafeArea bottom>
+        <View className="gap-3 p-4">{children}</View>
+      </SafeArea>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {useIsFocused} from 'expo-router';
+import {useEffect, useState} from 'react';
+import {Text, View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import Icon from '@/components/common/Icon';
+import IconButton from '@/components/common/IconButton';
+import {elapsedMs, type Recording} from '@/domain/walks/recording';
+import {useRecorder} from '@/hooks/useRecorder';
+import {formats} from '@/services/formats';
+import {usePresenceStore} from '@/store/presenceStore';
+import {useRecordingStore} from '@/store/recordingStore';
+
+function statusOf({runningSince, sieve}: Recording) {
+  if (runningSince === null) return 'Paused';
+  return sieve.trusted.length || sieve.doubted.length
+    ? 'Recording'
+    : 'Finding you…';
+}
+
+function Stopwatch({recording}: {recording: Recording}) {
+  const [now, setNow] = useState(Date.now);
+  const foreground = usePresenceStore(state => state.foreground);
+  const ticking =
+    useIsFocused() && foreground && recording.runningSince !== null;
+  useEffect(() => {
+    if (!ticking) return;
+    const tick = () => setNow(Date.now());
+    const timer = setInterval(tick, 1000);
+    tick();
+    return () => clearInterval(timer);
+  }, [ticking]);
+  return formats.duration(elapsedMs(recording, now) / 1000);
+}
+
+export default function RecordingBar() {
+  const recording = useRecordingStore(state => state.recording);
+  const {run, pause, stop} = useRecorder();
+  if (!recording) return null;
+  const isPaused = recording.runningSince === null;
+
+  return (
+    <Card
+      role="group"
+      aria-label="Walk recording"
+      className="flex-row items-center gap-2 border border-hairline py-2 pl-3 pr-2"
+    >
+      <Icon name="record-circle-outline" tone={isPaused ? 'soft' : 'alert'} />
+      <View accessible className="flex-1">
+        <Text className="text-body font-bold text-ink">
+          {formats.distance(recording.distanceM)}
+        </Text>
+        <Text className="text-caption tabular-nums text-soft">
+          <Stopwatch recording={recording} /> · {statusOf(recording)}
+        </Text>
+      </View>
+      <IconButton
+        icon={isPaused ? 'play' : 'pause'}
+        label={isPaused ? 'Resume' : 'Pause'}
+        onPress={isPaused ? run : pause}
+      />
+      <Button label="Stop" onPress={stop} />
+    </Card>
+  );
+}

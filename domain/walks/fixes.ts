@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+
+import {MINUTE_MS} from '../dates';
+import {metresBetween} from '../geo';
+import {PointSchema} from '../records';
+
+const WORST_ACCURACY_M = 50;
+const SHORTEST_STEP_M = 5;
+/** Past either of these, nobody knows which way the walker went. */
+const LONGEST_STEP_M = 200;
+const LONGEST_GAP_MS = 2 * MINUTE_MS;
+const JOGGING_M_PER_MS = 4 / 1000;
+const WOBBLE_M = 20;
+const SHARPEST_CHANGE_OF_PACE = 3;
+
+const FixSchema = v.object({
+  ...PointSchema.entries,
+  at: v.number(),
+  // iOS marks a fix that is no position at all with a negative accuracy.
+  accuracyM: v.pipe(v.number(), v.minValue(0), v.maxValue(WORST_ACCURACY_M)),
+});
+
+/** All that must be remembered to judge the next fix. */
+export const SieveSchema = v.object({
+  /** The last two fixes of the line. */
+  trusted: v.array(FixSchema),
+  /** The last two since then that did not fit it. */
+  doubted: v.array(FixSchema),
+});
+
+export type Fix = v.InferOutput<typeof FixSchema>;
+type Sieve = v.InferOutput<typeof SieveSchema>;
+
+export const EMPTY_SIEVE: Sieve = {trusted: [], doubted: []};
+
+const unbroken = (a: Fix, b: Fix) =>
+  b.at - a.at <= LONGEST_GAP_MS && metresBetween(a, b) <= LONGEST_STEP_M;
+
+const onFoot = (a: Fix, b: Fix) =>
+  unbroken(a, b) &&
+  metresBetween(a, b) <=
+    WOBBLE_M + b.accuracyM + (b.at - a.at) * JOGGING_M_PER_MS;
+
+/**
+ * A phone on a café table wanders about within its accuracy. If this fix is
+ * only that, these are the fixes with the last one's time brought up to date.
+ */
+function lingering(fixes: Fix[], fix: Fix) {
+  const last = fixes.at(-1);
+  return last &&
+    metresBetween(last, fix) < Math.max(SHORTEST_STEP_M, fix.accuracyM)
+    ? [...fixes.slice(0, -1), {...last, at: fix.at}]
+    : null;
+}
+
+/** A tram goes on at an even pace. A wild fix leaps, and then leaps back. */
+function agree(a: Fix, b: Fix, c: Fix) {
+  if (onFoot(a, b) && onFoot(b, c)) return true;
+  const steps = [metresBetween(a, b), metresBetween(b, c)];
+  const longer = Math.max(...steps);
+  return (
+    unbroken(a, b) &&
+    unbroken(b, c) &&
+    longer <= Math.min(...steps) * SHARPEST_CHANGE_OF_PACE &&
+    longer <= metresBetween(a, c)
+  );
+}
+
+/** `kept` is what to add to the line, and `breaks` that it starts a new one. */
+export function sift(
+  sieve: Sieve,
+  fix: Fix,
+): {sieve: Sieve; kept: Fix[]; breaks?: boolean} {
+  const {trusted, doubted} = sieve;
+  const newest = doubted.at(-1) ?? trusted.at(-1);
+  if (!v.is(FixSchema, fix) || (newest && fix.at <= newest.at))
+    return {sieve, kept: []};
+
+  const [before, last] = trusted;
+  if (last && (onFoot(last, fix) || agree(before, last, fix))) {
+    const still = lingering(trusted, fix);
+    return {
+      sieve: {trusted: still ?? [last, fix], doubted: []},
+      kept: still ? [] : [fix],
+    };
+  }
+
+  const still = lingering(doubted, fix);
+  if (still) return {sieve: {trusted, doubted: still}, kept: []};
+
+  const [first, second] = doubted;
+  if (!second || !agree(first, second, fix))
+    return {sieve: {trusted, doubted: [...doubted.slice(-1), fix]}, kept: []};
+  return {
+    sieve: {trusted: [second, fix], doubted: []},
+    kept: [first, second, fix],
+    breaks: !last || !agree(last, first, second),
+  };
+}

@@ -1,0 +1,43 @@
+import * as Location from 'expo-location';
+
+import {PALETTES} from '@/constants/theme';
+import {systemTrip} from '@/services/lock/systemTrip';
+import type {Tracker} from '@/services/walks/tracker';
+
+export const WALK_TASK = 'inkmile-walk';
+
+/**
+ * Started while the app is open, updates go on with the screen off under the
+ * "while using" permission alone.
+ */
+export const tracker: Tracker = {
+  async prepare() {
+    if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
+    const {granted, ios, android} = await systemTrip(() =>
+      Location.requestForegroundPermissionsAsync(),
+    );
+    if (!granted) return 'denied';
+    return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'
+      ? 'approximate'
+      : null;
+  },
+  start: () =>
+    Location.startLocationUpdatesAsync(WALK_TASK, {
+      accuracy: Location.Accuracy.Highest,
+      activityType: Location.ActivityType.Fitness,
+      distanceInterval: 5,
+      timeInterval: 3000,
+      // Left out, it is true, and iOS would end the walk at the first bench.
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: {
+        notificationTitle: 'Recording your walk',
+        notificationBody: 'Open Inkmile to pause or stop.',
+        notificationColor: PALETTES.light.accent,
+      },
+    }),
+  async stop() {
+    if (await Location.hasStartedLocationUpdatesAsync(WALK_TASK))
+      await Location.stopLocationUpdatesAsync(WALK_TASK);
+  },
+};
