@@ -1,0 +1,40 @@
+import {router} from 'expo-router';
+import {useState} from 'react';
+
+import AtlasSections from '@/components/atlas/AtlasSections';
+import PeriodPicker from '@/components/atlas/PeriodPicker';
+import EmptyState from '@/components/common/EmptyState';
+import Loading from '@/components/common/Loading';
+import StackScreen from '@/components/common/StackScreen';
+import {ALL_TIME} from '@/domain/atlas/period';
+import {useAtlas} from '@/hooks/useAtlas';
+
+export default function AtlasRoute() {
+  const atlas = useAtlas();
+  const years = atlas?.years() ?? [];
+  const [chosen, choose] = useState(ALL_TIME);
+  const period = years.includes(chosen) ? chosen : ALL_TIME;
+
+  return (
+    <StackScreen paper title="Atlas">
+      {!atlas ? (
+        <Loading />
+      ) : years.length ? (
+        <>
+          <PeriodPicker years={years} period={period} onChange={choose} />
+          <AtlasSections atlas={atlas} period={period} />
+        </>
+      ) : (
+        <EmptyState
+          icon="earth"
+          title="Your atlas is still blank"
+          hint="Each entry adds its city and country here, with the nights you stayed and the way you walked."
+          action={{
+            label: 'Go to the map',
+            onPress: () => router.dismissTo('/'),
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import {during, PLACE_HEADINGS} from '@/components/atlas/describeAtlas';
+import PlaceList from '@/components/atlas/PlaceList';
+import Loading from '@/components/common/Loading';
+import StackScreen from '@/components/common/StackScreen';
+import {visitedPlaces} from '@/domain/atlas/places';
+import {useAtlas, useSelection} from '@/hooks/useAtlas';
+
+export default function AtlasPlacesRoute() {
+  const atlas = useAtlas();
+  const {period, facet} = useSelection();
+  const listed = facet === 'country' ? facet : 'city';
+  return (
+    <StackScreen title={during(PLACE_HEADINGS[listed], period)}>
+      {atlas ? (
+        <PlaceList places={visitedPlaces(atlas, period, listed)} />
+      ) : (
+        <Loading />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import {FlatList, View} from 'react-native';
+
+import Chip from '@/components/common/Chip';
+import {ALL_TIME, type Period} from '@/domain/atlas/period';
+
+type Props = {years: Period[]; period: Period; onChange(period: Period): void};
+
+export default function PeriodPicker({years, period, onChange}: Props) {
+  return (
+    <FlatList
+      horizontal
+      data={[ALL_TIME, ...years]}
+      keyExtractor={choice => choice}
+      initialNumToRender={7}
+      windowSize={3}
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="px-4 pb-2"
+      renderItem={({item}) => (
+        <View className="pr-1.5">
+          <Chip
+            label={item === ALL_TIME ? 'All time' : item}
+            selected={item === period}
+            onPress={() => onChange(item)}
+          />
+        </View>
+      )}
+    />
+  );
+}

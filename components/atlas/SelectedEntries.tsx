@@ -1,0 +1,38 @@
+import {useMemo} from 'react';
+
+import EmptyState from '@/components/common/EmptyState';
+import Loading from '@/components/common/Loading';
+import EntryList from '@/components/timeline/EntryList';
+import type {Atlas} from '@/domain/atlas/atlas';
+import {selectedEntries, type Selection} from '@/domain/atlas/selection';
+import {useDeferredTimeline} from '@/hooks/useTimeline';
+
+type Props = {atlas: Atlas; selection: Selection};
+
+export default function SelectedEntries({
+  atlas,
+  selection: {period, facet, key},
+}: Props) {
+  const timeline = useDeferredTimeline();
+  const entries = useMemo(
+    () => timeline && selectedEntries(atlas, timeline, {period, facet, key}),
+    [atlas, timeline, period, facet, key],
+  );
+  if (!entries) return <Loading />;
+  return (
+    <EntryList
+      entries={entries}
+      empty={
+        <EmptyState
+          icon="book-open-blank-variant-outline"
+          title="No entries here yet"
+          hint={
+            facet === 'kind'
+              ? 'Choose Stay or Walk as you write, and its nights or its length count here.'
+              : 'Go back, and choose another row or year.'
+          }
+        />
+      }
+    />
+  );
+}

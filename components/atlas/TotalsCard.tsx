@@ -1,0 +1,29 @@
+import {router} from 'expo-router';
+
+import Card from '@/components/common/Card';
+import Tap from '@/components/common/Tap';
+import {emptyPage} from '@/domain/atlas/atlas';
+import {ALL_TIME} from '@/domain/atlas/period';
+import {useAtlas} from '@/hooks/useAtlas';
+
+import Figure, {figuresOf, spoken} from './Figure';
+
+export default function TotalsCard() {
+  const atlas = useAtlas();
+  const {entries, cities, countries, walked} = figuresOf(
+    atlas?.page(ALL_TIME) ?? emptyPage(),
+  );
+  const figures = [entries, cities, countries, walked];
+  return (
+    <Tap
+      aria-label={`Atlas: ${atlas ? figures.map(spoken).join(', ') : 'still counting'}`}
+      onPress={() => router.navigate('/atlas')}
+    >
+      <Card className="flex-row flex-wrap gap-y-2 px-2 py-3">
+        {figures.map(({value, unit}) => (
+          <Figure key={unit} value={atlas ? value : '–'} unit={unit} />
+        ))}
+      </Card>
+    </Tap>
+  );
+}

@@ -1,0 +1,55 @@
+import {dotted} from '@/components/entry/describeEntry';
+import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import type {Atlas} from '@/domain/atlas/atlas';
+import {ALL_TIME, type Period} from '@/domain/atlas/period';
+import type {Selection} from '@/domain/atlas/selection';
+import type {PlaceTally, Tally} from '@/domain/atlas/tally';
+import {countryName} from '@/domain/countries';
+import {formats} from '@/services/formats';
+
+export const PLACE_HEADINGS = {country: 'Countries', city: 'Cities'};
+
+const LOOKS: Partial<Record<string, {label: string}>> = {
+  ...MOOD_LOOKS,
+  ...WEATHER_LOOKS,
+  stay: {label: 'Stays'},
+  walk: {label: 'Walks'},
+};
+
+/** Some day in the month MM, for formatting its name. */
+export const dayIn = (month: string) => `2000-${month}-01`;
+
+export const during = (subject: string, period: Period) =>
+  period === ALL_TIME ? subject : `${subject} in ${period}`;
+
+export function describeSelection(
+  atlas: Atlas,
+  {period, facet, key}: Selection,
+) {
+  if (facet === 'month')
+    return period === ALL_TIME
+      ? `Every ${formats.longMonth(dayIn(key))}`
+      : formats.monthAndYear(`${period}-${key}-01`);
+  const subject =
+    facet === 'country'
+      ? countryName(key)
+      : (atlas.cities.get(key)?.name ?? LOOKS[key]?.label);
+  return during(subject ?? 'Entries', period);
+}
+
+/** "12 entries · most often calm" */
+export function describeTally(tally: Tally) {
+  const mood = tally.commonestMood();
+  return dotted(
+    formats.entries(tally.entries),
+    mood && `most often ${MOOD_LOOKS[mood].label.toLowerCase()}`,
+  );
+}
+
+export function describeVisits(tally: PlaceTally) {
+  const visits = tally.visits();
+  if (!visits) return '';
+  return [...new Set([visits.first, visits.last])]
+    .map(formats.shortDate)
+    .join(' – ');
+}

@@ -1,0 +1,44 @@
+import {daysBetween} from '../dates';
+import type {Entry} from '../records';
+
+/** A year, as YYYY, or all time. */
+export type Period = string;
+
+export const ALL_TIME: Period = 'all';
+
+export const MONTHS = Array.from({length: 12}, (_, index) =>
+  String(index + 1).padStart(2, '0'),
+);
+
+export const monthOf = (date: string) => date.slice(5, 7);
+
+const yearOf = (date: string) => date.slice(0, 4);
+
+const lastDayOf = ({localDate, lastDate}: Entry) =>
+  lastDate && lastDate > localDate ? lastDate : localDate;
+
+/** A stay over New Year belongs to both years. */
+export function periodsOf(entry: Entry) {
+  const periods = [ALL_TIME];
+  const last = Number(yearOf(lastDayOf(entry)));
+  for (let year = Number(yearOf(entry.localDate)); year <= last; year++)
+    periods.push(String(year));
+  return periods;
+}
+
+export const isIn = (period: Period, entry: Entry) =>
+  period === ALL_TIME ||
+  (yearOf(entry.localDate) <= period && period <= yearOf(lastDayOf(entry)));
+
+/** The part of an entry that lies in one of its periods. A night is its evening's. */
+export function visitIn(period: Period, entry: Entry) {
+  let first = entry.localDate;
+  let last = lastDayOf(entry);
+  if (first === last) return {first, last, nights: 0};
+
+  const inYear = period !== ALL_TIME;
+  const staysOn = inYear && yearOf(last) > period;
+  if (inYear && yearOf(first) < period) first = `${period}-01-01`;
+  if (staysOn) last = `${period}-12-31`;
+  return {first, last, nights: daysBetween(first, last) + (staysOn ? 1 : 0)};
+}

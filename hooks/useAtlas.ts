@@ -1,0 +1,31 @@
+import {router, useIsFocused, useLocalSearchParams} from 'expo-router';
+import {useEffect} from 'react';
+
+import {parseSelection, type Selection} from '@/domain/atlas/selection';
+import {keepAtlas, useAtlasStore} from '@/store/atlasStore';
+import {useDiaryStore} from '@/store/diaryStore';
+
+import {useLastDefined} from './useLastDefined';
+
+/** Has the totals ready before any screen asks for them. */
+export function useAtlasUpkeep() {
+  const diary = useDiaryStore(state => state.diary);
+  useEffect(() => (diary ? keepAtlas(diary.store) : undefined), [diary]);
+}
+
+/** Undefined until the diary is counted. A screen out of sight hears of no change. */
+export function useAtlas() {
+  const isFocused = useIsFocused();
+  const counted = useAtlasStore(
+    state => (isFocused && state.counted) || undefined,
+  );
+  return useLastDefined(counted)?.atlas;
+}
+
+export const showSelection = ({period, facet, key}: Selection) =>
+  router.push({pathname: '/atlas/entries', params: {period, facet, of: key}});
+
+export function useSelection() {
+  const {period, facet, of} = useLocalSearchParams();
+  return parseSelection({period, facet, key: of});
+}
