@@ -3,6 +3,7 @@ import {notify} from '@/store/noticeStore';
 
 import DateTimeInput from './browser/DateTimeInput';
 import {deviceLock} from './browser/deviceLock';
+import {documents} from './browser/documents';
 import {files} from './browser/files';
 import {reminder} from './browser/reminder';
 import {storage} from './browser/storage';
@@ -19,6 +20,7 @@ export const device = {
   map: mapLibre,
   files,
   inspectVideo,
+  documents,
   DateTimeInput,
   openSystemSettings: () =>
     notify({

@@ -10,6 +10,7 @@ import type {MediaStore} from './media/mediaStore';
 import type {ReminderService} from './reminder/reminder';
 import type {KeyValueStore} from './storage/keys';
 import type {SyncServer} from './sync/server';
+import type {Documents} from './transfer/documents';
 import type {Tracker} from './walks/tracker';
 
 export type DateTimeInputProps = {
@@ -29,6 +30,7 @@ export type Services = {
   storage: KeyValueStore;
   auth: AuthService;
   call: CallFunction;
+  documents: Documents;
   files: Files;
   mediaStore: MediaStore;
   inspectVideo: InspectVideo;

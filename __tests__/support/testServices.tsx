@@ -1,6 +1,7 @@
 import DateTimeInput from '@/services/phone/DateTimeInput';
 
 import {UID} from './entries';
+import {createFakeDocuments} from './fakeDocuments';
 import {createFakeMap} from './fakeMap';
 import {createFakeMedia} from './fakeMedia';
 import {createFakeReminder} from './fakeReminder';
@@ -28,6 +29,7 @@ export const createTestServices = (overrides = {}) => ({
   syncServer: createOfflineServer,
   map: createFakeMap(),
   ...createFakeMedia(),
+  documents: createFakeDocuments(),
   DateTimeInput,
   openSystemSettings: jest.fn(),
   applyTheme: jest.fn(),

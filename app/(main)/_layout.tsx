@@ -1,9 +1,11 @@
 import {Stack} from 'expo-router';
 
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
+import {useAtlasUpkeep} from '@/hooks/useAtlas';
 import {useOpenRecording} from '@/hooks/useOpenRecording';
 import {usePlaceNaming} from '@/hooks/usePlaceNaming';
 import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
+import {useReminder} from '@/hooks/useReminder';
 import {useSync} from '@/hooks/useSync';
 import {useDiaryStore} from '@/store/diaryStore';
 
@@ -13,7 +15,9 @@ export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
   useSync();
   usePlaceNaming();
+  useAtlasUpkeep();
   useRecoveredDrafts();
+  useReminder();
   useOpenRecording();
 
   return failed ? (

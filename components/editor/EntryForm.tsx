@@ -1,6 +1,8 @@
 import {View} from 'react-native';
 
 import FieldError from '@/components/common/FieldError';
+import GroupField from '@/components/groups/GroupField';
+import HereBefore from '@/components/hereBefore/HereBefore';
 import NameOffer from '@/components/places/NameOffer';
 import PlaceField from '@/components/places/PlaceField';
 import KindFields from '@/components/walks/KindFields';
@@ -35,6 +37,13 @@ export default function EntryForm({draft, errors, saving}: Props) {
       <WordsFields entry={entry} errors={errors} readOnly={saving} />
       <FeelingField id={id} field="mood" value={entry.mood} />
       <FeelingField id={id} field="weather" value={entry.weather} />
+      <GroupField id={id} groupId={entry.groupId} />
+      <HereBefore
+        id={id}
+        lat={entry.lat}
+        lng={entry.lng}
+        localDate={entry.localDate}
+      />
     </View>
   );
 }

@@ -2,7 +2,9 @@ import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import ScrollBody from '@/components/common/ScrollBody';
+import HereBefore from '@/components/hereBefore/HereBefore';
 import MiniMap from '@/components/map/MiniMap';
+import ResurfaceRow from '@/components/onThisDay/ResurfaceRow';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
@@ -23,7 +25,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
   const {title, body, mood, weather, kind} = entry;
 
   return (
-    <ScrollBody>
+    <ScrollBody aboveBar>
       <View className="gap-1">
         <Text className="text-label font-semibold text-accent">
           {describeDate(entry)}
@@ -67,6 +69,13 @@ export default function EntryPage({entry}: {entry: Entry}) {
           </Text>
         </View>
       </View>
+      <HereBefore
+        id={entry.id}
+        lat={entry.lat}
+        lng={entry.lng}
+        localDate={entry.localDate}
+      />
+      <ResurfaceRow entry={entry} />
     </ScrollBody>
   );
 }

@@ -6,6 +6,7 @@ import type {Services} from '@/services/services';
 
 import DateTimeInput from './DateTimeInput';
 import {deviceLock} from './deviceLock';
+import {documents} from './documents';
 import {files} from './files';
 import {inspectVideo} from './inspectVideo';
 import {createMapbox} from './mapbox';
@@ -22,6 +23,7 @@ export const createDeviceServices = ({mapboxToken}: {mapboxToken: string}) =>
     map: createMapbox(mapboxToken),
     files,
     inspectVideo,
+    documents,
     DateTimeInput,
     openSystemSettings: () => void Linking.openSettings(),
     applyTheme: theme =>

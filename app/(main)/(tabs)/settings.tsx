@@ -1,10 +1,13 @@
 import AccountBanner from '@/components/account/AccountBanner';
 import PrivacyRow from '@/components/account/PrivacyRow';
+import TotalsCard from '@/components/atlas/TotalsCard';
 import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
 import Section from '@/components/common/Section';
 import Wordmark from '@/components/common/Wordmark';
+import GroupsRow from '@/components/groups/GroupsRow';
 import PlaceCredit from '@/components/places/PlaceCredit';
+import ReminderRow from '@/components/reminder/ReminderRow';
 import AccountSection from '@/components/settings/AccountSection';
 import ThemeSection from '@/components/settings/ThemeSection';
 
@@ -14,8 +17,11 @@ export default function SettingsRoute() {
       <ScrollBody aboveBar>
         <Wordmark />
         <AccountBanner />
+        <TotalsCard />
         <ThemeSection />
         <Section label="Diary">
+          <ReminderRow />
+          <GroupsRow />
           <PrivacyRow />
         </Section>
         <AccountSection />

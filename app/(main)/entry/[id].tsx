@@ -5,6 +5,7 @@ import IconButton from '@/components/common/IconButton';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import EntryPage from '@/components/entry/EntryPage';
+import EntrySteps from '@/components/timeline/EntrySteps';
 import {useEntryDetail} from '@/hooks/useEntryDetail';
 
 export default function EntryRoute() {
@@ -39,6 +40,7 @@ export default function EntryRoute() {
   return (
     <StackScreen paper title="Entry" actions={actions}>
       <EntryPage key={id} entry={entry} />
+      <EntrySteps entry={entry} />
     </StackScreen>
   );
 }
