@@ -13,6 +13,7 @@ import {
   saveDraft,
   useDraftStore,
 } from '@/store/draftStore';
+import {picksSettled} from '@/store/media/picking';
 
 import {useLastDefined} from './useLastDefined';
 
@@ -50,31 +51,35 @@ export function useEditor(id: string, onRefused: () => void) {
     [id],
   );
 
-  function refuse() {
-    haptics.refuse();
-    onRefused();
+  /** False if the editor stays open, with the reason on show. */
+  async function checkAndStore() {
+    // A video that is still being prepared belongs in this save.
+    const picksAreIn = await picksSettled(id);
+    const current = getDraft(id);
+    if (!picksAreIn || !current) return false;
+    const now = Date.now();
+    setCheckedAt(now);
+    if (Object.keys(checkDraft(current, now)).length) return false;
+    await saveDraft(current);
+    return true;
   }
 
   async function save() {
-    const current = getDraft(id);
-    if (!current || saveUnderWay.current) return;
-    const now = Date.now();
-    setCheckedAt(now);
-    setFailure(undefined);
-    if (Object.keys(checkDraft(current, now)).length) return refuse();
-
+    if (saveUnderWay.current) return;
     saveUnderWay.current = true;
     setSaving(true);
-    try {
-      await saveDraft(current);
+    setFailure(undefined);
+    const saved = await checkAndStore().catch(error =>
+      setFailure(`Not saved. ${causeOf(error)} Your words are still here.`),
+    );
+    if (saved) {
       haptics.succeed();
-      await dropDraft(id);
-    } catch (error) {
-      saveUnderWay.current = false;
-      setSaving(false);
-      setFailure(`Not saved. ${causeOf(error)} Your words are still here.`);
-      refuse();
+      return dropDraft(id);
     }
+    saveUnderWay.current = false;
+    setSaving(false);
+    haptics.refuse();
+    onRefused();
   }
 
   const errors = draft && checkedAt ? checkDraft(draft, checkedAt) : NO_ERRORS;

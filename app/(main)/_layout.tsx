@@ -2,6 +2,7 @@ import {Stack} from 'expo-router';
 
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
 import {useAtlasUpkeep} from '@/hooks/useAtlas';
+import {useMedia} from '@/hooks/useMedia';
 import {useOpenRecording} from '@/hooks/useOpenRecording';
 import {usePlaceNaming} from '@/hooks/usePlaceNaming';
 import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
@@ -17,12 +18,16 @@ export default function SignedInLayout() {
   usePlaceNaming();
   useAtlasUpkeep();
   useRecoveredDrafts();
+  useMedia();
   useReminder();
   useOpenRecording();
 
   return failed ? (
     <DiaryUnreadable />
   ) : (
-    <Stack screenOptions={{headerShown: false}} />
+    <Stack screenOptions={{headerShown: false}}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="media/[id]" options={{animation: 'fade'}} />
+    </Stack>
   );
 }

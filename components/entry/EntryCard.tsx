@@ -4,10 +4,14 @@ import {Text, View} from 'react-native';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
+import EntryThumbnail from '@/components/media/EntryThumbnail';
+import {UPLOAD_FAILED} from '@/components/media/RetryBadge';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records';
 import {excerpt} from '@/domain/text';
+import {useEntryMedia} from '@/hooks/useEntryMedia';
+import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
 
 import {DESCRIBE_WHEN, describeKind, dotted} from './describeEntry';
@@ -28,6 +32,7 @@ export default memo(function EntryCard({
   onPress = showEntry,
 }: EntryCardProps) {
   const {title, body, mood, weather} = entry;
+  const {attachments, failed} = useEntryMedia(entry.id);
   const place = placeLabel(entry);
   const kind = describeKind(entry);
   const time = DESCRIBE_WHEN[when](entry);
@@ -39,6 +44,8 @@ export default memo(function EntryCard({
     place,
     time,
     weather && WEATHER_LOOKS[weather].label,
+    attachments.length > 0 && formats.count(attachments.length, 'attachment'),
+    failed > 0 && UPLOAD_FAILED,
   );
 
   return (
@@ -86,6 +93,7 @@ export default memo(function EntryCard({
             )}
           </View>
         </View>
+        <EntryThumbnail entryId={entry.id} />
       </Card>
     </Tap>
   );

@@ -4,6 +4,7 @@ import Icon from '@/components/common/Icon';
 import ScrollBody from '@/components/common/ScrollBody';
 import HereBefore from '@/components/hereBefore/HereBefore';
 import MiniMap from '@/components/map/MiniMap';
+import EntryMedia from '@/components/media/EntryMedia';
 import ResurfaceRow from '@/components/onThisDay/ResurfaceRow';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
@@ -26,6 +27,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
 
   return (
     <ScrollBody aboveBar>
+      <EntryMedia entryId={entry.id} />
       <View className="gap-1">
         <Text className="text-label font-semibold text-accent">
           {describeDate(entry)}

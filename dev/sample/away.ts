@@ -64,6 +64,24 @@ export const AWAY: Town[] = [
     ['2023-12-22 10:30', ['Central Park, New York City', 40.7661, -73.9772], 'happy', 'sunny', 'Bottom to top', 'With the baby asleep in my coat the whole way.', {group: 'Family', corners: [[40.7701, -73.9724], [40.7741, -73.9709], [40.7794, -73.9691], [40.7858, -73.9663], [40.7966, -73.9545]]}],
     ['2023-12-27 17:15', ['JFK Airport, New York City', 40.6446, -73.7822], 'sad', 'rainy', null, 'He will be walking the next time I see him.', {group: 'Family'}],
   ]},
+  {city: 'Łódź', countryCode: 'PL', zone: 'Europe/Warsaw', group: 'Work', pages: [
+    ['2024-10-10 11:00', ['Księży Młyn, Łódź', 51.7531, 19.4821], 'anxious', 'cloudy', 'The talk', 'Two hundred chairs in an old cotton mill. My slides opened upside down, and after that nothing could frighten me.'],
+    ['2024-10-11 19:20', ['Piotrkowska, Łódź', 51.7651, 19.4571], 'happy', 'rainy', null, 'Learned at last how to say where I am. It sounds like woodge.'],
+  ]},
+  {city: 'Amsterdam', countryCode: 'NL', zone: 'Europe/Amsterdam', group: 'Travel', pages: [
+    ['2025-04-17 16:00', ['Jordaan, Amsterdam', 52.3752, 4.8832], 'calm', 'cloudy', 'The houseboat', 'Woken by a coot at eye level. The floor rocks when the post goes by.', {nights: 3}],
+    ['2025-04-18 10:30', ['Museumplein, Amsterdam', 52.3599, 4.8852], 'nostalgic', 'rainy', 'The milkmaid', 'She hung in our kitchen all my childhood. I had no idea that she was so small.'],
+    ['2025-04-19 14:10', ['Noord, Amsterdam', 52.4011, 4.8931], 'tired', 'windy', null, 'Cycled into the wind in both directions, which should not be possible.'],
+  ]},
+  {city: 'Santiago de Compostela', countryCode: 'ES', zone: 'Europe/Madrid', group: 'Outdoors', pages: [
+    ['2022-05-28 11:30', ['Santiago de Compostela', 42.8571, -8.5712], 'proud', 'rainy', 'The last hour', 'Eleven days from my own front door. I slowed down when I saw the towers, because I did not want it to be over.', {corners: [[42.8642, -8.5631], [42.8709, -8.5562], [42.8766, -8.5472], [42.8805, -8.5457]]}],
+    ['2022-05-29 13:45', ['Mercado de Abastos, Santiago de Compostela', 42.8798, -8.5412], 'lonely', 'cloudy', null, 'Everyone I walked with has gone home. Octopus for one.', {group: 'Food'}],
+  ]},
+  {city: 'Cape Town', countryCode: 'ZA', zone: 'Africa/Johannesburg', group: 'Travel', pages: [
+    ['2026-02-13 12:00', ['Cape Town', -33.9249, 18.4241], 'excited', 'windy', 'Summer in February', 'The mountain is at the end of every street, with a cloud poured over it.', {kind: 'city'}],
+    ['2026-02-15 18:10', ["Lion's Head, Cape Town", -33.9369, 18.3949], 'anxious', 'sunny', 'Nobody mentioned the ladders', 'Did not look down until the top, and then could not stop.', {corners: [[-33.9382, 18.3911], [-33.9366, 18.3872], [-33.9336, 18.3879], [-33.9351, 18.3892]]}],
+    ['2026-02-17 09:30', ['Boulders Beach, Cape Town', -34.1975, 18.4512], 'happy', 'sunny', 'Penguins', 'They bray like donkeys. One sat on my towel and I waited for it to finish.'],
+  ]},
   {city: 'São Paulo', countryCode: 'BR', zone: 'America/Sao_Paulo', pages: [
     ['2025-09-06 15:30', ['São Paulo', -23.5614, -46.6559], 'proud', 'cloudy', 'The book fair', 'A stranger asked me to sign her copy. It had a cracked spine and a coffee ring.', {kind: 'city', group: 'Work'}],
   ]},

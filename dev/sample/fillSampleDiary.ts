@@ -6,8 +6,23 @@ import {reportFailure} from '@/store/noticeStore';
 import {useSessionStore} from '@/store/sessionStore';
 import {syncNow} from '@/store/sync';
 
+import {addSamplePictures} from '../media/samplePictures';
 import {SAMPLE_EMAIL} from '../testLogins';
-import {sampleEntries, sampleGroups} from './records';
+import {sampleEntries, sampleGroups, sampleId} from './records';
+
+// By each page's date. One that is named again gets a second picture.
+const PICTURED = [
+  '2026-11-14 09:40',
+  '2026-11-14 09:40',
+  '-1 15:10',
+  '-2 17:30',
+  '-5 10:20',
+  '2026-10-18 16:45',
+  '2026-10-23 06:20',
+  '2026-06-21 15:20',
+  '2025-09-10 17:40',
+  '2024-02-11 23:35',
+];
 
 async function fill(diary: Diary) {
   const {uid} = diary.store;
@@ -28,6 +43,7 @@ async function fill(diary: Diary) {
         : [];
     });
   await diary.put('entries', anniversaries);
+  await addSamplePictures(PICTURED.map(sampleId));
 }
 
 /** Fills the sample login's diary each time it opens. */

@@ -8,6 +8,7 @@ import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
 import EditorHeader from '@/components/editor/EditorHeader';
 import EntryForm from '@/components/editor/EntryForm';
+import AttachmentBar from '@/components/media/AttachmentBar';
 import {useEditor} from '@/hooks/useEditor';
 
 export default function EditorRoute() {
@@ -26,9 +27,10 @@ export default function EditorRoute() {
           <Banner alert message={failure} />
         </View>
       )}
-      <ScrollBody ref={scroller}>
+      <ScrollBody aboveBar ref={scroller}>
         <EntryForm draft={draft} errors={errors} saving={saving} />
       </ScrollBody>
+      <AttachmentBar id={id} attachments={draft.attachments} saving={saving} />
     </SafeArea>
   );
 }
