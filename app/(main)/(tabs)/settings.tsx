@@ -6,10 +6,12 @@ import ScrollBody from '@/components/common/ScrollBody';
 import Section from '@/components/common/Section';
 import Wordmark from '@/components/common/Wordmark';
 import GroupsRow from '@/components/groups/GroupsRow';
+import WifiOnlyRow from '@/components/media/WifiOnlyRow';
 import PlaceCredit from '@/components/places/PlaceCredit';
 import ReminderRow from '@/components/reminder/ReminderRow';
 import AccountSection from '@/components/settings/AccountSection';
 import ThemeSection from '@/components/settings/ThemeSection';
+import TransferRow from '@/components/transfer/TransferRow';
 
 export default function SettingsRoute() {
   return (
@@ -20,8 +22,10 @@ export default function SettingsRoute() {
         <TotalsCard />
         <ThemeSection />
         <Section label="Diary">
+          <WifiOnlyRow />
           <ReminderRow />
           <GroupsRow />
+          <TransferRow />
           <PrivacyRow />
         </Section>
         <AccountSection />
