@@ -1,0 +1,38 @@
+import {useLocalSearchParams} from 'expo-router';
+
+import ScrollBody from '@/components/common/ScrollBody';
+import StackScreen from '@/components/common/StackScreen';
+import ExportForm from '@/components/transfer/ExportForm';
+import {EXPORT_LOOKS} from '@/components/transfer/exportLooks';
+import ExportReady from '@/components/transfer/ExportReady';
+import Working from '@/components/transfer/Working';
+import {useExportChoice, useExportStage} from '@/hooks/useExport';
+import {closeExport} from '@/store/transfer/exporting';
+import {useExportStore} from '@/store/transfer/exportStore';
+
+export default function ExportRoute() {
+  const {as, of} = useLocalSearchParams();
+  const stage = useExportStage();
+  const choice = useExportChoice(
+    as === 'pdf' ? as : 'zip',
+    of === 'search' ? of : undefined,
+  );
+  const {icon, working} = EXPORT_LOOKS[choice.kind];
+  return (
+    <StackScreen title="Export">
+      <ScrollBody>
+        {stage.step === 'start' && <ExportForm choice={choice} {...stage} />}
+        {stage.step === 'working' && (
+          <Working
+            icon={icon}
+            title={working}
+            detail={choice.label}
+            useProgress={useExportStore}
+            onCancel={closeExport}
+          />
+        )}
+        {stage.step === 'ready' && <ExportReady {...stage} />}
+      </ScrollBody>
+    </StackScreen>
+  );
+}

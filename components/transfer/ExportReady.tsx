@@ -1,0 +1,48 @@
+import {Text, View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import {dotted} from '@/components/entry/describeEntry';
+import {MB} from '@/domain/transfer/limits';
+import {formats} from '@/services/formats';
+import {goBack} from '@/services/navigation';
+import {reportFailure} from '@/store/noticeStore';
+import {shareExport} from '@/store/transfer/exporting';
+import type {Exported} from '@/store/transfer/exportStore';
+
+import {EXPORT_LOOKS} from './exportLooks';
+import Omissions from './Omissions';
+import Panel from './Panel';
+
+type Props = {exported: Exported; shared: boolean};
+
+export default function ExportReady({exported, shared}: Props) {
+  const {kind, name, bytes, entries, omissions} = exported;
+  const megabytes = formats.number(Math.max(0.1, bytes / MB));
+  return (
+    <>
+      <Panel
+        icon="check"
+        title={EXPORT_LOOKS[kind].ready}
+        detail={dotted(formats.entries(entries), `${megabytes} MB`)}
+      >
+        <Text className="text-label text-ink">
+          Save {name} somewhere safe. Inkmile removes its own copy when you
+          leave this screen.
+        </Text>
+      </Panel>
+      <Omissions label="Not included" omissions={omissions} />
+      <View className="grow justify-end gap-3">
+        <Button
+          look={shared ? 'plain' : 'main'}
+          icon="export-variant"
+          label="Save or share"
+          className="py-3.5"
+          onPress={() =>
+            shareExport().catch(reportFailure('The file was not shared.'))
+          }
+        />
+        {shared && <Button label="Done" className="py-3.5" onPress={goBack} />}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,113 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import DateTimeField from '@/components/common/DateTimeField';
+import Row from '@/components/common/Row';
+import Section from '@/components/common/Section';
+import {dotted} from '@/components/entry/describeEntry';
+import {dateOf, startOf} from '@/domain/dates';
+import {LIMITS} from '@/domain/limits';
+import {hereAndNow} from '@/services/device';
+import {formats} from '@/services/formats';
+import type {Preview} from '@/services/transfer/preview';
+import {closeImport, confirmImport} from '@/store/transfer/importing';
+
+import Omissions from './Omissions';
+import Panel from './Panel';
+import Tally from './Tally';
+
+type Props = {fileName: string; preview: Preview};
+
+export default function ImportPreview({fileName, preview}: Props) {
+  const [date, setDate] = useState(() => hereAndNow().localDate);
+  const {photos, videos, placeless, continued, undated, firstYear, lastYear} =
+    preview;
+  const count = preview.entries.length;
+  const notes = (
+    [
+      [
+        photos,
+        'image-outline',
+        formats.count(photos, 'photo'),
+        `Resized to at most ${LIMITS.photoEdge} px, so keep your originals.`,
+      ],
+      [videos, 'video-outline', formats.count(videos, 'video'), 'Not changed.'],
+      [
+        placeless,
+        'map-marker-off-outline',
+        `${formats.entries(placeless)} with no place`,
+        'Shown everywhere but on the map, until you add a pin.',
+      ],
+      [
+        continued,
+        'text-box-plus-outline',
+        formats.count(continued, 'long entry', 'long entries'),
+        'Continued in further entries, so that nothing is cut.',
+      ],
+    ] as const
+  ).filter(([amount]) => amount);
+
+  return (
+    <>
+      <Panel
+        icon="file-search-outline"
+        title={
+          count
+            ? dotted(
+                formats.entries(count),
+                [...new Set([firstYear, lastYear])].join('–'),
+              )
+            : 'Nothing new to import'
+        }
+        detail={dotted(...preview.sources, fileName)}
+      >
+        <Tally {...preview} added={{amount: count, unit: 'new'}} />
+      </Panel>
+
+      {undated > 0 && (
+        <Section label="When was it?">
+          <View className="items-start pb-3">
+            <View className="self-stretch">
+              <Row
+                icon="calendar-question"
+                label={`${formats.entries(undated)} with no date`}
+                detail="Choose the day. You can change it later."
+              />
+            </View>
+            <DateTimeField
+              label="Date"
+              mode="date"
+              value={startOf(date)}
+              onChange={wall => setDate(dateOf(wall))}
+            />
+          </View>
+        </Section>
+      )}
+      {notes.length > 0 && (
+        <Section label="What comes across">
+          {notes.map(([, icon, label, detail]) => (
+            <Row key={icon} icon={icon} label={label} detail={detail} />
+          ))}
+        </Section>
+      )}
+      <Omissions label="Will be skipped" omissions={preview.skipped} />
+      <Omissions label="Will be left out" omissions={preview.leftOut} />
+
+      <View className="grow justify-end gap-3">
+        <Button
+          look={count ? 'plain' : 'main'}
+          label={count ? 'Cancel' : 'Done'}
+          onPress={closeImport}
+        />
+        {count > 0 && (
+          <Button
+            label={`Import ${formats.entries(count)}`}
+            className="py-3.5"
+            onPress={() => confirmImport(date)}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import {View} from 'react-native';
+
+import Banner from '@/components/common/Banner';
+import Button from '@/components/common/Button';
+import {dotted} from '@/components/entry/describeEntry';
+import {formats} from '@/services/formats';
+import type {Receipt} from '@/services/transfer/runImport';
+import {closeImport} from '@/store/transfer/importing';
+
+import Omissions from './Omissions';
+import Panel from './Panel';
+import Tally from './Tally';
+
+type Props = {fileName: string; receipt: Receipt; onUndo(): void};
+
+export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
+  const {imported, photos, videos, continued, stopped} = receipt;
+  return (
+    <>
+      {stopped && (
+        <Banner
+          alert={!stopped.cancelled}
+          message={`${stopped.cancelled ? 'You cancelled the import.' : stopped.cause} Choose the same file again to bring in the rest.`}
+        />
+      )}
+      <Panel
+        icon={stopped ? 'pause' : 'check'}
+        title={`${formats.entries(imported)} imported`}
+        detail={dotted(
+          fileName,
+          photos > 0 && formats.count(photos, 'photo'),
+          videos > 0 && formats.count(videos, 'video'),
+        )}
+      >
+        <Tally {...receipt} added={{amount: imported, unit: 'imported'}} />
+      </Panel>
+      {continued > 0 && (
+        <Banner
+          message={`${formats.count(continued, 'long entry continues', 'long entries continue')} in further entries, titled “part 2” and so on.`}
+        />
+      )}
+      <Omissions label="Skipped" omissions={receipt.skipped} />
+      <Omissions label="Left out" omissions={receipt.leftOut} />
+
+      <View className="grow justify-end gap-3">
+        {imported > 0 && (
+          <Button look="plain" icon="undo" label="Undo" onPress={onUndo} />
+        )}
+        <Button label="Done" className="py-3.5" onPress={closeImport} />
+      </View>
+    </>
+  );
+}

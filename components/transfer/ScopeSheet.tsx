@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+
+import ChipSet from '@/components/common/ChipSet';
+import SectionLabel from '@/components/common/SectionLabel';
+import Sheet from '@/components/common/Sheet';
+import type {Scope} from '@/domain/transfer/scope';
+import type {ExportChoice} from '@/hooks/useExport';
+
+type Props = Pick<ExportChoice, 'offered' | 'scope' | 'setScope'> & {
+  onClose(): void;
+};
+
+export default function ScopeSheet({offered, scope, setScope, onClose}: Props) {
+  const sets = {
+    Diary: [
+      ['diary', {label: 'Whole diary'}],
+      ...(offered.search ? [['search', {label: 'Current search'}]] : []),
+    ],
+    Year: offered.years.map(year => [`year:${year}`, {label: year}]),
+    Group: offered.groups.map(({id, name, color}) => [
+      `group:${id}`,
+      {label: name, color, icon: 'folder-outline'},
+    ]),
+  };
+  return (
+    <Sheet title="Which entries?" onClose={onClose}>
+      {Object.entries(sets)
+        .filter(([, choices]) => choices.length)
+        .map(([label, choices]) => (
+          <View key={label}>
+            <SectionLabel>{label}</SectionLabel>
+            <ChipSet<Scope>
+              label={label}
+              looks={Object.fromEntries(choices)}
+              selected={[scope]}
+              onToggle={chosen => {
+                setScope(chosen);
+                onClose();
+              }}
+            />
+          </View>
+        ))}
+    </Sheet>
+  );
+}

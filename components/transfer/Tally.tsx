@@ -1,0 +1,31 @@
+import {View} from 'react-native';
+
+import Figure, {spoken} from '@/components/atlas/Figure';
+import {formats} from '@/services/formats';
+import type {Receipt} from '@/services/transfer/runImport';
+
+type Props = Pick<Receipt, 'found' | 'alreadyHere' | 'skipped'> & {
+  added: {amount: number; unit: string};
+};
+
+/** The entries found in a file, and the three numbers that add up to them. */
+export default function Tally({found, added, alreadyHere, skipped}: Props) {
+  const figures = [
+    {amount: found, unit: 'found'},
+    added,
+    {amount: alreadyHere, unit: 'already here'},
+    {amount: skipped.length, unit: 'skipped'},
+  ].map(({amount, unit}) => ({value: formats.number(amount), unit}));
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={figures.map(spoken).join(', ')}
+      className="flex-row flex-wrap gap-y-2 border-t border-hairline pt-3"
+    >
+      {figures.map(figure => (
+        <Figure key={figure.unit} {...figure} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+/** An open file. */
+export type Bytes = {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+};
+
+/** A file inside the chosen one. Its path is only ever compared, never opened. */
+export type Member = {
+  path: string;
+  size: number;
+  chunks(): AsyncGenerator<Uint8Array>;
+};
+
+export async function* chunksOf(bytes: Bytes, length = 64 * 1024) {
+  for (let offset = 0; offset < bytes.size; offset += length)
+    yield await bytes.read(offset, Math.min(length, bytes.size - offset));
+}
+
+export const folderOf = (path: string) =>
+  path.slice(0, path.lastIndexOf('/') + 1);
+
+export const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
+
+const EXTENSION = /\.([a-z\d]{1,5})$/i;
+
+export const withoutExtension = (path: string) => path.replace(EXTENSION, '');
+
+export const extensionOf = (path: string) =>
+  EXTENSION.exec(path)?.[1].toLowerCase() ?? '';

@@ -1,0 +1,82 @@
+import * as v from 'valibot';
+
+import {idFrom, type Intake} from '../found';
+import {nameOf, withoutExtension} from '../member';
+import {MARKER, MEDIA_LISTS, mediaOf} from './dayOneMedia';
+import {
+  checked,
+  maybe,
+  maybeList,
+  maybeNumber,
+  maybeText,
+  parseTime,
+  placeNameOf,
+  pointOf,
+  weatherOf,
+  whenOf,
+} from './fields';
+import {markdownToWords} from './markdown';
+import {richTextToWords} from './richText';
+
+const EntrySchema = v.object({
+  uuid: maybeText,
+  creationDate: v.string(),
+  timeZone: maybeText,
+  text: v.nullish(v.string(), ''),
+  richText: v.optional(v.unknown()),
+  tags: maybeList(v.string()),
+  location: maybe(
+    v.object({
+      latitude: maybeNumber,
+      longitude: maybeNumber,
+      userLabel: maybeText,
+      placeName: maybeText,
+      localityName: maybeText,
+      country: maybeText,
+    }),
+  ),
+  weather: maybe(v.object({weatherCode: maybeText})),
+  ...MEDIA_LISTS,
+});
+
+/** Returns the reader for one journal's entries, which become a group. */
+export function openJournal(intake: Intake) {
+  // A Mac writes accents in file names as separate marks.
+  const name = withoutExtension(nameOf(intake.document.path)).normalize();
+  const groupId = idFrom('dayone', 'journal', name.toLowerCase());
+  intake.group({id: groupId, name: name.trim() || 'Day One'});
+
+  return (item: unknown) =>
+    intake.entry(() => {
+      const entry = checked(EntrySchema, item);
+      const {uuid, creationDate, text, location: place = {}} = entry;
+      const point = pointOf(place.latitude, place.longitude);
+      return {
+        id: uuid
+          ? idFrom('dayone', uuid.toUpperCase())
+          : idFrom('dayone', creationDate, text),
+        when: whenOf(
+          parseTime(creationDate).ms,
+          entry.timeZone,
+          point,
+          intake.deviceZone,
+        ),
+        fields: {
+          ...(text.trim()
+            ? markdownToWords(text.replace(MARKER, ''))
+            : richTextToWords(entry.richText)),
+          ...point,
+          placeName: placeNameOf(
+            place.userLabel || place.placeName,
+            place.localityName,
+            place.country,
+          ),
+          city: (point && place.localityName) || null,
+          weather: weatherOf(entry.weather?.weatherCode),
+          groupId,
+        },
+        tags: entry.tags,
+        media: mediaOf(entry, text, intake),
+      };
+    });
+}

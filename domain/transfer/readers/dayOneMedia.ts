@@ -1,0 +1,62 @@
+import * as v from 'valibot';
+
+import type {FoundMedia, Intake} from '../found';
+import {maybeList, maybeNumber, maybeText} from './fields';
+
+export const MARKER =
+  /!\[[^\][\n]*\]\(dayone-\w+:\/(photo|video|audio|pdf)?(?:Attachment)?\/([\w-]+)\)/g;
+
+const listed = maybeList(
+  v.object({
+    identifier: maybeText,
+    md5: maybeText,
+    orderInEntry: maybeNumber,
+    duration: maybeNumber,
+    title: maybeText,
+    pdfName: maybeText,
+  }),
+);
+
+export const MEDIA_LISTS = {
+  photos: listed,
+  videos: listed,
+  audios: listed,
+  pdfAttachments: listed,
+};
+
+type Lists = Record<keyof typeof MEDIA_LISTS, v.InferOutput<typeof listed>>;
+
+const KINDS = [
+  ['photos', 'photo'],
+  ['videos', 'video'],
+  ['audios', 'audio'],
+  ['pdfAttachments', 'pdf'],
+] as const;
+
+/** What the entry lists, in its order, and then what only its text points at. */
+export function mediaOf(
+  lists: Lists,
+  text: string,
+  {bundle, document}: Intake,
+) {
+  const fileOf = (kind: string, stem?: string) =>
+    stem ? bundle.beside(document, `${kind}s/${stem}`) : undefined;
+
+  const items = KINDS.flatMap(([list, kind]) =>
+    lists[list].map(item => ({...item, kind})),
+  ).sort((a, b) => (a.orderInEntry ?? 0) - (b.orderInEntry ?? 0));
+  const media = items.map(({kind, identifier, md5, ...item}): FoundMedia => ({
+    kind,
+    name: item.title || item.pdfName || md5 || identifier || kind,
+    file: fileOf(kind, md5) ?? fileOf(kind, identifier),
+    durationSec: item.duration,
+  }));
+
+  const seen = new Set(items.map(({identifier}) => identifier));
+  for (const [, marked = 'photo', name] of text.matchAll(MARKER)) {
+    const kind = marked as FoundMedia['kind'];
+    if (!seen.has(name)) media.push({kind, name, file: fileOf(kind, name)});
+    seen.add(name);
+  }
+  return media;
+}

@@ -1,0 +1,105 @@
+import zoneAt from '@photostructure/tz-lookup';
+import {parseISO} from 'date-fns/parseISO';
+import * as v from 'valibot';
+
+import {atOffset, inZone} from '../../dates';
+import {LIMITS} from '../../limits';
+import {PointSchema, type Point, type Weather} from '../../records';
+import {Unreadable} from '../unreadable';
+
+/** A detail that is not worth losing an entry over: if odd, it is absent. */
+export const maybe = <S extends v.GenericSchema>(schema: S) =>
+  v.fallback(v.optional(schema), undefined);
+
+export const maybeText = maybe(v.pipe(v.string(), v.trim()));
+
+const asNumber = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.toNumber());
+
+export const numeric = v.union([v.number(), asNumber]);
+
+export const maybeNumber = maybe(numeric);
+
+export const maybeList = <S extends v.GenericSchema>(item: S) =>
+  v.pipe(
+    v.fallback(v.array(maybe(item)), []),
+    v.transform(items => items.filter(Boolean) as v.InferOutput<S>[]),
+  );
+
+/** Throws a cause that names the field at fault. */
+export function checked<S extends v.GenericSchema>(schema: S, value: unknown) {
+  const result = v.safeParse(schema, value);
+  if (result.success) return result.output;
+  const field = v.getDotPath(result.issues[0]);
+  throw new Unreadable(
+    field ? `Its “${field}” is missing or not valid.` : 'It is not an entry.',
+  );
+}
+
+/** Sources write 0, 0 or a huge number for "no place". */
+export function pointOf(lat?: number, lng?: number) {
+  const point = {lat, lng};
+  return (lat || lng) && v.is(PointSchema, point) ? point : undefined;
+}
+
+/** ISO 8601 as milliseconds, or NaN. Without a zone it is a wall time. */
+export function parseTime(text: string) {
+  const iso = text.trim().toUpperCase();
+  const zoned = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/.test(iso.slice(0, 64));
+  const ms = /^\d{4}-\d\d-\d\d/.test(iso)
+    ? parseISO(zoned ? iso : `${iso}Z`).getTime()
+    : NaN;
+  return {ms, zoned};
+}
+
+const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
+
+function inStatedZone(instant: number, zone: string) {
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(zone) ?? [];
+  if (sign) return atOffset(instant, Number(sign + (+hours * 60 + +minutes)));
+  try {
+    return inZone(instant, zone);
+  } catch {
+    return undefined;
+  }
+}
+
+/** An older phone may not know a place's zone by its newest name. */
+export function zoneOf({lat, lng}: Point, deviceZone: string) {
+  const zone = zoneAt(lat, lng);
+  return inStatedZone(0, zone) ? zone : deviceZone;
+}
+
+/** By the zone that the entry states, or else its place's, or else the device's. */
+export function whenOf(
+  ms: number,
+  stated: string | undefined,
+  point: Point | undefined,
+  deviceZone: string,
+) {
+  const instant = Math.round(ms);
+  if (!(instant >= LIMITS.earliest && instant <= LIMITS.latest))
+    throw new Unreadable('Its date cannot be read.');
+  return (
+    (stated && inStatedZone(instant, stated)) ||
+    inZone(instant, point ? zoneOf(point, deviceZone) : deviceZone)
+  );
+}
+
+const WEATHER_CODES: [Weather, RegExp][] = [
+  ['sunny', /^(clear|fair|01)$/],
+  ['cloudy', /^((partly-|mostly-)?cloudy|0[234])$/],
+  ['rainy', /^(rain|09|1[01])$/],
+  ['snowy', /^(snow|sleet|13)$/],
+  ['windy', /^wind$/],
+  ['foggy', /^(fog|50)$/],
+];
+
+/** From a name such as "clear-night", or an OpenWeather icon such as "03n". */
+export function weatherOf(code = '') {
+  const sky = code.toLowerCase().replace(/-(day|night)$|(\d)[dn]$/, '$2');
+  return WEATHER_CODES.find(([, codes]) => codes.test(sky))?.[0] ?? null;
+}
+
+/** "Dundas Castle, Edinburgh": the first two that differ. */
+export const placeNameOf = (...names: (string | undefined)[]) =>
+  [...new Set(names.filter(Boolean))].slice(0, 2).join(', ') || null;

@@ -1,0 +1,76 @@
+import * as v from 'valibot';
+
+import {idFrom, mediaNamed, type Intake} from '../found';
+import {folderOf, withoutExtension} from '../member';
+import {Unreadable} from '../unreadable';
+import {
+  checked,
+  maybe,
+  maybeList,
+  maybeNumber,
+  maybeText,
+  parseTime,
+  pointOf,
+  weatherOf,
+  whenOf,
+} from './fields';
+import {htmlToWords} from './html';
+import {markdownToWords} from './markdown';
+
+const EntrySchema = v.object({
+  id: maybeText,
+  date_journal: maybeNumber,
+  dateOfJournal: maybeText,
+  timezone: maybeText,
+  type: maybeText,
+  text: v.nullish(v.string(), ''),
+  lat: maybeNumber,
+  lon: maybeNumber,
+  location: maybe(v.object({lat: maybeNumber, lng: maybeNumber})),
+  address: maybeText,
+  weather: maybe(v.object({icon: maybeText})),
+  tags: maybeList(v.string()),
+  photos: maybeList(v.string()),
+});
+
+export const isJourney = (root: object) =>
+  'date_journal' in root || 'dateOfJournal' in root;
+
+/** Journey writes a document for each entry. */
+export function readJourney(root: Record<string, unknown>, intake: Intake) {
+  if (root.encrypted)
+    throw new Unreadable(
+      'The Journey backup is encrypted. Export it again without end-to-end encryption.',
+    );
+  const {bundle, document} = intake;
+
+  intake.entry(() => {
+    const {id, text, location, ...entry} = checked(EntrySchema, root);
+    const point =
+      pointOf(entry.lat, entry.lon) ?? pointOf(location?.lat, location?.lng);
+    const time = entry.date_journal ?? parseTime(entry.dateOfJournal ?? '').ms;
+    const isHtml = entry.type ? /html/i.test(entry.type) : /^<p\b/.test(text);
+    // The newer backup lists no files: each entry has a folder of its own.
+    const ownFolder =
+      entry.dateOfJournal &&
+      !entry.photos.length &&
+      bundle.folders.get(folderOf(document.path).toLowerCase());
+
+    return {
+      id: id ? idFrom('journey', id) : idFrom('journey', time, text),
+      when: whenOf(time, entry.timezone, point, intake.deviceZone),
+      fields: {
+        ...(isHtml ? htmlToWords(text) : markdownToWords(text)),
+        ...point,
+        placeName: entry.address || null,
+        weather: weatherOf(entry.weather?.icon),
+      },
+      tags: entry.tags,
+      media: ownFolder
+        ? ownFolder.map(file => mediaNamed(file.path, file))
+        : entry.photos.map(name =>
+            mediaNamed(name, bundle.beside(document, withoutExtension(name))),
+          ),
+    };
+  });
+}

@@ -1,0 +1,36 @@
+import {getDocumentAsync} from 'expo-document-picker';
+import {printToFileAsync} from 'expo-print';
+import {shareAsync} from 'expo-sharing';
+
+import {systemTrip} from '@/services/lock/systemTrip';
+import type {Documents} from '@/services/transfer/documents';
+
+const TYPES = {
+  zip: {mimeType: 'application/zip', UTI: 'public.zip-archive'},
+  pdf: {mimeType: 'application/pdf', UTI: 'com.adobe.pdf'},
+};
+
+export const documents: Documents = {
+  async pick() {
+    // Any type, since neither system knows GPX.
+    const {assets} = await systemTrip(() =>
+      getDocumentAsync({copyToCacheDirectory: true}),
+    );
+    return assets?.[0] ?? null;
+  },
+
+  async print(html, {width, height, margin}) {
+    const {uri} = await printToFileAsync({
+      html,
+      width,
+      height,
+      // iOS takes its margins from here, and Android from the page's CSS.
+      margins: {top: margin, right: margin, bottom: margin, left: margin},
+      // Or Android would print at the phone's own text size.
+      textZoom: 100,
+    });
+    return uri;
+  },
+
+  share: ({uri, kind}) => systemTrip(() => shareAsync(uri, TYPES[kind])),
+};
