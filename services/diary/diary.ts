@@ -11,6 +11,15 @@ type Environment = {
   now: () => number;
 };
 
+/** Dates an entry after its delete, by the versions: the tombstone may be gone. */
+export const revived = (store: LocalStore, entry: Entry): Entry => ({
+  ...entry,
+  updatedAt: store
+    .records('versions')
+    .filter(version => version.entry.id === entry.id)
+    .reduce((last, {updatedAt}) => Math.max(last, updatedAt), entry.updatedAt),
+});
+
 /** How this device writes to a diary. Restoring is in ./restore. */
 export class Diary {
   private constructor(readonly store: LocalStore) {}
@@ -40,7 +49,11 @@ export class Diary {
         ...attachments
           .filter(exists)
           .map(attachment => edited(store, 'attachments', attachment)),
-        edited(store, 'entries', {...stored, ...entry}),
+        edited(
+          store,
+          'entries',
+          stored || !opened ? {...stored, ...entry} : revived(store, entry),
+        ),
       ];
     });
   }

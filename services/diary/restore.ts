@@ -4,7 +4,7 @@ import {edited, kept} from '@/domain/sync/changes';
 import {recentlyDeleted, type DeletedItem} from '@/domain/sync/recentlyDeleted';
 import {sameWords} from '@/domain/sync/words';
 
-import type {Diary} from './diary';
+import {revived, type Diary} from './diary';
 
 const GONE = 'It has already been restored, or deleted for good.';
 
@@ -22,8 +22,7 @@ export async function restoreVersion(diary: Diary, id: string) {
   await store.commit(() => {
     const version = liveRecord(store.row('versions', id));
     if (!version) throw new Error(GONE);
-    // Dated from the version, so as to come after the delete that made it.
-    const entry = {...version.entry, updatedAt: version.updatedAt};
+    const entry = revived(store, version.entry);
     const current = liveRecord(store.row('entries', entry.id));
     const replaces = current && !sameWords(current, entry);
     return [

@@ -1,0 +1,24 @@
+import Banner from '@/components/common/Banner';
+import {
+  conflictNews,
+  dismissConflicts,
+  selectUnreadVersion,
+} from '@/store/conflictNews';
+import {useDiaryStore} from '@/store/diaryStore';
+import {useNoticeStore} from '@/store/noticeStore';
+
+/** Takes over from the passing notice, which is easy to miss. */
+export default function ConflictBanner() {
+  const version = useDiaryStore(selectUnreadVersion);
+  const passing = useNoticeStore(state => state.notice?.message);
+  const news = version && conflictNews(version);
+  if (!news || news.message === passing) return null;
+
+  return (
+    <Banner
+      {...news}
+      icon="history"
+      onDismiss={() => dismissConflicts(version.entry.id)}
+    />
+  );
+}

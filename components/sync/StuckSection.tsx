@@ -1,0 +1,64 @@
+import Row from '@/components/common/Row';
+import Section from '@/components/common/Section';
+import {excerpt} from '@/domain/text';
+import {formats} from '@/services/formats';
+import {showEntry} from '@/services/navigation';
+import {
+  explainStuck,
+  stuckRecords,
+  type StuckRecord,
+} from '@/services/sync/stuck';
+import {useDiaryStore} from '@/store/diaryStore';
+import {useSyncStore} from '@/store/syncStore';
+
+const MOST_SHOWN = 20;
+const NAME_LENGTH = 60;
+const NOUNS = {
+  entries: 'Entry',
+  groups: 'Group',
+  attachments: 'Photo or video',
+  versions: 'Earlier version',
+};
+
+/** An unreadable record's fields may hold anything. */
+function nameOf({collection, data}: StuckRecord) {
+  const {title, name, body} = Object(data.entry ?? data);
+  const words = [title, name, body].find(
+    text => text && typeof text === 'string',
+  );
+  if (!words) return NOUNS[collection];
+  const more = words.length > NAME_LENGTH ? '…' : '';
+  return `${NOUNS[collection]}: ${excerpt(words.slice(0, NAME_LENGTH))}${more}`;
+}
+
+const opens = ({collection, cause, data}: StuckRecord) =>
+  collection === 'entries' && cause !== 'unreadable' && !data.deleted;
+
+export default function StuckSection() {
+  const store = useDiaryStore(state => state.diary?.store);
+  const count = useSyncStore(state => state.stuck);
+  if (!store || !count) return null;
+
+  const more =
+    count > MOST_SHOWN
+      ? `And ${formats.number(count - MOST_SHOWN)} more. `
+      : '';
+  return (
+    <Section
+      label="Stuck"
+      note={`${more}The rest of your diary syncs as usual.`}
+    >
+      {stuckRecords(store)
+        .slice(0, MOST_SHOWN)
+        .map(stuck => (
+          <Row
+            key={`${stuck.collection}/${stuck.id}`}
+            icon="alert-circle-outline"
+            label={nameOf(stuck)}
+            detail={explainStuck(stuck)}
+            onPress={opens(stuck) ? () => showEntry(stuck.id) : undefined}
+          />
+        ))}
+    </Section>
+  );
+}

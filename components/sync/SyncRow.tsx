@@ -1,0 +1,27 @@
+import {router} from 'expo-router';
+
+import Row from '@/components/common/Row';
+import {dotted} from '@/components/entry/describeEntry';
+import {useSyncStatus} from '@/hooks/useSyncStatus';
+import {formats} from '@/services/formats';
+import {useUploadStore} from '@/store/media/uploadStore';
+
+import {describeSync, SYNC_LOOKS} from './describeSync';
+
+export default function SyncRow() {
+  const sync = useSyncStatus();
+  const files = useUploadStore(state => state.waiting + state.failed);
+  const {icon, label} = SYNC_LOOKS[sync.status];
+  return (
+    <Row
+      icon={icon}
+      label="Sync"
+      value={label}
+      detail={dotted(
+        describeSync(sync),
+        files > 0 && `${formats.count(files, 'file')} to upload`,
+      )}
+      onPress={() => router.push('/sync')}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {Text, View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import Card from '@/components/common/Card';
+import IconButton from '@/components/common/IconButton';
+import Row from '@/components/common/Row';
+import {dotted} from '@/components/entry/describeEntry';
+import EntryCard from '@/components/entry/EntryCard';
+import Thumbnail from '@/components/media/Thumbnail';
+import {placeLabel} from '@/domain/entry';
+import type {Attachment} from '@/domain/records';
+import {
+  daysLeft,
+  lastWritten,
+  type DeletedItem,
+} from '@/domain/sync/recentlyDeleted';
+import {formats} from '@/services/formats';
+import {selectEntry, useDiaryStore} from '@/store/diaryStore';
+import {eraseDeleted, restoreDeleted} from '@/store/restoring';
+
+function RemovedMedia({attachment}: {attachment: Attachment}) {
+  const entry = useDiaryStore(selectEntry(attachment.entryId));
+  return (
+    <Card className="p-3.5">
+      <Row
+        label={attachment.kind === 'photo' ? 'Photo' : 'Video'}
+        detail={
+          entry
+            ? `From ${entry.title ?? placeLabel(entry)}`
+            : 'From a deleted entry'
+        }
+      >
+        <Thumbnail attachment={attachment} />
+      </Row>
+    </Card>
+  );
+}
+
+type Props = {item: DeletedItem; onOpen(id: string): void};
+
+export default function DeletedCard({item, onOpen}: Props) {
+  const days = daysLeft(item.deletedAt, Date.now());
+  const earlier = item.attachment ? 0 : item.versions.length - 1;
+  return (
+    <View className="px-4 pb-2">
+      {item.attachment ? (
+        <RemovedMedia attachment={item.attachment} />
+      ) : (
+        <EntryCard entry={lastWritten(item.versions).entry} onPress={onOpen} />
+      )}
+      <View className="flex-row items-center gap-2 pl-3.5">
+        <Text className="flex-1 text-caption text-soft">
+          {dotted(
+            days ? `${formats.count(days, 'day')} left` : 'Goes today',
+            earlier > 0 && `with ${formats.count(earlier, 'earlier version')}`,
+          )}
+        </Text>
+        <Button
+          look="link"
+          label="Restore"
+          onPress={() => restoreDeleted(item)}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label="Delete for good"
+          tone="soft"
+          onPress={() => eraseDeleted([item])}
+        />
+      </View>
+    </View>
+  );
+}

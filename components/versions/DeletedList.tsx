@@ -1,0 +1,60 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {Text} from 'react-native';
+
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import SafeArea from '@/components/common/SafeArea';
+import {LIMITS} from '@/domain/limits';
+import {lastWritten, type DeletedItem} from '@/domain/sync/recentlyDeleted';
+import {eraseDeleted, restoreDeleted} from '@/store/restoring';
+
+import DeletedCard from './DeletedCard';
+import VersionSheet from './VersionSheet';
+
+const PROMISE = `Entries, photos and videos that you delete wait here for ${LIMITS.recentlyDeletedDays} days, and are then gone for good.`;
+
+export default function DeletedList({items}: {items: DeletedItem[]}) {
+  const [openId, setOpenId] = useState<string>();
+  const open = items.find(({id}) => id === openId);
+  if (!items.length)
+    return (
+      <EmptyState
+        icon="trash-can-outline"
+        title="Nothing recently deleted"
+        hint={PROMISE}
+      />
+    );
+
+  return (
+    <>
+      <FlashList
+        data={items}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => <DeletedCard item={item} onOpen={setOpenId} />}
+        ListHeaderComponent={
+          <Text className="px-4 pb-4 text-label text-soft">{PROMISE}</Text>
+        }
+        ListFooterComponent={
+          <SafeArea bottom>
+            <Button
+              look="danger"
+              label="Delete all for good"
+              className="m-4"
+              onPress={() => eraseDeleted(items)}
+            />
+          </SafeArea>
+        }
+      />
+      {open && !open.attachment && (
+        <VersionSheet
+          title="Deleted entry"
+          entry={lastWritten(open.versions).entry}
+          onRestore={() => restoreDeleted(open)}
+          onDelete={() => eraseDeleted([open])}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useShallow} from 'zustand/react/shallow';
+
+import Row from '@/components/common/Row';
+import Section from '@/components/common/Section';
+import {describeInstant} from '@/components/sync/describeInstant';
+import {dismissConflicts} from '@/store/conflictNews';
+import {useDiaryStore} from '@/store/diaryStore';
+import {deleteEarlierVersion, restoreEarlierVersion} from '@/store/restoring';
+
+import VersionSheet from './VersionSheet';
+
+const REASONS = {
+  conflict: 'Kept when two devices changed this entry',
+  deleted: 'As it was when it was deleted',
+  replaced: 'As it was before a restore',
+};
+
+export default function EarlierVersions({entryId}: {entryId: string}) {
+  const versions = useDiaryStore(
+    useShallow(state =>
+      state.versions.filter(({entry}) => entry.id === entryId),
+    ),
+  );
+  const [openId, setOpenId] = useState<string>();
+  const open = versions.find(({id}) => id === openId);
+  if (!versions.length) return null;
+
+  return (
+    <>
+      <Section label="Earlier versions">
+        {versions.map(({id, reason, entry}) => (
+          <Row
+            key={id}
+            icon="history"
+            label={`Saved ${describeInstant(entry.updatedAt)}`}
+            detail={REASONS[reason]}
+            onPress={() => {
+              setOpenId(id);
+              dismissConflicts(entryId);
+            }}
+          />
+        ))}
+      </Section>
+      {open && (
+        <VersionSheet
+          title="Earlier version"
+          entry={open.entry}
+          onRestore={() => restoreEarlierVersion(open)}
+          onDelete={() => deleteEarlierVersion(open)}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
+  );
+}

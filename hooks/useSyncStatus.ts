@@ -1,0 +1,21 @@
+import {useUploadStore} from '@/store/media/uploadStore';
+import {usePresenceStore} from '@/store/presenceStore';
+import {selectPendingCount, useSyncStore} from '@/store/syncStore';
+
+/** The state of the backup as a whole: words and media. */
+export function useSyncStatus() {
+  const online = usePresenceStore(state => state.online);
+  const mediaWaiting = useUploadStore(state => state.waiting > 0);
+  const mediaFailed = useUploadStore(state => state.failed > 0);
+  const pending = useSyncStore(selectPendingCount);
+  const lastSyncedAt = useSyncStore(state => state.lastSyncedAt);
+  const status = useSyncStore(({halt, failure, holds, stuck}) => {
+    if (halt) return 'halted';
+    if (!online) return 'offline';
+    if (failure) return 'failing';
+    if (holds !== 'all') return 'filling';
+    if (stuck || mediaFailed) return 'stuck';
+    return pending || mediaWaiting ? 'sending' : 'synced';
+  });
+  return {status, pending, lastSyncedAt} as const;
+}
