@@ -6,6 +6,7 @@ import HereBefore from '@/components/hereBefore/HereBefore';
 import MiniMap from '@/components/map/MiniMap';
 import EntryMedia from '@/components/media/EntryMedia';
 import ResurfaceRow from '@/components/onThisDay/ResurfaceRow';
+import EarlierVersions from '@/components/versions/EarlierVersions';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
@@ -77,6 +78,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
         lng={entry.lng}
         localDate={entry.localDate}
       />
+      <EarlierVersions entryId={entry.id} />
       <ResurfaceRow entry={entry} />
     </ScrollBody>
   );

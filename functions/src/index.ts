@@ -11,3 +11,4 @@ export {
 } from './account/deletion';
 export {removeDormantDiaries} from './account/dormancy';
 export * from './media/mediaFunctions';
+export {expireDeleted} from './sync/expireDeleted';

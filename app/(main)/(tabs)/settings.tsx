@@ -11,7 +11,9 @@ import PlaceCredit from '@/components/places/PlaceCredit';
 import ReminderRow from '@/components/reminder/ReminderRow';
 import AccountSection from '@/components/settings/AccountSection';
 import ThemeSection from '@/components/settings/ThemeSection';
+import SyncRow from '@/components/sync/SyncRow';
 import TransferRow from '@/components/transfer/TransferRow';
+import RecentlyDeletedRow from '@/components/versions/RecentlyDeletedRow';
 
 export default function SettingsRoute() {
   return (
@@ -22,10 +24,12 @@ export default function SettingsRoute() {
         <TotalsCard />
         <ThemeSection />
         <Section label="Diary">
+          <SyncRow />
           <WifiOnlyRow />
           <ReminderRow />
           <GroupsRow />
           <TransferRow />
+          <RecentlyDeletedRow />
           <PrivacyRow />
         </Section>
         <AccountSection />
