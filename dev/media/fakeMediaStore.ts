@@ -1,0 +1,43 @@
+import type {FilePath, Files} from '@/services/files/files';
+import type {MediaStore} from '@/services/media/mediaStore';
+
+const CHUNK_BYTES = 1024 * 1024;
+
+// It plays the server, so signing out leaves it alone.
+const kept = (path: string): FilePath => `documents/fake-media-server/${path}`;
+
+/** Keeps files on the device. While `failure` gives an error, every call fails. */
+export function createFakeMediaStore(
+  files: Files,
+  failure: () => Error | undefined = () => undefined,
+): MediaStore {
+  function failIfTold() {
+    const error = failure();
+    if (error) throw error;
+  }
+
+  return {
+    async upload(localUri, path, onProgress) {
+      failIfTold();
+      const source = await files.read(localUri);
+      try {
+        const copy = await files.write(kept(path));
+        for (let sent = 0; sent < source.size; sent += CHUNK_BYTES) {
+          await copy.write(await source.read(sent, CHUNK_BYTES));
+          onProgress(Math.min(1, (sent + CHUNK_BYTES) / source.size));
+        }
+        await copy.close();
+      } finally {
+        source.close();
+      }
+    },
+    async getUrl(path) {
+      failIfTold();
+      return files.uri(kept(path));
+    },
+    async remove(path) {
+      failIfTold();
+      await files.remove(kept(path));
+    },
+  };
+}

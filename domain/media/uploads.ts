@@ -1,0 +1,43 @@
+import type {Named} from './names';
+
+const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
+
+/** Once it is done, an attachment has a remotePath instead. */
+export type UploadState = 'queued' | 'uploading' | 'failed';
+
+/** What this device knows of an attachment whose files it made. Never synced. */
+export type OwnFile = Named & {
+  /** An upload has begun at some time, so the server may hold something. */
+  tried?: true;
+  /** Gone from the device, and yet to go from the server. */
+  discarded?: true;
+  trouble?: {
+    cause: string;
+    failures: number;
+    /** Null once the retries are used up. */
+    retryAt: number | null;
+  };
+};
+
+export const hasFailed = (file: OwnFile) => file.trouble?.retryAt === null;
+
+export const withoutTrouble = ({trouble, ...file}: OwnFile): OwnFile => file;
+
+export function afterFailure(
+  file: OwnFile,
+  cause: string,
+  now: number,
+): OwnFile {
+  const failures = (file.trouble?.failures ?? 0) + 1;
+  const delay = RETRY_DELAYS_MS.at(failures - 1);
+  return {
+    ...file,
+    trouble: {cause, failures, retryAt: delay ? now + delay : null},
+  };
+}
+
+/** Capped, in case the clock has been set back since the failure. */
+export const timeToRetry = ({trouble}: OwnFile, now: number) =>
+  trouble?.retryAt && trouble.retryAt - now <= Math.max(...RETRY_DELAYS_MS)
+    ? trouble.retryAt - now
+    : 0;

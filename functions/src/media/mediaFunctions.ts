@@ -1,0 +1,93 @@
+import {onDocumentUpdated} from 'firebase-functions/firestore';
+import {
+  HttpsError,
+  onCall,
+  type CallableRequest,
+} from 'firebase-functions/https';
+
+import {LIMITS} from '@/domain/limits';
+import {
+  fileType,
+  idOfFile,
+  remoteFolder,
+  remotePathOf,
+  VARIANTS,
+} from '@/domain/media/names';
+
+import {MEDIA_SECRETS, removeKeys, signUrl} from './bucket';
+import {users} from '../account/documents';
+
+const OPTIONS = {secrets: MEDIA_SECRETS};
+
+/** Only a plain name is taken from the caller: `a/../b` would be signed as `b`. */
+function callersFile({auth, data}: CallableRequest) {
+  if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+  const path: unknown = data?.path;
+  if (typeof path !== 'string' || path.length > LIMITS.remotePath)
+    throw new HttpsError('invalid-argument', 'A media path is needed.');
+  const folder = remoteFolder(auth.uid);
+  const name = path.slice(folder.length);
+  const id = idOfFile(name);
+  if (!path.startsWith(folder) || !id)
+    throw new HttpsError('permission-denied', 'This is not one of your files.');
+  return {uid: auth.uid, id, key: folder + name};
+}
+
+async function isInDiary(uid: string, id: string) {
+  const stored = await users().doc(uid).collection('attachments').doc(id).get();
+  return stored.get('deleted') === false;
+}
+
+export const signMediaUpload = onCall(OPTIONS, async request => {
+  const {uid, id, key} = callersFile(request);
+  const {type, maxBytes} = fileType(key);
+  const {bytes} = request.data;
+  if (!Number.isInteger(bytes) || bytes < 1 || bytes > maxBytes)
+    throw new HttpsError('invalid-argument', 'The file is empty or too large.');
+
+  // A deleted user's token stays valid for up to an hour.
+  const [user, inDiary] = await Promise.all([
+    users().doc(uid).get(),
+    isInDiary(uid, id),
+  ]);
+  if (user.get('pendingDelete') !== false || !user.get('diaryId'))
+    throw new HttpsError('permission-denied', 'This account takes no uploads.');
+  if (!inDiary)
+    throw new HttpsError('not-found', 'The file belongs to no synced entry.');
+
+  return signUrl('PUT', key, {
+    'Content-Type': type,
+    'Content-Length': String(bytes),
+  });
+});
+
+export const signMediaDownload = onCall(OPTIONS, request =>
+  signUrl('GET', callersFile(request).key),
+);
+
+/**
+ * An undone import may have been imported again, under the same ids. And if the
+ * tombstone is merely yet to arrive, its trigger removes the files.
+ */
+async function removeUnlessInDiary(uid: string, id: string, keys: string[]) {
+  if (!(await isInDiary(uid, id))) await removeKeys(keys);
+}
+
+export const removeMedia = onCall(OPTIONS, request => {
+  const {uid, id, key} = callersFile(request);
+  return removeUnlessInDiary(uid, id, [key]);
+});
+
+/** Whichever device or function made the tombstone, its files follow it. */
+export const removeDeletedMedia = onDocumentUpdated(
+  {...OPTIONS, document: 'users/{uid}/attachments/{id}', retry: true},
+  async ({data, params: {uid, id}}) => {
+    if (!data?.after.get('deleted') || data.before.get('deleted')) return;
+    const named = {id, kind: data.before.get('kind')};
+    await removeUnlessInDiary(
+      uid,
+      id,
+      VARIANTS.map(variant => remotePathOf(uid, named, variant)),
+    );
+  },
+);

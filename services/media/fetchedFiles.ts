@@ -1,0 +1,118 @@
+import {MINUTE_MS} from '@/domain/dates';
+import {isDiskFull} from '@/domain/failure';
+import {LIMITS} from '@/domain/limits';
+import {remoteFolder} from '@/domain/media/names';
+import {
+  TEMPORARY_FOLDER,
+  type FilePath,
+  type Files,
+} from '@/services/files/files';
+import type {KeyValueStore} from '@/services/storage/keys';
+
+import {openLedger} from './ledger';
+import type {MediaStore} from './mediaStore';
+
+export const FETCHED_FOLDER = 'cache/media';
+
+/** Noting every look would cost a write for each card that scrolls by. */
+const NOTE_USE_EVERY_MS = 60 * MINUTE_MS;
+
+/** Evicting goes well below the limit, so that it is seldom needed. */
+const EVICT_TO = 0.8;
+
+/** The id is the file's name. */
+type Fetched = {id: string; bytes: number; usedAt: number};
+
+type Parts = {storage: KeyValueStore; files: Files; mediaStore: MediaStore};
+
+/** A bounded cache of other devices' files. The least recently seen go first. */
+export async function openFetchedFiles(
+  uid: string,
+  {storage, files, mediaStore}: Parts,
+  limit: number = LIMITS.mediaCacheBytes,
+) {
+  const ledger = await openLedger<Fetched>(storage, uid, 'fetched');
+  const underWay = new Map<string, Promise<FilePath>>();
+  const closing = new AbortController();
+  const pathOf = (name: string): FilePath => `${FETCHED_FOLDER}/${uid}/${name}`;
+  let total = ledger.all().reduce((sum, row) => sum + row.bytes, 0);
+
+  const forget = (names: string[]) =>
+    ledger.change(async write => {
+      const rows = names.flatMap(name => ledger.get(name) ?? []);
+      for (const {id} of rows) await files.remove(pathOf(id));
+      await write(rows.map(({id}) => [id, null]));
+      for (const {bytes} of rows) total -= bytes;
+    });
+
+  function leastUsed(excess: number) {
+    const names: string[] = [];
+    for (const row of ledger.all().sort((a, b) => a.usedAt - b.usedAt)) {
+      if (excess <= 0) break;
+      names.push(row.id);
+      excess -= row.bytes;
+    }
+    return names;
+  }
+
+  async function download(name: string) {
+    // Only a whole file takes its name.
+    const partial: FilePath = `${TEMPORARY_FOLDER}/media/${name}`;
+    const url = await mediaStore.getUrl(remoteFolder(uid) + name);
+    try {
+      await files.fetch(url, partial, closing.signal).catch(error => {
+        // The library's own message may spell out the signed URL.
+        throw isDiskFull(error)
+          ? error
+          : new Error('The media server did not send the file.');
+      });
+      const bytes = (await files.size(partial)) ?? 0;
+      if (total + bytes > limit)
+        await forget(leastUsed(total + bytes - limit * EVICT_TO));
+      await ledger.change(async write => {
+        const replaced = ledger.get(name)?.bytes ?? 0;
+        await write([[name, {id: name, bytes, usedAt: Date.now()}]]);
+        total += bytes - replaced;
+        await files.move(partial, pathOf(name));
+      });
+      return pathOf(name);
+    } finally {
+      await files.remove(partial);
+    }
+  }
+
+  return {
+    forget,
+    names: () => ledger.all().map(row => row.id),
+
+    /** The system may have emptied the cache, so the disk is asked too. */
+    async find(name: string) {
+      const row = ledger.get(name);
+      if (!row || !(await files.size(pathOf(name)))) return undefined;
+      if (Date.now() - row.usedAt > NOTE_USE_EVERY_MS)
+        // A full disk must not stop a photo from showing.
+        void ledger
+          .change(async write => {
+            if (ledger.get(name) === row)
+              await write([[name, {...row, usedAt: Date.now()}]]);
+          })
+          .catch(() => {});
+      return pathOf(name);
+    },
+
+    fetch(name: string) {
+      const shared =
+        underWay.get(name) ??
+        download(name).finally(() => underWay.delete(name));
+      underWay.set(name, shared);
+      return shared;
+    },
+
+    close() {
+      closing.abort();
+      return ledger.close();
+    },
+  };
+}
+
+export type FetchedFiles = Awaited<ReturnType<typeof openFetchedFiles>>;

@@ -1,0 +1,23 @@
+import type {FileRef} from '@/services/files/files';
+
+/** Where photos and videos are backed up. Paths come from remotePathOf. */
+export type MediaStore = {
+  /** Resolves only once the whole file is stored. */
+  upload(
+    localUri: FileRef,
+    path: string,
+    onProgress: (fraction: number) => void,
+    signal?: AbortSignal,
+  ): Promise<void>;
+  /** A URL to fetch soon. */
+  getUrl(path: string): Promise<string>;
+  /** A file that is not there is no error. */
+  remove(path: string): Promise<void>;
+};
+
+/** Our own back end is out of reach, which says nothing of the media server. */
+export class OutOfReach extends Error {
+  constructor() {
+    super('There is no connection.');
+  }
+}

@@ -1,0 +1,92 @@
+import {isDiskFull} from '@/domain/failure';
+import {LIMITS} from '@/domain/limits';
+import type {MediaKind, Variant} from '@/domain/media/names';
+import {checkDuration, checkSize, unreadable} from '@/domain/media/refusal';
+import type {Attachment} from '@/domain/records';
+import {isFilePath, type FileRef} from '@/services/files/files';
+import {readPart} from '@/services/files/readPart';
+import {services} from '@/services/services';
+
+import {encodeJpeg} from './jpeg';
+
+export type Source = {
+  file: FileRef;
+  kind: MediaKind;
+  /** For a photo that this app has resized before, which would only lose by it. */
+  keepBytes?: boolean;
+};
+
+type Measures = Pick<Attachment, 'width' | 'height' | 'durationSec' | 'bytes'>;
+
+const JPEG_START = 0xd8;
+const JPEG_END = 0xd9;
+
+async function hasMarker(file: FileRef, offset: number, marker: number) {
+  const bytes = await readPart(services().files, file, Math.max(0, offset), 2);
+  return bytes[0] === 0xff && bytes[1] === marker;
+}
+
+/** On a full disk, Android's encoder stops writing and reports nothing. */
+async function checkWritten(jpeg: FileRef) {
+  const bytes = (await services().files.size(jpeg)) ?? 0;
+  if (!(await hasMarker(jpeg, bytes - 2, JPEG_END)))
+    throw new Error('The disk is full.');
+  return bytes;
+}
+
+function blameTheFile(error: unknown): never {
+  throw isDiskFull(error) ? error : unreadable();
+}
+
+/**
+ * Checks a photo or video, and hands `keep` the files to store for it, one of
+ * which may be the source. Throws a MediaRefusal for a bad file.
+ */
+export async function prepareMedia(
+  {file, kind, keepBytes}: Source,
+  keep: (made: Record<Variant, FileRef>) => Promise<void>,
+): Promise<Measures> {
+  const {files, inspectVideo} = services();
+  const bytes = checkSize(await files.size(file));
+  const uri = isFilePath(file) ? await files.uri(file) : file;
+
+  const leftovers: FileRef[] = [];
+  async function encode(source: string, longEdge: number) {
+    const jpeg = await encodeJpeg(source, longEdge).catch(blameTheFile);
+    leftovers.push(jpeg.uri);
+    return {...jpeg, bytes: await checkWritten(jpeg.uri)};
+  }
+
+  async function video() {
+    const {seconds, thumbnail} = await inspectVideo(uri).catch(blameTheFile);
+    leftovers.push(thumbnail.uri);
+    const durationSec = checkDuration(seconds);
+    await checkWritten(thumbnail.uri);
+    await keep({full: file, thumbnail: thumbnail.uri});
+    return {...thumbnail.original, durationSec, bytes};
+  }
+
+  async function photoAsItIs() {
+    if (bytes > LIMITS.photoBytes || !(await hasMarker(file, 0, JPEG_START)))
+      return null;
+    const thumbnail = await encode(uri, LIMITS.thumbnailEdge);
+    const {width, height} = thumbnail.original;
+    if (Math.max(width, height) > LIMITS.photoEdge) return null;
+    await keep({full: file, thumbnail: thumbnail.uri});
+    return {width, height, durationSec: null, bytes};
+  }
+
+  async function photo() {
+    const {uri: full, original, ...size} = await encode(uri, LIMITS.photoEdge);
+    const thumbnail = await encode(full, LIMITS.thumbnailEdge);
+    await keep({full, thumbnail: thumbnail.uri});
+    return {...size, durationSec: null};
+  }
+
+  try {
+    if (kind === 'video') return await video();
+    return (keepBytes && (await photoAsItIs())) || (await photo());
+  } finally {
+    for (const leftover of leftovers) await files.remove(leftover);
+  }
+}
