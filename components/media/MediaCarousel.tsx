@@ -1,0 +1,101 @@
+import {router, useIsFocused} from 'expo-router';
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel';
+
+import Tap from '@/components/common/Tap';
+import type {Attachment} from '@/domain/records';
+
+import {DiscButton} from './Disc';
+import {describeAttachment, FILL} from './looks';
+import Pager from './Pager';
+import Slide from './Slide';
+
+/** Leaves an upward swipe to the page. */
+const sidewaysOnly = (pan: CarouselPanGesture) =>
+  void pan.activeOffsetX([-10, 10]);
+
+/** The first picture's shape, short of a tower or a ribbon. */
+const frameFor = ({width, height}: Attachment) =>
+  Math.min(16 / 9, Math.max(4 / 5, width / height || 1));
+
+type Props = {attachments: readonly Attachment[]};
+
+export default function MediaCarousel({attachments}: Props) {
+  const carousel = useRef<CarouselRef>(null);
+  const [current, setCurrent] = useState(0);
+  const [playing, setPlaying] = useState(false);
+  const isFocused = useIsFocused();
+  if (playing && !isFocused) setPlaying(false);
+
+  function show(index: number) {
+    if (index !== current) setPlaying(false);
+    setCurrent(index);
+  }
+
+  function renderSlide({item, index}: {item: Attachment; index: number}) {
+    const isCurrent = index === current;
+    const isVideo = item.kind === 'video';
+    const enlarge = () =>
+      router.push({
+        pathname: '/media/[id]',
+        params: {id: item.entryId, at: item.id},
+      });
+    return (
+      <Slide
+        attachment={item}
+        fit="cover"
+        whole={isCurrent && (playing || !isVideo)}
+      >
+        {isCurrent && !playing && (
+          <Tap
+            aria-label={`View ${describeAttachment(attachments, index)}`}
+            className="absolute inset-0 active:bg-black/30"
+            onPress={enlarge}
+          />
+        )}
+        {isCurrent && !playing && isVideo && (
+          <DiscButton
+            icon="play"
+            size={60}
+            label="Play video"
+            onPress={() => setPlaying(true)}
+          />
+        )}
+      </Slide>
+    );
+  }
+
+  return (
+    <View
+      className="max-h-[480px] w-full overflow-hidden rounded-card bg-rail"
+      style={{aspectRatio: frameFor(attachments[0])}}
+    >
+      <Carousel
+        ref={carousel}
+        data={attachments as Attachment[]}
+        keyExtractor={({id}) => id}
+        renderItem={renderSlide}
+        renderWindowSize={3}
+        loop={false}
+        onConfigurePanGesture={sidewaysOnly}
+        onSnapToItem={show}
+        style={FILL}
+      />
+      <View className="absolute right-1 top-1">
+        <Pager
+          index={current}
+          count={attachments.length}
+          onChange={index => {
+            show(index);
+            carousel.current?.scrollTo({index, animated: true});
+          }}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import Button from '@/components/common/Button';
+import Row from '@/components/common/Row';
+import Section from '@/components/common/Section';
+import {useUploadHold} from '@/hooks/useUploadHold';
+import {formats} from '@/services/formats';
+import {askToRetry} from '@/store/media/mediaSession';
+import {useUploadStore} from '@/store/media/uploadStore';
+
+/** The Sync screen's account of the photos and videos. */
+export default function MediaSyncSection() {
+  const waiting = useUploadStore(state => state.waiting);
+  const failed = useUploadStore(state => state.failed);
+  const cause = useUploadStore(state => state.cause);
+  const hold = useUploadHold();
+
+  return (
+    <Section
+      label="Photos and videos"
+      note={
+        waiting || failed
+          ? 'Until they go up, they are only on this device. Your words sync without them.'
+          : undefined
+      }
+    >
+      {!waiting && !failed && (
+        <Row icon="cloud-check-outline" label="Nothing to upload" />
+      )}
+      {waiting > 0 && (
+        <Row
+          icon="cloud-upload-outline"
+          label={`${formats.count(waiting, 'file')} to upload`}
+          detail={hold ?? (failed ? undefined : cause)}
+        />
+      )}
+      {failed > 0 && (
+        <Row
+          danger
+          icon="cloud-refresh-outline"
+          label={`${formats.count(failed, 'upload')} failed`}
+          detail={cause}
+        >
+          <Button look="link" label="Retry" onPress={askToRetry} />
+        </Row>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,109 @@
+import {StatusBar} from 'expo-status-bar';
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {
+  fitContainer,
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type SwipeDirection,
+} from 'react-native-zoom-toolkit';
+
+import SafeArea from '@/components/common/SafeArea';
+import type {Attachment} from '@/domain/records';
+import {goBack} from '@/services/navigation';
+
+import {DiscButton} from './Disc';
+import {describeAttachment, FILL} from './looks';
+import Pager from './Pager';
+import Slide from './Slide';
+
+const MAX_SCALE = 4;
+const ZOOM_STEP = 2;
+
+type Props = {attachments: readonly Attachment[]; firstId?: string};
+
+export default function MediaViewer({attachments, firstId}: Props) {
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const [stage, setStage] = useState({width: 0, height: 0});
+  const [shownId, setShownId] = useState(firstId);
+  const index = Math.max(
+    0,
+    attachments.findIndex(({id}) => id === shownId),
+  );
+  const shown = attachments[index];
+  const isPhoto = shown.kind === 'photo';
+
+  const show = (to: number) => setShownId((attachments[to] ?? shown).id);
+  const zoomBy = (factor: number) =>
+    zoom.current?.zoom(zoom.current.getState().scale * factor);
+  function followSwipe(direction: SwipeDirection) {
+    if (direction === 'left') show(index + 1);
+    if (direction === 'right') show(index - 1);
+    if (direction === 'down') goBack();
+  }
+
+  const slide = (
+    <Slide whole attachment={shown} fit="contain">
+      <View
+        accessible
+        role="img"
+        aria-label={describeAttachment(attachments, index)}
+        className="absolute inset-0"
+      />
+    </Slide>
+  );
+  return (
+    <SafeArea top bottom className="flex-1 bg-black">
+      <StatusBar style="light" />
+      <View className="flex-row items-center px-2 py-1">
+        <DiscButton icon="close" label="Close" onPress={goBack} />
+        <View className="flex-1" />
+        {isPhoto && (
+          <>
+            <DiscButton
+              icon="magnify-minus-outline"
+              label="Zoom out"
+              onPress={() => zoomBy(1 / ZOOM_STEP)}
+            />
+            <DiscButton
+              icon="magnify-plus-outline"
+              label="Zoom in"
+              onPress={() => zoomBy(ZOOM_STEP)}
+            />
+          </>
+        )}
+      </View>
+      <View
+        className="flex-1 overflow-hidden"
+        onLayout={({nativeEvent}) => setStage(nativeEvent.layout)}
+      >
+        <Animated.View
+          key={shown.id}
+          entering={FadeIn.duration(180)}
+          style={FILL}
+        >
+          {isPhoto ? (
+            <ResumableZoom
+              ref={zoom}
+              extendGestures
+              maxScale={MAX_SCALE}
+              onSwipe={followSwipe}
+            >
+              <View
+                style={fitContainer(shown.width / shown.height || 1, stage)}
+              >
+                {slide}
+              </View>
+            </ResumableZoom>
+          ) : (
+            slide
+          )}
+        </Animated.View>
+      </View>
+      <View className="min-h-[52px] items-center justify-center">
+        <Pager index={index} count={attachments.length} onChange={show} />
+      </View>
+    </SafeArea>
+  );
+}

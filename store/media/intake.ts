@@ -1,0 +1,109 @@
+import {causeOf} from '@/domain/failure';
+import {LIMITS} from '@/domain/limits';
+import {fileExtension, kindOfFile} from '@/domain/media/names';
+import {offerFrom} from '@/domain/media/offer';
+import {FACTS_WITHIN_BYTES, readPhotoFacts} from '@/domain/media/photoFacts';
+import {
+  FULL_MESSAGE,
+  MediaRefusal,
+  notAdded,
+  unsupported,
+} from '@/domain/media/refusal';
+import {deviceZone, newId} from '@/services/device';
+import type {FilePath} from '@/services/files/files';
+import {readPart} from '@/services/files/readPart';
+import {incomingPath} from '@/services/media/incoming';
+import type {Picked} from '@/services/media/picker';
+import {services} from '@/services/services';
+
+import {createAttachment, whileAddingMedia} from './attachmentFiles';
+import {addProblem, getPicks, setPicks} from './pickStore';
+import {getDraft, reviseDraft} from '../draftStore';
+
+/** What the diarist calls each waiting file. It never becomes part of a path. */
+const pickedNames = new Map<string, string | null>();
+
+/** Moves a draft's picked files out of the cache. */
+export async function receive(uid: string, id: string, picked: Picked[]) {
+  const stamp = Date.now();
+  for (const [index, {uri, kind, name}] of picked.entries()) {
+    try {
+      if (!kind) throw unsupported();
+      const place = `${stamp}-${String(index).padStart(4, '0')}`;
+      const path = incomingPath(uid, id, `${place}.${fileExtension({kind})}`);
+      await services().files.move(uri, path);
+      pickedNames.set(path, name);
+    } catch (error) {
+      addProblem(id, {message: notAdded({name, kind}, causeOf(error))});
+    }
+  }
+}
+
+async function addToDraft(id: string, file: FilePath) {
+  const kind = kindOfFile(file);
+  const order = getDraft(id)?.attachments.length ?? 0;
+  if (order >= LIMITS.attachments)
+    throw new MediaRefusal('tooMany', FULL_MESSAGE);
+
+  // Read first, since re-encoding drops them.
+  const facts =
+    kind === 'photo'
+      ? await readPhotoFacts(
+          await readPart(services().files, file, 0, FACTS_WITHIN_BYTES),
+        )
+      : {};
+  await whileAddingMedia(async () => {
+    const added = await createAttachment({
+      id: newId(),
+      entryId: id,
+      order,
+      file,
+      kind,
+    });
+    reviseDraft(id, draft => ({attachments: [...draft.attachments, added]}));
+  });
+
+  const draft = getDraft(id);
+  if (draft && !getPicks(id).offer)
+    setPicks(id, {
+      offer: offerFrom(facts, draft, {now: Date.now(), zone: deviceZone()}),
+    });
+}
+
+/**
+ * Turns a draft's waiting files into attachments, in the order they were
+ * picked. One that fails by the device's fault stays, for `tryAgain`.
+ */
+export async function prepareWaiting(
+  uid: string,
+  id: string,
+  tryAgain: () => void,
+) {
+  const {files} = services();
+  const seen = new Set<string>();
+  try {
+    while (getDraft(id)) {
+      // Listed anew each time, since another pick may have joined them.
+      const names = (await files.list(incomingPath(uid, id)))
+        .filter(name => !seen.has(name))
+        .sort();
+      setPicks(id, {preparing: names.length});
+      if (!names.length) return;
+      seen.add(names[0]);
+
+      const path = incomingPath(uid, id, names[0]);
+      const picked = {name: pickedNames.get(path), kind: kindOfFile(path)};
+      pickedNames.delete(path);
+      await addToDraft(id, path).catch(async error => {
+        const refused = error instanceof MediaRefusal;
+        addProblem(id, {
+          message: notAdded(picked, causeOf(error)),
+          action: refused ? undefined : {label: 'Try again', onPress: tryAgain},
+        });
+        if (refused) await files.remove(path);
+      });
+    }
+  } finally {
+    setPicks(id, {preparing: 0});
+  }
+}
