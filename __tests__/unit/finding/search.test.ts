@@ -1,0 +1,154 @@
+import {isFiltering, NO_FILTER, rangeError} from '@/domain/search/filter';
+import {passageOf} from '@/domain/search/passage';
+import {Searcher} from '@/domain/search/searcher';
+import {termsOf} from '@/domain/search/terms';
+
+import {anEntry} from '../../support/entries';
+
+const search = (entries, filter) =>
+  new Searcher().begin(entries, {...NO_FILTER, ...filter}).advance(Infinity)
+    .matches;
+
+const finds = (text, fields) => search([anEntry(fields)], {text}).length === 1;
+
+describe('the text', () => {
+  const KYOTO = '今天到了京都，JR车站很大。';
+
+  test.each([
+    ['京都', KYOTO],
+    ['jr', KYOTO],
+    ['站', KYOTO],
+    ['sao paulo', 'São Paulo'],
+    ['lodz', 'Łódź'],
+    ['tromso', 'Tromsø'],
+    ['da nang', 'Đà Nẵng'],
+    ['istanbul', 'İstanbul'],
+    ['strasse', 'Straße'],
+    ['москва', 'Москва'],
+    ['SÃO', 'sao'],
+    ['cafe au', 'cafe\u0301 au lait'],
+    ['елка', 'Ёлка'],
+    ['ΟΔΟΣ', 'οδός'],
+    ['احمد', 'أَحْمَد'],
+    ['서울', '서울에서'.normalize('NFD')],
+    ['ガイド', 'ｶﾞｲﾄﾞ'],
+    ['jr', 'ＪＲ'],
+    ['ㅠㅠ', 'ㅋㅋㅠㅠ'],
+    ["didn't", 'didn’t'],
+    ['❤️', '❤'],
+    ['river coffee', 'Coffee by the river'],
+    ['iver', 'riverside'],
+    ['"old town"', 'the Old\n Town'],
+    ['“old town”', 'the old town'],
+    ['"old to', 'the old town'],
+    ['(a+b)*[', 'so (a+b)*[c]'],
+    ['"c:\\maps (1"', 'C:\\maps (1)'],
+    ['12"', 'a 12" record'],
+  ])('%j finds %j', (query, body) => expect(finds(query, {body})).toBe(true));
+
+  test.each([
+    ['东京', KYOTO],
+    ['か', 'が'],
+    ['か', 'が'.normalize('NFD')],
+    ['가', '강'],
+    ['мои', 'мой'],
+    ['कम', 'काम'],
+    ['river tea', 'Coffee by the river'],
+    ['"town old"', 'the old town'],
+    ['.*', 'anything'],
+    ['"a .*"', 'a day'],
+    ['"', 'no quotes'],
+    ['12"', '12 records'],
+  ])('%j does not find %j', (query, body) =>
+    expect(finds(query, {body})).toBe(false),
+  );
+
+  test('words may lie in different fields, but a phrase lies in one', () => {
+    const fields = {title: 'Kites', placeName: 'Seoul', body: 'Windy'};
+    expect(finds('windy seoul kites', fields)).toBe(true);
+    for (const query of ['"kites seoul"', '"seoul windy"', 'kitesseoul'])
+      expect(finds(query, fields)).toBe(false);
+  });
+});
+
+describe('filters', () => {
+  const entries = [
+    anEntry({mood: 'happy', weather: 'rainy', at: '2024-03-03T10:00Z'}),
+    anEntry({
+      mood: 'happy',
+      weather: 'sunny',
+      at: '2024-03-03T02:00Z',
+      zone: 'America/New_York',
+    }),
+    anEntry({mood: 'sad', weather: 'rainy', at: '2024-03-01T10:00Z'}),
+  ];
+
+  test('combine with AND, and their values with OR', () => {
+    expect(search(entries, {moods: ['happy'], weathers: ['rainy']})).toEqual([
+      entries[0],
+    ]);
+    expect(
+      search(entries, {moods: ['happy', 'sad'], weathers: ['rainy']}),
+    ).toEqual([entries[0], entries[2]]);
+  });
+
+  test("a range includes both its days, by the entry's own date", () => {
+    expect(search(entries, {from: '2024-03-01', to: '2024-03-02'})).toEqual(
+      entries.slice(1),
+    );
+  });
+
+  test('only a reversed range is an error', () => {
+    expect(rangeError({from: '2024-03-02', to: '2024-03-01'})).toBe(
+      'The start date is after the end date.',
+    );
+    expect(rangeError({from: '2024-03-02', to: '2024-03-02'})).toBeNull();
+  });
+
+  test('spaces alone are no filter', () => {
+    expect(isFiltering({...NO_FILTER, text: '  '})).toBe(false);
+    expect(isFiltering({...NO_FILTER, to: '2024-03-02'})).toBe(true);
+  });
+});
+
+describe('a passage', () => {
+  const shown = (text, query, lines = 2) =>
+    passageOf(text, termsOf(query), lines)
+      ?.map(({text, marked}) => (marked ? `[${text}]` : text))
+      .join('');
+
+  test.each([
+    ['Große Straße in Łódź', 'lodz strasse', 'Große [Straße] in [Łódź]'],
+    ['cafe\u0301 cafe\u0301s', 'cafe', '[cafe\u0301] [cafe\u0301]s'],
+    ['今天到了京都，ＪＲ车站', 'jr 京都', '今天到了[京都]，[ＪＲ]车站'],
+    ['the old\n\ntown, old', '"old town"', 'the [old town], old'],
+    ['banana', 'ana nan', 'b[anana]'],
+    ['Well… 👩‍👩‍👧 came', '👧', 'Well… [👩‍👩‍👧] came'],
+  ])('of %j for %j is %j', (text, query, expected) =>
+    expect(shown(text, query)).toBe(expected),
+  );
+
+  test.each(['walking ', 'Straßen '])(
+    'begins at a word shortly before a match that follows a thousand of %j',
+    word => {
+      const passage = shown(
+        `${word.repeat(1000)}river ${word.repeat(200)}`,
+        'river',
+      );
+      expect(passage).toMatch(new RegExp(`^…(${word}){3}\\[river\\] ${word}`));
+      expect(passage.length).toBeLessThan(250);
+    },
+  );
+
+  test('begins later on one line than on two', () => {
+    const text = 'First swim of the year in the river';
+    expect(shown(text, 'river', 2)).toBe(
+      'First swim of the year in the [river]',
+    );
+    expect(shown(text, 'river', 1)).toBe('…year in the [river]');
+  });
+
+  test('is not given for a text without the words', () => {
+    expect(passageOf('Kites', ['river'], 1)).toBeNull();
+  });
+});

@@ -1,0 +1,56 @@
+import {View} from 'react-native';
+
+import MonthView from '@/components/calendar/MonthView';
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import Loading from '@/components/common/Loading';
+import StackScreen from '@/components/common/StackScreen';
+import EntryList from '@/components/timeline/EntryList';
+import {useCalendar} from '@/hooks/useCalendar';
+import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {formats} from '@/services/formats';
+
+export default function CalendarRoute() {
+  const calendar = useCalendar();
+  const loading = useDiaryIsLoading();
+  const {today, month, day, days, entries, showMonth} = calendar;
+  const when = day
+    ? `on ${formats.longDate(day)}`
+    : `in ${formats.monthAndYear(month)}`;
+
+  return (
+    <StackScreen
+      paper
+      title="Calendar"
+      actions={
+        !(today in days) && (
+          <Button
+            look="link"
+            label="This month"
+            className="px-2"
+            onPress={() => showMonth(today)}
+          />
+        )
+      }
+    >
+      <View className="flex-1 bg-wash">
+        <EntryList
+          period="day"
+          entries={entries}
+          header={<MonthView calendar={calendar} />}
+          empty={
+            loading ? (
+              <Loading />
+            ) : (
+              <EmptyState
+                icon="calendar-blank-outline"
+                title={`Nothing written ${when}`}
+                hint="Days with entries have a dot."
+              />
+            )
+          }
+        />
+      </View>
+    </StackScreen>
+  );
+}

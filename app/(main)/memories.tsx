@@ -1,0 +1,19 @@
+import {StepButtons} from '@/components/calendar/Paging';
+import StackScreen from '@/components/common/StackScreen';
+import Memories from '@/components/onThisDay/Memories';
+import WeekStrip from '@/components/onThisDay/WeekStrip';
+import {useOnThisDay} from '@/hooks/useOnThisDay';
+
+/** On This Day, as the reminder opens it over a screen that must stay. */
+export default function MemoriesRoute() {
+  const day = useOnThisDay();
+  return (
+    <StackScreen
+      title="On This Day"
+      actions={<StepButtons unit="week" onStep={day.stepWeek} />}
+    >
+      <WeekStrip {...day} />
+      <Memories {...day} />
+    </StackScreen>
+  );
+}

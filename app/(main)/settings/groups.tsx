@@ -1,0 +1,52 @@
+import {useState} from 'react';
+
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import Loading from '@/components/common/Loading';
+import SafeArea from '@/components/common/SafeArea';
+import ScrollBody from '@/components/common/ScrollBody';
+import StackScreen from '@/components/common/StackScreen';
+import GroupList from '@/components/groups/GroupList';
+import {GROUP_ICON} from '@/components/groups/groupLook';
+import GroupSheet from '@/components/groups/GroupSheet';
+import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {selectGroup, useDiaryStore} from '@/store/diaryStore';
+
+export default function GroupsRoute() {
+  const groups = useDiaryStore(state => state.groups);
+  const loading = useDiaryIsLoading();
+  const [creating, setCreating] = useState(false);
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = useDiaryStore(selectGroup(openId));
+
+  return (
+    <StackScreen title="Groups">
+      {groups.length ? (
+        <GroupList groups={groups} onOpen={setOpenId} />
+      ) : (
+        <ScrollBody aboveBar>
+          {loading ? (
+            <Loading />
+          ) : (
+            <EmptyState
+              icon={GROUP_ICON}
+              title="No groups yet"
+              hint="Gather the entries of a trip, a person or a pastime under one name."
+            />
+          )}
+        </ScrollBody>
+      )}
+      <SafeArea bottom>
+        <Button
+          icon="plus"
+          label="New group"
+          className="m-4"
+          disabled={loading}
+          onPress={() => setCreating(true)}
+        />
+      </SafeArea>
+      {creating && <GroupSheet onClose={() => setCreating(false)} />}
+      {opened && <GroupSheet group={opened} onClose={() => setOpenId(null)} />}
+    </StackScreen>
+  );
+}

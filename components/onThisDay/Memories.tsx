@@ -1,0 +1,72 @@
+import {Text, View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import EmptyState from '@/components/common/EmptyState';
+import Loading from '@/components/common/Loading';
+import EntryCard from '@/components/entry/EntryCard';
+import TimelineList from '@/components/timeline/TimelineList';
+import {yearOf} from '@/domain/calendar';
+import type {OnThisDay} from '@/hooks/useOnThisDay';
+import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {useWriteAboutToday} from '@/hooks/useWriteAboutToday';
+import {formats} from '@/services/formats';
+
+function YearHeading({then, now}: {then: string; now: string}) {
+  return (
+    <View accessible role="heading" className="justify-center pb-2 pt-2">
+      <View className="absolute -left-[22px] h-[10px] w-[10px] rounded-full bg-accent" />
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text className="text-label font-bold text-ink">
+          {`${formats.count(yearOf(now) - yearOf(then), 'year')} ago`}
+        </Text>
+        <Text className="text-caption text-soft">{formats.longDate(then)}</Text>
+      </View>
+    </View>
+  );
+}
+
+/** A date's memories along a rail, under how long ago they were. */
+export default function Memories({
+  today,
+  date,
+  week,
+  show,
+  aboveBar,
+}: OnThisDay & {aboveBar?: boolean}) {
+  const write = useWriteAboutToday();
+  const memories = week[date];
+  if (useDiaryIsLoading()) return <Loading />;
+
+  const otherDay = (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-1">
+      <Text className="text-label text-soft">{formats.longDate(date)}</Text>
+      <Button look="link" label="Back to today" onPress={() => show(today)} />
+    </View>
+  );
+  return (
+    <TimelineList
+      entries={memories}
+      period="year"
+      subject={date}
+      aboveBar={aboveBar}
+      header={date === today ? undefined : otherDay}
+      empty={
+        <EmptyState
+          icon="history"
+          title="No memories from this date yet."
+          hint="What you write today comes back here every year."
+          action={write}
+        />
+      }
+      renderEntry={(entry, opensYear) => (
+        <View className="pb-2 pl-[38px] pr-4">
+          <View
+            className={`absolute bottom-0 left-[20px] w-[2px] bg-rail ${entry === memories[0] ? 'top-5' : 'top-0'}`}
+          />
+          {opensYear && <YearHeading then={entry.localDate} now={date} />}
+          <EntryCard entry={entry} when="time" />
+        </View>
+      )}
+    />
+  );
+}

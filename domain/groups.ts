@@ -1,0 +1,68 @@
+import {LIMITS} from './limits';
+import {GROUP_COLORS, type Group} from './records';
+import {oneLine} from './search/terms';
+import {wellFormed} from './text';
+import type {Timeline} from './timeline';
+
+export const tidyGroupName = (typed: string) =>
+  oneLine(wellFormed(typed)).normalize();
+
+const sameName = (a: string, b: string) =>
+  tidyGroupName(a).toLowerCase() === tidyGroupName(b).toLowerCase();
+
+/** `renamed` is the group that is to bear the name, unless it is a new one. */
+export function groupNameError(
+  typed: string,
+  groups: readonly Group[],
+  renamed?: Group,
+) {
+  const name = tidyGroupName(typed);
+  if (!name) return 'Give the group a name.';
+  if (name.length > LIMITS.groupName)
+    return `The limit is ${LIMITS.groupName} characters. Remove ${name.length - LIMITS.groupName} to save.`;
+  // An import or a second phone can repeat a name, which must not block a new colour.
+  if (renamed && sameName(name, renamed.name)) return null;
+  const twin = groups.find(group => sameName(name, group.name));
+  return twin ? `You already have a group called “${twin.name}”.` : null;
+}
+
+/** The colour that the fewest groups have. */
+export function freshColor(groups: readonly Group[]) {
+  const uses = (color: string) =>
+    groups.filter(group => group.color === color).length;
+  return Object.values(GROUP_COLORS).reduce((best, color) =>
+    uses(color) < uses(best) ? color : best,
+  );
+}
+
+/**
+ * The groups to write so that one stands at a new position. It takes an order
+ * between its neighbours', since rewriting them could undo another phone's edit.
+ */
+export function movedGroups(
+  groups: readonly Group[],
+  id: string,
+  position: number,
+): Group[] {
+  const moved = groups.find(group => group.id === id);
+  if (!moved || !groups[position] || groups[position] === moved) return [];
+
+  const rest = groups.filter(group => group !== moved);
+  const above = rest[position - 1]?.order ?? rest[0].order - 2;
+  const below = rest[position]?.order ?? above + 2;
+  const order = (above + below) / 2;
+  if (above < order && order < below) return [{...moved, order}];
+
+  // There is no room between them, so all are numbered afresh.
+  rest.splice(position, 0, moved);
+  return rest.flatMap((group, index) =>
+    group.order === index ? [] : {...group, order: index},
+  );
+}
+
+export function countByGroup(timeline: Timeline) {
+  const counts = new Map<string, number>();
+  for (const {groupId} of timeline)
+    if (groupId) counts.set(groupId, (counts.get(groupId) ?? 0) + 1);
+  return counts;
+}
