@@ -10,6 +10,7 @@ import {
   limit,
   orderBy,
   query,
+  setLogLevel,
   startAfter,
   updateDoc,
   where,
@@ -29,6 +30,9 @@ const SMALL_MS = 20_000;
 const LARGE_MS = 60_000;
 const IDS_PER_QUERY = 30;
 const REFUSALS = ['permission-denied', 'invalid-argument', 'not-found'];
+
+// Otherwise a failed request goes to the system log whole, diary and all.
+setLogLevel('silent');
 
 export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
   const firestore = getFirestore(auth.app);

@@ -73,7 +73,7 @@ export function createMemoryServer(uid: string) {
         diaryId: `diary-${++diaries}`,
         seq: 0,
       };
-      return {previousActiveAt: null};
+      return {absence: null};
     },
     markForDeletion: () => void (head!.pendingDelete = true),
     removeDiary() {

@@ -1,0 +1,21 @@
+import type {Diary} from '@/services/diary/diary';
+import {SyncEngine} from '@/services/sync/engine';
+import type {SyncServer} from '@/services/sync/server';
+
+type Options = ConstructorParameters<typeof SyncEngine>[0];
+
+/** The real engine, with no timers and no preferences to carry. */
+export const anEngine = (
+  {store}: Diary,
+  server: SyncServer,
+  options: Partial<Options> = {},
+) =>
+  new SyncEngine({
+    store,
+    server,
+    openAccount: async () => {},
+    pause: async () => {},
+    onFilling() {},
+    preferences: {unsent: () => ({}), follow: async () => {}},
+    ...options,
+  });

@@ -1,0 +1,97 @@
+import {anAttachment} from '@/__tests__/support/fakeMedia';
+import {
+  at,
+  storedText,
+  syncInTurn,
+  twoDevices,
+} from '@/__tests__/support/sync/devices';
+import {DAY_MS} from '@/domain/dates';
+import {daysLeft} from '@/domain/sync/recentlyDeleted';
+import {
+  deleteForGood,
+  listDeleted,
+  restoreAttachment,
+  restoreVersion,
+} from '@/services/diary/restore';
+
+async function withDeletedEntry() {
+  const devices = await twoDevices({body: 'Secret', lat: 12.3456}, [
+    anAttachment({id: 'photo'}),
+  ]);
+  await devices.a.diary.deleteEntry('entry');
+  await syncInTurn(devices.a, devices.b);
+  return {...devices, items: listDeleted(devices.b.diary)};
+}
+
+test('a deleted entry comes back on both devices, with its photo', async () => {
+  const {a, b, items} = await withDeletedEntry();
+  await restoreVersion(b.diary, items[0].versions[0].id);
+  await syncInTurn(b, a);
+  expect(a.entry('entry').body).toBe('Secret');
+  expect(a.store.records('attachments')).toHaveLength(1);
+  expect(listDeleted(a.diary)).toEqual([]);
+});
+
+test('deleting for good leaves no word, coordinate or attachment anywhere', async () => {
+  const {server, a, b, items} = await withDeletedEntry();
+  await deleteForGood(b.diary, items);
+  await syncInTurn(b, a);
+  for (const text of [server.text(), storedText(a), storedText(b)])
+    expect(text).not.toMatch(/Secret|12\.3456|entryId/);
+});
+
+test('deleting for good spares an entry that was restored meanwhile', async () => {
+  const {a, b, items} = await withDeletedEntry();
+  await restoreVersion(a.diary, items[0].versions[0].id);
+  await syncInTurn(a, b);
+  await deleteForGood(b.diary, items);
+  expect(b.store.records('attachments')).toHaveLength(1);
+});
+
+test('no later edit revives an attachment whose file is gone', async () => {
+  const photo = anAttachment({id: 'photo'});
+  const {a, b} = await twoDevices({}, [photo]);
+  await a.diary.remove('attachments', ['photo']);
+  b.clock = at('12:00');
+  await b.diary.put('attachments', [{...photo, order: 1}]);
+  await syncInTurn(a, b);
+  await b.diary.saveEntry(b.entry('entry'), b.entry('entry'), [
+    {...photo, remotePath: 'up'},
+  ]);
+  expect(b.store.rows('attachments')).toEqual([]);
+});
+
+test('a removed photo returns to the end of its entry, if there is room', async () => {
+  const ten = Array.from({length: 10}, (_, order) => anAttachment({order}));
+  const {a} = await twoDevices({}, [
+    ...ten,
+    anAttachment({id: 'removed', removedAt: at('08:00')}),
+  ]);
+  expect(listDeleted(a.diary)).toMatchObject([{id: 'removed'}]);
+  await expect(restoreAttachment(a.diary, 'removed')).rejects.toThrow(
+    'already has 10',
+  );
+
+  await a.diary.remove('attachments', [ten[0].id]);
+  await restoreAttachment(a.diary, 'removed');
+  expect(a.store.row('attachments', 'removed').record).toMatchObject({
+    removedAt: null,
+    order: 10,
+  });
+});
+
+test('a removed photo waits for its deleted entry to be restored', async () => {
+  const {a} = await twoDevices({}, [
+    anAttachment({id: 'removed', removedAt: at('08:00')}),
+  ]);
+  await a.diary.deleteEntry('entry');
+  await expect(restoreAttachment(a.diary, 'removed')).rejects.toThrow(
+    'Restore that first',
+  );
+});
+
+test('the days left run from 30 to 0, whatever the clocks say', () => {
+  expect(
+    [-5, 0, 1, 29.5, 30, 40].map(days => daysLeft(0, days * DAY_MS)),
+  ).toEqual([30, 30, 29, 1, 0, 0]);
+});
