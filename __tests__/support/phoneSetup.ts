@@ -32,3 +32,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('expo-video', () => require('./fakeVideo'));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: {open: jest.fn()},
+}));

@@ -1,4 +1,9 @@
-import {act, renderRouter, screen} from 'expo-router/testing-library';
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from 'expo-router/testing-library';
 
 import {provideServices} from '@/services/services';
 import {resetAccountStores} from '@/store/createAccountStore';
@@ -44,3 +49,8 @@ export async function renderApp({
 
 /** renderRouter turns on fake timers. */
 export const settle = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await settle();
+}
