@@ -38,7 +38,8 @@ const onPhone = platform => ({
     ...moduleNameMapper,
     '\\.css$': '<rootDir>/__tests__/support/noStyles.js',
     // renderRouter forces this partial mock, which breaks dragging.
-    '^react-native-reanimated/mock$': 'react-native-reanimated',
+    '^react-native-reanimated/mock$':
+      '<rootDir>/__tests__/support/realReanimated.js',
   },
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],

@@ -37,3 +37,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: require('react-native').View,
   DateTimePickerAndroid: {open: jest.fn()},
 }));
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  getNetworkStateAsync: jest.fn(async () => ({
+    isConnected: true,
+    type: 'WIFI',
+  })),
+  addNetworkStateListener: jest.fn(() => ({remove() {}})),
+}));
