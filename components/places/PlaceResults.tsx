@@ -1,0 +1,88 @@
+import {
+  ActivityIndicator,
+  ScrollView,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import Button from '@/components/common/Button';
+import Icon, {type IconName} from '@/components/common/Icon';
+import Row from '@/components/common/Row';
+import {SHADOWS} from '@/constants/theme';
+import {OUT_OF_RANGE_MESSAGE} from '@/domain/places/coordinates';
+import type {FoundPlace} from '@/domain/places/place';
+import type {PlaceSearchState} from '@/hooks/usePlaceSearch';
+import {usePalette} from '@/hooks/useTheme';
+
+const ICONS: Record<FoundPlace['kind'], IconName> = {
+  country: 'earth',
+  region: 'map-outline',
+  town: 'city-variant-outline',
+  district: 'map-marker-radius-outline',
+  airport: 'airplane',
+  point: 'crosshairs',
+  diary: 'notebook-outline',
+};
+
+/** Of the screen's height, so that the last row can scroll clear of the keyboard. */
+const TALLEST = 0.4;
+
+function remark({status, places, outOfRange}: PlaceSearchState) {
+  if (outOfRange) return OUT_OF_RANGE_MESSAGE;
+  if (status === 'offline')
+    return "You're offline, so only your diary's own places are searched.";
+  if (status === 'failed') return 'Place search could not be reached.';
+  if (places.length) return null;
+  return status === 'searching'
+    ? 'Searching…'
+    : 'No places found. Try a nearby town, or paste coordinates.';
+}
+
+type Props = {search: PlaceSearchState; onChoose(place: FoundPlace): void};
+
+export default function PlaceResults({search, onChoose}: Props) {
+  const {height} = useWindowDimensions();
+  const palette = usePalette();
+  const message = remark(search);
+
+  return (
+    <View className="rounded-sheet bg-raised" style={SHADOWS.floating}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-3 py-1"
+        style={{maxHeight: height * TALLEST}}
+      >
+        {search.places.map(place => (
+          <Row
+            key={[place.kind, place.name, place.lat, place.lng].join()}
+            leading={
+              <Icon
+                name={ICONS[place.kind]}
+                size={20}
+                tone={place.kind === 'diary' ? 'accent' : 'soft'}
+              />
+            }
+            label={place.name}
+            detail={place.detail}
+            onPress={() => onChoose(place)}
+          />
+        ))}
+        {message && (
+          <View
+            role="status"
+            className="min-h-11 flex-row items-center gap-3 px-1"
+          >
+            {search.status === 'searching' && (
+              <ActivityIndicator aria-hidden color={palette.accent} />
+            )}
+            <Text className="flex-1 py-2 text-sm text-soft">{message}</Text>
+            {search.status === 'failed' && (
+              <Button look="link" label="Try again" onPress={search.retry} />
+            )}
+          </View>
+        )}
+      </ScrollView>
+    </View>
+  );
+}

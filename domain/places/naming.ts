@@ -1,0 +1,66 @@
+import type {Draft} from '../draft';
+import {hasPlace, type PlacedEntry} from '../entry';
+import type {Entry, Point} from '../records';
+import type {Place} from './place';
+
+export const awaitsLookup = (entry: Entry): entry is PlacedEntry =>
+  !entry.lookedUp && hasPlace(entry);
+
+/** The fields that change with the pin. A name that the diarist gave stays. */
+export const movedTo = (entry: Entry, {lat, lng}: Point): Partial<Entry> => ({
+  lat,
+  lng,
+  city: null,
+  countryCode: null,
+  lookedUp: false,
+  ...(entry.autoNamed && {placeName: null, autoNamed: false}),
+});
+
+/** The fields that the answer for `point` fills in; null if it came too late. */
+export function answered(
+  entry: Entry,
+  point: Point,
+  place: Place | null,
+): Partial<Entry> | null {
+  if (entry.lookedUp || entry.lat !== point.lat || entry.lng !== point.lng)
+    return null;
+  return {
+    lookedUp: true,
+    city: place?.city ?? entry.city,
+    countryCode: place?.countryCode ?? entry.countryCode,
+    ...((entry.autoNamed || !entry.placeName) && {
+      placeName: place?.name ?? null,
+      autoNamed: place !== null,
+    }),
+  };
+}
+
+/** The answer goes into `opened` too, so that it never counts as a change. */
+export function answeredDraft(
+  {entry, opened}: Draft,
+  point: Point,
+  place: Place | null,
+): Partial<Draft> {
+  const named = (old: Entry) => ({...old, ...answered(old, point, place)});
+  return {entry: named(entry), opened: {...opened, entry: named(opened.entry)}};
+}
+
+export const namedByDiarist = (name: string): Partial<Entry> => ({
+  placeName: name || null,
+  autoNamed: false,
+});
+
+const hasOwnName = (entry: Entry) =>
+  Boolean(entry.placeName) && !entry.autoNamed;
+
+/** `near` holds the entries at the same spot, newest first. */
+export function nameToOffer(entry: Entry, near: readonly Entry[]) {
+  if (hasOwnName(entry)) return null;
+  const last = near.find(other => other.id !== entry.id && hasOwnName(other));
+  return last && last.placeName !== entry.placeName ? last.placeName : null;
+}
+
+export const sameSpotAndName = (a: Entry, b: Entry) =>
+  (['id', 'lat', 'lng', 'placeName', 'autoNamed', 'lookedUp'] as const).every(
+    field => a[field] === b[field],
+  );

@@ -1,0 +1,42 @@
+import {hasPlace, type PlacedEntry} from '../entry';
+import type {Entry} from '../records';
+import {wordsOf} from './words';
+
+export type OwnPlace = {
+  name: string;
+  /** The latest entry there. */
+  entry: PlacedEntry;
+  count: number;
+  /** Its name and city, with a space before each word. */
+  words: string;
+};
+
+export type OwnPlaces = Map<string, OwnPlace>;
+
+/** "Home" in two cities is two places. Entries come newest first. */
+export function countPlace(places: OwnPlaces, entry: Entry) {
+  const {placeName: name, city} = entry;
+  if (!name || !hasPlace(entry)) return;
+  const key = `${name}\n${city ?? [Math.round(entry.lat), Math.round(entry.lng)]}`;
+  const known = places.get(key);
+  if (known) known.count++;
+  else {
+    const words = ` ${wordsOf(`${name} ${city ?? ''}`).join(' ')}`;
+    places.set(key, {name, entry, count: 1, words});
+  }
+}
+
+/** Scripts that put no space between words. */
+const UNSPACED = /[\u0e00-\u0eff\u3040-\u9fff\uac00-\ud7af]/;
+
+/** Those that start with the query come first, then the most written about. */
+export function findOwnPlaces(places: OwnPlace[], query: string) {
+  const typed = wordsOf(query).map(word =>
+    UNSPACED.test(word) ? word : ` ${word}`,
+  );
+  if (!typed.length) return [];
+  const leads = ({words}: OwnPlace) => Number(words.startsWith(typed[0]));
+  return places
+    .filter(({words}) => typed.every(word => words.includes(word)))
+    .sort((a, b) => leads(b) - leads(a) || b.count - a.count);
+}

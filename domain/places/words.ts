@@ -1,0 +1,27 @@
+import {fold} from '../search/fold';
+
+const SHORT_FORMS = new Map([
+  ['st', 'saint'],
+  ['ste', 'sainte'],
+  ['mt', 'mount'],
+  ['ft', 'fort'],
+]);
+
+/** A name without its case, accents and punctuation: "St. John's" is st johns. */
+export const wordsOf = (text: string) =>
+  fold(text)
+    .replace(/['.]/g, '')
+    .split(/[\s,;:/()"·・、–—-]+/)
+    .filter(Boolean);
+
+/** The words as they stand, and with "St" and the like spelled out. */
+export const spellingsOf = (words: string[]) => [
+  ...new Set([
+    words.join(' '),
+    words.map(word => SHORT_FORMS.get(word) ?? word).join(' '),
+  ]),
+];
+
+/** Each word that was typed begins one of `words`. */
+export const beginWords = (typed: string[], words: string[]) =>
+  typed.every(start => words.some(word => word.startsWith(start)));

@@ -1,0 +1,49 @@
+import {useDeferredValue, useMemo} from 'react';
+
+import {foundPoint, parseCoordinates} from '@/domain/places/coordinates';
+import {findOwnPlaces, type OwnPlace} from '@/domain/places/ownPlaces';
+import {SPOT_RADIUS_M, type FoundPlace} from '@/domain/places/place';
+import {formats} from '@/services/formats';
+
+import {useOwnPlaces} from './useOwnPlaces';
+import {useWorldSearch} from './useWorldSearch';
+
+const OWN_BESIDE_WORLD = 3;
+const OWN_ALONE = 8;
+
+const foundInDiary = ({name, count, entry}: OwnPlace): FoundPlace => {
+  const {lat, lng, city, countryCode} = entry;
+  const where = city && !name.includes(city) ? ` in ${city}` : '';
+  const detail = `${formats.entries(count)}${where}`;
+  const radiusM = SPOT_RADIUS_M;
+  return {kind: 'diary', name, detail, lat, lng, city, countryCode, radiusM};
+};
+
+/** Coordinates and the diary's own places need no connection; the world's do. */
+export function usePlaceSearch(text: string, open: boolean) {
+  const query = open ? text.trim() : '';
+  const point = parseCoordinates(query);
+  const outOfRange = point === 'out-of-range';
+  const world = useWorldSearch(point ? '' : query);
+
+  const ownPlaces = useOwnPlaces(open);
+  const settledQuery = useDeferredValue(query);
+  const own = useMemo(
+    () => findOwnPlaces(ownPlaces, settledQuery),
+    [ownPlaces, settledQuery],
+  );
+  const alone = !world.places.length && world.status !== 'searching';
+
+  return {
+    ...world,
+    query,
+    outOfRange,
+    places: [
+      ...(point && !outOfRange ? [foundPoint(point)] : []),
+      ...own.slice(0, alone ? OWN_ALONE : OWN_BESIDE_WORLD).map(foundInDiary),
+      ...world.places,
+    ],
+  };
+}
+
+export type PlaceSearchState = ReturnType<typeof usePlaceSearch>;

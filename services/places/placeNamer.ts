@@ -1,0 +1,102 @@
+import type {PlacedEntry} from '@/domain/entry';
+import {answered, awaitsLookup} from '@/domain/places/naming';
+import type {Place} from '@/domain/places/place';
+import {LOOKUP_BATCH} from '@/domain/places/requests';
+import type {Point} from '@/domain/records';
+import {liveRecord, type Row} from '@/domain/rows';
+import type {Diary} from '@/services/diary/diary';
+
+/** Lets a launch or a save finish first, and a burst of entries gather. */
+const SETTLE_MS = 1000;
+const FIRST_RETRY_MS = 5000;
+const LAST_RETRY_MS = 300_000;
+
+type Options = {
+  lookUp(points: Point[]): Promise<(Place | null)[]>;
+  mustWait(): boolean;
+  onUnsaved(error: unknown): void;
+};
+
+/** Gives every entry that lacks them a city, a country and, if need be, a name. */
+export function startNaming(
+  diary: Diary,
+  {lookUp, mustWait, onUnsaved}: Options,
+) {
+  /** In the store's order, so that a batch touches few of its pages. */
+  const waiting = new Map<string, PlacedEntry>();
+  let scanned = false;
+  let running = false;
+  let stopped = false;
+  let retryMs = FIRST_RETRY_MS;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function track(id: string, row?: Row<'entries'>) {
+    const entry = liveRecord(row);
+    if (entry && awaitsLookup(entry)) waiting.set(id, entry);
+    else waiting.delete(id);
+  }
+
+  async function nameBatch() {
+    const batch: PlacedEntry[] = [];
+    for (const entry of waiting.values())
+      if (batch.push(entry) === LOOKUP_BATCH) break;
+    const places = await lookUp(batch);
+    if (stopped) return;
+
+    const positions = new Map(batch.map(({id}, position) => [id, position]));
+    await diary
+      .amend('entries', [...positions.keys()], entry => {
+        const position = positions.get(entry.id)!;
+        return answered(entry, batch[position], places[position]);
+      })
+      .catch(error => {
+        if (!stopped) onUnsaved(error);
+        throw error;
+      });
+  }
+
+  async function run() {
+    if (mustWait()) return runIn(SETTLE_MS);
+    if (!scanned)
+      for (const row of diary.store.rows('entries')) track(row.record.id, row);
+    scanned = true;
+
+    running = true;
+    try {
+      while (waiting.size && !stopped) await nameBatch();
+      running = false;
+      retryMs = FIRST_RETRY_MS;
+    } catch {
+      // Being offline is no fault: an entry shows its coordinates meanwhile.
+      running = false;
+      runIn(retryMs);
+      retryMs = Math.min(2 * retryMs, LAST_RETRY_MS);
+    }
+  }
+
+  function runIn(ms: number) {
+    clearTimeout(timer);
+    if (!running && !stopped) timer = setTimeout(run, ms);
+  }
+
+  const unsubscribe = diary.store.subscribe(changes => {
+    const before = waiting.size;
+    for (const {collection, id, after} of changes)
+      if (collection === 'entries') track(id, after as Row<'entries'>);
+    if (waiting.size > before) runIn(SETTLE_MS);
+  });
+  runIn(SETTLE_MS);
+
+  return {
+    /** The network may be back. */
+    wake() {
+      retryMs = FIRST_RETRY_MS;
+      runIn(SETTLE_MS);
+    },
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+      unsubscribe();
+    },
+  };
+}
