@@ -1,5 +1,7 @@
 import {buildSync} from 'esbuild';
 
+import {ensurePlaceIndex} from './placeIndex/ensure';
+
 buildSync({
   absWorkingDir: __dirname,
   entryPoints: ['src/index.ts'],
@@ -9,3 +11,4 @@ buildSync({
   target: 'node20',
   external: ['firebase-admin', 'firebase-functions'],
 });
+void ensurePlaceIndex();
