@@ -3,8 +3,11 @@ import {shiftDate} from './dates';
 import type {Entry} from './records';
 import {entriesBetween, type Timeline} from './timeline';
 
-/** What was written on this month and day in earlier years, newest first. */
-export function memoriesOf(timeline: Timeline, date: string): Timeline {
+/**
+ * What was written on this month and day in earlier years. The latest year
+ * comes first, and each day reads from its morning.
+ */
+export function memoriesOf(timeline: Timeline, date: string) {
   const monthAndDay = date.slice(5);
   // In a year with no 29 February, the 28th stands for both.
   const through = shiftDate(date, 1).endsWith('03-01') ? '02-29' : monthAndDay;
@@ -15,5 +18,5 @@ export function memoriesOf(timeline: Timeline, date: string): Timeline {
     byYear.push(
       entriesBetween(timeline, `${year}-${monthAndDay}`, `${year}-${through}`),
     );
-  return byYear.flat().filter(entry => entry.resurface);
+  return byYear.flatMap(day => day.reverse()).filter(entry => entry.resurface);
 }

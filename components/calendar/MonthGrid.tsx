@@ -8,7 +8,7 @@ import DayCell from './DayCell';
 import {SwipedDays} from './Paging';
 import WeekdayLetters from './WeekdayLetters';
 
-const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 2};
 const FLUSH = {paddingLeft: 0, paddingRight: 0};
 
 // The library hands a day no props of ours.

@@ -38,7 +38,7 @@ export default function GroupForm({group, onSaved}: Props) {
         <View
           role="radiogroup"
           aria-label="Colour"
-          className="flex-row flex-wrap"
+          className="-mx-1 flex-row flex-wrap"
         >
           {Object.entries(GROUP_COLORS).map(([label, color]) => (
             <Tap
@@ -46,14 +46,14 @@ export default function GroupForm({group, onSaved}: Props) {
               role="radio"
               aria-label={label}
               aria-checked={color === form.color}
-              className="basis-[12.5%] items-center justify-center"
+              className="basis-1/4 p-1"
               onPress={() => {
                 haptics.select();
                 form.setColor(color);
               }}
             >
               <View
-                className="h-9 w-9 items-center justify-center rounded-full"
+                className="h-9 items-center justify-center rounded-full"
                 style={{backgroundColor: color}}
               >
                 {color === form.color && (

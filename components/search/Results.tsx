@@ -1,8 +1,10 @@
 import {memo, useMemo} from 'react';
+import {Text} from 'react-native';
 
 import EmptyState from '@/components/common/EmptyState';
 import EntriesMap from '@/components/map/EntriesMap';
 import EntryList from '@/components/timeline/EntryList';
+import {hasPlace} from '@/domain/entry';
 import {
   isFiltering,
   rangeError,
@@ -44,19 +46,26 @@ function NoResults({filter}: {filter: SearchFilter}) {
   );
 }
 
+const UNMAPPABLE = (
+  <Text className="px-4 pb-1 pt-4 text-label text-soft">
+    None of these has a pin, so there is no map to show.
+  </Text>
+);
+
 type Props = {filter: SearchFilter; entries: Timeline};
 
 export default memo(function Results({filter, entries}: Props) {
   const view = useSearchStore(state => state.view);
   const present = useMemo(() => markTerms(filter.text), [filter.text]);
-  return view === 'map' && entries.length ? (
-    <EntriesMap fit entries={entries} />
-  ) : (
+  if (view === 'map' && entries.some(hasPlace))
+    return <EntriesMap fit entries={entries} />;
+  return (
     <EntryList
       aboveBar
       entries={entries}
       subject={filter}
       present={present}
+      header={view === 'map' && entries.length ? UNMAPPABLE : undefined}
       empty={<NoResults filter={filter} />}
     />
   );
