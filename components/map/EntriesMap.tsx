@@ -80,6 +80,7 @@ export default function EntriesMap({
         {...props}
         label="Map of entries"
         framing={shown}
+        zoomButtons={!selected.length}
         data={{
           routes: shapes?.routes ?? NO_FEATURES,
           sketch,

@@ -26,6 +26,7 @@ export type MapFrameProps = Pick<
   framing: Framing;
   /** A picture, which takes no gestures. */
   still?: boolean;
+  zoomButtons?: boolean;
   /** Once the camera has come to rest. */
   onRegionChange?(region: Region): void;
 };
@@ -38,6 +39,7 @@ export default function MapFrame({
   data,
   framing,
   still = false,
+  zoomButtons = !still,
   onRegionChange,
   ...props
 }: MapFrameProps) {
@@ -86,7 +88,7 @@ export default function MapFrame({
         interactive={!still}
         onMove={still ? undefined : follow}
       />
-      {!still && <ZoomButtons onZoom={zoomBy} />}
+      {zoomButtons && <ZoomButtons onZoom={zoomBy} />}
     </View>
   );
 }

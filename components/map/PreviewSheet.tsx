@@ -5,7 +5,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useFocusEffect} from 'expo-router';
 import {useCallback, type ReactNode} from 'react';
-import {BackHandler, Platform, Text, View} from 'react-native';
+import {
+  BackHandler,
+  Platform,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -19,7 +25,7 @@ import {SHADOWS} from '@/constants/theme';
 import type {Timeline} from '@/domain/timeline';
 import {formats} from '@/services/formats';
 
-const LIST_HEIGHT = ['60%'];
+const HANDLE_HEIGHT = 24;
 
 // The library's own ground and handle announce themselves as sliders.
 function Ground() {
@@ -44,10 +50,11 @@ function Handle() {
   );
 }
 
-function ClusterList({entries}: {entries: Timeline}) {
+// The sheet has no height until it opens, and a list without one draws every row.
+function ClusterList({entries, height}: {entries: Timeline; height: number}) {
   const {close} = useBottomSheet();
   return (
-    <>
+    <View style={{height}}>
       <View className="flex-row items-center pl-4 pr-2">
         <Text role="heading" className="flex-1 text-body font-bold text-ink">
           {formats.entries(entries.length)} here
@@ -65,7 +72,7 @@ function ClusterList({entries}: {entries: Timeline}) {
         subject={entries[0].id}
         renderScrollComponent={useBottomSheetScrollableCreator()}
       />
-    </>
+    </View>
   );
 }
 
@@ -80,6 +87,7 @@ type Props = {
 export default function PreviewSheet({entries, onClose, children}: Props) {
   const top = useSharedValue(0);
   const above = useAnimatedStyle(() => ({height: top.value}));
+  const listHeight = useWindowDimensions().height / 2;
   const isOne = entries.length === 1;
 
   useFocusEffect(
@@ -105,7 +113,7 @@ export default function PreviewSheet({entries, onClose, children}: Props) {
         accessible={false}
         enablePanDownToClose
         enableDynamicSizing={isOne}
-        snapPoints={isOne ? undefined : LIST_HEIGHT}
+        snapPoints={isOne ? undefined : [listHeight + HANDLE_HEIGHT]}
         animatedPosition={top}
         backgroundComponent={Ground}
         handleComponent={Handle}
@@ -118,7 +126,7 @@ export default function PreviewSheet({entries, onClose, children}: Props) {
             </View>
           </BottomSheetView>
         ) : (
-          <ClusterList entries={entries} />
+          <ClusterList entries={entries} height={listHeight} />
         )}
       </BottomSheet>
     </>

@@ -10,7 +10,7 @@ import {TILE_SETS} from './tileSets';
 
 const COLORS = {
   light: {land: '#F1F2EF', water: '#C5DCE5', town: '#E2E1DA', line: '#B9C0C4'},
-  dark: {land: '#171E21', water: '#0A2630', town: '#262F33', line: '#425057'},
+  dark: {land: '#0F1416', water: '#0B2029', town: '#20282C', line: '#3A474D'},
 };
 
 const CREDITS = {land: 'Natural Earth', names: 'GeoNames'};
@@ -46,6 +46,13 @@ function groundLayers(scheme: Scheme): LayerSpecification[] {
         ],
       },
     },
+    // There are no streets to draw, so close up the land is squared paper.
+    {
+      ...from('land', 'land', 'squares'),
+      type: 'fill',
+      minzoom: 11,
+      paint: {'fill-pattern': 'square'},
+    },
     {...from('land', 'lakes'), type: 'fill', paint: {'fill-color': water}},
     {
       ...from('land', 'rivers'),
@@ -78,13 +85,6 @@ function nameLayers(scheme: Scheme): LayerSpecification[] {
   };
   return [
     {
-      ...from('names', 'towns'),
-      type: 'symbol',
-      filter: ['>=', ['zoom'], ['get', 'minzoom']],
-      layout: {...layout, 'text-size': ['get', 'size']},
-      paint,
-    },
-    {
       ...from('names', 'countries'),
       type: 'symbol',
       maxzoom: 6,
@@ -97,8 +97,21 @@ function nameLayers(scheme: Scheme): LayerSpecification[] {
       },
       paint,
     },
+    {
+      ...from('names', 'towns'),
+      type: 'symbol',
+      filter: ['>=', ['zoom'], ['get', 'minzoom']],
+      layout: {...layout, 'text-size': ['get', 'size']},
+      paint,
+    },
   ];
 }
+
+export const SQUARE_IMAGE = {
+  uri: `data:image/svg+xml,${encodeURIComponent(
+    '<svg xmlns="http://www.w3.org/2000/svg" width="72" height="72"><path d="M0 36h72M36 0v72" stroke="#8A949E" stroke-width="2" opacity="0.22"/></svg>',
+  )}`,
+};
 
 /** It names no glyphs, so labels are drawn with the computer's own fonts. */
 export const basemapStyle = (scheme: Scheme): StyleSpecification => ({

@@ -8,6 +8,7 @@ import {MARKER_IMAGES} from '@/assets/map';
 import {ZOOM} from '@/domain/map/camera';
 import {MARKERS} from '@/services/map/markers';
 
+import {SQUARE_IMAGE} from './basemapStyle';
 import {packOf, type TileId} from './tileSets';
 
 const packs = new Map<string, Promise<Uint8Array>>();
@@ -31,11 +32,13 @@ const images = new Map<string, HTMLImageElement>();
 
 /** Pins must wait for this, since MapLibre asks for each image only once. */
 export const imagesLoaded = Promise.allSettled(
-  Object.entries(MARKER_IMAGES).map(async ([name, {uri}]) => {
-    const image = Object.assign(new Image(), {src: uri});
-    await image.decode();
-    images.set(name, image);
-  }),
+  Object.entries({...MARKER_IMAGES, square: SQUARE_IMAGE}).map(
+    async ([name, {uri}]) => {
+      const image = Object.assign(new Image(), {src: uri});
+      await image.decode();
+      images.set(name, image);
+    },
+  ),
 );
 
 function createMap(interactive: boolean) {

@@ -8,7 +8,7 @@ export const ZOOM = {
   town: 10,
   district: 13,
   street: 15,
-  closest: 18,
+  closest: 18.5,
 } as const;
 
 export const RegionSchema = v.object({
@@ -31,7 +31,9 @@ const LAST_LATITUDE = 85.051129;
 const RADIANS = Math.PI / 180;
 /** The share of a map that fitted points may fill, leaving room for their pins. */
 const FILL = 0.66;
-const PHONE_WIDTH = 360;
+const PHONE: Size = {width: 360, height: 480};
+/** A flight that ends a hair short of a whole zoom would split nothing. */
+const SPLIT_MARGIN = 0.25;
 
 const clamp = (value: number, low: number, high: number) =>
   Math.min(high, Math.max(low, value));
@@ -64,7 +66,7 @@ const zoomToShow = (shareOfWorld: number, pixels: number) =>
 export const zoomAround = ({lat}: Point, radiusM: number) =>
   zoomToShow(
     (2 * radiusM) / (EQUATOR_M * Math.cos(lat * RADIANS)),
-    PHONE_WIDTH,
+    PHONE.width,
   );
 
 /** East passes 180 if that way round is the shorter. */
@@ -99,8 +101,11 @@ export function regionToFit(points: readonly Point[], size: Size): Region {
 }
 
 /** Where a tap on a cluster leads. Null if no zoom would split it. */
-export const regionToSplit = (cluster: Point, splitZoom: number) =>
-  splitZoom > ZOOM.closest ? null : atZoom(cluster, splitZoom + 1);
+export function regionToSplit(corners: Point[], splitZoom: number) {
+  if (splitZoom > ZOOM.closest) return null;
+  const whole = regionToFit(corners, PHONE);
+  return atZoom(whole, Math.max(whole.zoom, splitZoom + SPLIT_MARGIN));
+}
 
 /** The region after the map has moved by so many pixels east and south. */
 export function pannedBy({lat, lng, zoom}: Region, x: number, y: number) {

@@ -12,28 +12,35 @@ export type Line = {segments: Point[][]; mood: Mood | null; id?: string};
 /** A feature names its colour by a place in this list. */
 export const TINTS = [...MOODS, null] as const;
 
-// A tenth of a metre.
-const position = ({lat, lng}: Point) =>
-  `[${Math.round(lng * 1e6) / 1e6},${Math.round(lat * 1e6) / 1e6}]`;
+// To a tenth of a metre.
+const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
-const feature = (type: string, coordinates: string, properties: object) =>
-  `{"type":"Feature","geometry":{"type":"${type}","coordinates":${coordinates}},"properties":${JSON.stringify(properties)}}`;
+const feature = (geometry: GeoJSON.Geometry, properties: object) =>
+  JSON.stringify({type: 'Feature', geometry, properties});
 
-export const pinFeature = (pin: Pin) =>
-  feature('Point', position(pin), {
-    id: pin.id,
-    tint: TINTS.indexOf(pin.mood),
-    kind: pin.kind === 'moment' ? undefined : pin.kind,
-  });
+export function pinFeature(pin: Pin) {
+  const lat = rounded(pin.lat);
+  const lng = rounded(pin.lng);
+  return feature(
+    {type: 'Point', coordinates: [lng, lat]},
+    {
+      id: pin.id,
+      lat,
+      lng,
+      tint: TINTS.indexOf(pin.mood),
+      kind: pin.kind === 'moment' ? undefined : pin.kind,
+    },
+  );
+}
 
-export const dotFeature = (point: Point) =>
-  feature('Point', position(point), {dot: true});
+export const dotFeature = ({lat, lng}: Point) =>
+  feature({type: 'Point', coordinates: [lng, lat]}, {dot: true});
 
 export const lineFeature = ({segments, mood, id}: Line) =>
-  feature('MultiLineString', JSON.stringify(linesOf(segments)), {
-    id,
-    tint: TINTS.indexOf(mood),
-  });
+  feature(
+    {type: 'MultiLineString', coordinates: linesOf(segments)},
+    {id, tint: TINTS.indexOf(mood)},
+  );
 
 export const collectionOf = (features: readonly string[]) =>
   `{"type":"FeatureCollection","features":[${features.join()}]}`;

@@ -9,11 +9,10 @@ export type EntryShapes = {pins: string; routes: string; points: Point[]};
 
 /** Long enough for a screen, or the way back from a save, to be drawn first. */
 const HEAD_START_MS = 200;
-/**
- * An engine clusters all its points anew for any change. Resting in proportion
- * keeps that to a fixed share of the time, however many commits come.
- */
-const REST_MS_PER_ENTRY = 0.1;
+/** A run of changes is over after a lull, which is longer in a larger diary. */
+const lullMs = (entries: Timeline) => Math.min(3000, entries.length / 4);
+/** During a run, a map is redrawn each time it has grown or shrunk this much. */
+const GROWTH = 1.5;
 
 const drawnRoutes = new WeakMap<Entry, string>();
 
@@ -41,32 +40,45 @@ export async function shapesOf(entries: Timeline, isWanted: () => boolean) {
   return {pins: collectionOf(pins), routes: collectionOf(routes), points};
 }
 
-/** Keeps a map up with a changing timeline, skipping states that pass too fast. */
+const differMuch = (a: Timeline, b: Timeline) =>
+  a.length >= b.length * GROWTH || b.length >= a.length * GROWTH;
+
+/**
+ * Keeps a map up with a changing timeline. An engine clusters all its points
+ * anew for any change, so drawing each commit of an import would be quadratic.
+ */
 export function createShapeFeed(draw: (shapes: EntryShapes) => void) {
   let wanted: Timeline | null = null;
   let drawn: Timeline | null = null;
-  let rested = Infinity;
+  let quietMs = 0;
   let running = false;
 
-  async function catchUp() {
+  async function catchUp(entries: Timeline) {
+    if (entries === drawn) return;
+    const shapes = await shapesOf(entries, () => wanted !== null);
+    if (!shapes) return;
+    drawn = entries;
+    draw(shapes);
+  }
+
+  async function followRun() {
     running = true;
+    await pause(HEAD_START_MS);
+    if (wanted) await catchUp(wanted);
     while (wanted) {
+      const isOver = quietMs >= lullMs(wanted);
+      if (isOver && wanted === drawn) break;
+      if (isOver || differMuch(wanted, drawn ?? [])) await catchUp(wanted);
       await pause(HEAD_START_MS);
-      rested += HEAD_START_MS;
-      const entries = wanted;
-      if (!entries || rested < entries.length * REST_MS_PER_ENTRY) continue;
-      if (entries === drawn) break;
-      const shapes = await shapesOf(entries, () => wanted !== null);
-      if (!shapes) continue;
-      [drawn, rested] = [entries, 0];
-      draw(shapes);
+      quietMs += HEAD_START_MS;
     }
-    [running, rested] = [false, Infinity];
+    running = false;
   }
 
   /** Null puts the work down until there is a timeline again. */
   return function follow(entries: Timeline | null) {
     wanted = entries;
-    if (!running) void catchUp();
+    quietMs = 0;
+    if (entries && entries !== drawn && !running) void followRun();
   };
 }

@@ -62,17 +62,6 @@ export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
   },
 ];
 
-/** For each tint but the last, how many in a cluster have it or an earlier one. */
-export const RUNNING_COUNTS = Object.fromEntries(
-  TINTS.slice(0, -1).map((_, index) => [
-    `upTo${index}`,
-    [
-      ['+', ['accumulated'], ['get', `upTo${index}`]],
-      ['case', ['<=', ['get', 'tint'], index], 1, 0],
-    ],
-  ]),
-);
-
 // The style spec has no pie, so a ring is equal arcs. Each takes the mood that
 // lies at its middle when the cluster's entries are laid round in order.
 function ringStep(step: number, scheme: Scheme): MapLayer {
@@ -123,7 +112,7 @@ export const clusterLayers = (scheme: Scheme): MapLayer[] => [
     filter: IS_CLUSTER,
     layout: {
       'text-field': ['to-string', ['get', 'point_count_abbreviated']],
-      'text-font': ['Roboto Bold', 'Arial Unicode MS Bold'],
+      'text-font': ['DIN Pro Bold', 'Arial Unicode MS Bold'],
       'text-size': 14,
       'text-allow-overlap': true,
     },

@@ -19,8 +19,11 @@ export async function readTap(
   );
   if (!nearest.properties?.cluster) return {ids: idOf(nearest)};
 
-  const splitZoom = await tap.splitZoomOf(nearest);
-  const region = regionToSplit(pointOf(nearest), splitZoom);
+  const {south, north, west, east} = nearest.properties;
+  const region = regionToSplit(
+    [pointAt([west, south]), pointAt([east, north])],
+    await tap.splitZoomOf(nearest),
+  );
   return region
     ? {region}
     : {ids: (await tap.membersOf(nearest)).flatMap(idOf)};

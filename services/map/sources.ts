@@ -1,17 +1,29 @@
 import type {Scheme} from '@/constants/theme';
 import {ZOOM} from '@/domain/map/camera';
+import {TINTS} from '@/domain/map/features';
 
-import {
-  clusterLayers,
-  dotLayer,
-  lineLayers,
-  pinLayers,
-  RUNNING_COUNTS,
-} from './layers';
+import {clusterLayers, dotLayer, lineLayers, pinLayers} from './layers';
 import type {MapSource} from './mapView';
 import {MARKERS} from './markers';
 
 const RAISED_PIN_SIZE = 1.2;
+
+const reduced = (name: string, operator: string, value: unknown) => [
+  name,
+  [[operator, ['accumulated'], ['get', name]], value],
+];
+
+const CLUSTER_PROPERTIES = Object.fromEntries([
+  // For each tint but the last, how many entries have it or an earlier one.
+  ...TINTS.slice(0, -1).map((_, tint) =>
+    reduced(`upTo${tint}`, '+', ['case', ['<=', ['get', 'tint'], tint], 1, 0]),
+  ),
+  // A drawn cluster's own position is rounded, by kilometres when zoomed out.
+  reduced('south', 'min', ['get', 'lat']),
+  reduced('north', 'max', ['get', 'lat']),
+  reduced('west', 'min', ['get', 'lng']),
+  reduced('east', 'max', ['get', 'lng']),
+]);
 
 // Bottom first.
 const define = (scheme: Scheme) =>
@@ -32,9 +44,9 @@ const define = (scheme: Scheme) =>
         cluster: true,
         clusterRadius: 2 * MARKERS.ringRadius,
         // Even at the closest zoom, so that no pin ever hides another.
-        clusterMaxZoom: ZOOM.closest,
-        maxzoom: ZOOM.closest + 1,
-        clusterProperties: RUNNING_COUNTS,
+        clusterMaxZoom: Math.floor(ZOOM.closest),
+        maxzoom: Math.ceil(ZOOM.closest),
+        clusterProperties: CLUSTER_PROPERTIES,
       },
       layers: [...pinLayers('entries', scheme), ...clusterLayers(scheme)],
     },

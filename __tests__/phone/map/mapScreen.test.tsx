@@ -1,0 +1,137 @@
+import * as Location from 'expo-location';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
+
+import {anEntry} from '@/__tests__/support/entries';
+import {renderApp, settle} from '@/__tests__/support/renderApp';
+import {WORLD, ZOOM} from '@/domain/map/camera';
+import {currentDiary} from '@/store/diaryStore';
+import {useSyncStore} from '@/store/syncStore';
+
+// Metro takes the source. In the CommonJS build, worklets capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: async () => null,
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+const EMPTY = 'Long-press the map to leave your first entry.';
+const BERLIN = {lat: 52.52, lng: 13.4, zoom: 9};
+
+const map = () => screen.getByLabelText('Map of entries');
+const drawn = id =>
+  JSON.parse(map().props.sources.find(source => source.id === id).geojson)
+    .features;
+
+function locationIs(status, answer = status) {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({status});
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({
+    status: answer,
+  });
+}
+
+async function press(name, ms = 500) {
+  fireEvent.press(screen.getByRole('button', {name}));
+  await settle(ms);
+}
+
+async function onMap(event, value) {
+  fireEvent(map(), event, value);
+  await settle(500);
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  locationIs('undetermined', 'granted');
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: {latitude: 35.0116, longitude: 135.7681},
+  });
+});
+
+test('location is asked for on Write here and not at launch, and the entry starts at the device', async () => {
+  await renderApp();
+  expect(map().props.region).toBe(WORLD);
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  await press('Write here');
+  expect(screen.getByPlaceholderText('35.0116, 135.7681')).toBeOnTheScreen();
+});
+
+test("with no fix, Write here starts at the map's centre and says so", async () => {
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  await renderApp();
+  await onMap('move', BERLIN);
+  await press('Write here', 4000);
+  expect(screen.getByPlaceholderText('52.5200, 13.4000')).toBeOnTheScreen();
+  expect(screen.getByText(/position was not found/)).toBeOnTheScreen();
+});
+
+test('the Map reopens on the last region, and My location centres it on the device', async () => {
+  const {storage, unmount} = await renderApp();
+  await onMap('move', BERLIN);
+  unmount();
+  locationIs('granted');
+  await renderApp({storage});
+  expect(map().props).toMatchObject({region: BERLIN, showsPosition: true});
+  await press('My location');
+  expect(map().props.region).toEqual({
+    lat: 35.0116,
+    lng: 135.7681,
+    zoom: ZOOM.district,
+  });
+});
+
+test('a refusal brings a banner that opens the system settings, and that My location brings back', async () => {
+  locationIs('denied');
+  const {openSystemSettings} = await renderApp();
+  await press('Dismiss');
+  expect(screen.queryByText('Location is off.')).toBeNull();
+  await press('My location');
+  await press('Open settings');
+  expect(openSystemSettings).toHaveBeenCalled();
+});
+
+test('a cancelled draft takes its pin with it', async () => {
+  await renderApp();
+  const view = map();
+  await onMap('longPress', {lat: 1, lng: 2});
+  expect(view.props.sources.at(-1).geojson).toContain('[2,1]');
+  await press('Cancel');
+  expect(drawn('raised')).toEqual([]);
+});
+
+test('a diary that is still filling, or has a damaged page, is not called empty', async () => {
+  const {storage, unmount} = await renderApp();
+  expect(screen.getByText(EMPTY)).toBeOnTheScreen();
+  act(() => useSyncStore.setState({holds: 'part'}));
+  expect(screen.queryByText(EMPTY)).toBeNull();
+
+  await act(async () => (await currentDiary()).put('entries', [anEntry()]));
+  unmount();
+  for (const key of storage.values.keys())
+    if (key.includes('/entries/')) storage.values.set(key, '{"cut');
+  await renderApp({storage});
+  expect(map()).toBeOnTheScreen();
+  expect(screen.queryByText(EMPTY)).toBeNull();
+});
+
+test('a tap previews the nearest pin, and the preview goes when its entry is deleted', async () => {
+  await renderApp({
+    entries: [
+      anEntry({id: 'a', title: 'Far', lat: 1, lng: 1}),
+      anEntry({id: 'b', title: 'Near', lat: 2, lng: 2}),
+    ],
+  });
+  await settle(500);
+  await onMap('sourceTap', {
+    point: {lat: 1.9, lng: 1.9},
+    features: drawn('entries'),
+  });
+  expect(screen.getByRole('button', {name: /^Near/})).toBeOnTheScreen();
+
+  await act(async () => (await currentDiary()).deleteEntry('b'));
+  await settle(500);
+  expect(screen.queryByTestId('entry-card')).toBeNull();
+  expect(drawn('entries')).toHaveLength(1);
+});

@@ -1,0 +1,178 @@
+import '@rnmapbox/maps/setup-jest';
+
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {NativeModules, Platform} from 'react-native';
+
+import {anEntry} from '@/__tests__/support/entries';
+import {collectionOf, NO_FEATURES, pinFeature} from '@/domain/map/features';
+import {sourcesFor} from '@/services/map/sources';
+import {createMapbox} from '@/services/phone/mapbox';
+
+const mockDisk = {files: new Map(), full: false};
+
+jest.mock('expo-file-system', () => {
+  class Item {
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`;
+    }
+    contents = () =>
+      [...mockDisk.files.keys()].filter(uri => uri.startsWith(this.uri));
+    get exists() {
+      return this.contents().length > 0;
+    }
+    create = () => mockDisk.files.set(this.uri, '');
+    delete = () => this.contents().forEach(uri => mockDisk.files.delete(uri));
+    write(text) {
+      if (mockDisk.full) throw new Error('ENOSPC');
+      mockDisk.files.set(this.uri, text);
+    }
+  }
+  return {File: Item, Directory: Item, Paths: {cache: {uri: 'file:///cache'}}};
+});
+
+const {RNMBXModule, RNMBXCameraModule, RNMBXShapeSourceModule} = NativeModules;
+const PORTO = {lat: 41.15, lng: -8.61, zoom: 12};
+
+const pins = count => collectionOf(Array(count).fill(pinFeature(anEntry())));
+
+/** The library's own components run, down to the views that they hand to native code. */
+const native = (type, id?) =>
+  screen.UNSAFE_root.find(
+    node => node.type === type && (!id || node.props.id === id),
+  ).props;
+
+function showMap(given = {}) {
+  const mapbox = createMapbox('pk.test');
+  const view = ({entries = pins(1), ...props}) => (
+    <mapbox.View
+      interactive
+      label="Map"
+      scheme="light"
+      region={PORTO}
+      moveMs={600}
+      sources={sourcesFor({routes: NO_FEATURES, entries}, 'light')}
+      {...props}
+    />
+  );
+  render(view(given));
+  fireEvent(screen.root, 'layout', {
+    nativeEvent: {layout: {width: 390, height: 700}},
+  });
+  return {
+    ...mapbox,
+    change: props => screen.rerender(view({...given, ...props})),
+  };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  RNMBXModule.setAccessToken.mockResolvedValue('pk.test');
+  mockDisk.full = false;
+});
+
+test('telemetry is switched off, and only after the token is set', async () => {
+  createMapbox('pk.test');
+  expect(RNMBXModule.setAccessToken).toHaveBeenCalledWith('pk.test');
+  expect(RNMBXModule.setTelemetryEnabled).not.toHaveBeenCalled();
+  await Promise.resolve();
+  expect(RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('a mini map takes no gestures, follows the theme and keeps its credits', () => {
+  showMap({interactive: false, scheme: 'dark'});
+  expect(native('RNMBXMapView')).toMatchObject({
+    styleURL: 'mapbox://styles/mapbox/dark-v11',
+    scrollEnabled: false,
+    zoomEnabled: false,
+    attributionEnabled: true,
+    logoEnabled: true,
+  });
+});
+
+test('the shared sources and layers reach the native views, in order', () => {
+  showMap();
+  const source = native('RNMBXShapeSource', 'entries');
+  expect(source).toMatchObject({
+    cluster: 1,
+    clusterMaxZoomLevel: 18,
+    maxZoomLevel: 19,
+  });
+  expect(JSON.parse(source.shape).features).toHaveLength(1);
+  expect(native('RNMBXCircleLayer', 'entries-city').aboveLayerID).toBe(
+    'routes-line',
+  );
+  const {reactStyle} = native('RNMBXSymbolLayer', 'cluster-ring-6');
+  expect(reactStyle.iconRotate.stylevalue.value).toBe(90);
+  expect(native('RNMBXImages').images['pin-calm'].scale).toBe(3);
+});
+
+test('a long press in another copy of the world gives a longitude in range', () => {
+  const onLongPress = jest.fn();
+  showMap({onLongPress});
+  const payload = {geometry: {coordinates: [351.5, 41]}};
+  native('RNMBXMapView').onLongPress({nativeEvent: {payload}});
+  expect(onLongPress).toHaveBeenCalledWith({lat: 41, lng: -8.5});
+});
+
+test('the camera starts at the region, and moves again even to an equal one', async () => {
+  const {change} = showMap();
+  const start = native('RNMBXCamera').defaultStop;
+  expect(JSON.parse(start.centerCoordinate).geometry.coordinates).toEqual([
+    -8.61, 41.15,
+  ]);
+  change({scheme: 'dark'});
+  expect(RNMBXCameraModule.updateCameraStop).not.toHaveBeenCalled();
+
+  await act(async () => change({region: {...PORTO}}));
+  expect(RNMBXCameraModule.updateCameraStop.mock.calls[0][1]).toMatchObject({
+    zoom: 12,
+    duration: 600,
+  });
+});
+
+test('a tapped cluster gives all of its members', async () => {
+  const onSourceTap = jest.fn();
+  showMap({onSourceTap});
+  const members = pins(300);
+  RNMBXShapeSourceModule.getClusterExpansionZoom.mockResolvedValue({data: 19});
+  RNMBXShapeSourceModule.getClusterLeaves.mockResolvedValue({
+    data: Platform.OS === 'android' ? members : JSON.parse(members),
+  });
+  const cluster = {properties: {cluster: true, point_count: 300}};
+  const payload = {
+    features: [cluster],
+    coordinates: {latitude: 41, longitude: -8},
+  };
+  native('RNMBXShapeSource', 'entries').onMapboxShapeSourcePress({
+    nativeEvent: {payload},
+  });
+
+  const [[tap]] = onSourceTap.mock.calls;
+  expect(await tap.splitZoomOf(cluster)).toBe(19);
+  expect(await tap.membersOf(cluster)).toHaveLength(300);
+  expect(
+    RNMBXShapeSourceModule.getClusterLeaves.mock.calls[0].slice(2),
+  ).toEqual([300, 0]);
+});
+
+test('a large diary goes by way of one file, which signing out removes', async () => {
+  const {change, clearData} = showMap({entries: pins(1000)});
+  const entries = pins(1001);
+  change({entries});
+  const {url, shape} = native('RNMBXShapeSource', 'entries');
+  expect(shape).toBeUndefined();
+  expect([...mockDisk.files]).toEqual([[url, entries]]);
+
+  await clearData();
+  expect(mockDisk.files.size).toBe(0);
+  expect(RNMBXModule.clearData).toHaveBeenCalled();
+});
+
+test('a large diary is still drawn on a full disk', () => {
+  mockDisk.full = true;
+  showMap({entries: pins(1000)});
+  expect(
+    JSON.parse(native('RNMBXShapeSource', 'entries').shape).features,
+  ).toHaveLength(1000);
+  expect(mockDisk.files.size).toBe(0);
+});
