@@ -112,8 +112,13 @@ export async function saveDraft(draft: Draft) {
 }
 
 export async function dropDraft(id: string) {
+  const erase = () =>
+    storage
+      ?.write(id, null)
+      .catch(reportFailure('The draft could not be cleared.'));
+  // The disk first, so that a draft seen to close never comes back after a kill.
+  await erase();
   setDraft(id, undefined);
-  await storage
-    ?.write(id, null)
-    .catch(reportFailure('The draft could not be cleared.'));
+  // A late place name may have written it again meanwhile.
+  await erase();
 }
