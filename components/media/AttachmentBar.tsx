@@ -28,7 +28,7 @@ type Props = {id: string; attachments: readonly Attachment[]; saving: boolean};
 export default memo(function AttachmentBar({id, attachments, saving}: Props) {
   const {picking, preparing, problems, offer} = usePickStore(selectPicks(id));
   const {width, height, fontScale} = useWindowDimensions();
-  const coming = preparing + Number(picking);
+  const coming = preparing || Number(picking);
   const tiles = attachments.length + coming;
   const worded =
     tiles * (TILE_SIZE + TILE_GAP) + WORDED_WIDTH * fontScale <= width;

@@ -5,6 +5,7 @@ import {
   Carousel,
   type CarouselPanGesture,
   type CarouselRef,
+  type CarouselRenderItemInfo,
 } from 'react-native-reanimated-carousel';
 
 import Tap from '@/components/common/Tap';
@@ -14,6 +15,9 @@ import {DiscButton} from './Disc';
 import {describeAttachment, FILL} from './looks';
 import Pager from './Pager';
 import Slide from './Slide';
+
+/** As a share of a slide's width. */
+const AT_REST = 0.03;
 
 /** Leaves an upward swipe to the page. */
 const sidewaysOnly = (pan: CarouselPanGesture) =>
@@ -37,14 +41,21 @@ export default function MediaCarousel({attachments}: Props) {
     setCurrent(index);
   }
 
-  function renderSlide({item, index}: {item: Attachment; index: number}) {
+  function renderSlide({
+    item,
+    index,
+    relativeProgress,
+  }: CarouselRenderItemInfo<Attachment>) {
     const isCurrent = index === current;
     const isVideo = item.kind === 'video';
-    const enlarge = () =>
+    function enlarge() {
+      // The end of a swipe is not a tap.
+      if (Math.abs(relativeProgress.get()) > AT_REST) return;
       router.push({
         pathname: '/media/[id]',
         params: {id: item.entryId, at: item.id},
       });
+    }
     return (
       <Slide
         attachment={item}

@@ -12,7 +12,7 @@ export default function Pager({index, count, onChange}: Props) {
   if (count < 2) return null;
   const step = (label: string, side: 'left' | 'right', to: number) => (
     <Tap
-      aria-label={label}
+      aria-label={`${label} photo or video`}
       disabled={to < 0 || to >= count}
       onPress={() => onChange(to)}
       className="items-center justify-center"

@@ -9,7 +9,13 @@ import {systemTrip} from '@/services/lock/systemTrip';
  * A file in the cache. The picker's measures are left out: its duration is in
  * milliseconds on a phone and in seconds in a browser.
  */
-export type Picked = {uri: string; kind: MediaKind | null; name: string | null};
+export type Picked = {
+  uri: string;
+  kind: MediaKind | null;
+  name: string | null;
+  /** The library keeps the original. */
+  isCopy: boolean;
+};
 
 /** Android's camera app takes either a photo or a video. */
 export const cameraTakesBoth = () => Platform.OS !== 'android';
@@ -17,33 +23,46 @@ export const cameraTakesBoth = () => Platform.OS !== 'android';
 const MEDIA_TYPES = {photo: 'images', video: 'videos'} as const;
 const BOTH = Object.values(MEDIA_TYPES);
 
-const pickedFrom = ({assets}: ImagePicker.ImagePickerResult): Picked[] =>
+const pickedFrom = (
+  {assets}: ImagePicker.ImagePickerResult,
+  isCopy = false,
+): Picked[] =>
   (assets ?? []).map(({uri, type, fileName}) => ({
     uri,
     kind: type === 'image' ? 'photo' : type === 'video' ? 'video' : null,
-    name: fileName ?? null,
+    // A camera's file has a random name, which means nothing to anyone.
+    name: (isCopy && fileName) || null,
+    isCopy,
   }));
 
-const launch = (open: () => Promise<ImagePicker.ImagePickerResult>) =>
-  systemTrip(open).then(pickedFrom, (error: {code?: string}) => {
-    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS')
-      return 'denied' as const;
-    throw error;
-  });
+const launch = (
+  open: () => Promise<ImagePicker.ImagePickerResult>,
+  {isCopy} = {isCopy: false},
+) =>
+  systemTrip(open).then(
+    result => pickedFrom(result, isCopy),
+    (error: {code?: string}) => {
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+        return 'denied' as const;
+      throw error;
+    },
+  );
 
 /** The system's picker needs no permission. `room` must not be 0: no limit. */
 export const pickFromLibrary = (room: number) =>
-  launch(() =>
-    ImagePicker.launchImageLibraryAsync({
-      mediaTypes: BOTH,
-      allowsMultipleSelection: true,
-      selectionLimit: room,
-      orderedSelection: true,
-      // The original file, with its date and place, even from iCloud.
-      preferredAssetRepresentationMode:
-        ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
-      shouldDownloadFromNetwork: true,
-    }),
+  launch(
+    () =>
+      ImagePicker.launchImageLibraryAsync({
+        mediaTypes: BOTH,
+        allowsMultipleSelection: true,
+        selectionLimit: room,
+        orderedSelection: true,
+        // The original file, with its date and place, even from iCloud.
+        preferredAssetRepresentationMode:
+          ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+        shouldDownloadFromNetwork: true,
+      }),
+    {isCopy: true},
   );
 
 export async function pickFromCamera(kind?: MediaKind) {

@@ -148,7 +148,8 @@ export class UploadQueue {
     onProgress(id, 0);
     try {
       if (file !== listed) await own.replace([[listed, file]]);
-      for (const variant of VARIANTS)
+      for (const variant of VARIANTS) {
+        if (signal.aborted) return;
         await mediaStore.upload(
           ownPath(uid, file, variant),
           remotePathOf(uid, file, variant),
@@ -157,6 +158,7 @@ export class UploadQueue {
           },
           signal,
         );
+      }
       if (signal.aborted) return;
       await diary.amend('attachments', [id], () => ({
         remotePath: remotePathOf(uid, file, 'full'),

@@ -13,7 +13,8 @@ import {currentMedia} from './mediaSession';
 export const whileAddingMedia = async <T>(work: () => Promise<T>) =>
   (await currentMedia()).sweeper.whileAdding(work);
 
-type Request = Source & Pick<Attachment, 'id' | 'entryId' | 'order'>;
+type Request = Source &
+  Pick<Attachment, 'id' | 'entryId' | 'order'> & {keepRefused?: boolean};
 
 /**
  * Stores a photo's or video's files, and returns its record for the caller to
@@ -23,6 +24,7 @@ export async function createAttachment({
   id,
   entryId,
   order,
+  keepRefused,
   ...source
 }: Request): Promise<Attachment> {
   const {diary, own, sweeper} = await currentMedia();
@@ -32,7 +34,8 @@ export async function createAttachment({
   const measures = await prepareMedia(source, made =>
     own.add({id, kind}, made),
   ).catch(async error => {
-    if (error instanceof MediaRefusal) await files.remove(source.file);
+    if (error instanceof MediaRefusal && !keepRefused)
+      await files.remove(source.file);
     throw error;
   });
   await files.remove(source.file);

@@ -10,7 +10,7 @@ import {
   unsupported,
 } from '@/domain/media/refusal';
 import {deviceZone, newId} from '@/services/device';
-import type {FilePath} from '@/services/files/files';
+import {TEMPORARY_FOLDER, type FilePath} from '@/services/files/files';
 import {readPart} from '@/services/files/readPart';
 import {incomingPath} from '@/services/media/incoming';
 import type {Picked} from '@/services/media/picker';
@@ -19,22 +19,25 @@ import {services} from '@/services/services';
 import {createAttachment, whileAddingMedia} from './attachmentFiles';
 import {addProblem, getPicks, setPicks} from './pickStore';
 import {getDraft, reviseDraft} from '../draftStore';
+import {reportFailure} from '../noticeStore';
 
-/** What the diarist calls each waiting file. It never becomes part of a path. */
-const pickedNames = new Map<string, string | null>();
+/** Where each waiting file came from. Its name never becomes part of a path. */
+const origins = new Map<string, Picked>();
 
 /** Moves a draft's picked files out of the cache. */
 export async function receive(uid: string, id: string, picked: Picked[]) {
   const stamp = Date.now();
-  for (const [index, {uri, kind, name}] of picked.entries()) {
+  for (const [index, origin] of picked.entries()) {
+    const {uri, kind} = origin;
     try {
       if (!kind) throw unsupported();
       const place = `${stamp}-${String(index).padStart(4, '0')}`;
       const path = incomingPath(uid, id, `${place}.${fileExtension({kind})}`);
       await services().files.move(uri, path);
-      pickedNames.set(path, name);
+      origins.set(path, origin);
+      setPicks(id, {preparing: getPicks(id).preparing + 1});
     } catch (error) {
-      addProblem(id, {message: notAdded({name, kind}, causeOf(error))});
+      addProblem(id, {message: notAdded(origin, causeOf(error))});
     }
   }
 }
@@ -59,6 +62,7 @@ async function addToDraft(id: string, file: FilePath) {
       order,
       file,
       kind,
+      keepRefused: true,
     });
     reviseDraft(id, draft => ({attachments: [...draft.attachments, added]}));
   });
@@ -68,6 +72,24 @@ async function addToDraft(id: string, file: FilePath) {
     setPicks(id, {
       offer: offerFrom(facts, draft, {now: Date.now(), zone: deviceZone()}),
     });
+}
+
+/** A minute of film can pass the size limit, and has no other copy. */
+async function putAside(path: FilePath, {kind, isCopy}: Partial<Picked>) {
+  const {files, documents} = services();
+  if (kind !== 'video' || isCopy) return void (await files.remove(path));
+
+  const name = 'Inkmile.mp4';
+  const aside: FilePath = `${TEMPORARY_FOLDER}/${newId()}/${name}`;
+  await files.move(path, aside);
+  const uri = await files.uri(aside);
+  return {
+    label: 'Save a copy',
+    onPress: () =>
+      documents
+        .share({uri, name, kind: 'mp4'})
+        .catch(reportFailure('The copy was not saved.')),
+  };
 }
 
 /**
@@ -92,16 +114,17 @@ export async function prepareWaiting(
       seen.add(names[0]);
 
       const path = incomingPath(uid, id, names[0]);
-      const picked = {name: pickedNames.get(path), kind: kindOfFile(path)};
-      pickedNames.delete(path);
-      await addToDraft(id, path).catch(async error => {
-        const refused = error instanceof MediaRefusal;
+      const origin = {...origins.get(path), kind: kindOfFile(path)};
+      origins.delete(path);
+      await addToDraft(id, path).catch(async error =>
         addProblem(id, {
-          message: notAdded(picked, causeOf(error)),
-          action: refused ? undefined : {label: 'Try again', onPress: tryAgain},
-        });
-        if (refused) await files.remove(path);
-      });
+          message: notAdded(origin, causeOf(error)),
+          action:
+            error instanceof MediaRefusal
+              ? await putAside(path, origin)
+              : {label: 'Try again', onPress: tryAgain},
+        }),
+      );
     }
   } finally {
     setPicks(id, {preparing: 0});

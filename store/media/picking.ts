@@ -22,6 +22,7 @@ import {services} from '@/services/services';
 
 import {prepareWaiting, receive} from './intake';
 import {addProblem, getPicks, setPicks, usePickStore} from './pickStore';
+import {createAccountStore} from '../createAccountStore';
 import {ask} from '../dialogStore';
 import {currentDiary, selectEntry, useDiaryStore} from '../diaryStore';
 import {draftEdit, draftNewEntry, getDraft} from '../draftStore';
@@ -54,11 +55,14 @@ const SOURCES = {
   },
 };
 
-// One photo is decoded at a time, whichever draft it is for.
-const inTurn = pLimit(1);
-const underWay = new Set<Promise<void>>();
+const {getState: getWork} = createAccountStore(() => ({
+  // One photo is decoded at a time, whichever draft it is for.
+  inTurn: pLimit(1),
+  underWay: new Set<Promise<void>>(),
+}));
 
 function track(uid: string, id: string, gather?: () => Promise<void>) {
+  const {inTurn, underWay} = getWork();
   async function run() {
     await gather?.();
     await inTurn(() =>
@@ -112,6 +116,7 @@ export function attachFrom(source: keyof typeof SOURCES, id: string) {
 /** For Save. False if a file was refused meanwhile, which is yet to be read. */
 export async function picksSettled(id: string) {
   const {problems} = getPicks(id);
+  const {underWay} = getWork();
   while (underWay.size) await Promise.all(underWay);
   return getPicks(id).problems.every(problem => problems.includes(problem));
 }
@@ -151,5 +156,5 @@ export async function recoverPicks() {
     if (getDraft(id)) void track(uid, id);
     else await files.remove(folder);
   }
-  if (note && !underWay.size) await clearPickNote(uid);
+  if (note && !getWork().underWay.size) await clearPickNote(uid);
 }
