@@ -66,3 +66,10 @@ export async function openOnlyEntry(page: Page) {
 /** The whole photo on the slide with this label. The thumbnail lies under it. */
 export const shownPhoto = (page: Page, label: string) =>
   page.getByLabel(label, {exact: true}).locator('..').locator('img').nth(1);
+
+export async function playVideo(page: Page) {
+  await button(page, 'Play video').click();
+  await expect
+    .poll(() => page.locator('video').evaluate(video => video.currentTime))
+    .toBeGreaterThan(0.2);
+}

@@ -1,0 +1,191 @@
+import {File, Paths} from 'expo-file-system';
+import {Image} from 'expo-image';
+import {createVideoPlayer} from 'expo-video';
+
+import {LIMITS} from '@/domain/limits';
+import {readPart} from '@/services/files/readPart';
+import {OutOfReach} from '@/services/media/mediaStore';
+import {prepareMedia} from '@/services/media/prepare';
+import {createSignedMediaStore} from '@/services/media/signedMediaStore';
+import {files} from '@/services/phone/files';
+import {inspectVideo} from '@/services/phone/inspectVideo';
+import {provideServices} from '@/services/services';
+
+import {unreleased} from '../../support/fakeManipulator';
+
+jest.mock('expo-image-manipulator', () =>
+  require('../../support/fakeManipulator'),
+);
+
+const SIGNED = 'https://media.invalid/signed';
+const store = createSignedMediaStore(async () => SIGNED, files);
+
+async function write(path, ...chunks: string[]) {
+  const writer = await files.write(path);
+  for (const chunk of chunks) await writer.write(Buffer.from(chunk));
+  await writer.close();
+}
+
+/** Like iOS's, it has the video only some time after replaceAsync resolves. */
+function aPlayer(event, payload) {
+  const listeners = {};
+  const frame = {width: 1080, height: 1920, release: jest.fn()};
+  let loaded = false;
+  const player = {
+    frame,
+    addListener: (name, listener) => (listeners[name] = listener),
+    replaceAsync: async () =>
+      void setTimeout(() => {
+        loaded = true;
+        listeners[event](payload);
+      }),
+    generateThumbnailsAsync: async () => (loaded ? [frame] : []),
+    release: jest.fn(),
+  };
+  createVideoPlayer.mockReturnValueOnce(player);
+  return player;
+}
+
+beforeEach(() => {
+  jest.restoreAllMocks();
+  provideServices({files, inspectVideo});
+});
+
+test('a file is written in pieces, read from any offset and replaced whole', async () => {
+  await write('cache/a/b/note', 'abc', 'defg');
+  const text = async (offset, length) =>
+    Buffer.from(
+      await readPart(files, 'cache/a/b/note', offset, length),
+    ).toString();
+  expect([await text(2, 3), await text(5, 99), await text(9, 1)]).toEqual([
+    'cde',
+    'fg',
+    '',
+  ]);
+  await write('cache/a/b/note', 'x');
+  expect(await files.size('cache/a/b/note')).toBe(1);
+});
+
+test('a folder is listed and removed, and a missing one is no error', async () => {
+  await write('documents/trip/one', '1');
+  expect(await files.list('documents/trip')).toEqual(['one']);
+  await files.remove('documents/trip');
+  await files.remove('documents/trip');
+  expect(await files.list('documents/trip')).toEqual([]);
+  expect(await files.size('documents/trip/one')).toBeNull();
+});
+
+test("a path still leads to its file after an update has moved the app's folder", async () => {
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue({uri: 'file:///moved/'});
+  expect(await files.uri('documents/media/a.jpg')).toBe(
+    'file:///moved/media/a.jpg',
+  );
+});
+
+test("signing out clears the pickers' copies and the image caches", async () => {
+  const memory = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  const disk = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  await write('cache/ImagePicker/left.jpg', 'pixels');
+  await files.clearLibraryCaches();
+  expect(await files.size('cache/ImagePicker/left.jpg')).toBeNull();
+  expect([memory.mock.calls, disk.mock.calls]).toEqual([[[]], [[]]]);
+});
+
+test.each([403, 503])(
+  'an upload that resolves with HTTP %i has failed',
+  async status => {
+    await write('documents/a.jpg', 'pixels');
+    jest.spyOn(File.prototype, 'upload').mockResolvedValue({status});
+    await expect(
+      store.upload('documents/a.jpg', 'users/u/a.jpg', () => {}),
+    ).rejects.toThrow(`HTTP ${status}`);
+  },
+);
+
+test('an unset server, a server that is down and no connection are told apart', async () => {
+  await write('documents/a.jpg', 'pixels');
+  jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error(SIGNED));
+  const uploadBy = call =>
+    createSignedMediaStore(call, files).upload(
+      'documents/a.jpg',
+      'a.jpg',
+      () => {},
+    );
+  const failing = (code, message) => () =>
+    Promise.reject(Object.assign(new Error(message), {code}));
+
+  await expect(
+    uploadBy(failing('functions/failed-precondition', 'No server')),
+  ).rejects.toThrow('No server');
+  await expect(uploadBy(async () => SIGNED)).rejects.toThrow(
+    'The media server cannot be reached.',
+  );
+  await expect(
+    uploadBy(failing('functions/internal', 'internal')),
+  ).rejects.toThrow(OutOfReach);
+});
+
+test('a 100 MB video is taken in, sent and fetched without a byte of it being read', async () => {
+  await write('cache/ImagePicker/film.mov', 'frames');
+  const size = Object.getOwnPropertyDescriptor(
+    Object.getPrototypeOf(File.prototype),
+    'size',
+  ).get;
+  jest.spyOn(File.prototype, 'size', 'get').mockImplementation(function () {
+    return this.extension === '.jpg' ? size.call(this) : LIMITS.videoBytes;
+  });
+  const readers = [
+    'open',
+    'bytes',
+    'bytesSync',
+    'base64',
+    'text',
+    'slice',
+    'readableStream',
+  ].map(name => jest.spyOn(File.prototype, name));
+  const upload = jest
+    .spyOn(File.prototype, 'upload')
+    .mockResolvedValue({status: 200});
+  aPlayer('sourceLoad', {duration: 60.004});
+
+  const measures = await prepareMedia(
+    {file: await files.uri('cache/ImagePicker/film.mov'), kind: 'video'},
+    ({full}) => files.move(full, 'documents/media/film.mp4'),
+  );
+  await store.upload('documents/media/film.mp4', 'users/u/film.mp4', () => {});
+  await files.fetch(SIGNED, 'cache/media/film.mp4');
+
+  expect(measures).toEqual({
+    width: 1080,
+    height: 1920,
+    durationSec: 60,
+    bytes: LIMITS.videoBytes,
+  });
+  expect(upload).toHaveBeenCalledWith(
+    SIGNED,
+    expect.objectContaining({
+      httpMethod: 'PUT',
+      headers: {'Content-Type': 'video/mp4'},
+    }),
+  );
+  const read = readers.flatMap(reader => reader.mock.contexts);
+  expect(new Set(read.map(file => file.extension))).toEqual(new Set(['.jpg']));
+});
+
+test('the player, its frame and the decoded images are released', async () => {
+  const player = aPlayer('sourceLoad', {duration: 3});
+  const {thumbnail} = await inspectVideo('file:///film.mp4');
+  expect(thumbnail).toMatchObject({width: 270, height: LIMITS.thumbnailEdge});
+  expect(player.release).toHaveBeenCalled();
+  expect(player.frame.release).toHaveBeenCalled();
+  expect(unreleased.size).toBe(0);
+});
+
+test('a video that the player cannot open is refused as damaged', async () => {
+  await write('cache/torn.mp4', 'noise');
+  const player = aPlayer('statusChange', {status: 'error'});
+  await expect(
+    prepareMedia({file: 'cache/torn.mp4', kind: 'video'}, jest.fn()),
+  ).rejects.toMatchObject({reason: 'unreadable'});
+  expect(player.release).toHaveBeenCalled();
+});

@@ -1,0 +1,157 @@
+import {router} from 'expo-router';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
+
+import {sourceId} from '@/domain/sourceId';
+import {deleteForGood, listDeleted} from '@/services/diary/restore';
+import {showEntry} from '@/services/navigation';
+import {useDiaryStore} from '@/store/diaryStore';
+import {
+  attachmentFile,
+  createAttachment,
+  whileAddingMedia,
+} from '@/store/media/attachmentFiles';
+import {
+  countMediaOnlyHere,
+  uploadAllMediaAgain,
+} from '@/store/media/mediaSession';
+import {usePresenceStore} from '@/store/presenceStore';
+import {backUpAgain, syncNow} from '@/store/sync';
+
+import {
+  anAsset,
+  chooseFromLibrary,
+  onDevice,
+  openEditor,
+  relaunch,
+  tiles,
+} from './editing';
+import {UID} from '../../support/entries';
+import {press, renderApp, settle} from '../../support/renderApp';
+import {createMemoryServer} from '../../support/sync/memoryServer';
+
+jest.mock('expo-image-picker', () => require('../../support/fakePicker'));
+jest.mock('expo-image-manipulator', () =>
+  require('../../support/fakeManipulator'),
+);
+
+const SYNCED_MS = 3000;
+const FAKE_SERVER = `documents/fake-media-server/users/${UID}`;
+const diary = () => useDiaryStore.getState().diary;
+
+const online = (server = createMemoryServer(UID)) => ({
+  syncServer: () => server,
+  call: async name =>
+    name === 'openAccount'
+      ? server.openAccount()
+      : Promise.reject(new Error(name)),
+});
+
+async function savePhoto(options = online()) {
+  const app = await openEditor(options);
+  await chooseFromLibrary(anAsset());
+  await press('Save');
+  await settle(SYNCED_MS);
+  return app;
+}
+
+const importFile = (id = sourceId('photo')) =>
+  createAttachment({
+    id,
+    entryId: 'entry',
+    order: 0,
+    kind: 'photo',
+    file: anAsset().uri,
+  });
+
+test('a saved photo leaves on Save, by way of Recently deleted, and then from everywhere', async () => {
+  const {id, files} = await savePhoto();
+  act(() => showEntry(id));
+  await press('Edit');
+  fireEvent.press(tiles()[0]);
+  await press('Remove');
+  fireEvent.changeText(screen.getByLabelText('Body'), 'Only words');
+  expect(listDeleted(diary())).toEqual([]);
+
+  await press('Save');
+  expect(listDeleted(diary())).toHaveLength(1);
+  expect(onDevice()).toHaveLength(2);
+  expect(await files.list(FAKE_SERVER)).toHaveLength(2);
+
+  await act(() => deleteForGood(diary(), listDeleted(diary())));
+  await settle(SYNCED_MS);
+  expect([...files.contents.keys()]).toEqual([]);
+});
+
+test("a draft's files outlast a relaunch", async () => {
+  const app = await openEditor();
+  await chooseFromLibrary(anAsset());
+  await relaunch(app);
+  expect(onDevice()).toHaveLength(2);
+});
+
+test.each([
+  ['are removed at the next launch', null, 0],
+  ['stay while a page of the diary is unreadable', 'attachments/9', 2],
+  ['stay while a draft is unreadable', 'drafts/torn', 2],
+])('files that nothing names %s', async (_outcome, tornKey, left) => {
+  const app = await renderApp({url: '/settings'});
+  await importFile();
+  if (tornKey) await app.storage.setItem(`account/${UID}/${tornKey}`, '{');
+  await relaunch(app);
+  expect(onDevice()).toHaveLength(left);
+});
+
+test('an import that is undone and at once run again keeps its files', async () => {
+  const {files} = await renderApp({url: '/settings', ...online()});
+  const runImport = () =>
+    whileAddingMedia(async () => {
+      const record = {...(await importFile()), updatedAt: 1};
+      await diary().addImported('attachments', [record]);
+    });
+  await act(runImport);
+  await settle(SYNCED_MS);
+  await act(async () => {
+    await diary().undoImported('attachments', [sourceId('photo')], 1);
+    await runImport();
+  });
+  await settle(SYNCED_MS);
+  expect(onDevice()).toHaveLength(2);
+  expect(await files.list(FAKE_SERVER)).toHaveLength(2);
+});
+
+test('with Wi-Fi only, media waits on mobile data and the Sync screen says so', async () => {
+  const app = await renderApp({url: '/settings'});
+  fireEvent(screen.getByLabelText('Upload on Wi-Fi only'), 'valueChange', true);
+  await settle();
+  app.unmount();
+
+  await openEditor({storage: app.storage, ...online()});
+  act(() => usePresenceStore.setState({online: true, cellular: true}));
+  await chooseFromLibrary(anAsset());
+  await press('Save');
+  act(() => router.push('/sync'));
+  await settle(SYNCED_MS);
+  expect(screen.getByText('1 file to upload')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for Wi-Fi.')).toBeOnTheScreen();
+
+  act(() => usePresenceStore.setState({cellular: false}));
+  await settle();
+  expect(await countMediaOnlyHere()).toBe(0);
+});
+
+test('after a dormant diary was removed, even a fetched copy goes up again', async () => {
+  const server = createMemoryServer(UID);
+  const first = await savePhoto(online(server));
+  first.unmount();
+  await first.files.remove('documents/media');
+  const {files, mediaStore} = first;
+  await renderApp({url: '/settings', files, mediaStore, ...online(server)});
+  await settle(SYNCED_MS);
+  await attachmentFile(diary().store.records('attachments')[0], 'full');
+
+  server.removeDiary();
+  await files.remove(FAKE_SERVER);
+  void syncNow().then(backUpAgain).then(uploadAllMediaAgain);
+  await settle(SYNCED_MS);
+  expect(await files.list(FAKE_SERVER)).toHaveLength(2);
+});
