@@ -1,12 +1,16 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
 
-import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import SafeArea from '@/components/common/SafeArea';
 import MapCanvas from '@/components/map/MapCanvas';
 import {SHADOWS} from '@/constants/theme';
 import type {Crosshair} from '@/hooks/useCrosshair';
+import {usePalette} from '@/hooks/useTheme';
+
+// Wide enough apart to frame a pin.
+const HAIRS = 'M0 0h.01M0 -30v11M0 30v-11M-30 0h11M30 0h-11';
 
 const ARROWS = [
   {icon: 'chevron-left', way: 'west', step: [-1, 0]},
@@ -33,6 +37,7 @@ export default function CrosshairMap({
   children,
   ...map
 }: Props) {
+  const palette = usePalette();
   return (
     <>
       <View className="flex-1">
@@ -41,8 +46,19 @@ export default function CrosshairMap({
           framing={crosshair.framing}
           onRegionChange={crosshair.follow}
         />
-        <View className="pointer-events-none absolute inset-0 items-center justify-center">
-          <Icon name="crosshairs" size={40} />
+        <View
+          aria-hidden
+          className="pointer-events-none absolute inset-0 items-center justify-center"
+        >
+          <Svg
+            width={68}
+            height={68}
+            viewBox="-34 -34 68 68"
+            strokeLinecap="round"
+          >
+            <Path d={HAIRS} stroke={palette.paper} strokeWidth={6} />
+            <Path d={HAIRS} stroke={palette.ink} strokeWidth={3} />
+          </Svg>
         </View>
         <View
           className="absolute bottom-11 right-4 flex-row rounded-full bg-raised"

@@ -4,12 +4,12 @@ import {View} from 'react-native';
 import DateTimeField from '@/components/common/DateTimeField';
 import FieldError from '@/components/common/FieldError';
 import Row from '@/components/common/Row';
-import {KIND_LOOKS} from '@/constants/looks';
-import {dateOf, startOf} from '@/domain/dates';
+import {dateOf, startOf, wallTime} from '@/domain/dates';
+import {redated} from '@/domain/draft';
 import type {Entry} from '@/domain/records';
-import {hereAndNow} from '@/services/device';
+import {deviceZone, hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
-import {changeEntry} from '@/store/draftStore';
+import {changeEntry, getDraft} from '@/store/draftStore';
 
 type Props = Pick<Entry, 'id' | 'localDate' | 'lastDate'> & {nights: number};
 
@@ -24,39 +24,48 @@ export default memo(function StayField({
   // Written further east, the first day can be one that has not begun here.
   const latest = localDate > today ? localDate : today;
 
-  function change(wall: number) {
+  function allowedDay(wall: number) {
     const isFuture = dateOf(wall) > latest;
     setRefused(isFuture);
-    changeEntry(id, {lastDate: isFuture ? latest : dateOf(wall)});
+    return isFuture ? latest : dateOf(wall);
   }
 
+  /** The first day is the entry's own date, which keeps its time of day. */
+  function arrive(wall: number) {
+    const draft = getDraft(id);
+    if (!draft) return;
+    const moved = startOf(allowedDay(wall)) - startOf(localDate);
+    changeEntry(
+      id,
+      redated(draft, wallTime(draft.entry) + moved, deviceZone()),
+    );
+  }
+
+  const picker = {mode: 'date', max: startOf(latest)} as const;
   return (
     <View className="gap-1">
-      <View className="rounded-xl border border-hairline pl-3 pr-2">
-        <Row
-          icon={KIND_LOOKS.stay.icon}
-          label="Last day"
-          detail={
-            localDate === latest
-              ? 'First set the date above to the day you arrived'
-              : `${formats.count(nights, 'night')} from ${formats.dayAndMonth(localDate)}`
-          }
-        >
+      <View className="rounded-xl border border-hairline py-1 pl-3 pr-2">
+        <Row label="First day">
           <DateTimeField
+            {...picker}
+            label="First day"
+            value={startOf(localDate)}
+            onChange={arrive}
+          />
+        </Row>
+        <Row label="Last day" detail={formats.count(nights, 'night')}>
+          <DateTimeField
+            {...picker}
             label="Last day"
-            mode="date"
             value={startOf(lastDate ?? localDate)}
             min={startOf(localDate)}
-            max={startOf(latest)}
-            onChange={change}
+            onChange={wall => changeEntry(id, {lastDate: allowedDay(wall)})}
           />
         </Row>
       </View>
       <FieldError
         message={
-          refused
-            ? 'The last day cannot be in the future. It is set to today.'
-            : null
+          refused ? 'That day is in the future, so it is set to today.' : null
         }
       />
     </View>

@@ -1,5 +1,3 @@
-import {hasPlace} from '../entry';
-import {metresBetween} from '../geo';
 import {movedTo} from '../places/naming';
 import type {Entry, Point} from '../records';
 import {
@@ -10,19 +8,13 @@ import {
   type Segments,
 } from './route';
 
-const SAME_NEIGHBOURHOOD_M = 500;
-
-/** Makes the entry this walk. A pin that was dropped elsewhere goes to its start. */
-export function asWalk(entry: Entry, segments: Segments): Partial<Entry> {
-  const [[start]] = segments;
-  const pinIsNear =
-    hasPlace(entry) && metresBetween(entry, start) <= SAME_NEIGHBOURHOOD_M;
-  return {
-    kind: 'walk',
-    ...encodeRoute(segments),
-    ...(!pinIsNear && movedTo(entry, start)),
-  };
-}
+/** Makes the entry this walk, with its pin at the start. */
+export const asWalk = (entry: Entry, segments: Segments): Partial<Entry> => ({
+  kind: 'walk',
+  lastDate: null,
+  ...encodeRoute(segments),
+  ...movedTo(entry, segments[0][0]),
+});
 
 /** The length moves by the difference, so a simplified walk keeps its true one. */
 function reviseEnd(

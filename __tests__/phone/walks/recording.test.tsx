@@ -1,0 +1,69 @@
+import {act, fireEvent, screen} from 'expo-router/testing-library';
+
+import {addFixes} from '@/services/walks/recorder';
+import {useDiaryStore} from '@/store/diaryStore';
+
+import {press, renderApp, settle} from '../../support/renderApp';
+import {spot, START} from '../../support/walks';
+
+async function pressEach(...names) {
+  for (const name of names) await press(name);
+}
+
+const walk40Metres = () =>
+  act(() =>
+    addFixes(
+      [0, 20, 40].map(north => ({
+        ...spot(north),
+        accuracyM: 5,
+        at: Date.now() + north * 1000,
+      })),
+    ),
+  );
+
+const entries = () => useDiaryStore.getState().entries;
+
+test('without permission nothing is recorded, and the settings are offered', async () => {
+  const {tracker, openSystemSettings} = await renderApp();
+  tracker.prepare.mockResolvedValueOnce('denied');
+  await press('Record a walk');
+  expect(screen.getByText('Recording needs your location')).toBeOnTheScreen();
+  await press('Open settings');
+  expect(openSystemSettings).toHaveBeenCalled();
+  expect(tracker.start).not.toHaveBeenCalled();
+});
+
+test('a walk recorded from the editor joins the words written there, and shows in the Atlas', async () => {
+  await renderApp();
+  fireEvent(screen.getByLabelText('Map of entries'), 'longPress', START);
+  await settle(500);
+  fireEvent.changeText(screen.getByLabelText('Body'), 'Setting out');
+  fireEvent.press(screen.getByRole('radio', {name: 'Walk'}));
+  await press('Record');
+  await walk40Metres();
+  await pressEach('Stop', 'Keep walk', 'Save');
+  expect(entries()).toMatchObject([
+    {body: 'Setting out', kind: 'walk', distanceM: 40},
+  ]);
+
+  await pressEach('Atlas', '40 m walked');
+  expect(screen.getByText('Setting out')).toBeOnTheScreen();
+});
+
+test('a walk that cannot be saved stays, and can be kept later', async () => {
+  const {storage} = await renderApp();
+  await press('Record a walk');
+  await walk40Metres();
+  await press('Stop');
+  const full = jest
+    .spyOn(storage, 'setItem')
+    .mockRejectedValue(new Error('ENOSPC'));
+  await press('Keep walk');
+  expect(
+    screen.getByText(/The walk was not saved.*out of storage/),
+  ).toBeOnTheScreen();
+
+  full.mockRestore();
+  await pressEach('Stop', 'Keep walk');
+  expect(entries()).toMatchObject([{kind: 'walk', distanceM: 40, ...START}]);
+});
