@@ -9,11 +9,12 @@ import {KeyboardProvider} from 'react-native-keyboard-controller';
 import DialogHost from '@/components/common/DialogHost';
 import NoticeHost from '@/components/common/NoticeHost';
 import ThemeScope from '@/components/common/ThemeScope';
+import LockGate from '@/components/lock/LockGate';
 import {usePalette, useScheme} from '@/hooks/useTheme';
 import {services} from '@/services/services';
 import {usePreferencesStore} from '@/store/preferencesStore';
 
-/** What every screen stands in: the theme, gestures, dialogs and notices. */
+/** What every screen stands in: the theme, gestures, lock, dialogs and notices. */
 export default function AppFrame({children}: {children: ReactNode}) {
   const themePref = usePreferencesStore(state => state.themePref);
   const isDark = useScheme() === 'dark';
@@ -34,10 +35,12 @@ export default function AppFrame({children}: {children: ReactNode}) {
         <ThemeProvider value={navigationTheme}>
           <ThemeScope>
             <StatusBar style={isDark ? 'light' : 'dark'} />
-            <View role="main" className="flex-1">
-              {children}
-              <NoticeHost />
-            </View>
+            <LockGate>
+              <View role="main" className="flex-1">
+                {children}
+                <NoticeHost />
+              </View>
+            </LockGate>
             <DialogHost />
           </ThemeScope>
         </ThemeProvider>
