@@ -1,0 +1,92 @@
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {HttpsError, onCall} from 'firebase-functions/https';
+import {error as logError} from 'firebase-functions/logger';
+import {onSchedule} from 'firebase-functions/scheduler';
+import * as v from 'valibot';
+
+import type {DeletionStatus} from '@/domain/account/deletion';
+
+import {deletions, dormancies, users} from './documents';
+import {forEachAccount} from './forEachAccount';
+import {removeDiary, REMOVING} from './removeDiary';
+import {allowMissingUser, requireUser} from './requireUser';
+
+// An upload that was signed before the deletion can land well after it.
+const SWEEP_AFTER_MS = 60 * 60 * 1000;
+
+const mark = (uid: string) =>
+  getFirestore().runTransaction(async transaction => {
+    const record = await transaction.get(users().doc(uid));
+    if (record.exists) transaction.update(record.ref, {pendingDelete: true});
+    const now = Date.now();
+    transaction.set(deletions().doc(uid), {
+      requestedAt: now,
+      finished: false,
+      sweepAt: now + SWEEP_AFTER_MS,
+    });
+  });
+
+async function removeAccount(uid: string) {
+  await removeDiary(uid);
+  await dormancies().doc(uid).delete();
+  await getAuth().deleteUser(uid).catch(allowMissingUser);
+  await deletions().doc(uid).update({finished: true});
+}
+
+async function tryToRemove(uid: string): Promise<DeletionStatus> {
+  try {
+    await removeAccount(uid);
+    return 'finished';
+  } catch (error) {
+    logError('A deletion is unfinished, and will be retried.', error);
+    return 'pending';
+  }
+}
+
+async function statusOf(uid: string): Promise<DeletionStatus> {
+  const marker = (await deletions().doc(uid).get()).data();
+  if (!marker) return 'none';
+  return marker.finished ? 'finished' : 'pending';
+}
+
+const AboutAccount = v.object({
+  uid: v.pipe(v.string(), v.regex(/^[a-z\d]{1,128}$/i)),
+});
+
+function uidIn(data: unknown) {
+  if (v.is(AboutAccount, data)) return data.uid;
+  throw new HttpsError('invalid-argument', 'Send the uid of an account.');
+}
+
+/** The device names the account that it shows, lest its token be another's. */
+export const deleteAccount = onCall(REMOVING, async ({auth, data}) => {
+  const {uid} = await requireUser(
+    auth?.uid === uidIn(data) ? auth.uid : undefined,
+  );
+  await mark(uid);
+  return tryToRemove(uid);
+});
+
+/** Needs no session, since a deleted account's devices have none. */
+export const deletionStatus = onCall(({data}) => statusOf(uidIn(data)));
+
+/** Needs no session either: it only finishes what the owner asked for. */
+export const resumeDeletion = onCall(REMOVING, async ({data}) => {
+  const uid = uidIn(data);
+  const status = await statusOf(uid);
+  return status === 'pending' ? tryToRemove(uid) : status;
+});
+
+/** Finishes what was cut short, and removes media that arrived late. */
+export const sweepDeletions = onSchedule(
+  {...REMOVING, schedule: 'every 60 minutes'},
+  () =>
+    forEachAccount(
+      deletions().where('sweepAt', '<=', Date.now()).orderBy('sweepAt'),
+      async uid => {
+        await removeAccount(uid);
+        await deletions().doc(uid).update({sweepAt: null});
+      },
+    ),
+);

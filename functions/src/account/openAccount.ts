@@ -1,0 +1,60 @@
+import {getFirestore} from 'firebase-admin/firestore';
+import {HttpsError, onCall} from 'firebase-functions/https';
+import {randomUUID} from 'node:crypto';
+
+import {dormancyCutoff, type Absence} from '@/domain/account/dormancy';
+import {DEFAULT_PREFERENCES} from '@/domain/preferences';
+
+import {deletions, dormancies, users} from './documents';
+import {removeIfDormant} from './dormancy';
+import {REMOVING} from './removeDiary';
+import {requireUser} from './requireUser';
+
+/** Null, with nothing written, while a dormant diary is half removed. */
+const stamp = (uid: string, email: string) =>
+  getFirestore().runTransaction<{absence: Absence | null} | null>(
+    async transaction => {
+      const now = Date.now();
+      const reference = users().doc(uid);
+      const record = (await transaction.get(reference)).data();
+      const deletion = await transaction.get(deletions().doc(uid));
+      if (deletion.exists || record?.pendingDelete)
+        throw new HttpsError(
+          'failed-precondition',
+          'This account is being deleted.',
+        );
+
+      if (record) {
+        const {diaryId, lastActiveAt} = record;
+        if (diaryId === null) return null;
+        transaction.update(reference, {email, lastActiveAt: now});
+        const wasAway = lastActiveAt <= dormancyCutoff('notice', now);
+        return {absence: wasAway ? {lastActiveAt, removed: false} : null};
+      }
+
+      const dormancy = (await transaction.get(dormancies().doc(uid))).data();
+      transaction.create(reference, {
+        ...DEFAULT_PREFERENCES,
+        uid,
+        email,
+        createdAt: now,
+        lastActiveAt: now,
+        pendingDelete: false,
+        diaryId: randomUUID(),
+        seq: 0,
+      });
+      if (!dormancy) return {absence: null};
+      transaction.delete(dormancies().doc(uid));
+      return {absence: {lastActiveAt: dormancy.lastActiveAt, removed: true}};
+    },
+  );
+
+/** Creates the user record, or notes that its owner has opened the app. */
+export const openAccount = onCall(REMOVING, async request => {
+  const {uid, email = ''} = await requireUser(request.auth?.uid);
+  const answer =
+    (await stamp(uid, email)) ??
+    (await removeIfDormant(uid).then(() => stamp(uid, email)));
+  if (answer) return answer;
+  throw new HttpsError('unavailable', 'The old backup is being removed.');
+});
