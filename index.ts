@@ -9,6 +9,7 @@ import {createElement} from 'react';
 import MissingSettings from '@/components/launch/MissingSettings';
 import {createApp} from '@/createApp';
 import {createBackend} from '@/services/backend/backend';
+import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 import {persistence} from '@/services/phone/authPersistence';
 import {createDeviceServices} from '@/services/phone/device';
 import {createGoogleSignIn} from '@/services/phone/googleSignIn';
@@ -26,9 +27,15 @@ function createReleaseApp() {
     webClientId: settings.GOOGLE_WEB_CLIENT_ID,
     appLinkHost: settings.APP_LINK_HOST,
   });
+  const backend = createBackend(
+    initializeAuth(app, {persistence}),
+    askGoogleForIdToken,
+  );
+  const device = createDeviceServices({mapboxToken: settings.MAPBOX_TOKEN});
   return createApp({
-    ...createDeviceServices({mapboxToken: settings.MAPBOX_TOKEN}),
-    ...createBackend(initializeAuth(app, {persistence}), askGoogleForIdToken),
+    ...device,
+    ...backend,
+    mediaStore: createSignedMediaStore(backend.call, device.files),
   });
 }
 

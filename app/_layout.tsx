@@ -3,12 +3,14 @@ import '../global.css';
 import {Stack} from 'expo-router';
 
 import AppFrame from '@/components/launch/AppFrame';
+import {useAccountWatch} from '@/hooks/useAccountWatch';
 import {useLaunch} from '@/hooks/useLaunch';
 import {useSessionStore} from '@/store/sessionStore';
 
 export default function RootLayout() {
   const ready = useLaunch();
   const signedIn = useSessionStore(state => state.account !== null);
+  useAccountWatch();
   if (!ready) return null;
 
   return (

@@ -1,6 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import {useEffect, useState} from 'react';
 
+import {resumeDeletion} from '@/store/account/deletion';
 import {reportFailure} from '@/store/noticeStore';
 import {restorePreferences} from '@/store/preferencesStore';
 import {restoreSession} from '@/store/session';
@@ -18,6 +19,7 @@ export function useLaunch() {
       ),
       restoreSession().catch(reportFailure('Your session could not be read.')),
     ]).then(() => setReady(true));
+    resumeDeletion();
   }, []);
 
   useEffect(() => {

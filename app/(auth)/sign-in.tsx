@@ -9,7 +9,7 @@ import MapDrawing from '@/components/signIn/MapDrawing';
 import {useSignIn} from '@/hooks/useSignIn';
 
 export default function SignInRoute() {
-  const {status, start} = useSignIn();
+  const {busy, failure, start} = useSignIn();
   return (
     <SafeArea top className="flex-1 bg-paper">
       <ScrollBody>
@@ -21,13 +21,11 @@ export default function SignInRoute() {
             years later.
           </Text>
         </View>
-        {status === 'failed' && (
-          <Banner alert message="Sign-in failed, try again" />
-        )}
+        {failure && <Banner alert message={failure} />}
         <Button
           label="Continue with Google"
           icon="google"
-          busy={status === 'busy'}
+          busy={busy}
           onPress={start}
           className="py-3.5"
         />

@@ -1,28 +1,42 @@
 import {
+  beforeAuthStateChanged,
   GoogleAuthProvider,
   signInWithCredential,
   signOut,
   type Auth,
+  type User,
 } from 'firebase/auth';
 
 export type Account = {uid: string; email: string};
 
 export type AuthService = {
-  /** Rejects if sign-in fails, is cancelled or is refused. */
-  signIn(): Promise<Account>;
+  /**
+   * Rejects if sign-in fails, is cancelled or is refused. `admit` runs before
+   * any request can go out as the account, and turns it away by rejecting.
+   */
+  signIn(admit?: (account: Account) => Promise<void>): Promise<Account>;
   signOut(): Promise<void>;
 };
+
+const accountOf = ({uid, email}: User) => ({uid, email: email ?? ''});
 
 export const createAuthService = (
   auth: Auth,
   askGoogleForIdToken: () => Promise<string>,
 ): AuthService => ({
-  async signIn() {
+  async signIn(admit) {
     const credential = GoogleAuthProvider.credential(
       await askGoogleForIdToken(),
     );
-    const {user} = await signInWithCredential(auth, credential);
-    return {uid: user.uid, email: user.email ?? ''};
+    // Or `admit` would hear of the stored user too.
+    await auth.authStateReady();
+    const stopAdmitting = beforeAuthStateChanged(auth, async user => {
+      if (user) await admit?.(accountOf(user));
+    });
+    const {user} = await signInWithCredential(auth, credential).finally(
+      stopAdmitting,
+    );
+    return accountOf(user);
   },
   signOut: () => signOut(auth),
 });

@@ -1,0 +1,313 @@
+import {router} from 'expo-router';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
+
+import {HaltError} from '@/services/sync/failure';
+import {relayed} from '@/services/sync/server';
+import {currentDiary, useDiaryStore} from '@/store/diaryStore';
+import {changeEntry, draftNewEntry} from '@/store/draftStore';
+import {currentMedia} from '@/store/media/mediaSession';
+import {syncNow} from '@/store/sync';
+
+import {anEntry, UID} from '../../support/entries';
+import {anAttachment, createFakeMedia, jpegOf} from '../../support/fakeMedia';
+import {createMemoryStorage} from '../../support/memoryStorage';
+import {press, renderApp, settle} from '../../support/renderApp';
+import {createMemoryServer} from '../../support/sync/memoryServer';
+import {ACCOUNT} from '../../support/testServices';
+
+const WORDS = 'Only I know this';
+const STRANGER = {uid: 'stranger', email: 'stranger@example.com'};
+
+/** One phone, and a back end whose state the test sets. */
+function createWorld(state = {}) {
+  const world = {
+    online: true,
+    /** Whom Auth knows, and whom Google would sign in next. */
+    user: UID,
+    chosen: ACCOUNT,
+    deletion: 'none',
+    absence: null,
+    server: createMemoryServer(UID),
+    strangersServer: createMemoryServer(STRANGER.uid),
+    storage: createMemoryStorage(),
+    ...createFakeMedia(),
+    ...state,
+  };
+  const serverOf = uid => (uid === UID ? world.server : world.strangersServer);
+  const reach = async send => {
+    if (!world.online) throw new Error('Network request failed');
+    return send();
+  };
+  world.functions = {
+    async openAccount() {
+      await serverOf(world.user).openAccount();
+      return {absence: world.absence};
+    },
+    deletionStatus: () => world.deletion,
+    deleteAccount: () => (world.deletion = 'finished'),
+    resumeDeletion: () => (world.deletion = 'finished'),
+  };
+  world.launch = (options = {}) =>
+    renderApp({
+      url: '/settings',
+      storage: world.storage,
+      files: world.files,
+      mediaStore: world.mediaStore,
+      call: name => reach(world.functions[name]),
+      syncServer: uid =>
+        relayed(serverOf(uid), async send => {
+          if (world.user !== uid) throw new HaltError('session-invalid');
+          return reach(send);
+        }),
+      auth: {
+        async signIn(admit) {
+          await admit(world.chosen);
+          world.user = world.chosen.uid;
+          return world.chosen;
+        },
+        signOut: async () => void (world.user = null),
+      },
+      ...options,
+    });
+  world.stored = () => [...world.storage.values].join();
+  return world;
+}
+
+const secrets = (length = 1) =>
+  Array.from({length}, () => anEntry({body: WORDS, lookedUp: true}));
+
+async function run(step) {
+  await act(async () => void step());
+  await settle();
+}
+
+const addPhoto = (world, entry) =>
+  run(async () => {
+    const attachment = anAttachment({entryId: entry.id});
+    const made = {full: 'cache/full.jpg', thumbnail: 'cache/small.jpg'};
+    for (const file of Object.values(made))
+      world.files.contents.set(file, jpegOf());
+    await (await currentMedia()).own.add(attachment, made);
+    await (await currentDiary()).put('attachments', [attachment]);
+  });
+
+async function askToDelete() {
+  await press('Delete account');
+  fireEvent.changeText(screen.getByLabelText('Type DELETE'), 'DELETE');
+  await press('Delete my account');
+}
+
+const signInButton = () =>
+  screen.queryByRole('button', {name: 'Continue with Google'});
+
+describe('signing out', () => {
+  test('backs up first, then leaves nothing stored, cached or scheduled', async () => {
+    const world = createWorld({online: false});
+    const {map, reminder, tracker} = await world.launch({entries: secrets()});
+    const ends = [
+      jest.spyOn(map, 'clearData'),
+      jest.spyOn(reminder, 'cancel'),
+      jest.spyOn(tracker, 'stop'),
+    ].map(spy => spy.mockClear());
+    world.online = true;
+
+    await press('Sign out');
+    expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
+    expect(world.server.text()).toContain(WORDS);
+    await press('Sign out');
+
+    expect(signInButton()).toBeOnTheScreen();
+    expect([...world.storage.values.keys()]).toEqual([]);
+    expect(world.user).toBeNull();
+    ends.forEach(end => expect(end).toHaveBeenCalled());
+  });
+
+  test('counts a pending entry, a failed upload and a draft, and clears them only if told to', async () => {
+    const world = createWorld();
+    world.mediaStore.upload = () => Promise.reject(new Error('Refused.'));
+    const [synced, pending] = secrets(2);
+    await world.launch({entries: [synced]});
+    await addPhoto(world, synced);
+    await settle(180_000);
+    world.online = false;
+    await run(async () => (await currentDiary()).put('entries', [pending]));
+    await run(() => changeEntry(draftNewEntry({}), {body: WORDS}));
+
+    await press('Sign out');
+    for (const count of ['1 entry', '1 photo or video', '1 draft'])
+      expect(screen.getByText(count)).toBeOnTheScreen();
+    await press('Stay signed in');
+    expect(world.stored()).toContain(pending.id);
+    expect(world.files.contents.size).toBe(2);
+
+    await press('Sign out');
+    await press('Sign out anyway');
+    expect(world.stored()).toBe('');
+    expect(world.files.contents.size).toBe(0);
+  });
+
+  test('asks again if something was written after the count', async () => {
+    const world = createWorld();
+    await world.launch();
+    await press('Sign out');
+    await run(() => changeEntry(draftNewEntry({}), {body: WORDS}));
+    await press('Sign out');
+    expect(screen.getByText('1 draft')).toBeOnTheScreen();
+  });
+
+  test('cut short, finishes at the next launch without showing the diary', async () => {
+    const world = createWorld();
+    const {unmount} = await world.launch({entries: secrets()});
+    await press('Sign out');
+    const cut = jest
+      .spyOn(world.storage, 'multiRemove')
+      .mockRejectedValue(new Error('Killed.'));
+    await press('Sign out');
+    expect(screen.getByText(/still on this device/)).toBeOnTheScreen();
+    expect(world.stored()).toContain(WORDS);
+
+    unmount();
+    cut.mockRestore();
+    await world.launch({signedIn: false});
+    expect(signInButton()).toBeOnTheScreen();
+    expect(world.stored()).toBe('');
+  });
+
+  test('lets a late sync reply write nothing', async () => {
+    const world = createWorld();
+    await world.launch();
+    await press('Sign out');
+    const [data] = secrets();
+    world.server.write([{collection: 'entries', id: data.id, data}]);
+    const {readPage} = world.server;
+    const slow = jest
+      .spyOn(world.server, 'readPage')
+      .mockImplementation(async query => {
+        if (query.collection === 'entries')
+          await new Promise(resolve => setTimeout(resolve, 5000));
+        return readPage(query);
+      });
+    await run(syncNow);
+    expect(slow).toHaveBeenCalled();
+
+    await press('Sign out');
+    await settle(60_000);
+    expect(world.stored()).toBe('');
+  });
+});
+
+describe('with three pending entries and a session that has become invalid', () => {
+  async function launchInvalid(chosen) {
+    const world = createWorld({user: null, chosen});
+    await world.launch({entries: secrets(3)});
+    await press('Sign in again');
+    return world;
+  }
+
+  test('the same user signs in and all three go up', async () => {
+    const world = await launchInvalid(ACCOUNT);
+    expect(await world.server.countEntries()).toBe(3);
+    expect(screen.queryByText(/session has ended/)).toBeNull();
+  });
+
+  test('choosing the wrong Google account changes nothing', async () => {
+    const world = await launchInvalid(STRANGER);
+    await press('Keep this diary open');
+    expect(world.user).toBeNull();
+    expect(useDiaryStore.getState().entries).toHaveLength(3);
+  });
+
+  test("another user sees and sends none, and they outlast that user's sign-out", async () => {
+    const world = await launchInvalid(STRANGER);
+    await press('Switch account');
+    await run(() => router.navigate('/search'));
+    expect(screen.queryByText(WORDS, {hidden: true})).toBeNull();
+    expect(world.strangersServer.text()).toBe('');
+
+    await run(() => router.navigate('/sign-out'));
+    await press('Sign out');
+    world.chosen = ACCOUNT;
+    await press('Continue with Google');
+    await settle();
+    expect(await world.server.countEntries()).toBe(3);
+  });
+});
+
+describe('deleting the account', () => {
+  test('needs the word DELETE', async () => {
+    const world = createWorld();
+    await world.launch({url: '/delete-account'});
+    fireEvent.changeText(screen.getByLabelText('Type DELETE'), 'delet');
+    await press('Delete my account');
+    expect(world.deletion).toBe('none');
+  });
+
+  test('offline, says that it needs a connection and changes nothing', async () => {
+    const world = createWorld({online: false});
+    await world.launch({entries: secrets()});
+    const before = world.stored();
+    await askToDelete();
+    expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
+    expect(world.stored()).toBe(before);
+  });
+
+  test('partly done and with its reply lost, clears the device and is retried at the next launch', async () => {
+    const world = createWorld();
+    world.functions.deleteAccount = () => {
+      world.deletion = 'pending';
+      throw new Error('No answer came in time.');
+    };
+    const {unmount} = await world.launch({entries: secrets()});
+    await askToDelete();
+    expect(screen.getByText(/server will finish/)).toBeOnTheScreen();
+    expect(world.stored()).not.toContain(WORDS);
+
+    unmount();
+    await world.launch({signedIn: false});
+    expect(world.deletion).toBe('finished');
+    expect(world.stored()).toBe('');
+  });
+
+  test('clears another device only once the server confirms it', async () => {
+    const world = createWorld({user: null});
+    await world.launch({entries: secrets()});
+    await settle(60_000);
+    expect(world.stored()).toContain(WORDS);
+
+    world.deletion = 'finished';
+    await run(syncNow);
+    expect(signInButton()).toBeOnTheScreen();
+    expect(world.stored()).toBe('');
+  });
+});
+
+describe('dormancy', () => {
+  test('a diarist who returns after a year gets the notice', async () => {
+    const lastActiveAt = Date.parse('2024-05-04T12:00Z');
+    await createWorld({absence: {lastActiveAt, removed: false}}).launch();
+    expect(
+      screen.getByText(/4 May 2024.*nothing was removed/),
+    ).toBeOnTheScreen();
+  });
+
+  test('a device keeps a removed diary, counts it at sign-out, and backs it up again with its media', async () => {
+    const world = createWorld();
+    const entries = secrets(2);
+    await world.launch({entries});
+    await addPhoto(world, entries[0]);
+    await settle(1000);
+    const upload = jest.spyOn(world.mediaStore, 'upload');
+    world.server.removeDiary();
+
+    await press('Sign out');
+    expect(screen.getByText('2 entries')).toBeOnTheScreen();
+    expect(screen.getByText('1 photo or video')).toBeOnTheScreen();
+    expect(world.server.text()).toBe('');
+
+    await press('Back it up again');
+    await settle(1000);
+    expect(await world.server.countEntries()).toBe(2);
+    expect(upload).toHaveBeenCalled();
+    expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
+  });
+});
