@@ -28,9 +28,14 @@ function regionsByCode() {
   );
 }
 
-/** Nobody says "Paris 16 Passy". */
+/** Nobody says "Nara-shi". */
+const spoken = (name: string) => name.replace(/-(shi|si)$/, '');
+
+/** Nor "Paris 16 Passy" or "Zürich (Kreis 1) / Lindenhof". */
 const withoutNumber = (district: string, city: string) =>
-  district.startsWith(city) ? district.replace(/^\D+ \d+ /, '') : district;
+  district.startsWith(city)
+    ? district.replace(/^\D+ \d+(\) \/)? /, '')
+    : district;
 
 export function listSettlements() {
   const settlements = readSettlements();
@@ -42,9 +47,9 @@ export function listSettlements() {
     const city = cityOf(settlement);
     return {
       kind: city === settlement ? 'town' : 'district',
-      name: city === settlement ? name : withoutNumber(name, city.name),
-      otherNames,
-      city: city.name,
+      name: spoken(city === settlement ? name : withoutNumber(name, city.name)),
+      otherNames: [name, ...otherNames],
+      city: spoken(city.name),
       region: '',
       regionCode: '',
       ...regions.get(`${divisions[0]}.${city.divisions[1]}`),

@@ -3,7 +3,7 @@ import {answered, awaitsLookup} from '@/domain/places/naming';
 import type {Place} from '@/domain/places/place';
 import {LOOKUP_BATCH} from '@/domain/places/requests';
 import type {Point} from '@/domain/records';
-import {liveRecord, type Row} from '@/domain/rows';
+import {liveRecord} from '@/domain/rows';
 import type {Diary} from '@/services/diary/diary';
 
 /** Lets a launch or a save finish first, and a burst of entries gather. */
@@ -24,17 +24,24 @@ export function startNaming(
 ) {
   /** In the store's order, so that a batch touches few of its pages. */
   const waiting = new Map<string, PlacedEntry>();
-  let scanned = false;
+  let scan: Promise<unknown> | undefined;
   let running = false;
   let stopped = false;
   let retryMs = FIRST_RETRY_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function track(id: string, row?: Row<'entries'>) {
-    const entry = liveRecord(row);
+  function track(id: string) {
+    const entry = liveRecord(diary.store.row('entries', id));
     if (entry && awaitsLookup(entry)) waiting.set(id, entry);
     else waiting.delete(id);
   }
+
+  const scanDiary = () =>
+    inSlices(
+      diary.store.rows('entries'),
+      ({record}) => track(record.id),
+      () => !stopped,
+    );
 
   async function nameBatch() {
     const batch: PlacedEntry[] = [];
@@ -57,12 +64,9 @@ export function startNaming(
 
   async function run() {
     if (mustWait()) return runIn(SETTLE_MS);
-    if (!scanned)
-      for (const row of diary.store.rows('entries')) track(row.record.id, row);
-    scanned = true;
-
     running = true;
     try {
+      await (scan ??= scanDiary());
       while (waiting.size && !stopped) await nameBatch();
       running = false;
       retryMs = FIRST_RETRY_MS;
@@ -81,8 +85,8 @@ export function startNaming(
 
   const unsubscribe = diary.store.subscribe(changes => {
     const before = waiting.size;
-    for (const {collection, id, after} of changes)
-      if (collection === 'entries') track(id, after as Row<'entries'>);
+    for (const {collection, id} of changes)
+      if (collection === 'entries') track(id);
     if (waiting.size > before) runIn(SETTLE_MS);
   });
   runIn(SETTLE_MS);

@@ -6,7 +6,7 @@ import {remoteness} from './ranking';
 
 export type Neighbour = Site & {km: number};
 
-const DISTRICT_KM = 1.5;
+const DISTRICT_KM = 1.2;
 const SAME_REGION_KM = 3;
 const OTHER_REGION = 4;
 
@@ -25,7 +25,7 @@ const withinOutskirts = (site: Neighbour) => site.km <= 2 * site.radiusKm + 3;
 
 /** The city alone is a better name than the wrong district. */
 const wellWithin = ({km, radiusKm}: Neighbour) =>
-  km <= Math.max(Math.min(0.85 * radiusKm, DISTRICT_KM), radiusKm / 2);
+  km <= Math.max(Math.min(0.85 * radiusKm, DISTRICT_KM), radiusKm / 3);
 
 /** `neighbours` come nearest first. */
 export function nameAmong(neighbours: Neighbour[], countryCode: string): Place {

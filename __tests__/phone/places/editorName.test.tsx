@@ -1,0 +1,54 @@
+import {fireEvent, screen} from 'expo-router/testing-library';
+
+import {withTimeout} from '@/services/backend/timeout';
+import {pause} from '@/services/slices';
+
+import {press, renderApp, settle} from '../../support/renderApp';
+
+const PORTO = {name: 'Ribeira, Porto', city: 'Porto', countryCode: 'PT'};
+
+const nameField = () => screen.getByLabelText('Place name');
+
+async function openEditor(answerAfterMs: number) {
+  await renderApp({
+    call: (name, _data, withinMs) =>
+      name === 'lookUpPlaces'
+        ? withTimeout(
+            pause(answerAfterMs).then(() => [PORTO]),
+            withinMs,
+          )
+        : Promise.reject(new Error('Network request failed')),
+  });
+  fireEvent(screen.getByLabelText('Map of entries'), 'longPress', {
+    lat: 41.14061,
+    lng: -8.611,
+  });
+  await settle(500);
+}
+
+test('the name arrives in the open editor, and Cancel has nothing to ask', async () => {
+  await openEditor(2000);
+  expect(nameField()).toHaveProp('placeholder', 'Finding the name…');
+  await settle(2000);
+  expect(nameField()).toHaveDisplayValue('Ribeira, Porto');
+
+  await press('Cancel');
+  expect(screen).toHavePathname('/');
+});
+
+test('a name never lands under the cursor', async () => {
+  await openEditor(2000);
+  fireEvent(nameField(), 'focus');
+  await settle(2000);
+  expect(nameField()).toHaveDisplayValue('');
+
+  fireEvent(nameField(), 'blur');
+  expect(nameField()).toHaveDisplayValue('Ribeira, Porto');
+});
+
+test('after 4 s the editor settles for the coordinates', async () => {
+  await openEditor(4200);
+  await settle(5000);
+  expect(nameField()).toHaveDisplayValue('');
+  expect(nameField()).toHaveProp('placeholder', '41.1406, -8.6110');
+});

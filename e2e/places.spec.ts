@@ -1,0 +1,95 @@
+import type {Page} from '@playwright/test';
+
+import {anEntry} from '@/__tests__/support/entries';
+
+import {button, cards, field, text, writeAndSave} from './support/actions';
+import {longPress, mapRegion, tapPin} from './support/map';
+import {expect, test} from './support/test';
+
+const HOME = {lat: 52.5163, lng: 13.3777};
+const FOUR_DECIMALS = /-?\d+\.\d{4}, -?\d+\.\d{4}/;
+
+const searchField = (page: Page) => field(page, 'Search for a place');
+
+const expectCentre = (page: Page, {lat, lng}) =>
+  expect
+    .poll(() => mapRegion(page))
+    .toMatchObject({lat: expect.closeTo(lat, 1), lng: expect.closeTo(lng, 1)});
+
+async function goTo(page: Page, point) {
+  await searchField(page).fill(`${point.lat}, ${point.lng}`);
+  await searchField(page).press('Enter');
+  await expectCentre(page, point);
+}
+
+/** No lookup is answered until the returned function is called. */
+async function holdLookups(page: Page) {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route('**/lookUpPlaces', route =>
+    released.then(() => route.continue()),
+  );
+  return release;
+}
+
+test('place search centres the map, and an entry written there is named', async ({
+  openDevice,
+}) => {
+  const {page} = await openDevice();
+  await searchField(page).fill('zzzzqq');
+  await expect(text(page, /No places found/)).toBeVisible();
+
+  await searchField(page).fill('munchen');
+  await button(page, /^Munich Bavaria, Germany/).click();
+  await expectCentre(page, {lat: 48.14, lng: 11.58});
+
+  await longPress(page);
+  await writeAndSave(page, 'Pretzels in the rain');
+  await tapPin(page);
+  await expect(cards(page)).toContainText('Munich');
+});
+
+test('after a lookup slower than 4 s the entry shows coordinates, and is named later', async ({
+  openDevice,
+}) => {
+  const {page} = await openDevice();
+  const release = await holdLookups(page);
+  await goTo(page, {lat: 40.7143, lng: -73.9535});
+  await longPress(page);
+  await expect(field(page, 'Place name')).toHaveAttribute(
+    'placeholder',
+    FOUR_DECIMALS,
+  );
+  await writeAndSave(page, 'Bagels by the bridge');
+  await tapPin(page);
+  await expect(cards(page)).toContainText(FOUR_DECIMALS);
+
+  release();
+  await expect(cards(page)).toContainText('Williamsburg, New York City');
+});
+
+test("offline, the diary's own places are found and their names offered", async ({
+  openDevice,
+}) => {
+  const {page, context} = await openDevice({
+    entries: [
+      anEntry({
+        ...HOME,
+        placeName: 'Home',
+        city: 'Berlin',
+        countryCode: 'DE',
+        lookedUp: true,
+      }),
+    ],
+  });
+  await goTo(page, {lat: 10, lng: 10});
+  await context.setOffline(true);
+  await searchField(page).fill('hom');
+  await expect(text(page, /You're offline, so only/)).toBeVisible();
+  await button(page, /^Home 1 entry in Berlin/).click();
+  await expectCentre(page, HOME);
+
+  await button(page, 'Write here').click();
+  await button(page, 'Call it “Home” again').click();
+  await expect(field(page, 'Place name')).toHaveValue('Home');
+});
