@@ -3,35 +3,55 @@ import {Text, View} from 'react-native';
 import Icon, {type IconName} from '@/components/common/Icon';
 import Section from '@/components/common/Section';
 import Tap from '@/components/common/Tap';
+import MoodBadge from '@/components/entry/MoodBadge';
+import {MOOD_LOOKS} from '@/constants/looks';
 import type {Selection} from '@/domain/atlas/selection';
 import type {Tally} from '@/domain/atlas/tally';
 import {showSelection} from '@/hooks/useAtlas';
+import {formats} from '@/services/formats';
 
 import {describeTally} from './describeAtlas';
 import MoodBar from './MoodBar';
 
 type Bar = Selection & {name: string; icon?: IconName; tally: Tally};
 
+function BarRow({bar, most}: {bar: Bar; most: number}) {
+  const {name, icon, tally} = bar;
+  const mood = tally.commonestMood();
+  return (
+    <Tap
+      aria-label={`${name}: ${describeTally(tally)}`}
+      className="gap-2 py-3"
+      onPress={() => showSelection(bar)}
+    >
+      <View className="flex-row items-center gap-2">
+        {icon && <Icon name={icon} size={20} />}
+        <Text className="flex-1 text-base text-ink">
+          {name}{' '}
+          <Text className="text-caption text-soft">
+            · {formats.number(tally.entries)}
+          </Text>
+        </Text>
+        {mood && (
+          <>
+            <Text className="text-caption text-soft">
+              {MOOD_LOOKS[mood].label}
+            </Text>
+            <MoodBadge mood={mood} />
+          </>
+        )}
+      </View>
+      <MoodBar tally={tally} most={most} />
+    </Tap>
+  );
+}
+
 export default function BarChart({label, bars}: {label: string; bars: Bar[]}) {
   const most = Math.max(...bars.map(bar => bar.tally.entries));
   return (
-    <Section label={label}>
+    <Section label={label} note="The mood named is the commonest.">
       {bars.map(bar => (
-        <Tap
-          key={bar.key}
-          aria-label={`${bar.name}: ${describeTally(bar.tally)}`}
-          className="gap-2 py-3"
-          onPress={() => showSelection(bar)}
-        >
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            {bar.icon && <Icon name={bar.icon} size={20} />}
-            <Text className="shrink grow text-base text-ink">{bar.name}</Text>
-            <Text className="shrink text-caption text-soft">
-              {describeTally(bar.tally)}
-            </Text>
-          </View>
-          <MoodBar tally={bar.tally} most={most} />
-        </Tap>
+        <BarRow key={bar.key} bar={bar} most={most} />
       ))}
     </Section>
   );

@@ -47,7 +47,12 @@ export default function DottedWorld({cities}: {cities: VisitedPlace[]}) {
         viewBox={`-1.5 -1.5 ${COLUMNS + 2} ${rows.length + 2}`}
         strokeLinecap="round"
       >
-        <Path d={LAND} stroke={palette.rail} strokeWidth={0.72} />
+        <Path
+          d={LAND}
+          stroke={palette.accent}
+          strokeOpacity={0.3}
+          strokeWidth={0.72}
+        />
         <Path d={[...lit].join('')} stroke={palette.raised} strokeWidth={2.5} />
         {[...byColor].reverse().map(([color, marks]) => (
           <Path key={color} d={marks} stroke={color} strokeWidth={1.7} />

@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 
 import EmptyState from '@/components/common/EmptyState';
-import Loading from '@/components/common/Loading';
 import EntryList from '@/components/timeline/EntryList';
 import type {Atlas} from '@/domain/atlas/atlas';
 import {selectedEntries, type Selection} from '@/domain/atlas/selection';
-import {useDeferredTimeline} from '@/hooks/useTimeline';
+import {useTimeline} from '@/hooks/useTimeline';
 
 type Props = {atlas: Atlas; selection: Selection};
 
@@ -13,12 +12,11 @@ export default function SelectedEntries({
   atlas,
   selection: {period, facet, key},
 }: Props) {
-  const timeline = useDeferredTimeline();
+  const timeline = useTimeline();
   const entries = useMemo(
-    () => timeline && selectedEntries(atlas, timeline, {period, facet, key}),
+    () => selectedEntries(atlas, timeline, {period, facet, key}),
     [atlas, timeline, period, facet, key],
   );
-  if (!entries) return <Loading />;
   return (
     <EntryList
       entries={entries}

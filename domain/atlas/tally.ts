@@ -20,8 +20,10 @@ export class Tally {
     );
   }
 
-  commonestMood(): Mood | undefined {
-    return this.moods().sort((a, b) => b.entries - a.entries)[0]?.mood;
+  commonestMood() {
+    const count = (mood: Mood) => this.byMood[mood] ?? 0;
+    const top = MOODS.reduce((a, b) => (count(b) > count(a) ? b : a));
+    return count(top) ? top : null;
   }
 }
 
