@@ -11,8 +11,7 @@ export function useSyncStatus() {
   const lastSyncedAt = useSyncStore(state => state.lastSyncedAt);
   const status = useSyncStore(({halt, failure, holds, stuck}) => {
     if (halt) return 'halted';
-    if (!online) return 'offline';
-    if (failure) return 'failing';
+    if (failure) return online ? 'failing' : 'offline';
     if (holds !== 'all') return 'filling';
     if (stuck || mediaFailed) return 'stuck';
     return pending || mediaWaiting ? 'sending' : 'synced';

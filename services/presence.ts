@@ -16,13 +16,14 @@ export function watchPresence(report: (change: Partial<Presence>) => void) {
       online: isConnected !== false,
       cellular: type === Network.NetworkStateType.CELLULAR,
     });
-  // Face ID and the notification shade make the app "inactive" while in view.
-  const reportApp = (state: string) =>
+  function reportApp(state: string) {
+    // Face ID and the notification shade make the app "inactive" while in view.
     report({foreground: state !== 'background'});
+    // A suspended app misses changes. Without the hint, requests are just tried.
+    Network.getNetworkStateAsync().then(reportNetwork, () => {});
+  }
 
   reportApp(AppState.currentState);
-  // Without the hint, requests are tried and speak for themselves.
-  Network.getNetworkStateAsync().then(reportNetwork, () => {});
   const subscriptions = [
     Network.addNetworkStateListener(reportNetwork),
     AppState.addEventListener('change', reportApp),

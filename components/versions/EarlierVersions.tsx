@@ -1,8 +1,9 @@
 import {useState} from 'react';
+import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
 
 import Row from '@/components/common/Row';
-import Section from '@/components/common/Section';
+import SectionLabel from '@/components/common/SectionLabel';
 import {describeInstant} from '@/components/sync/describeInstant';
 import {dismissConflicts} from '@/store/conflictNews';
 import {useDiaryStore} from '@/store/diaryStore';
@@ -27,21 +28,20 @@ export default function EarlierVersions({entryId}: {entryId: string}) {
   if (!versions.length) return null;
 
   return (
-    <>
-      <Section label="Earlier versions">
-        {versions.map(({id, reason, entry}) => (
-          <Row
-            key={id}
-            icon="history"
-            label={`Saved ${describeInstant(entry.updatedAt)}`}
-            detail={REASONS[reason]}
-            onPress={() => {
-              setOpenId(id);
-              dismissConflicts(entryId);
-            }}
-          />
-        ))}
-      </Section>
+    <View>
+      <SectionLabel>Earlier versions</SectionLabel>
+      {versions.map(({id, reason, entry}) => (
+        <Row
+          key={id}
+          icon="history"
+          label={`Saved ${describeInstant(entry.updatedAt)}`}
+          detail={REASONS[reason]}
+          onPress={() => {
+            setOpenId(id);
+            dismissConflicts(entryId);
+          }}
+        />
+      ))}
       {open && (
         <VersionSheet
           title="Earlier version"
@@ -51,6 +51,6 @@ export default function EarlierVersions({entryId}: {entryId: string}) {
           onClose={() => setOpenId(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -13,6 +13,7 @@ import {sightingOf} from './words';
 /** A device's rows and clock, as a change finds them. */
 export type Replica = {
   row<C extends Collection>(collection: C, id: string): Row<C> | undefined;
+  records(collection: 'versions'): Version[];
   now(): number;
 };
 

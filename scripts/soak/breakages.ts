@@ -19,8 +19,8 @@ export const BREAKAGES = {
     instead: '[]',
   },
   'keep-under-editor': {
-    file: 'services/diary/diary.ts',
-    safeguard: "kept(store, stored, 'conflict')",
+    file: 'domain/sync/save.ts',
+    safeguard: "kept(replica, stored, 'conflict')",
     instead: '[]',
   },
   'unchanged-only': {

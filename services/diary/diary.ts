@@ -1,7 +1,7 @@
 import type {Attachment, Collection, Entry, Records} from '@/domain/records';
 import {liveRecord, located, tombstoneOf} from '@/domain/rows';
 import {edited, kept} from '@/domain/sync/changes';
-import {sameWords} from '@/domain/sync/words';
+import {saved} from '@/domain/sync/save';
 import type {KeyValueStore} from '@/services/storage/keys';
 
 import {LocalStore} from './localStore';
@@ -10,15 +10,6 @@ type Environment = {
   storage: KeyValueStore;
   now: () => number;
 };
-
-/** Dates an entry after its delete, by the versions: the tombstone may be gone. */
-export const revived = (store: LocalStore, entry: Entry): Entry => ({
-  ...entry,
-  updatedAt: store
-    .records('versions')
-    .filter(version => version.entry.id === entry.id)
-    .reduce((last, {updatedAt}) => Math.max(last, updatedAt), entry.updatedAt),
-});
 
 /** How this device writes to a diary. Restoring is in ./restore. */
 export class Diary {
@@ -34,28 +25,9 @@ export class Diary {
     opened: Entry | null,
     attachments: Attachment[] = [],
   ) {
-    const {store} = this;
-    // One that was saved before and is now gone has lost its file too.
-    const exists = ({id, remotePath, removedAt}: Attachment) => {
-      const row = store.row('attachments', id);
-      return row ? !row.record.deleted : !remotePath && removedAt === null;
-    };
-    return store.commit(() => {
-      const stored = liveRecord(store.row('entries', entry.id));
-      const changedUnderEditor =
-        stored && !sameWords(stored, opened) && !sameWords(stored, entry);
-      return [
-        ...(changedUnderEditor ? kept(store, stored, 'conflict') : []),
-        ...attachments
-          .filter(exists)
-          .map(attachment => edited(store, 'attachments', attachment)),
-        edited(
-          store,
-          'entries',
-          stored || !opened ? {...stored, ...entry} : revived(store, entry),
-        ),
-      ];
-    });
+    return this.store.commit(() =>
+      saved(this.store, entry, opened, attachments),
+    );
   }
 
   /** Moves the entry to Recently deleted, where its attachments wait with it. */

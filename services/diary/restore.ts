@@ -1,10 +1,10 @@
 import {LIMITS} from '@/domain/limits';
 import {liveRecord, located} from '@/domain/rows';
-import {edited, kept} from '@/domain/sync/changes';
+import {edited} from '@/domain/sync/changes';
 import {recentlyDeleted, type DeletedItem} from '@/domain/sync/recentlyDeleted';
-import {sameWords} from '@/domain/sync/words';
+import {restored} from '@/domain/sync/save';
 
-import {revived, type Diary} from './diary';
+import type {Diary} from './diary';
 
 const GONE = 'It has already been restored, or deleted for good.';
 
@@ -16,19 +16,12 @@ export const listDeleted = ({store}: Diary) =>
     store.records('attachments'),
   );
 
-/** Makes the version the entry. What that replaces becomes a version in turn. */
 export async function restoreVersion(diary: Diary, id: string) {
   const {store} = diary;
   await store.commit(() => {
     const version = liveRecord(store.row('versions', id));
     if (!version) throw new Error(GONE);
-    const entry = revived(store, version.entry);
-    const current = liveRecord(store.row('entries', entry.id));
-    const replaces = current && !sameWords(current, entry);
-    return [
-      ...(replaces ? kept(store, current, 'replaced') : []),
-      edited(store, 'entries', entry),
-    ];
+    return restored(store, version.entry);
   });
   // Only now, so that a crash leaves the words in two places and not in none.
   await diary.remove('versions', [id]);

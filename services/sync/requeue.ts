@@ -1,5 +1,5 @@
 import {COLLECTIONS, type Collection} from '@/domain/records';
-import {located, type Row} from '@/domain/rows';
+import {located, tombstoneOf, type Row} from '@/domain/rows';
 import {REWOUND} from '@/domain/sync/checkpoint';
 import {readDocument} from '@/domain/sync/documents';
 import type {LocalStore} from '@/services/diary/localStore';
@@ -28,13 +28,27 @@ function requeued(collection: Collection, row: Row) {
   });
 }
 
+/** The server expires a deleted entry's versions only if it has the tombstone. */
+const droppedTombstones = (store: LocalStore) =>
+  store
+    .records('versions')
+    .filter(({entry}) => !store.row('entries', entry.id))
+    .map(({entry}) =>
+      located('entries', {
+        record: tombstoneOf(entry),
+        syncState: 'pending',
+        origin: 'automatic',
+      }),
+    );
+
 /** Makes the device's whole diary new to the server, whose copy was removed. */
 export async function requeueAll(store: LocalStore) {
-  await store.commit(() =>
-    COLLECTIONS.flatMap(collection =>
+  await store.commit(() => [
+    ...COLLECTIONS.flatMap(collection =>
       store.rows(collection).map(row => requeued(collection, row)),
     ),
-  );
+    ...droppedTombstones(store),
+  ]);
   await store.setAside([], store.unreadable());
   // Last, so that after a crash the diarist is simply asked again.
   await store.saveCheckpoint({...REWOUND, diaryId: null});

@@ -145,6 +145,19 @@ test('what arrives under an open editor is kept, unless it is only a place name'
   expect(a.versions()).toEqual(['Theirs']);
 });
 
+test('a save that changes no word leaves what arrived under the editor in place', async () => {
+  const {a, b} = await twoDevices();
+  const opened = a.entry('entry');
+  await b.edit('entry', {body: 'Theirs'});
+  await syncInTurn(b, a);
+  await a.diary.saveEntry(opened, opened);
+  expect(a.unsynced()).toBe(0);
+
+  await a.diary.saveEntry(opened, opened, [anAttachment()]);
+  expect([a.entry('entry').body, ...a.versions()]).toEqual(['Theirs']);
+  expect(a.store.records('attachments')).toHaveLength(1);
+});
+
 test('a lost reply followed by another edit is no conflict', async () => {
   const {a} = await twoDevices();
   await a.edit('entry', {body: 'Sent'});

@@ -163,6 +163,8 @@ test('an account that is being deleted halts the sync, and marks no record', asy
 test('a diary that the server removed is kept, and goes up only when asked', async () => {
   const {server, a, b} = await twoDevices({}, [anAttachment({id: 'photo'})]);
   await a.diary.amend('attachments', ['photo'], () => ({remotePath: 'up'}));
+  await a.diary.put('entries', [anEntry({id: 'gone', body: 'Deleted'})]);
+  await a.diary.deleteEntry('gone');
   await a.sync();
   server.removeDiary();
   await expect(a.sync()).rejects.toMatchObject({halt: 'diary-removed'});
@@ -176,7 +178,10 @@ test('a diary that the server removed is kept, and goes up only when asked', asy
   expect(newcomer.store.records('attachments')).toMatchObject([
     {remotePath: null},
   ]);
-  expect(newcomer.versions()).toEqual([]);
+  expect(newcomer.versions()).toEqual(['Deleted']);
+  expect(await server.readDocuments('entries', ['gone'])).toMatchObject([
+    {data: {deleted: true}},
+  ]);
 });
 
 test("another account on the same device sees and sends none of the first one's rows", async () => {
