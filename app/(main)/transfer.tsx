@@ -7,7 +7,10 @@ export default function TransferRoute() {
   const flow = useImport();
   return (
     <StackScreen title="Import and export">
-      <ScrollBody>
+      {/* Each stage starts at its top. */}
+      <ScrollBody
+        key={flow.stage.step === 'choosing' ? 'start' : flow.stage.step}
+      >
         <ImportFlow {...flow} />
       </ScrollBody>
     </StackScreen>

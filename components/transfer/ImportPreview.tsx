@@ -24,6 +24,7 @@ export default function ImportPreview({fileName, preview}: Props) {
   const {photos, videos, placeless, continued, undated, firstYear, lastYear} =
     preview;
   const count = preview.entries.length;
+  const hasNews = count + photos + videos > 0;
   const notes = (
     [
       [
@@ -58,7 +59,9 @@ export default function ImportPreview({fileName, preview}: Props) {
                 formats.entries(count),
                 [...new Set([firstYear, lastYear])].join('–'),
               )
-            : 'Nothing new to import'
+            : hasNews
+              ? 'Media that your entries lack'
+              : 'Nothing new to import'
         }
         detail={dotted(...preview.sources, fileName)}
       >
@@ -96,13 +99,13 @@ export default function ImportPreview({fileName, preview}: Props) {
 
       <View className="grow justify-end gap-3">
         <Button
-          look={count ? 'plain' : 'main'}
-          label={count ? 'Cancel' : 'Done'}
+          look={hasNews ? 'plain' : 'main'}
+          label={hasNews ? 'Cancel' : 'Done'}
           onPress={closeImport}
         />
-        {count > 0 && (
+        {hasNews && (
           <Button
-            label={`Import ${formats.entries(count)}`}
+            label={`Import ${count ? formats.entries(count) : 'the media'}`}
             className="py-3.5"
             onPress={() => confirmImport(date)}
           />

@@ -4,7 +4,7 @@ import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
 import {dotted} from '@/components/entry/describeEntry';
 import {formats} from '@/services/formats';
-import type {Receipt} from '@/services/transfer/runImport';
+import {addedAnything, type Receipt} from '@/services/transfer/runImport';
 import {closeImport} from '@/store/transfer/importing';
 
 import Omissions from './Omissions';
@@ -25,7 +25,7 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
       )}
       <Panel
         icon={stopped ? 'pause' : 'check'}
-        title={`${formats.entries(imported)} imported`}
+        title={`${!imported && addedAnything(receipt) ? 'Missing media' : formats.entries(imported)} imported`}
         detail={dotted(
           fileName,
           photos > 0 && formats.count(photos, 'photo'),
@@ -43,7 +43,7 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
       <Omissions label="Left out" omissions={receipt.leftOut} />
 
       <View className="grow justify-end gap-3">
-        {imported > 0 && (
+        {addedAnything(receipt) && (
           <Button look="plain" icon="undo" label="Undo" onPress={onUndo} />
         )}
         <Button label="Done" className="py-3.5" onPress={closeImport} />

@@ -28,7 +28,9 @@ const describePast = ({importedAt, imported}: PastImport) =>
     formats.shortDate(inZone(importedAt, deviceZone()).localDate),
     imported === null
       ? 'Interrupted. Choose the file again to finish.'
-      : formats.entries(imported),
+      : imported
+        ? formats.entries(imported)
+        : 'Photos and videos',
   );
 
 export default function ImportStart({

@@ -16,7 +16,7 @@ export default function Panel({icon, title, detail, children}: Props) {
   return (
     <Card className="gap-4 p-4">
       <View className="flex-row items-center gap-3">
-        <View className="h-12 w-12 items-center justify-center rounded-full bg-wash">
+        <View className="h-12 w-12 items-center justify-center rounded-full bg-rail">
           <Icon name={icon} size={24} tone="accent" />
         </View>
         <View className="flex-1" aria-live="polite">

@@ -3,7 +3,7 @@ export const EXPORT_LOOKS = {
     label: 'Archive',
     icon: 'folder-zip-outline',
     offer: 'Export an archive',
-    contents: 'One ZIP with every word, place, photo and video',
+    contents: 'Every word, place and photo in one ZIP',
     about:
       'It imports back into Inkmile whole, and holds Markdown to read and GeoJSON for other maps.',
     action: 'Make the archive',
@@ -14,7 +14,7 @@ export const EXPORT_LOOKS = {
     label: 'Book',
     icon: 'book-open-page-variant-outline',
     offer: 'Make a book',
-    contents: 'A PDF of a year, a group or a search, to print',
+    contents: 'A year, group or search as a PDF',
     about:
       'A5 pages with a cover, and each entry’s date, place, mood, photos and route.',
     action: 'Make the book',

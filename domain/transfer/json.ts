@@ -29,6 +29,8 @@ export async function readJson(
   function drain(unfinished: number) {
     const list = isObject(root) && root.entries;
     if (!Array.isArray(list) || list.length <= unfinished) return;
+    // The parser finds an open list by its index, which must then not shift.
+    if (unfinished && Array.isArray(list[list.length - 1])) return;
     held = 0;
     list.splice(0, list.length - unfinished).forEach(entry => onEntry(entry));
   }
@@ -42,18 +44,20 @@ export async function readJson(
     }
   }
 
-  try {
-    root = await parseChunked(watched, {
-      onChunk(_parsed, _chunk, _pending, state) {
-        root = state.currentRootValue;
-      },
-    });
-  } catch (error) {
-    if ((error as Error).name !== 'SyntaxError') throw error;
+  // The parser accepts a document that is cut off between two values.
+  let ended = false;
+  await parseChunked(watched, {
+    onChunk: (_parsed, _chunk, _pending, state) =>
+      void (root = state.currentRootValue),
+    onRootValue: () => void (ended = true),
+  }).catch(error => {
+    if (error.name !== 'SyntaxError') throw error;
+    ended = false;
+  });
+  if (!ended)
     throw new Unreadable(
       'The JSON is cut off or damaged. Download or export it again.',
     );
-  }
   drain(0);
   return root;
 }

@@ -87,6 +87,16 @@ function titleOfPart(title: string | null | undefined, index: number) {
 const whenOfPart = ({occurredAt, tzOffsetMin}: When, index: number) =>
   atOffset(occurredAt + index, tzOffsetMin);
 
+/** By name and not by position, which a later export may have changed. */
+function withIds(entryId: string, media: FoundMedia[]) {
+  const uses = new Map<string, number>();
+  return media.map(one => {
+    const name = one.name.toLowerCase();
+    uses.set(name, (uses.get(name) ?? 0) + 1);
+    return {...one, id: one.id ?? idFrom(entryId, name, uses.get(name))};
+  });
+}
+
 /** Fits an entry to the diary's limits without losing any of it. */
 export function planEntry(found: Found, userId: string): Planned {
   const {id, fields, media = []} = found;
@@ -95,9 +105,9 @@ export function planEntry(found: Found, userId: string): Planned {
   const when = 'undatedIn' in found.when ? UNDATED : found.when;
 
   const causes = media.map(whyLeftOut);
-  const kept = media
-    .map((one, index) => ({...one, id: one.id ?? idFrom(id, 'media', index)}))
-    .filter((_, index) => !causes[index]) as PlannedMedia[];
+  const kept = withIds(id, media).filter(
+    (_, index) => !causes[index],
+  ) as PlannedMedia[];
   const bodies = splitText(wellFormed(textOf(found)), LIMITS.body);
   while (bodies.length * LIMITS.attachments < kept.length) bodies.push('');
 

@@ -1,18 +1,22 @@
-// This build has its own deflate in JavaScript, and needs no WebAssembly.
+// This is the build without WebAssembly.
 import {
+  configure,
   Reader,
   ZipReader,
   ZipWriter,
   type FileEntry,
 } from '@zip.js/zip.js/index-native.js';
 
+import {DEFLATE} from './deflate';
 import {TRANSFER_LIMITS} from './limits';
 import type {Bytes, Member} from './member';
 import {checkLimit, Unreadable} from './unreadable';
 
-type Texts = AsyncIterable<string> | string[];
+type Texts = AsyncIterator<string> | Iterator<string>;
 
-const ON_THIS_THREAD = {useWebWorkers: false};
+configure({useWebWorkers: false, ...DEFLATE});
+
+const STORED_OR_DEFLATED = [0, 8];
 
 class BytesReader extends Reader<Bytes> {
   constructor(private bytes: Bytes) {
@@ -45,7 +49,7 @@ async function* unpack(entry: FileEntry) {
 
 /** The files of a ZIP, from its central directory. Nothing is unpacked yet. */
 export async function* listZip(bytes: Bytes): AsyncGenerator<Member> {
-  const zip = new ZipReader(new BytesReader(bytes), ON_THIS_THREAD);
+  const zip = new ZipReader(new BytesReader(bytes));
   let unpacked = 0;
   let listed = 0;
   try {
@@ -57,6 +61,10 @@ export async function* listZip(bytes: Bytes): AsyncGenerator<Member> {
       if (entry.encrypted)
         throw new Unreadable(
           'The ZIP is encrypted. Export it again without a password.',
+        );
+      if (!STORED_OR_DEFLATED.includes(entry.compressionMethod))
+        throw new Unreadable(
+          'The ZIP uses a rare kind of compression. Choose the export as it came, or zip it again with Deflate.',
         );
       unpacked += entry.uncompressedSize;
       if (unpacked > TRANSFER_LIMITS.expansionFreeBytes)
@@ -76,39 +84,25 @@ export async function* listZip(bytes: Bytes): AsyncGenerator<Member> {
   }
 }
 
+function encoded(texts: Texts) {
+  const encoder = new TextEncoder();
+  return new ReadableStream<Uint8Array>({
+    async pull(controller) {
+      const next = await texts.next();
+      if (next.done) controller.close();
+      else controller.enqueue(encoder.encode(next.value));
+    },
+  });
+}
+
 /** Writes each file straight through. Add one at a time. */
 export function createZip(write: (bytes: Uint8Array) => Promise<void>) {
-  const zip = new ZipWriter(new WritableStream({write}), ON_THIS_THREAD);
-
-  async function add(
-    path: string,
-    chunks: AsyncGenerator<Uint8Array>,
-    options: {level?: number},
-  ) {
-    const readable = new ReadableStream<Uint8Array>({
-      async pull(controller) {
-        const next = await chunks.next();
-        if (next.done) controller.close();
-        else controller.enqueue(next.value);
-      },
-    });
-    try {
-      await zip.add(path, readable, options);
-    } finally {
-      await chunks.return(undefined);
-    }
-  }
-
-  async function* encoded(texts: Texts) {
-    const encoder = new TextEncoder();
-    for await (const text of texts) yield encoder.encode(text);
-  }
-
+  const zip = new ZipWriter(new WritableStream({write}));
   return {
-    addText: (path: string, texts: Texts) => add(path, encoded(texts), {}),
+    addText: (path: string, texts: Texts) => zip.add(path, encoded(texts)),
     /** Photos and videos are packed already. */
-    addMedia: (path: string, chunks: AsyncGenerator<Uint8Array>) =>
-      add(path, chunks, {level: 0}),
+    addMedia: (path: string, bytes: Bytes) =>
+      zip.add(path, new BytesReader(bytes), {level: 0}),
     close: () => zip.close(),
   };
 }

@@ -8,6 +8,7 @@ import type {Documents} from '@/services/transfer/documents';
 const TYPES = {
   zip: {mimeType: 'application/zip', UTI: 'public.zip-archive'},
   pdf: {mimeType: 'application/pdf', UTI: 'com.adobe.pdf'},
+  mp4: {mimeType: 'video/mp4', UTI: 'public.mpeg-4'},
 };
 
 export const documents: Documents = {

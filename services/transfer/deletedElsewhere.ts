@@ -21,6 +21,7 @@ export async function deletedElsewhere(
   for (const [collection, records] of [
     ['groups', plan.groups],
     ['entries', plan.entries.map(({parts}) => parts[0].entry)],
+    ['attachments', plan.entries.flatMap(({parts}) => parts[0].media)],
   ] as const) {
     const ids = records
       .map(({id}) => id)

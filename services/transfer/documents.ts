@@ -11,5 +11,9 @@ export type Documents = {
   pick(): Promise<{uri: FileRef; name: string} | null>;
   /** A PDF in the cache, for the caller to move or remove. */
   print(html: string, paper: Paper): Promise<FileRef>;
-  share(file: {uri: string; name: string; kind: DocumentKind}): Promise<void>;
+  share(file: {
+    uri: string;
+    name: string;
+    kind: DocumentKind | 'mp4';
+  }): Promise<void>;
 };

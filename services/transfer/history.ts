@@ -20,13 +20,16 @@ const keyOf = (uid: string) => accountKey(uid, 'imports');
 export const readHistory = async (uid: string) =>
   (await readValue(keyOf(uid), v.array(PastImportSchema))) ?? [];
 
-/** An import with no entries left has nothing to undo, and is dropped. */
-export async function noteImport(uid: string, past: PastImport) {
+/** Null drops the import, which has nothing left to undo. */
+export async function noteImport(
+  uid: string,
+  importedAt: number,
+  past: PastImport | null,
+) {
   const others = (await readHistory(uid)).filter(
-    ({importedAt}) => importedAt !== past.importedAt,
+    other => other.importedAt !== importedAt,
   );
-  const history =
-    past.imported === 0 ? others : [past, ...others].slice(0, KEPT);
+  const history = past ? [past, ...others].slice(0, KEPT) : others;
   await writeValue(keyOf(uid), history);
   return history;
 }

@@ -1,6 +1,9 @@
+import {LIMITS} from '@/domain/limits';
+import {FULL_MESSAGE} from '@/domain/media/refusal';
+import {liveRecord} from '@/domain/rows';
 import type {Omission} from '@/domain/transfer/found';
 import type {Job} from '@/domain/transfer/job';
-import type {Planned} from '@/domain/transfer/parts';
+import {mediaOmission, type Part, type Planned} from '@/domain/transfer/parts';
 import {foundIn, type Plan} from '@/domain/transfer/plan';
 import type {Diary} from '@/services/diary/diary';
 
@@ -9,6 +12,10 @@ export type Preview = Plan & {
   found: number;
   /** Or deleted from the diary, which an import never undoes. */
   alreadyHere: number;
+  /** Entries that are here, with the media that an earlier file lacked. */
+  completed: Part[];
+  /** Such media that their entry has no room for. */
+  noRoom: Omission[];
   photos: number;
   videos: number;
   placeless: number;
@@ -30,6 +37,11 @@ export async function previewImport(
 ) {
   const gone = new Set(deleted);
   for (const {entry} of diary.store.records('versions')) gone.add(entry.id);
+  const isNew = (collection: 'entries' | 'attachments', id: string) =>
+    diary.canImport(collection, id) && !gone.has(id);
+  const held = new Map<string, number>();
+  for (const {entryId, removedAt} of diary.store.records('attachments'))
+    if (removedAt === null) held.set(entryId, (held.get(entryId) ?? 0) + 1);
 
   const preview: Preview = {
     ...plan,
@@ -37,6 +49,8 @@ export async function previewImport(
     groups: plan.groups.filter(({id}) => !gone.has(id)),
     found: foundIn(plan),
     alreadyHere: 0,
+    completed: [],
+    noRoom: [],
     photos: 0,
     videos: 0,
     placeless: 0,
@@ -47,14 +61,29 @@ export async function previewImport(
     lastYear: '',
   };
   for (const planned of plan.entries) {
-    const parts = planned.parts.filter(
-      ({entry: {id}}) => diary.canImport('entries', id) && !gone.has(id),
-    );
+    const parts = planned.parts.filter(({entry}) => isNew('entries', entry.id));
     if (parts.length) count(preview, {...planned, parts});
     else preview.alreadyHere++;
+
+    for (const {entry, media} of planned.parts) {
+      if (!liveRecord(diary.store.row('entries', entry.id))) continue;
+      const room = Math.max(0, LIMITS.attachments - (held.get(entry.id) ?? 0));
+      const lacking = media.filter(({id}) => isNew('attachments', id));
+      for (const one of lacking.splice(room))
+        preview.noRoom.push(mediaOmission(one, entry, FULL_MESSAGE));
+      if (lacking.length) preview.completed.push({entry, media: lacking});
+      countMedia(preview, lacking);
+    }
     await job.advance(0);
   }
-  return preview;
+  return {...preview, leftOut: [...preview.leftOut, ...preview.noRoom]};
+}
+
+export function countMedia(
+  totals: Pick<Preview, 'photos' | 'videos'>,
+  media: {kind: 'photo' | 'video'}[],
+) {
+  for (const {kind} of media) totals[`${kind}s`]++;
 }
 
 function count(preview: Preview, planned: Planned) {
@@ -62,9 +91,7 @@ function count(preview: Preview, planned: Planned) {
   const [{entry}] = parts;
   preview.entries.push(planned);
   for (const omission of leftOut) preview.leftOut.push(omission);
-  for (const {media} of parts)
-    for (const {kind} of media)
-      preview[kind === 'photo' ? 'photos' : 'videos']++;
+  for (const {media} of parts) countMedia(preview, media);
   if (entry.lat === null) preview.placeless++;
   if (parts.length > 1) preview.continued++;
   if (undatedIn) return void preview.undated++;

@@ -14,7 +14,7 @@ import {Unreadable} from '@/domain/transfer/unreadable';
 import type {Diary} from '@/services/diary/diary';
 
 import {importGroups} from './importGroups';
-import type {Preview} from './preview';
+import {countMedia, type Preview} from './preview';
 import {undoImport} from './undoImport';
 
 /** found = imported + alreadyHere + skipped.length, however the import ends. */
@@ -58,6 +58,12 @@ const emptyBatch = () => ({
   leftOut: [] as Omission[],
 });
 
+const isFull = ({entries, attachments}: ReturnType<typeof emptyBatch>) =>
+  entries.length >= BATCH.entries || attachments.length >= BATCH.attachments;
+
+export const addedAnything = ({imported, photos, videos}: Receipt) =>
+  imported + photos + videos > 0;
+
 /** If it is cut short, what was written stays, and the receipt tells the rest. */
 export async function runImport(preview: Preview, options: Options) {
   const {diary, job, attach, importedAt, date} = options;
@@ -69,7 +75,7 @@ export async function runImport(preview: Preview, options: Options) {
     photos: 0,
     videos: 0,
     continued: 0,
-    leftOut: [],
+    leftOut: [...preview.noRoom],
     stopped: null,
   };
   let batch = emptyBatch();
@@ -98,8 +104,7 @@ export async function runImport(preview: Preview, options: Options) {
     receipt.imported += batch.sources;
     receipt.continued += batch.continued;
     for (const omission of batch.leftOut) receipt.leftOut.push(omission);
-    for (const {kind} of batch.attachments)
-      receipt[kind === 'photo' ? 'photos' : 'videos']++;
+    countMedia(receipt, batch.attachments);
     batch = emptyBatch();
   }
 
@@ -121,11 +126,11 @@ export async function runImport(preview: Preview, options: Options) {
       batch.sources++;
       if (planned.parts.length > 1) batch.continued++;
       for (const omission of planned.leftOut) batch.leftOut.push(omission);
-      if (
-        batch.entries.length >= BATCH.entries ||
-        batch.attachments.length >= BATCH.attachments
-      )
-        await commit();
+      if (isFull(batch)) await commit();
+    }
+    for (const part of preview.completed) {
+      await addMedia(part);
+      if (isFull(batch)) await commit();
     }
     await commit();
   } catch (error) {
@@ -142,8 +147,8 @@ export async function runImport(preview: Preview, options: Options) {
         });
       else receipt.imported++;
     }
-    // Its groups must not outstay an import that added no entry.
-    if (!receipt.imported && receipt.stopped.cancelled)
+    // Its groups must not outstay an import that added nothing else.
+    if (!addedAnything(receipt) && receipt.stopped.cancelled)
       await undoImport(diary, importedAt, createJob());
   }
   return receipt;

@@ -32,10 +32,19 @@ export async function undoImport(diary: Diary, importedAt: number, job: Job) {
     ...store.records('versions').map(({entry}) => entry),
   ];
   const ids = new Set(staying.map(({id}) => id));
+  // Media may also have been added to an older entry, which then stays without them.
+  const older = new Set(
+    store
+      .records('entries')
+      .filter(({updatedAt}) => updatedAt < importedAt)
+      .map(({id}) => id),
+  );
   const groupIds = new Set(staying.map(({groupId}) => groupId));
   await undo(
     'attachments',
-    untouched('attachments').filter(({entryId}) => !ids.has(entryId)),
+    untouched('attachments').filter(
+      ({entryId}) => !ids.has(entryId) || older.has(entryId),
+    ),
   );
   await undo(
     'groups',

@@ -2,7 +2,7 @@ import {fileExtension} from '@/domain/media/names';
 import type {Attachment, Entry} from '@/domain/records';
 import type {Omission} from '@/domain/transfer/found';
 import type {Job} from '@/domain/transfer/job';
-import {chunksOf} from '@/domain/transfer/member';
+import type {Bytes} from '@/domain/transfer/member';
 import {createZip} from '@/domain/transfer/zip';
 import type {FileReader} from '@/services/files/files';
 
@@ -35,12 +35,13 @@ async function* textOf(layout: Layout, entries: readonly Entry[], job: Job) {
   yield piece + layout.tail;
 }
 
-async function* bytesOf(file: FileReader, job: Job) {
-  for await (const chunk of chunksOf(file)) {
-    yield chunk;
-    await job.advance(chunk.length);
-  }
-}
+const paced = (file: Bytes, job: Job): Bytes => ({
+  size: file.size,
+  async read(offset, length) {
+    await job.advance(length);
+    return file.read(offset, length);
+  },
+});
 
 function byYear(entries: readonly Entry[]) {
   const years = new Map<string, Entry[]>();
@@ -80,7 +81,7 @@ export async function writeArchive(
     await job.advance(file ? 0 : attachment.bytes);
     if (!file) continue;
     const path = `media/${entry.localDate}-${attachment.id}.${fileExtension(attachment)}`;
-    await zip.addMedia(path, bytesOf(file, job)).finally(file.close);
+    await zip.addMedia(path, paced(file, job)).finally(file.close);
     paths.set(attachment.id, path);
   }
 
@@ -98,11 +99,12 @@ export async function writeArchive(
       textOf(asMarkdown(selection, paths, year), ofYear, job),
     );
   if (omissions.length)
-    await zip.addText('not-included.txt', [
+    await zip.addText(
+      'not-included.txt',
       omissions
         .map(({kind, name, cause}) => `${name} (${kind}): ${cause}\n`)
-        .join(''),
-    ]);
+        .values(),
+    );
   await zip.close();
   return omissions;
 }

@@ -13,7 +13,7 @@ import {
   type PastImport,
 } from '@/services/transfer/history';
 import {previewImport} from '@/services/transfer/preview';
-import {runImport} from '@/services/transfer/runImport';
+import {addedAnything, runImport} from '@/services/transfer/runImport';
 import {undoImport} from '@/services/transfer/undoImport';
 
 import {currentDiary} from '../diaryStore';
@@ -49,8 +49,10 @@ const step = (failed: string, work: (job: Job) => Promise<ImportStage>) =>
     show(next);
   });
 
-const remember = async (past: PastImport) =>
-  useImportStore.setState({history: await noteImport(currentUid(), past)});
+const remember = async (importedAt: number, past: PastImport | null) =>
+  useImportStore.setState({
+    history: await noteImport(currentUid(), importedAt, past),
+  });
 
 export const loadImportHistory = async () =>
   useImportStore.setState({history: await readHistory(currentUid())});
@@ -99,15 +101,17 @@ export const confirmImport = (date: string) =>
     const diary = await currentDiary();
     const importedAt = Date.now();
     // Noted first, so that an import which a crash cuts short can be undone.
-    await remember({importedAt, fileName, imported: null});
+    await remember(importedAt, {importedAt, fileName, imported: null});
     const receipt = await whileAddingMedia(() =>
       runImport(preview, {diary, job, attach, importedAt, date}),
     );
 
     const past = {importedAt, fileName, imported: receipt.imported};
-    await remember(past).catch(
-      reportFailure('The list of imports was not saved.'),
-    );
+    // One that failed stays listed as interrupted.
+    if (!receipt.stopped || receipt.stopped.cancelled)
+      await remember(importedAt, addedAnything(receipt) ? past : null).catch(
+        reportFailure('The list of imports was not saved.'),
+      );
     if (!receipt.stopped) haptics.succeed();
     return {step: 'receipt', past, receipt};
   });
@@ -120,8 +124,12 @@ export const undoPastImport = (past: PastImport) =>
       past.importedAt,
       job,
     );
-    await remember({...past, imported: 0});
-    notify({message: `${formats.entries(removed)} removed.`});
+    await remember(past.importedAt, null);
+    notify({
+      message: removed
+        ? `${formats.entries(removed)} removed.`
+        : 'Import undone.',
+    });
     return {step: 'start'};
   });
 

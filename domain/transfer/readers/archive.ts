@@ -42,7 +42,7 @@ export const readArchivedEntry = (item: unknown, intake: Intake) =>
 
 /** What is left of the document once its entries have been read. */
 export function readArchive(root: Record<string, unknown>, intake: Intake) {
-  if (root.version !== ARCHIVE.version)
+  if (Number(root.version) !== ARCHIVE.version)
     throw new Unreadable(
       'The archive comes from a newer Inkmile. Update the app to import it.',
     );

@@ -49,7 +49,7 @@ export function readJourney(root: Record<string, unknown>, intake: Intake) {
     const point =
       pointOf(entry.lat, entry.lon) ?? pointOf(location?.lat, location?.lng);
     const time = entry.date_journal ?? parseTime(entry.dateOfJournal ?? '').ms;
-    const isHtml = entry.type ? /html/i.test(entry.type) : /^<p\b/.test(text);
+    const isHtml = /html/i.test(entry.type ?? '') || /^<p\b/.test(text);
     // The newer backup lists no files: each entry has a folder of its own.
     const ownFolder =
       entry.dateOfJournal &&

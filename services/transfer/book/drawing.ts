@@ -39,8 +39,8 @@ function fitTo(positions: Position[], box: Position) {
 }
 
 /**
- * The entries' pins and routes as SVG. There is no map under them, since tiles
- * would tell their server where the diarist has been.
+ * The entries' routes and pins as SVG, with a trail from pin to pin. There is no
+ * map under them, since tiles would tell their server where the diarist has been.
  */
 export function drawing(entries: readonly Entry[], box: Position) {
   const shapes = entries.filter(hasPlace).map(entry => ({
@@ -65,5 +65,9 @@ export function drawing(entries: readonly Entry[], box: Position) {
     const [x, y] = place(pin);
     return `<circle cx="${x}" cy="${y}" r="4" fill="${color}"/>`;
   });
-  return `<svg viewBox="0 0 ${box.join(' ')}">${routes.join('')}${pins.join('')}</svg>`;
+  const trail =
+    shapes.length > 1
+      ? `<path d="M${shapes.map(({pin}) => place(pin)).join(' ')}"/>`
+      : '';
+  return `<svg viewBox="0 0 ${box.join(' ')}">${trail}${routes.join('')}${pins.join('')}</svg>`;
 }

@@ -7,7 +7,7 @@ export const PAPER: Paper = {width: 420, height: 595, margin: 42};
 
 const {paper, wash, rail, accent, ink, soft} = PALETTES.light;
 
-// The cover is a little shorter than a page, since WebKit prints 7% larger.
+// The cover is a little shorter than a page, so that it fits if iOS scales it up.
 export const STYLES = `
 @page {
   size: ${PAPER.width}pt ${PAPER.height}pt;
@@ -22,6 +22,7 @@ body {
 }
 svg { display: block; width: 100%; }
 polyline { fill: none; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+path { fill: none; stroke: ${accent}; stroke-opacity: 0.35; stroke-width: 0.8; stroke-linejoin: round; }
 circle { stroke: ${paper}; stroke-width: 1.2; }
 
 .cover {

@@ -1,0 +1,68 @@
+import {readFileSync} from 'node:fs';
+
+import {
+  aDayOneEntry,
+  gpxOf,
+  journalOf,
+  zipOf,
+} from '../../support/transferFiles';
+
+// Node and browsers have these. A phone lacks them, or cannot fill them with bytes.
+const NOT_ON_A_PHONE = [
+  'Blob',
+  'CompressionStream',
+  'DecompressionStream',
+  'Response',
+  'WebAssembly',
+  'Worker',
+  'crypto',
+];
+
+function loadAsOnAPhone() {
+  for (const name of NOT_ON_A_PHONE)
+    Object.defineProperty(globalThis, name, {value: undefined});
+  return require('../../support/transfer');
+}
+
+test('every reader and the archive work with only what a phone has', async () => {
+  const zip = zipOf({
+    'Día.json': journalOf([
+      aDayOneEntry({
+        text: `# 京都\n**가${'🌋가'.repeat(900)}**`,
+        photos: [{md5: 'ab'}],
+      }),
+    ]),
+    'photos/ab.jpeg': 'pixels',
+    'journey.json': {
+      date_journal: 16e11,
+      type: 'html',
+      text: '<p>Caf&eacute;</p>',
+    },
+    'pier.gpx': gpxOf('<wpt lat="1" lon="2"><desc>Pier</desc></wpt>'),
+  });
+  const {importFile, exportArchive} = loadAsOnAPhone();
+  // jest-expo has put in the streams and the decoder that Expo gives a phone.
+  expect(ReadableStream).not.toBe(require('node:stream/web').ReadableStream);
+  expect(() => new TextDecoder('latin1')).toThrow();
+
+  const first = await importFile(zip);
+  const second = await importFile(
+    (await exportArchive(first.diary, first.media)).zip,
+  );
+
+  expect(second.entries.map(({body}) => body)).toEqual([
+    `가${'🌋가'.repeat(900)}`,
+    'Pier',
+    'Café',
+  ]);
+  expect(second.filesOf(second.entries[0])).toEqual(['pixels']);
+  expect(second.diary.store.records('groups')).toMatchObject([{name: 'Día'}]);
+});
+
+test('the ZIP library holds no dynamic import, which Hermes cannot compile', () => {
+  const source = readFileSync(
+    require.resolve('@zip.js/zip.js/index-native.js'),
+    'utf8',
+  );
+  expect(source.match(/\bimport\(.*/g)).toBeNull();
+});
