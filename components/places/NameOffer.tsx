@@ -1,6 +1,8 @@
 import {memo} from 'react';
+import {Text} from 'react-native';
 
-import Button from '@/components/common/Button';
+import Icon from '@/components/common/Icon';
+import Tap from '@/components/common/Tap';
 import {SAME_SPOT_M} from '@/domain/nearby';
 import {
   namedByDiarist,
@@ -18,16 +20,21 @@ function NameOffer({entry}: {entry: Entry}) {
   const name = nameToOffer(entry, near);
   if (!name) return null;
   return (
-    <Button
-      look="link"
-      icon="history"
-      label={`Call it “${name}” again`}
-      className="-my-2 max-w-full self-start px-3"
+    <Tap
+      className="-my-2 max-w-full flex-row items-center gap-2 self-start px-3"
       onPress={() => {
         haptics.select();
         changeEntry(entry.id, namedByDiarist(name));
       }}
-    />
+    >
+      <Icon name="history" size={20} tone="accent" />
+      <Text
+        className="shrink text-label font-semibold text-accent"
+        numberOfLines={2}
+      >
+        Call it “{name}” again
+      </Text>
+    </Tap>
   );
 }
 

@@ -27,10 +27,14 @@ function PlaceSearch({onChoose = flyTo}: Props) {
     onChoose({lat, lng}, zoomAround({lat, lng}, radiusM));
   }
 
+  function chooseBest() {
+    if (search.places.length) choose(search.places[0]);
+    else setStage('open');
+  }
+
   // The keyboard's Search key takes the best result, which may be yet to come.
   useEffect(() => {
-    if (stage !== 'submitted' || search.status === 'searching') return;
-    if (search.places.length) choose(search.places[0]);
+    if (stage === 'submitted' && search.status !== 'searching') chooseBest();
   });
 
   return (
@@ -45,7 +49,7 @@ function PlaceSearch({onChoose = flyTo}: Props) {
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        selectTextOnFocus
+        selectTextOnFocus={stage === 'closed' && text !== ''}
         onFocus={() => setStage('open')}
         onSubmitEditing={() => setStage('submitted')}
         onChangeText={typed => {

@@ -21,7 +21,3 @@ export const spellingsOf = (words: string[]) => [
     words.map(word => SHORT_FORMS.get(word) ?? word).join(' '),
   ]),
 ];
-
-/** Each word that was typed begins one of `words`. */
-export const beginWords = (typed: string[], words: string[]) =>
-  typed.every(start => words.some(word => word.startsWith(start)));

@@ -5,6 +5,7 @@ import {LOOKUP_BATCH} from '@/domain/places/requests';
 import type {Point} from '@/domain/records';
 import {liveRecord} from '@/domain/rows';
 import type {Diary} from '@/services/diary/diary';
+import {inSlices} from '@/services/slices';
 
 /** Lets a launch or a save finish first, and a burst of entries gather. */
 const SETTLE_MS = 1000;
@@ -65,8 +66,8 @@ export function startNaming(
   async function run() {
     if (mustWait()) return runIn(SETTLE_MS);
     running = true;
+    await (scan ??= scanDiary());
     try {
-      await (scan ??= scanDiary());
       while (waiting.size && !stopped) await nameBatch();
       running = false;
       retryMs = FIRST_RETRY_MS;

@@ -1,6 +1,6 @@
 import {countryName} from '@/domain/countries';
 import type {FoundPlace} from '@/domain/places/place';
-import {beginWords, spellingsOf, wordsOf} from '@/domain/places/words';
+import {spellingsOf, wordsOf} from '@/domain/places/words';
 import type {Point} from '@/domain/records';
 
 import {codesOfCountry} from './borders';
@@ -10,10 +10,14 @@ import {kmBetween} from './ranking';
 const RESULTS = 8;
 /** The most sites that are read for one way of splitting a query. */
 const SHORTLIST = 400;
+
+// What each of these multiplies a match's weight by.
 const WHOLE_NAME = 6;
 const WHOLE_QUERY = 2;
-const NEARBY = 2;
+const NEARBY = 3;
+
 const NEARBY_KM = 100;
+const CITY_STATE_KM = 50;
 
 /** How well words after a name, such as "il" or "france", say where the site is. */
 function fit(qualifiers: string[], site: Site) {
@@ -25,11 +29,14 @@ function fit(qualifiers: string[], site: Site) {
       .join(' '),
   );
   if (qualifiers.every(word => whereabouts.includes(word))) return 1;
-  return beginWords(qualifiers, whereabouts) ? 1 / WHOLE_NAME : 0;
+  const halfTyped = qualifiers.every(start =>
+    whereabouts.some(word => word.startsWith(start)),
+  );
+  return halfTyped ? 1 / WHOLE_NAME : 0;
 }
 
 const nearness = (site: Site, near?: Point | null) =>
-  near ? 1 + NEARBY / (1 + kmBetween(site, near) / NEARBY_KM) : 1;
+  near ? 1 + (NEARBY - 1) / (1 + kmBetween(site, near) / NEARBY_KM) : 1;
 
 function present(site: Site): FoundPlace {
   const {kind, name, city, countryCode, lat, lng} = site;
@@ -43,13 +50,15 @@ function present(site: Site): FoundPlace {
   return {kind, name, detail, city, countryCode, lat, lng, radiusM};
 }
 
-/** Whoever types "lisbon" means the city, and not the district named after it. */
+/** Whoever types "lisbon" means the city, and not the region named after it. */
 const isNamedAfter = (area: Site, town: Site) =>
   area.city === null &&
   town.kind === 'town' &&
   town.name === area.name &&
   town.countryCode === area.countryCode &&
-  (area.kind === 'country' ? area.radiusKm < 50 : town.region === area.region);
+  (area.kind === 'country'
+    ? area.radiusKm < CITY_STATE_KM
+    : town.region === area.region);
 
 /** Returns what finds sites by name, best first. */
 export function openSearch(folder: string, siteOf: (id: number) => Site) {
