@@ -4,7 +4,7 @@ import type {Atlas} from './atlas';
 import type {Period} from './period';
 import type {PlaceTally} from './tally';
 
-export type PlaceFacet = 'country' | 'city';
+type PlaceFacet = 'country' | 'city';
 
 export type VisitedPlace = {
   period: Period;

@@ -24,7 +24,7 @@ export const RecordingSchema = v.object({
   leg: LegSchema,
 });
 
-export type Leg = v.InferOutput<typeof LegSchema>;
+type Leg = v.InferOutput<typeof LegSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 
 const POINTS_IN_A_LEG = 100;

@@ -7,7 +7,7 @@ const METRES_PER_DEGREE = 111_195;
 
 // Douglas-Peucker is quadratic on a zigzag, and recurses once a point. Run on
 // short stretches, it is linear and shallow whatever the shape.
-const STRETCH = 100;
+const STRETCH = 20;
 
 /** Leaves out the points that lie within `toleranceM` of the remaining line. */
 export function thinLine(line: readonly Point[], toleranceM: number) {
