@@ -16,6 +16,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Entry} from '@/domain/records';
 import type {Timeline} from '@/domain/timeline';
 
+import ListCell from './ListCell';
+
 /** How much of a YYYY-MM-DD names each period. */
 const DATE_PREFIX = {year: 4, month: 7, day: 10};
 
@@ -76,6 +78,7 @@ export default function TimelineList({
       }}
       onEndReachedThreshold={4}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       renderScrollComponent={renderScrollComponent}
