@@ -85,6 +85,11 @@ test('the calendar jumps to a year and opens a day, from which the diary can be 
   await chip(page, 'Mar').click();
   await expect(text(page, 'Nothing written in March 2012')).toBeVisible();
   await button(page, 'Previous month').click();
+  await button(page, 'Previous month').click();
+  await page.getByRole('radio', {name: '14 January 2012'}).hover();
+  await page.mouse.down();
+  await page.mouse.move(60, 260, {steps: 10});
+  await page.mouse.up();
   await expect(cards(page)).toHaveCount(2);
 
   await page

@@ -4,7 +4,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 
 import IconButton from '@/components/common/IconButton';
 
-const SWIPE_PX = 48;
+const SWIPE_PX = 20;
 
 type Props = {onStep(by: -1 | 1): void};
 
@@ -30,8 +30,11 @@ export function SwipedDays({onStep, children}: Props & {children: ReactNode}) {
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_PX, SWIPE_PX])
-    .failOffsetY([-SWIPE_PX / 2, SWIPE_PX / 2])
-    .onStart(({velocityX}) => onStep(velocityX < 0 ? 1 : -1));
+    .failOffsetY([-SWIPE_PX, SWIPE_PX])
+    .onEnd(({translationX}, finished) => {
+      if (finished && Math.abs(translationX) > SWIPE_PX)
+        onStep(translationX < 0 ? 1 : -1);
+    });
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View

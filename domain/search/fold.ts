@@ -1,6 +1,6 @@
-// Lower case is all that ASCII, basic Cyrillic, kana, Han and Hangul need.
+// Lower case is all that ASCII, dashes, basic Cyrillic, kana, Han and Hangul need.
 const NEEDS_MORE =
-  /[^\0-~\u0430-\u044f\u3001\u3002\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
+  /[^\0-~\u0430-\u044f\u2013\u2014\u3001\u3002\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
 
 /** Spellings that Unicode does not count as a plain letter plus an accent. */
 const RESPELLINGS: Partial<Record<string, string>> = {
@@ -38,26 +38,31 @@ const ACCENTED =
 
 const anyOf = (characters: string) => new RegExp(`[${characters}]`, 'g');
 const MARK = anyOf(MARKS);
-const NOT_PLAIN = anyOf(MARKS + ACCENTED + Object.keys(RESPELLINGS).join(''));
+const LETTER = anyOf(ACCENTED + Object.keys(RESPELLINGS).join(''));
+
+function respell(letter: string) {
+  const bare = letter.normalize('NFD').replace(MARK, '');
+  return RESPELLINGS[bare] ?? bare;
+}
 
 /** By character code, filled as each is met. */
 const plainForms: string[] = [];
-const plain = (character: string) =>
-  (plainForms[character.charCodeAt(0)] ??=
-    RESPELLINGS[character] ?? character.normalize('NFD').replace(MARK, ''));
+const plain = (letter: string) =>
+  (plainForms[letter.charCodeAt(0)] ??= respell(letter));
 
-// Korean letters that stand alone are left out, or ㅋㅠ would join into 큐.
-const composed = (text: string) =>
-  text.replace(/[^\u3131-\u318e]+/g, run => run.normalize('NFKC'));
+/** Right for any text, but slow on Hermes, which asks the system to normalise. */
+const foldThoroughly = (text: string) =>
+  text
+    // Korean letters that stand alone are left out, or ㅋㅠ would join into 큐.
+    .replace(/[^\u3131-\u318e]+/g, run => run.normalize('NFKC'))
+    .toLowerCase()
+    .replace(LETTER, plain)
+    .replace(MARK, '');
 
 /** The text without case, accents or width: "Łódź" is "lodz". */
 export function fold(text: string) {
   const lower = text.toLowerCase();
   if (!NEEDS_MORE.test(lower)) return lower;
-  const normal = composed(lower);
-  // Capitals can come out of it: ℃ is °C.
-  return (normal === lower ? lower : normal.toLowerCase()).replace(
-    NOT_PLAIN,
-    plain,
-  );
+  const respelled = lower.replace(LETTER, plain);
+  return NEEDS_MORE.test(respelled) ? foldThoroughly(lower) : respelled;
 }

@@ -7,6 +7,8 @@ type Span = [start: number, end: number];
 // In characters. A line of a card holds at least this many on a small phone.
 const LINE = 24;
 const LENGTH = 160;
+/** Chinese, Japanese and Korean take twice the room. */
+const WIDE = /[\u3000-\ud7a3]/;
 
 // What folds, and is drawn, as one: a character with its accents, voicing
 // marks, Korean vowels and finals, skin tone or joined emoji.
@@ -22,49 +24,43 @@ function foldedLength(cluster: string) {
   return length;
 }
 
-/** Where the terms stand, from the first of them to a passage's length on. */
-function spansIn(folded: string, terms: readonly string[]) {
-  const starts = terms.map(term => folded.indexOf(term));
-  const limit = Math.min(...starts.filter(at => at >= 0)) + LENGTH;
+/** Where the terms stand within a passage's length of the anchor, in order. */
+function spansAround(anchor: number, folded: string, terms: readonly string[]) {
   const spans: Span[] = [];
-  terms.forEach((term, index) => {
-    for (
-      let at = starts[index];
-      at >= 0 && at < limit;
-      at = folded.indexOf(term, at + 1)
-    )
+  for (const term of terms) {
+    let at = folded.indexOf(term, anchor - LENGTH);
+    for (; at >= 0 && at < anchor + LENGTH; at = folded.indexOf(term, at + 1))
       spans.push([at, at + term.length]);
-  });
+  }
   return spans.sort(([a], [b]) => a - b);
 }
 
-/** The line's clusters around the spans, since folding changes lengths (ß, ss). */
-function clustersAround(line: string, spans: Span[]) {
-  const [[first]] = spans;
-  // Up to a space, the line's opening ASCII folds to the same length.
+/** Walks the line as it was written, since folding changes lengths: ß is ss. */
+function clustersAround(anchor: number, line: string, spans: Span[]) {
+  // As far as the line is ASCII, it folds to the same length.
   const asciiEnd = line.search(/[^\0-~]|$/);
-  const skipped = line.lastIndexOf(' ', Math.min(asciiEnd, first - LENGTH)) + 1;
-  const clusters: Piece[] = [];
-  let at = skipped;
+  let at = line.lastIndexOf(' ', Math.min(asciiEnd, anchor - LENGTH)) + 1;
   let next = 0;
-  for (const [text] of line.slice(skipped).matchAll(CLUSTER)) {
-    if (at >= first + LENGTH) break;
+  const before: Piece[] = [];
+  const after: Piece[] = [];
+  for (const [text] of line.slice(at).matchAll(CLUSTER)) {
+    if (at >= anchor + LENGTH) break;
     while (next < spans.length && spans[next][1] <= at) next++;
     at += foldedLength(text);
-    clusters.push({text, marked: next < spans.length && spans[next][0] < at});
+    const marked = next < spans.length && spans[next][0] < at;
+    (at > anchor ? after : before).push({text, marked});
   }
-  return clusters;
+  return {before, after};
 }
 
-/** Late enough that the first mark shows, and at a word's start if one is near. */
-function openingOf(clusters: Piece[], lines: number) {
-  const first = clusters.findIndex(cluster => cluster.marked);
-  if (first <= LINE * (lines - 1 / 3)) return 0;
-  const earliest = first - (LINE * lines) / 2;
-  const space = clusters
-    .slice(earliest - 1, first)
-    .findIndex(({text}) => text === ' ');
-  return earliest + Math.max(0, space);
+/** Little enough that the match still shows, from a word's start if one is near. */
+function leadIn(before: Piece[], lines: number) {
+  const isWide = before.slice(-LINE).some(({text}) => WIDE.test(text));
+  const perLine = isWide ? LINE / 2 : LINE;
+  if (before.length <= perLine * (lines - 1 / 3)) return before;
+  const tail = before.slice(-1 - (perLine * lines) / 2);
+  const space = tail.findIndex(({text}) => text === ' ');
+  return [{text: '…', marked: false}, ...tail.slice(space + 1)];
 }
 
 /** The part of a text to show on so many lines, or null if no term is in it. */
@@ -74,13 +70,21 @@ export function passageOf(
   lines: number,
 ) {
   const line = oneLine(text);
-  const spans = spansIn(fold(line), terms);
-  if (!spans.length) return null;
+  const folded = fold(line);
+  const present = terms.filter(term => folded.includes(term));
+  if (!present.length) return null;
 
-  const clusters = clustersAround(line, spans);
-  const opening = openingOf(clusters, lines);
-  const pieces: Piece[] = opening ? [{text: '…', marked: false}] : [];
-  for (const cluster of clusters.slice(opening)) {
+  // The longest term says most about why the entry was found.
+  const [longest] = present.sort((a, b) => b.length - a.length);
+  const anchor = folded.indexOf(longest);
+  const {before, after} = clustersAround(
+    anchor,
+    line,
+    spansAround(anchor, folded, present),
+  );
+
+  const pieces: Piece[] = [];
+  for (const cluster of [...leadIn(before, lines), ...after]) {
     const last = pieces.at(-1);
     if (last?.marked === cluster.marked) last.text += cluster.text;
     else pieces.push(cluster);

@@ -35,21 +35,16 @@ function phraseLocator(term: string) {
   };
 }
 
-/** Where a term next stands, counting through the labels and on into the body, or -1. */
+/** Where a term next stands in the body; its end if only the labels hold it; else -1. */
 export type Finder = (folded: Folded, from: number) => number;
 
 export function finderOf(term: string): Finder {
   const locate = term.includes(' ')
     ? phraseLocator(term)
-    : (text: string, from: number) =>
-        text.startsWith(term, from) ? from : text.indexOf(term, from);
-  return ({labels, body}, from) => {
-    const inLabels = from < labels.length ? locate(labels, from) : -1;
-    if (inLabels >= 0) return inLabels;
-    const inBody = locate(
-      body,
-      from > labels.length ? from - labels.length : 0,
-    );
-    return inBody < 0 ? -1 : labels.length + inBody;
+    : (text: string, from: number) => text.indexOf(term, from);
+  return ({body, labels}, from) => {
+    const inBody = from < body.length ? locate(body, from) : -1;
+    if (inBody >= 0) return inBody;
+    return locate(labels, 0) < 0 ? -1 : body.length;
   };
 }

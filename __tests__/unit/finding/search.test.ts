@@ -1,4 +1,5 @@
 import {isFiltering, NO_FILTER, rangeError} from '@/domain/search/filter';
+import {fold} from '@/domain/search/fold';
 import {passageOf} from '@/domain/search/passage';
 import {Searcher} from '@/domain/search/searcher';
 import {termsOf} from '@/domain/search/terms';
@@ -62,6 +63,15 @@ describe('the text', () => {
   ])('%j does not find %j', (query, body) =>
     expect(finds(query, {body})).toBe(false),
   );
+
+  test('every character folds alike, whatever else is in the text', () => {
+    const unlike = Array.from({length: 0x10000}, (_, code) =>
+      String.fromCharCode(code),
+    ).filter(
+      character => fold(`${character} ＪＲ`) !== `${fold(character)} jr`,
+    );
+    expect(unlike).toEqual([]);
+  });
 
   test('words may lie in different fields, but a phrase lies in one', () => {
     const fields = {title: 'Kites', placeName: 'Seoul', body: 'Windy'};
@@ -146,6 +156,15 @@ describe('a passage', () => {
       'First swim of the year in the [river]',
     );
     expect(shown(text, 'river', 1)).toBe('…year in the [river]');
+  });
+
+  test('is taken from around the longest word', () => {
+    expect(
+      shown(
+        'Up early, and all day on the road until the river came up',
+        'up river',
+      ),
+    ).toBe('…on the road until the [river] came [up]');
   });
 
   test('is not given for a text without the words', () => {
