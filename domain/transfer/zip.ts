@@ -25,7 +25,11 @@ class BytesReader extends Reader<Bytes> {
   }
 
   readUint8Array(offset: number, length: number) {
-    return this.bytes.read(offset, length);
+    // zip.js finds the end of a file by reading past it.
+    return this.bytes.read(
+      offset,
+      Math.max(0, Math.min(length, this.size - offset)),
+    );
   }
 }
 

@@ -9,14 +9,13 @@ import {
   maybeList,
   maybeNumber,
   maybeText,
-  parseTime,
   placeNameOf,
   pointOf,
   weatherOf,
-  whenOf,
 } from './fields';
 import {markdownToWords} from './markdown';
 import {richTextToWords} from './richText';
+import {parseTime, whenOf} from './time';
 
 const EntrySchema = v.object({
   uuid: maybeText,

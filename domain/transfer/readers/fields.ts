@@ -1,10 +1,6 @@
-import zoneAt from '@photostructure/tz-lookup';
-import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
 
-import {atOffset, inZone} from '../../dates';
-import {LIMITS} from '../../limits';
-import {PointSchema, type Point, type Weather} from '../../records';
+import {PointSchema, type Weather} from '../../records';
 import {Unreadable} from '../unreadable';
 
 /** A detail that is not worth losing an entry over: if odd, it is absent. */
@@ -21,7 +17,7 @@ export const maybeNumber = maybe(numeric);
 
 export const maybeList = <S extends v.GenericSchema>(item: S) =>
   v.pipe(
-    v.fallback(v.array(maybe(item)), []),
+    v.fallback(v.optional(v.array(maybe(item)), []), []),
     v.transform(items => items.filter(Boolean) as v.InferOutput<S>[]),
   );
 
@@ -39,50 +35,6 @@ export function checked<S extends v.GenericSchema>(schema: S, value: unknown) {
 export function pointOf(lat?: number, lng?: number) {
   const point = {lat, lng};
   return (lat || lng) && v.is(PointSchema, point) ? point : undefined;
-}
-
-/** ISO 8601 as milliseconds, or NaN. Without a zone it is a wall time. */
-export function parseTime(text: string) {
-  const iso = text.trim().toUpperCase();
-  const zoned = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/.test(iso.slice(0, 64));
-  const ms = /^\d{4}-\d\d-\d\d/.test(iso)
-    ? parseISO(zoned ? iso : `${iso}Z`).getTime()
-    : NaN;
-  return {ms, zoned};
-}
-
-const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
-
-function inStatedZone(instant: number, zone: string) {
-  const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(zone) ?? [];
-  if (sign) return atOffset(instant, Number(sign + (+hours * 60 + +minutes)));
-  try {
-    return inZone(instant, zone);
-  } catch {
-    return undefined;
-  }
-}
-
-/** An older phone may not know a place's zone by its newest name. */
-export function zoneOf({lat, lng}: Point, deviceZone: string) {
-  const zone = zoneAt(lat, lng);
-  return inStatedZone(0, zone) ? zone : deviceZone;
-}
-
-/** By the zone that the entry states, or else its place's, or else the device's. */
-export function whenOf(
-  ms: number,
-  stated: string | undefined,
-  point: Point | undefined,
-  deviceZone: string,
-) {
-  const instant = Math.round(ms);
-  if (!(instant >= LIMITS.earliest && instant <= LIMITS.latest))
-    throw new Unreadable('Its date cannot be read.');
-  return (
-    (stated && inStatedZone(instant, stated)) ||
-    inZone(instant, point ? zoneOf(point, deviceZone) : deviceZone)
-  );
 }
 
 const WEATHER_CODES: [Weather, RegExp][] = [

@@ -2,9 +2,9 @@ import {wallInZone} from '../../dates';
 import {encodeRoute} from '../../walks/route';
 import {idFrom, type Found, type Intake} from '../found';
 import {Unreadable} from '../unreadable';
-import {whenOf, zoneOf} from './fields';
 import {readShapes, type Shape} from './gpxShapes';
 import {tidy} from './plainText';
+import {whenOf, zoneOf} from './time';
 
 function entryOf({segments, words, time}: Shape, deviceZone: string): Found {
   const points = segments.flat();

@@ -2,7 +2,8 @@ import {Parser} from 'htmlparser2';
 
 import type {Point} from '../../records';
 import {checkLimit, Unreadable} from '../unreadable';
-import {parseTime, pointOf} from './fields';
+import {pointOf} from './fields';
+import {parseTime} from './time';
 
 /** A track, a route or a waypoint. */
 export type Shape = {

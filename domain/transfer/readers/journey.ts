@@ -9,13 +9,12 @@ import {
   maybeList,
   maybeNumber,
   maybeText,
-  parseTime,
   pointOf,
   weatherOf,
-  whenOf,
 } from './fields';
 import {htmlToWords} from './html';
 import {markdownToWords} from './markdown';
+import {parseTime, whenOf} from './time';
 
 const EntrySchema = v.object({
   id: maybeText,

@@ -81,16 +81,21 @@ function wordsOf(token: MarkedToken): string {
   }
 }
 
-/** Markdown as plain text, with its lines, list marks and addresses. */
-export function markdownToText(markdown: string) {
-  // Most entries are only prose, for which the lexer is many times slower.
+function pieceToText(markdown: string) {
+  // Most paragraphs are only prose, for which the lexer is many times slower.
   if (!MARKUP.test(markdown.replace(ESCAPE, 'x')))
-    return tidy(markdown.replace(ESCAPE, '$1'));
-  return tidy(
-    splitText(markdown, PIECE)
-      .map(piece => join(marked.lexer(piece.replace(EMPHASIS, '$1$3'))))
-      .join(''),
-  );
+    return markdown.replace(ESCAPE, '$1');
+  return splitText(markdown, PIECE)
+    .map(piece => join(marked.lexer(piece.replace(EMPHASIS, '$1$3'))))
+    .join('');
+}
+
+/** Plain text, with its lines, list marks and addresses. */
+function markdownToText(markdown: string) {
+  const pieces = markdown.includes('```')
+    ? [markdown]
+    : markdown.split(/\n\n(?=\S)/);
+  return tidy(pieces.map(pieceToText).join('\n\n'));
 }
 
 /** A leading "# " line is the title. */

@@ -15,9 +15,9 @@ import {
   placeNameOf,
   pointOf,
   weatherOf,
-  whenOf,
 } from './fields';
 import {tidy} from './plainText';
+import {whenOf} from './time';
 
 const TripSchema = v.object({
   id: maybeNumber,
