@@ -111,6 +111,8 @@ export default function PreviewSheet({entries, onClose, children}: Props) {
       <BottomSheet
         key={String(isOne)}
         accessible={false}
+        accessibilityRole="summary"
+        accessibilityLabel="Preview"
         enablePanDownToClose
         enableDynamicSizing={isOne}
         snapPoints={isOne ? undefined : [listHeight + HANDLE_HEIGHT]}

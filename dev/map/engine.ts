@@ -2,7 +2,11 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import './map.css';
 
 import {unzipSync} from 'fflate';
-import {addProtocol, Map as MapLibre} from 'maplibre-gl';
+import {
+  addProtocol,
+  Map as MapLibre,
+  type StyleSpecification,
+} from 'maplibre-gl';
 
 import {MARKER_IMAGES} from '@/assets/map';
 import {ZOOM} from '@/domain/map/camera';
@@ -66,6 +70,8 @@ function createMap(interactive: boolean) {
   return map;
 }
 
+const BLANK: StyleSpecification = {version: 8, sources: {}, layers: []};
+
 // Compiling a new map's shaders takes seconds without a GPU, so maps are reused.
 const spare = {interactive: [] as MapLibre[], still: [] as MapLibre[]};
 
@@ -77,7 +83,7 @@ export function borrowMap(host: HTMLElement, interactive: boolean) {
   return {
     map,
     giveBack() {
-      map.stop().setStyle({version: 8, sources: {}, layers: []});
+      map.stop().setStyle(BLANK, {diff: false});
       map.getContainer().remove();
       shelf.push(map);
     },

@@ -1,48 +1,56 @@
-import type {LayerSpecification, Map as MapLibre} from 'maplibre-gl';
+import type {
+  GeoJSONSource,
+  LayerSpecification,
+  Map as MapLibre,
+} from 'maplibre-gl';
 
 import type {Scheme} from '@/constants/theme';
+import {NO_FEATURES} from '@/domain/map/features';
 import {isBulky, type MapSource} from '@/services/map/mapView';
 
 import {basemapStyle} from './basemapStyle';
 
-type Sent = {geojson: string; data: string | GeoJSON.GeoJSON};
-
-function forget({data}: Sent) {
-  if (typeof data === 'string') URL.revokeObjectURL(data);
+function emptyStyle(scheme: Scheme, sources: MapSource[]) {
+  const style = basemapStyle(scheme);
+  const data = JSON.parse(NO_FEATURES);
+  for (const {id, options, layers} of sources) {
+    style.sources[id] = {type: 'geojson', data, ...options};
+    for (const layer of layers)
+      style.layers.push({...layer, source: id} as LayerSpecification);
+  }
+  return style;
 }
 
-/** Hands MapLibre whole styles, of which it applies the difference. */
-export function createStyleWriter(map: MapLibre) {
-  const sent = new Map<string, Sent>();
-  let sentScheme: Scheme | undefined;
-  const isSent = ({id, geojson}: MapSource) =>
-    sent.get(id)?.geojson === geojson;
+/** From an address, bulky text is read and parsed by MapLibre's worker. */
+async function send(source: GeoJSONSource, geojson: string) {
+  if (!isBulky(geojson)) return void source.setData(JSON.parse(geojson));
+  const address = URL.createObjectURL(new Blob([geojson]));
+  await source.setData(address, true);
+  URL.revokeObjectURL(address);
+}
 
-  // From an address, bulky text is read and parsed by MapLibre's worker.
-  function dataOf({id, geojson}: MapSource) {
-    const last = sent.get(id);
-    if (last?.geojson === geojson) return last.data;
-    if (last) forget(last);
-    const data = isBulky(geojson)
-      ? URL.createObjectURL(new Blob([geojson]))
-      : JSON.parse(geojson);
-    sent.set(id, {geojson, data});
-    return data;
+/** Sets a style for each theme, and then only the data that has changed. */
+export function createStyleWriter(map: MapLibre) {
+  const sent = new WeakMap<GeoJSONSource, string>();
+  let styled: Scheme | undefined;
+  let wanted: MapSource[] = [];
+
+  function fill() {
+    for (const {id, geojson} of wanted) {
+      const source = map.getSource<GeoJSONSource>(id);
+      if (!source || geojson === (sent.get(source) ?? NO_FEATURES)) continue;
+      sent.set(source, geojson);
+      void send(source, geojson);
+    }
   }
 
   return {
     write(scheme: Scheme, sources: MapSource[]) {
-      if (scheme === sentScheme && sources.every(isSent)) return;
-      sentScheme = scheme;
-      const style = basemapStyle(scheme);
-      for (const source of sources) {
-        const {id, options, layers} = source;
-        style.sources[id] = {type: 'geojson', data: dataOf(source), ...options};
-        for (const layer of layers)
-          style.layers.push({...layer, source: id} as LayerSpecification);
-      }
-      map.setStyle(style, {validate: false});
+      wanted = sources;
+      if (scheme === styled) return fill();
+      styled = scheme;
+      map.setStyle(emptyStyle(scheme, sources), {diff: false, validate: false});
     },
-    close: () => sent.forEach(forget),
+    close: map.on('style.load', fill).unsubscribe,
   };
 }
