@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type BrowserContext, type Page} from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
@@ -36,3 +36,14 @@ export async function writeAndSave(
   await button(page, 'Save').click();
   await expect(field(page, 'Body')).toBeHidden();
 }
+
+/** Makes the "Empty diary" login that of another account at example.com. */
+export const signInAs = (context: BrowserContext, email: string) =>
+  context.route('**/accounts:signInWithIdp*', route =>
+    route.continue({
+      postData: route
+        .request()
+        .postData()
+        ?.replaceAll('empty', email.split('@')[0]),
+    }),
+  );

@@ -1,29 +1,43 @@
 import type {Page} from '@playwright/test';
 
-/** Stores these values where the dev entry keeps the app's, and returns all. */
-export const accessStorage = (page: Page, values: [string, string][] = []) =>
-  page.evaluate(async values => {
-    const done = <T>(request: IDBRequest<T>) =>
-      new Promise<T>((resolve, reject) => {
-        request.onsuccess = () => resolve(request.result);
-        request.onerror = () => reject(request.error);
-      });
-    const opening = indexedDB.open('inkmile');
-    opening.onupgradeneeded = () => opening.result.createObjectStore('values');
-    const database = await done(opening);
-    const transaction = database.transaction('values', 'readwrite');
-    const committed = new Promise(
-      resolve => (transaction.oncomplete = resolve),
-    );
-    const store = transaction.objectStore('values');
-    for (const [key, value] of values) store.put(value, key);
-    const [keys, stored] = await Promise.all([
-      done(store.getAllKeys()),
-      done(store.getAll()),
-    ]);
-    await committed;
-    database.close();
-    return Object.fromEntries(
-      keys.map((key, index) => [key, stored[index]]),
-    ) as Record<string, string>;
-  }, values);
+type Pair = [key: string, value: string];
+
+/** Runs in the page, on the database where the dev entry keeps the app's values. */
+async function inDatabase(written: Pair[] | null) {
+  const done = <T>(request: IDBRequest<T>) =>
+    new Promise<T>((resolve, reject) => {
+      request.onsuccess = () => resolve(request.result);
+      request.onerror = () => reject(request.error);
+    });
+  const opening = indexedDB.open('inkmile');
+  opening.onupgradeneeded = () => opening.result.createObjectStore('values');
+  const database = await done(opening);
+  const transaction = database.transaction('values', 'readwrite');
+  const committed = new Promise(resolve => (transaction.oncomplete = resolve));
+  const store = transaction.objectStore('values');
+  written?.forEach(([key, value]) => store.put(value, key));
+  const [keys, values] = written
+    ? [[], []]
+    : await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+  await committed;
+  database.close();
+  return keys.map((key, index) => [key, values[index]] as Pair);
+}
+
+export const storedValues = async (page: Page) =>
+  Object.fromEntries(await page.evaluate(inDatabase, null));
+export const accessStorage = async (page: Page, values: Pair[] = []) => (
+  await page.evaluate(inDatabase, values),
+  storedValues(page)
+);
+
+const PAIRS_PER_MESSAGE = 100;
+
+/** For the app to find at its next launch. */
+export async function storeValues(page: Page, values: Map<string, string>) {
+  await page.route('**/blank', route => route.fulfill({body: ''}), {times: 1});
+  await page.goto('/blank');
+  const pairs = [...values];
+  while (pairs.length)
+    await page.evaluate(inDatabase, pairs.splice(0, PAIRS_PER_MESSAGE));
+}

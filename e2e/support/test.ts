@@ -4,8 +4,8 @@ import {createAccount} from '@/__tests__/support/accounts';
 import {aDiary} from '@/__tests__/support/entries';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 
-import {signIn} from './actions';
-import {accessStorage} from './storage';
+import {signIn, signInAs} from './actions';
+import {storeValues} from './storage';
 
 /** Saves the records through the app's own store, as if written on this device. */
 async function seed(page, uid, records) {
@@ -17,9 +17,7 @@ async function seed(page, uid, records) {
       list.map(record => ({...record, userId: uid})),
     );
 
-  await page.route('**/blank', route => route.fulfill({body: ''}), {times: 1});
-  await page.goto('/blank');
-  await accessStorage(page, [...storage.values]);
+  await storeValues(page, storage.values);
 }
 
 export const test = base.extend({
@@ -44,15 +42,7 @@ export const test = base.extend({
         contexts.push(context);
         // Under `npm run dev`, an edited file must not reload the page mid-test.
         await context.routeWebSocket(/\/(hot|message)\b/, () => {});
-        // The "Empty diary" login becomes this test's own account.
-        await context.route('**/accounts:signInWithIdp*', route =>
-          route.continue({
-            postData: route
-              .request()
-              .postData()
-              ?.replaceAll('empty', account.email.split('@')[0]),
-          }),
-        );
+        await signInAs(context, account.email);
 
         const page = await context.newPage();
         page.on('pageerror', error =>
