@@ -46,8 +46,11 @@ async function finishWipe() {
  * answer takes a minute on a link that hangs.
  */
 export async function restoreSession() {
-  // Android may rebuild the screens of an app that never stopped running.
-  if (shownAccount()) return;
+  // Android may rebuild the screens of an app that never stopped running. Its
+  // diary is still open, and only the editors need to come back.
+  const shown = shownAccount();
+  if (shown) return openDrafts(shown.uid);
+
   const session = await readValue(KEY, SessionSchema);
   if (session && 'uid' in session) return enter(session);
   // The iOS keychain outlives an uninstall, so tokens may remain with no session.

@@ -1,11 +1,8 @@
-import {fireEvent, screen} from 'expo-router/testing-library';
+import {screen} from 'expo-router/testing-library';
 
-import {renderApp, settle} from '../support/renderApp';
+import {press, renderApp} from '../support/renderApp';
 
-async function pressSignIn() {
-  fireEvent.press(screen.getByRole('button', {name: 'Continue with Google'}));
-  await settle();
-}
+const pressSignIn = () => press('Continue with Google');
 
 test('signing in leads to the Map', async () => {
   await renderApp({signedIn: false});
@@ -25,4 +22,9 @@ test('a stored session opens the Map without asking Auth', async () => {
   const {auth} = await renderApp();
   expect(screen.getByRole('tab', {name: 'Map'})).toBeSelected();
   expect(auth.signIn).not.toHaveBeenCalled();
+});
+
+test('a launch with no session drops the tokens of an earlier install', async () => {
+  const {auth} = await renderApp({signedIn: false});
+  expect(auth.signOut).toHaveBeenCalled();
 });

@@ -1,19 +1,13 @@
 import Banner from '@/components/common/Banner';
+import {useBackUpAgain} from '@/hooks/useBackUpAgain';
 import {useSignIn} from '@/hooks/useSignIn';
-import {uploadAllMediaAgain} from '@/store/media/mediaSession';
-import {reportFailure} from '@/store/noticeStore';
-import {backUpAgain} from '@/store/sync';
 import {useSyncStore} from '@/store/syncStore';
-
-const backUpWithMedia = () =>
-  backUpAgain()
-    .then(uploadAllMediaAgain)
-    .catch(reportFailure('Some photos or videos were not backed up.'));
 
 /** Says what the diarist must do before the diary can be backed up again. */
 export default function AccountBanner() {
   const halt = useSyncStore(state => state.halt);
-  const {busy, failure, start} = useSignIn();
+  const signIn = useSignIn();
+  const backUp = useBackUpAgain();
 
   if (halt === 'session-invalid')
     return (
@@ -21,10 +15,13 @@ export default function AccountBanner() {
         alert
         icon="account-alert-outline"
         message={
-          failure ??
+          signIn.failure ??
           'Your session has ended. Your diary is safe here, but is not being backed up.'
         }
-        action={{label: busy ? 'Signing in…' : 'Sign in again', onPress: start}}
+        action={{
+          label: signIn.busy ? 'Signing in…' : 'Sign in again',
+          onPress: signIn.start,
+        }}
       />
     );
   if (halt === 'diary-removed')
@@ -33,7 +30,10 @@ export default function AccountBanner() {
         alert
         icon="cloud-off-outline"
         message="Your diary is no longer on the server. This device still has it."
-        action={{label: 'Back it up again', onPress: backUpWithMedia}}
+        action={{
+          label: backUp.busy ? 'Backing up…' : 'Back it up again',
+          onPress: backUp.start,
+        }}
       />
     );
   return null;

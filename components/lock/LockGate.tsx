@@ -19,7 +19,7 @@ const AboveEverything = ({children}: Props) =>
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label="App lock"
+      aria-label="Inkmile is locked"
       onRequestClose={BackHandler.exitApp}
     >
       {children}

@@ -7,6 +7,7 @@ import {currentDiary, useDiaryStore} from '@/store/diaryStore';
 import {changeEntry, draftNewEntry} from '@/store/draftStore';
 import {currentMedia} from '@/store/media/mediaSession';
 import {syncNow} from '@/store/sync';
+import {newFolder} from '@/store/transfer/runner';
 
 import {anEntry, UID} from '../../support/entries';
 import {anAttachment, createFakeMedia, jpegOf} from '../../support/fakeMedia';
@@ -110,6 +111,7 @@ describe('signing out', () => {
       jest.spyOn(tracker, 'stop'),
     ].map(spy => spy.mockClear());
     world.online = true;
+    world.files.contents.set(`${newFolder()}/export.zip`, Buffer.from(WORDS));
 
     await press('Sign out');
     expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
@@ -118,6 +120,7 @@ describe('signing out', () => {
 
     expect(signInButton()).toBeOnTheScreen();
     expect([...world.storage.values.keys()]).toEqual([]);
+    expect(world.files.contents.size).toBe(0);
     expect(world.user).toBeNull();
     ends.forEach(end => expect(end).toHaveBeenCalled());
   });

@@ -68,6 +68,8 @@ function launchAndPass() {
 }
 
 const unlockButton = () => screen.queryByRole('button', {name: 'Unlock'});
+const lockSwitch = () => screen.queryByLabelText('App lock');
+const isOn = () => lockSwitch().props[IS_IOS ? 'value' : 'on'];
 
 async function unlock(answer = PASSED) {
   authenticateAsync.mockResolvedValueOnce(answer);
@@ -77,7 +79,7 @@ async function unlock(answer = PASSED) {
 
 async function flipSwitch(value, answer) {
   authenticateAsync.mockResolvedValueOnce(answer);
-  fireEvent(screen.getByRole('switch'), 'valueChange', value);
+  fireEvent(lockSwitch(), 'valueChange', value);
   await settle();
 }
 
@@ -98,9 +100,9 @@ test('the lock is off until the owner turns it on, and then holds at launch', as
 test('only the owner can turn it off', async () => {
   await launchAndPass();
   await flipSwitch(false, CANCELLED);
-  expect(screen.getByRole('switch')).toBeChecked();
+  expect(isOn()).toBe(true);
   await flipSwitch(false, PASSED);
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(isOn()).toBe(false);
 });
 
 test('no link and no dialog gets past it', async () => {
@@ -137,9 +139,9 @@ test('it asks on return, and the draft is as it was left', async () => {
 test('a glance at the app switcher hides the diary without locking it', async () => {
   await launchAndPass();
   await appBecomes('inactive');
-  expect(screen.queryByRole('switch')).toBeNull();
+  expect(lockSwitch()).toBeNull();
   await appBecomes('active');
-  expect(screen.getByRole('switch')).toBeOnTheScreen();
+  expect(lockSwitch()).toBeOnTheScreen();
   expect(authenticateAsync).toHaveBeenCalledTimes(1);
 });
 
@@ -180,6 +182,6 @@ test('a device that has lost its passcode opens the diary, and cannot lock it an
 
   await flipSwitch(false, NO_PASSCODE);
   await flipSwitch(true, NO_PASSCODE);
-  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(screen.getByText(/This device has no passcode/)).toBeOnTheScreen();
 });
