@@ -23,10 +23,12 @@ service cloud.firestore {
       // Nothing is ever deleted by a client: it writes a tombstone.
       match /{collection}/{id} {
         allow read: if isOwner(uid) && isCollection(collection);
+        // A condition and not another &&, which makes a batch far slower.
         allow create, update: if isOwner(uid)
           && isCollection(collection)
           && isOnTop(request.resource.data.seq)
-          && isRecord(request.resource.data, collection, uid, id);
+          ? isRecord(request.resource.data, collection, uid, id)
+          : false;
       }
     }
   }

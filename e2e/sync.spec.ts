@@ -62,9 +62,10 @@ for (const first of ['earlier', 'later'])
     await editOffline(a, 'The earlier edit');
     await editOffline(b, 'The later edit');
 
-    for (const device of first === 'earlier' ? [a, b, a] : [b, a, b])
-      await reconnect(device);
-    await expect(text(a.page, /changed on two devices/)).toBeVisible();
+    await Promise.all([
+      text(a.page, /changed on two devices/).waitFor(),
+      reconnectInTurn(first === 'earlier' ? [a, b, a] : [b, a, b]),
+    ]);
     for (const {page} of [a, b]) {
       await expect(text(page, 'The later edit')).toBeVisible();
       await expect(text(page, /^Earlier versions$/)).toBeVisible();

@@ -5,6 +5,7 @@ import {Text} from 'react-native';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import SafeArea from '@/components/common/SafeArea';
+import ListCell from '@/components/timeline/ListCell';
 import {LIMITS} from '@/domain/limits';
 import {lastWritten, type DeletedItem} from '@/domain/sync/recentlyDeleted';
 import {eraseDeleted, restoreDeleted} from '@/store/restoring';
@@ -30,6 +31,7 @@ export default function DeletedList({items}: {items: DeletedItem[]}) {
     <>
       <FlashList
         data={items}
+        CellRendererComponent={ListCell}
         keyExtractor={item => item.id}
         renderItem={({item}) => <DeletedCard item={item} onOpen={setOpenId} />}
         ListHeaderComponent={
