@@ -92,7 +92,7 @@ test('media is reordered, outlasts a reload, plays and zooms', async ({
     .poll(() => labelsOf(page))
     .toEqual(['Photo 2 of 2', 'Video 1 of 2, 0:03']);
   await writeAndSave(page, '');
-  await page.reload();
+  await page.goto('/');
   await openOnlyEntry(page);
 
   await playVideo(page);

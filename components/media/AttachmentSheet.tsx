@@ -7,7 +7,7 @@ import type {Attachment} from '@/domain/records';
 import {getDraft} from '@/store/draftStore';
 import {askToRetry} from '@/store/media/mediaSession';
 import {moveInDraft, takeOffDraft} from '@/store/media/pickStore';
-import {selectUploadState, useUploadStore} from '@/store/media/uploadStore';
+import {selectHasFailed, useUploadStore} from '@/store/media/uploadStore';
 
 import {describeAttachment} from './looks';
 import Thumbnail from './Thumbnail';
@@ -27,7 +27,7 @@ type Props = {
 export default function AttachmentSheet({attachments, index, onClose}: Props) {
   const attachment = attachments[index];
   const {id, entryId} = attachment;
-  const failed = useUploadStore(selectUploadState(id)) === 'failed';
+  const failed = useUploadStore(selectHasFailed(id));
   const isSaved = getDraft(entryId)?.opened.attachments.some(
     each => each.id === id,
   );

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import ProgressBar from '@/components/common/ProgressBar';
 import Tap from '@/components/common/Tap';
 import type {Attachment} from '@/domain/records';
-import {selectUploadState, useUploadStore} from '@/store/media/uploadStore';
+import {selectHasFailed, useUploadStore} from '@/store/media/uploadStore';
 
 import RetryBadge, {UPLOAD_FAILED} from './RetryBadge';
 import Thumbnail from './Thumbnail';
@@ -13,7 +13,7 @@ export const TILE_SIZE = 52;
 type Props = {attachment: Attachment; label: string; onPress(): void};
 
 export default function AttachmentTile({attachment, label, onPress}: Props) {
-  const failed = useUploadStore(selectUploadState(attachment.id)) === 'failed';
+  const failed = useUploadStore(selectHasFailed(attachment.id));
   const fraction = useUploadStore(state => state.progress[attachment.id]);
   return (
     <Tap

@@ -42,10 +42,10 @@ export default function MediaCarousel({attachments}: Props) {
   }
 
   function renderSlide({
-    item,
     index,
     relativeProgress,
-  }: CarouselRenderItemInfo<Attachment>) {
+  }: CarouselRenderItemInfo<string>) {
+    const item = attachments[index];
     const isCurrent = index === current;
     const isVideo = item.kind === 'video';
     function enlarge() {
@@ -88,23 +88,25 @@ export default function MediaCarousel({attachments}: Props) {
     >
       <Carousel
         ref={carousel}
-        data={attachments as Attachment[]}
-        keyExtractor={({id}) => id}
+        // Not the records: if one changed during a swipe, it would slide back.
+        data={attachments.map(({id}) => id)}
         renderItem={renderSlide}
         renderWindowSize={3}
         loop={false}
+        // 'page' slides back if the finger rests before it lifts.
+        snapMode="nearest"
+        snapMomentum={0.2}
         onConfigurePanGesture={sidewaysOnly}
-        onSnapToItem={show}
+        onProgressChange={progress => show(Math.round(progress))}
         style={FILL}
       />
       <View className="absolute right-1 top-1">
         <Pager
           index={current}
           count={attachments.length}
-          onChange={index => {
-            show(index);
-            carousel.current?.scrollTo({index, animated: true});
-          }}
+          onChange={index =>
+            carousel.current?.scrollTo({index, animated: true})
+          }
         />
       </View>
     </View>

@@ -5,8 +5,8 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 import {
   fitContainer,
   ResumableZoom,
+  type PanGestureEvent,
   type ResumableZoomRefType,
-  type SwipeDirection,
 } from 'react-native-zoom-toolkit';
 
 import SafeArea from '@/components/common/SafeArea';
@@ -20,6 +20,7 @@ import Slide from './Slide';
 
 const MAX_SCALE = 4;
 const ZOOM_STEP = 2;
+const SWIPE_DISTANCE = 60;
 
 type Props = {attachments: readonly Attachment[]; firstId?: string};
 
@@ -37,10 +38,12 @@ export default function MediaViewer({attachments, firstId}: Props) {
   const show = (to: number) => setShownId((attachments[to] ?? shown).id);
   const zoomBy = (factor: number) =>
     zoom.current?.zoom(zoom.current.getState().scale * factor);
-  function followSwipe(direction: SwipeDirection) {
-    if (direction === 'left') show(index + 1);
-    if (direction === 'right') show(index - 1);
-    if (direction === 'down') goBack();
+  function followSwipe({translationX: x, translationY: y}: PanGestureEvent) {
+    // Zoomed in, a drag moves the photo instead.
+    if ((zoom.current?.getState().scale ?? 1) > 1) return;
+    if (Math.hypot(x, y) < SWIPE_DISTANCE) return;
+    if (Math.abs(x) > Math.abs(y)) show(index - Math.sign(x));
+    else if (y > 0) goBack();
   }
 
   const slide = (
@@ -88,7 +91,8 @@ export default function MediaViewer({attachments, firstId}: Props) {
               ref={zoom}
               extendGestures
               maxScale={MAX_SCALE}
-              onSwipe={followSwipe}
+              panMode="friction"
+              onPanEnd={followSwipe}
             >
               <View
                 style={fitContainer(shown.width / shown.height || 1, stage)}

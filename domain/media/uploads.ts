@@ -2,9 +2,6 @@ import type {Named} from './names';
 
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 
-/** Once it is done, an attachment has a remotePath instead. */
-export type UploadState = 'queued' | 'uploading' | 'failed';
-
 /** What this device knows of an attachment whose files it made. Never synced. */
 export type OwnFile = Named & {
   /** An upload has begun at some time, so the server may hold something. */

@@ -18,6 +18,6 @@ export type MediaStore = {
 /** Our own back end is out of reach, which says nothing of the media server. */
 export class OutOfReach extends Error {
   constructor() {
-    super('There is no connection.');
+    super('Your backup is out of reach. Check your connection.');
   }
 }

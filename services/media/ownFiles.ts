@@ -38,6 +38,19 @@ export async function openOwnFiles(
           await files.move(made[variant], ownPath(uid, {id, kind}, variant));
       }),
 
+    /** Finds on the disk the files whose rows could not be read. */
+    relist: (attachments: Named[]) =>
+      change(async write => {
+        const found: [string, OwnFile][] = [];
+        for (const {id, kind} of attachments)
+          if (
+            !ledger.get(id) &&
+            (await files.size(ownPath(uid, {id, kind}, 'full')))
+          )
+            found.push([id, {id, kind, tried: true}]);
+        await write(found);
+      }),
+
     /** Skips a row that has changed since `before` was read. */
     replace: (pairs: [before: OwnFile, after: OwnFile | null][]) =>
       change(write =>

@@ -15,7 +15,9 @@ export function createSignedMediaStore(
 ): MediaStore {
   const ask = <Result>(name: string, data: object) =>
     call<Result>(name, data).catch((error: Error & {code?: string}) => {
-      throw REFUSALS.test(error.code ?? '') ? error : new OutOfReach();
+      if (!REFUSALS.test(error.code ?? '')) throw new OutOfReach();
+      // The SDK appends the HTTP status to the function's sentence.
+      throw new Error(error.message.replace(/ \[\d+\]$/, ''));
     });
 
   return {

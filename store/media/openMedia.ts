@@ -31,6 +31,7 @@ export async function openMedia(diary: Diary) {
     openFetchedFiles(store.uid, services()),
     restoreWifiOnly(store.uid),
   ]);
+  if (own.isDamaged) await own.relist(store.records('attachments'));
 
   const queue = new UploadQueue({
     diary,

@@ -1,10 +1,6 @@
 import * as v from 'valibot';
 
-import {
-  hasFailed,
-  type OwnFile,
-  type UploadState,
-} from '@/domain/media/uploads';
+import {hasFailed, type OwnFile} from '@/domain/media/uploads';
 import {accountKey} from '@/services/storage/keys';
 import {readValue, writeValue} from '@/services/storage/storedValue';
 
@@ -35,15 +31,10 @@ export const useUploadStore = createAccountStore<State>(() => ({
 
 const {getState, setState} = useUploadStore;
 
-/** Undefined unless this device has yet to send the attachment's files. */
-export const selectUploadState =
-  (id: string) =>
-  ({unsent, progress}: State): UploadState | undefined => {
-    const file = unsent.get(id);
-    if (!file) return undefined;
-    if (hasFailed(file)) return 'failed';
-    return progress[id] === undefined ? 'queued' : 'uploading';
-  };
+export const selectHasFailed = (id: string) => (state: State) => {
+  const file = state.unsent.get(id);
+  return file !== undefined && hasFailed(file);
+};
 
 export function noteUnsent(id: string, file?: OwnFile) {
   const state = getState();

@@ -163,7 +163,7 @@ describe('the functions', () => {
       await leaver.attachment(),
     ];
     await deleted.bury();
-    await expect(leaver.put(deleted.path)).rejects.toThrow('no synced entry');
+    await expect(leaver.put(deleted.path)).rejects.toThrow(/no synced entry.$/);
     await leaver.user.update({pendingDelete: true});
     await expect(leaver.put(live.path)).rejects.toThrow('takes no uploads');
   });

@@ -82,6 +82,30 @@ test('a saved photo leaves on Save, by way of Recently deleted, and then from ev
   expect([...files.contents.keys()]).toEqual([]);
 });
 
+test('a deleted entry comes back with its media', async () => {
+  const {id} = await savePhoto();
+  await act(() => diary().deleteEntry(id));
+  await settle(SYNCED_MS);
+  act(() => router.push('/recently-deleted'));
+  await settle();
+  await press('Restore');
+  act(() => showEntry(id));
+  await press('Edit');
+  expect(tiles()).toHaveLength(1);
+  expect(onDevice()).toHaveLength(2);
+});
+
+test('an entry syncs while its photo cannot, and a damaged queue still counts the photo', async () => {
+  const server = createMemoryServer(UID);
+  const mediaStore = {upload: () => Promise.reject(new Error('Down'))};
+  const app = await savePhoto({...online(server), mediaStore});
+  expect(await server.countEntries()).toBe(1);
+
+  await app.storage.setItem(`account/${UID}/media/own/0`, '{');
+  await relaunch(app);
+  expect(await countMediaOnlyHere()).toBe(1);
+});
+
 test("a draft's files outlast a relaunch", async () => {
   const app = await openEditor();
   await chooseFromLibrary(anAsset());
