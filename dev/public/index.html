@@ -34,6 +34,10 @@
       textarea {
         field-sizing: content;
       }
+      html input::placeholder,
+      html textarea::placeholder {
+        color: var(--soft);
+      }
       input:focus,
       textarea:focus {
         outline: none;
