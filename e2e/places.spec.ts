@@ -3,7 +3,7 @@ import type {Page} from '@playwright/test';
 import {anEntry} from '@/__tests__/support/entries';
 
 import {button, cards, field, text, writeAndSave} from './support/actions';
-import {longPress, mapRegion, tapPin} from './support/map';
+import {longPress, mapDrawn, mapRegion, tapPin} from './support/map';
 import {expect, test} from './support/test';
 
 const HOME = {lat: 52.5163, lng: 13.3777};
@@ -88,6 +88,7 @@ test("offline, the diary's own places are found and their names offered", async 
   await expect(text(page, /You're offline, so only/)).toBeVisible();
   await button(page, /^Home 1 entry in Berlin/).click();
   await expectCentre(page, HOME);
+  await mapDrawn(page);
 
   await button(page, 'Write here').click();
   await button(page, 'Call it “Home” again').click();

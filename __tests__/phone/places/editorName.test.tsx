@@ -1,20 +1,25 @@
-import {fireEvent, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
 
+import {movedTo} from '@/domain/places/naming';
 import {withTimeout} from '@/services/backend/timeout';
 import {pause} from '@/services/slices';
+import {changeEntry, useDraftStore} from '@/store/draftStore';
 
 import {press, renderApp, settle} from '../../support/renderApp';
 
 const PORTO = {name: 'Ribeira, Porto', city: 'Porto', countryCode: 'PT'};
+const BERLIN = {name: 'Mitte, Berlin', city: 'Berlin', countryCode: 'DE'};
 
 const nameField = () => screen.getByLabelText('Place name');
 
 async function openEditor(answerAfterMs: number) {
   await renderApp({
-    call: (name, _data, withinMs) =>
+    call: (name, data, withinMs) =>
       name === 'lookUpPlaces'
         ? withTimeout(
-            pause(answerAfterMs).then(() => [PORTO]),
+            pause(answerAfterMs).then(() => [
+              data.points[0].lng < 0 ? PORTO : BERLIN,
+            ]),
             withinMs,
           )
         : Promise.reject(new Error('Network request failed')),
@@ -51,4 +56,14 @@ test('after 4 s the editor settles for the coordinates', async () => {
   await settle(5000);
   expect(nameField()).toHaveDisplayValue('');
   expect(nameField()).toHaveProp('placeholder', '41.1406, -8.6110');
+});
+
+test('a moved pin is looked up again', async () => {
+  await openEditor(100);
+  const [{entry}] = Object.values(useDraftStore.getState().drafts);
+  act(() => changeEntry(entry.id, movedTo(entry, {lat: 52.52, lng: 13.405})));
+  expect(nameField()).toHaveDisplayValue('');
+
+  await settle(200);
+  expect(nameField()).toHaveDisplayValue('Mitte, Berlin');
 });
