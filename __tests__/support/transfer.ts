@@ -10,7 +10,7 @@ import {aDiary, UID} from './entries';
 import {anAttachment} from './fakeMedia';
 import {bytesOf} from './transferFiles';
 
-export const readerOf = (bytes: Uint8Array) => ({
+const readerOf = (bytes: Uint8Array) => ({
   size: bytes.length,
   read: async (offset, length) =>
     new Uint8Array(bytes.subarray(offset, offset + length)),
@@ -76,7 +76,7 @@ export async function importFile(
   };
 }
 
-export function selectionOf(diary, title = 'My diary') {
+function selectionOf(diary, title = 'My diary') {
   const attachments = new Map();
   for (const one of diary.store
     .records('attachments')

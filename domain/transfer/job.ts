@@ -4,7 +4,7 @@ const SLICE_MS = 40;
 
 export class Cancelled extends Error {
   constructor() {
-    super('You cancelled before its turn.');
+    super('Not reached before you cancelled.');
   }
 }
 

@@ -6,17 +6,36 @@ import {
   ZipWriter,
   type FileEntry,
 } from '@zip.js/zip.js/index-native.js';
+import {Deflate} from 'fflate';
 
-import {DEFLATE} from './deflate';
 import {TRANSFER_LIMITS} from './limits';
 import type {Bytes, Member} from './member';
+import {unpack, type Packed} from './unpack';
 import {checkLimit, Unreadable} from './unreadable';
 
 type Texts = AsyncIterator<string> | Iterator<string>;
 
-configure({useWebWorkers: false, ...DEFLATE});
+/** A phone has no CompressionStream. This serves everywhere, so tests run it too. */
+class DeflateStream extends TransformStream<Uint8Array, Uint8Array> {
+  constructor() {
+    const deflate = new Deflate();
+    super({
+      start(controller) {
+        deflate.ondata = bytes => controller.enqueue(bytes);
+      },
+      transform: bytes => deflate.push(bytes),
+      flush: () => deflate.push(new Uint8Array(), true),
+    });
+  }
+}
 
-const STORED_OR_DEFLATED = [0, 8];
+configure({
+  useWebWorkers: false,
+  useCompressionStream: false,
+  CompressionStreamZlib: DeflateStream,
+});
+
+const METHODS = {stored: 0, deflated: 8};
 
 class BytesReader extends Reader<Bytes> {
   constructor(private bytes: Bytes) {
@@ -33,22 +52,19 @@ class BytesReader extends Reader<Bytes> {
   }
 }
 
-async function* unpack(entry: FileEntry) {
-  const {readable, writable} = new TransformStream<Uint8Array, Uint8Array>();
-  const reader = readable.getReader();
-  const stop = () => reader.cancel().catch(() => {});
-  const unpacking = entry.getData(writable, {checkSignature: true});
-  // A fault in the header would otherwise leave the stream open for ever.
-  unpacking.catch(stop);
-  try {
-    for (let next = await reader.read(); !next.done; next = await reader.read())
-      yield next.value;
-    await unpacking;
-  } catch {
-    throw new Unreadable('The ZIP is damaged, and cannot be unpacked.');
-  } finally {
-    await stop();
-  }
+function memberOf(zip: Bytes, entry: FileEntry): Member {
+  const packed: Packed = {
+    offset: entry.offset,
+    compressedSize: entry.compressedSize,
+    uncompressedSize: entry.uncompressedSize,
+    deflated: entry.compressionMethod === METHODS.deflated,
+    crc: entry.signature,
+  };
+  return {
+    path: entry.filename.replace(/\\/g, '/'),
+    size: packed.uncompressedSize,
+    chunks: () => unpack(zip, packed),
+  };
 }
 
 /** The files of a ZIP, from its central directory. Nothing is unpacked yet. */
@@ -66,18 +82,14 @@ export async function* listZip(bytes: Bytes): AsyncGenerator<Member> {
         throw new Unreadable(
           'The ZIP is encrypted. Export it again without a password.',
         );
-      if (!STORED_OR_DEFLATED.includes(entry.compressionMethod))
+      if (!Object.values(METHODS).includes(entry.compressionMethod))
         throw new Unreadable(
           'The ZIP uses a rare kind of compression. Choose the export as it came, or zip it again with Deflate.',
         );
       unpacked += entry.uncompressedSize;
       if (unpacked > TRANSFER_LIMITS.expansionFreeBytes)
         checkLimit('expansion', unpacked / bytes.size);
-      yield {
-        path: entry.filename.replace(/\\/g, '/'),
-        size: entry.uncompressedSize,
-        chunks: () => unpack(entry),
-      };
+      yield memberOf(bytes, entry);
     }
   } catch (error) {
     throw error instanceof Unreadable

@@ -61,7 +61,12 @@ export const chooseFile = () =>
   step('Nothing was imported.', async job => {
     const {documents, files, syncServer} = services();
     show({step: 'choosing'});
-    const picked = await job.wait(documents.pick());
+    const picking = documents.pick();
+    const picked = await job.wait(picking).catch(error => {
+      // The picker goes on copying after the screen has been left.
+      picking.then(late => late && files.remove(late.uri)).catch(() => {});
+      throw error;
+    });
     if (!picked) return {step: 'start'};
     const fileName = picked.name;
     show({step: 'reading', fileName});

@@ -1,13 +1,14 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {printToFileAsync} from 'expo-print';
-import {screen} from 'expo-router/testing-library';
+import {act, screen} from 'expo-router/testing-library';
 import {shareAsync} from 'expo-sharing';
 import {unzipSync} from 'fflate';
 
 import {documents} from '@/services/phone/documents';
 import {useDiaryStore} from '@/store/diaryStore';
+import {signOut} from '@/store/session';
 
-import {anEntry} from '../../support/entries';
+import {anEntry, UID} from '../../support/entries';
 import {jpegOf} from '../../support/fakeMedia';
 import {press, renderApp, settle} from '../../support/renderApp';
 import {
@@ -134,3 +135,34 @@ test('a book of the latest year is printed on A5, and a failure is shown', async
     expect.stringMatching(/^cache\/temporary\/.*\.pdf$/),
   ]);
 });
+
+test.each([
+  [
+    'a chosen file',
+    '/transfer',
+    app => choose(app, journalOf([aDayOneEntry({text: 'MARKER'})])),
+  ],
+  ['an archive', '/export', () => press('Make the archive')],
+  ['a book', '/export?as=pdf', () => press('Make the book')],
+])(
+  'signing out removes %s whose screen is still open',
+  async (_, url, make) => {
+    const app = await renderApp({
+      documents,
+      url,
+      entries: [anEntry({body: 'MARKER'})],
+    });
+    printToFileAsync.mockImplementation(async ({html}) => {
+      app.files.contents.set('cache/Print/made.pdf', bytesOf(html));
+      return {uri: 'cache/Print/made.pdf'};
+    });
+    await make(app);
+    await screen.findByText(/is ready|1 entry · 2019/);
+    expect(leftovers(app)).toHaveLength(1);
+
+    act(() => void signOut(UID));
+    await settle(1000);
+    expect([...app.files.contents.keys()]).toEqual([]);
+    expect([...app.storage.values.values()].join()).not.toContain('MARKER');
+  },
+);
