@@ -5,6 +5,7 @@ import {withTimeout} from '@/services/backend/timeout';
 import {listOnlyHere} from '@/store/account/onlyHere';
 import {currentDiary} from '@/store/diaryStore';
 import {flushMedia} from '@/store/media/mediaSession';
+import {useUploadStore} from '@/store/media/uploadStore';
 import {reportFailure} from '@/store/noticeStore';
 import {signOut} from '@/store/session';
 import {currentUid} from '@/store/sessionStore';
@@ -26,7 +27,8 @@ export function useSignOut() {
   const [tried, setTried] = useState(false);
   const [onlyHere, setOnlyHere] = useState<string[]>();
   const [leaving, setLeaving] = useState(false);
-  const running = useSyncStore(state => state.running);
+  const sync = useSyncStore();
+  const uploads = useUploadStore(state => state.waiting + state.failed);
 
   const backUp = useCallback(() => {
     const done = () => setTried(true);
@@ -36,13 +38,14 @@ export function useSignOut() {
   }, []);
   useEffect(backUp, [backUp]);
 
+  // The list shortens as the backup carries on.
   useEffect(() => {
     if (!tried) return;
     listOnlyHere().then(
       setOnlyHere,
       reportFailure('Your backup could not be checked.'),
     );
-  }, [tried, running]);
+  }, [tried, sync, uploads]);
 
   async function leave() {
     const uid = currentUid();

@@ -1,78 +1,19 @@
 import {router} from 'expo-router';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
-import {HaltError} from '@/services/sync/failure';
-import {relayed} from '@/services/sync/server';
 import {currentDiary, useDiaryStore} from '@/store/diaryStore';
 import {changeEntry, draftNewEntry} from '@/store/draftStore';
 import {currentMedia} from '@/store/media/mediaSession';
 import {syncNow} from '@/store/sync';
 import {newFolder} from '@/store/transfer/runner';
 
-import {anEntry, UID} from '../../support/entries';
-import {anAttachment, createFakeMedia, jpegOf} from '../../support/fakeMedia';
-import {createMemoryStorage} from '../../support/memoryStorage';
-import {press, renderApp, settle} from '../../support/renderApp';
-import {createMemoryServer} from '../../support/sync/memoryServer';
+import {createWorld, STRANGER} from '../../support/accountWorld';
+import {anEntry} from '../../support/entries';
+import {anAttachment, jpegOf} from '../../support/fakeMedia';
+import {press, settle} from '../../support/renderApp';
 import {ACCOUNT} from '../../support/testServices';
 
 const WORDS = 'Only I know this';
-const STRANGER = {uid: 'stranger', email: 'stranger@example.com'};
-
-/** One phone, and a back end whose state the test sets. */
-function createWorld(state = {}) {
-  const world = {
-    online: true,
-    /** Whom Auth knows, and whom Google would sign in next. */
-    user: UID,
-    chosen: ACCOUNT,
-    deletion: 'none',
-    absence: null,
-    server: createMemoryServer(UID),
-    strangersServer: createMemoryServer(STRANGER.uid),
-    storage: createMemoryStorage(),
-    ...createFakeMedia(),
-    ...state,
-  };
-  const serverOf = uid => (uid === UID ? world.server : world.strangersServer);
-  const reach = async send => {
-    if (!world.online) throw new Error('Network request failed');
-    return send();
-  };
-  world.functions = {
-    async openAccount() {
-      await serverOf(world.user).openAccount();
-      return {absence: world.absence};
-    },
-    deletionStatus: () => world.deletion,
-    deleteAccount: () => (world.deletion = 'finished'),
-    resumeDeletion: () => (world.deletion = 'finished'),
-  };
-  world.launch = (options = {}) =>
-    renderApp({
-      url: '/settings',
-      storage: world.storage,
-      files: world.files,
-      mediaStore: world.mediaStore,
-      call: name => reach(world.functions[name]),
-      syncServer: uid =>
-        relayed(serverOf(uid), async send => {
-          if (world.user !== uid) throw new HaltError('session-invalid');
-          return reach(send);
-        }),
-      auth: {
-        async signIn(admit) {
-          await admit(world.chosen);
-          world.user = world.chosen.uid;
-          return world.chosen;
-        },
-        signOut: async () => void (world.user = null),
-      },
-      ...options,
-    });
-  world.stored = () => [...world.storage.values].join();
-  return world;
-}
 
 const secrets = (length = 1) =>
   Array.from({length}, () => anEntry({body: WORDS, lookedUp: true}));
