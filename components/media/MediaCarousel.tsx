@@ -104,8 +104,9 @@ export default function MediaCarousel({attachments}: Props) {
         <Pager
           index={current}
           count={attachments.length}
+          // With 'nearest', an animation that starts at either end may be cancelled.
           onChange={index =>
-            carousel.current?.scrollTo({index, animated: true})
+            carousel.current?.scrollTo({index, animated: false})
           }
         />
       </View>

@@ -20,12 +20,12 @@ export type FileReader = {
   close(): void;
 };
 
-export type FileWriter = {
+type FileWriter = {
   write(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 };
 
-export type Sending = {
+type Sending = {
   type: string;
   onProgress(fraction: number): void;
   signal?: AbortSignal;

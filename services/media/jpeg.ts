@@ -41,7 +41,7 @@ export async function encodeJpeg(source: Source, longEdge: number) {
   }
 }
 
-export type Jpeg = Awaited<ReturnType<typeof encodeJpeg>>;
+type Jpeg = Awaited<ReturnType<typeof encodeJpeg>>;
 
 /** A video's length and first frame. Rejects if the device cannot play it. */
 export type InspectVideo = (

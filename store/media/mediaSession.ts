@@ -59,7 +59,7 @@ async function unsentIds() {
 export const countMediaOnlyHere = async () => (await unsentIds()).length;
 
 /** Of the given attachments, or of all that are unsent. */
-export async function retryUploads(ids?: string[]) {
+async function retryUploads(ids?: string[]) {
   const {queue} = await currentMedia();
   await queue.retry(ids ?? (await unsentIds()));
 }

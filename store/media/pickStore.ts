@@ -4,7 +4,7 @@ import type {Attachment} from '@/domain/records';
 import {createAccountStore} from '../createAccountStore';
 import {reviseDraft} from '../draftStore';
 
-export type Problem = {
+type Problem = {
   message: string;
   action?: {label: string; onPress(): void};
 };
