@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const THEME_PREFS = ['light', 'dark', 'system'] as const;
+const THEME_PREFS = ['light', 'dark', 'system'] as const;
 
 export const PreferencesSchema = v.object({
   themePref: v.picklist(THEME_PREFS),

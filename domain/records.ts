@@ -119,7 +119,7 @@ export const AttachmentSchema = v.looseObject({
 });
 
 /** An entry as it once was: before a conflict, a delete or a restore. */
-export const VersionSchema = v.looseObject({
+const VersionSchema = v.looseObject({
   ...live,
   reason: v.picklist(VERSION_REASONS),
   keptAt: instant,

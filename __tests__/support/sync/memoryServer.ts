@@ -88,8 +88,6 @@ export function createMemoryServer(uid: string) {
   };
 }
 
-export type MemoryServer = ReturnType<typeof createMemoryServer>;
-
 export const createOfflineServer = (uid: string) =>
   relayed(createMemoryServer(uid), () =>
     Promise.reject(new Error('Network request failed')),
