@@ -9,7 +9,7 @@ import type {LocalStore} from '@/services/diary/localStore';
 import {takeIn} from './pull';
 import type {Round} from './round';
 
-const BATCH_RECORDS = 400;
+const BATCH_RECORDS = 200;
 // In UTF-16 units of at most 3 bytes each. A request may be 10 MiB.
 const BATCH_LENGTH = 1_000_000;
 

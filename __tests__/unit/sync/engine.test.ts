@@ -75,11 +75,11 @@ test('batches are bounded in records and in length, and halve on a slow link', a
   await a.sync();
   expect(sizes()).toEqual([10, 10, 5]);
 
-  await a.diary.put('entries', many(450));
+  await a.diary.put('entries', many(250));
   push.mockRejectedValueOnce(new TimeoutError());
   await expect(a.sync()).rejects.toThrow(TimeoutError);
   await a.sync();
-  expect(sizes()).toEqual([400, 200, 200, 50]);
+  expect(sizes()).toEqual([200, 100, 100, 50]);
 });
 
 test('a refused record is reported alone, and goes up once it is corrected', async () => {
