@@ -48,7 +48,9 @@ beforeEach(() => {
 });
 
 const HINT = /Notifications are not allowed/;
-const toggle = () => screen.getByRole('switch', {name: 'On This Day reminder'});
+const toggle = () => screen.getByLabelText('On This Day reminder');
+// The testing library does not know Android's switch, whose value is called `on`.
+const isOn = () => toggle().props.on ?? toggle().props.value;
 const scheduled = () => [...mockSystem.scheduled.values()];
 const openSettings = () => renderApp({url: '/settings', reminder});
 const onThisDayTab = () => screen.getByRole('tab', {name: 'On This Day'});
@@ -68,7 +70,7 @@ function tap() {
 test('the reminder is one daily notification of fixed words, which follows its time and its switch', async () => {
   await openSettings();
   await switchTo(true);
-  expect(toggle()).toBeChecked();
+  expect(isOn()).toBe(true);
   expect(scheduled()).toEqual([
     {
       identifier: 'on-this-day',
@@ -93,7 +95,7 @@ test('a refusal leaves the switch off, with a hint that leads to the system sett
   expect(screen.queryByText(HINT)).toBeNull();
   await switchTo(true);
 
-  expect(toggle()).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(screen.getByText(HINT)).toBeOnTheScreen();
   expect(scheduled()).toEqual([]);
   expect(usePreferencesStore.getState()).toMatchObject(DEFAULT_PREFERENCES);
@@ -107,12 +109,12 @@ test("one phone's refusal does not switch off the reminder that another switched
   await after(() => setPreferences({reminderEnabled: true}));
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   await switchTo(true);
-  expect(toggle()).not.toBeChecked();
+  expect(isOn()).toBe(false);
   expect(usePreferencesStore.getState().reminderEnabled).toBe(true);
 
   mockSystem.granted = true;
   await after(() => changeAppState('active'));
-  expect(toggle()).toBeChecked();
+  expect(isOn()).toBe(true);
   expect(scheduled()).toHaveLength(1);
 });
 
