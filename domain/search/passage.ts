@@ -1,7 +1,7 @@
 import {fold} from './fold';
 import {oneLine} from './terms';
 
-export type Piece = {text: string; marked: boolean};
+type Piece = {text: string; marked: boolean};
 type Span = [start: number, end: number];
 
 // In characters. A line of a card holds at least this many on a small phone.
