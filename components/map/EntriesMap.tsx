@@ -15,6 +15,7 @@ import type {Timeline} from '@/domain/timeline';
 import {useEntryShapes} from '@/hooks/useEntryShapes';
 import {useMapSelection} from '@/hooks/useMapSelection';
 import {useOverride} from '@/hooks/useOverride';
+import {useTimeline} from '@/hooks/useTimeline';
 
 import MapFrame, {type MapFrameProps} from './MapFrame';
 import PreviewSheet from './PreviewSheet';
@@ -23,7 +24,8 @@ type Props = Pick<
   MapFrameProps,
   'showsPosition' | 'onLongPress' | 'onRegionChange'
 > & {
-  entries: Timeline;
+  /** The whole diary unless given. */
+  entries?: Timeline;
   /** Keeps all the entries in view as they change, whatever the framing. */
   fit?: boolean;
   framing?: Framing;
@@ -48,7 +50,7 @@ const Corner = ({children}: {children: ReactNode}) => (
 
 /** Entries as pins, lines and clusters, with a preview of what is tapped. */
 export default function EntriesMap({
-  entries,
+  entries: given,
   fit,
   framing = WORLD,
   raised,
@@ -58,6 +60,8 @@ export default function EntriesMap({
   onLongPress,
   ...props
 }: Props) {
+  const diary = useTimeline();
+  const entries = given ?? diary;
   const shapes = useEntryShapes(entries);
   const points = fit ? shapes?.points : undefined;
   const [shown, zoomTo] = useOverride(

@@ -21,29 +21,31 @@ function emptyStyle(scheme: Scheme, sources: MapSource[]) {
   return style;
 }
 
-/** From an address, bulky text is read and parsed by MapLibre's worker. */
-async function send(source: GeoJSONSource, geojson: string) {
-  if (!isBulky(geojson)) return void source.setData(JSON.parse(geojson));
-  const address = URL.createObjectURL(new Blob([geojson]));
-  await source.setData(address, true);
-  URL.revokeObjectURL(address);
-}
-
 /** Sets a style for each theme, and then only the data that has changed. */
 export function createStyleWriter(map: MapLibre) {
   const sent = new WeakMap<GeoJSONSource, string>();
+  const addresses: Record<string, string> = {};
   let styled: Scheme | undefined;
   let wanted: MapSource[] = [];
+
+  // From an address, bulky text is read and parsed by MapLibre's worker.
+  function addressOf(id: string, geojson: string) {
+    URL.revokeObjectURL(addresses[id]);
+    return (addresses[id] = URL.createObjectURL(new Blob([geojson])));
+  }
 
   function fill() {
     for (const {id, geojson} of wanted) {
       const source = map.getSource<GeoJSONSource>(id);
       if (!source || geojson === (sent.get(source) ?? NO_FEATURES)) continue;
       sent.set(source, geojson);
-      void send(source, geojson);
+      source.setData(
+        isBulky(geojson) ? addressOf(id, geojson) : JSON.parse(geojson),
+      );
     }
   }
 
+  const loading = map.on('style.load', fill);
   return {
     write(scheme: Scheme, sources: MapSource[]) {
       wanted = sources;
@@ -51,6 +53,9 @@ export function createStyleWriter(map: MapLibre) {
       styled = scheme;
       map.setStyle(emptyStyle(scheme, sources), {diff: false, validate: false});
     },
-    close: map.on('style.load', fill).unsubscribe,
+    close() {
+      loading.unsubscribe();
+      Object.values(addresses).forEach(URL.revokeObjectURL);
+    },
   };
 }

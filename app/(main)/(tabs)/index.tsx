@@ -7,11 +7,9 @@ import MapNotices from '@/components/map/MapNotices';
 import {useDraftPin} from '@/hooks/useDraftPin';
 import {useLiveRoute} from '@/hooks/useLiveRoute';
 import {useMapCamera} from '@/hooks/useMapCamera';
-import {useTimeline} from '@/hooks/useTimeline';
 import {rememberRegion} from '@/store/mapStore';
 
 export default function MapRoute() {
-  const entries = useTimeline();
   const {target, showsPosition} = useMapCamera();
   const {pin, writeAt} = useDraftPin();
   const track = useLiveRoute();
@@ -20,7 +18,6 @@ export default function MapRoute() {
     <View className="flex-1 bg-field">
       {target && (
         <EntriesMap
-          entries={entries}
           framing={target}
           raised={pin}
           track={track}
