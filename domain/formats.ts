@@ -1,6 +1,6 @@
 import {startOf} from './dates';
 
-export type Conventions = {
+type Conventions = {
   locale: string;
   uses24HourClock?: boolean | null;
   miles?: boolean;

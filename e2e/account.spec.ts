@@ -11,12 +11,12 @@ import {
   writeAndSave,
 } from './support/actions';
 import {attach, fakeServerFiles, storedFiles} from './support/media';
-import {accessStorage} from './support/storage';
+import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
 const WORDS = 'Fog over the harbour';
 
-const stored = async page => JSON.stringify(await accessStorage(page));
+const stored = async page => JSON.stringify(await storedValues(page));
 
 test('acceptance 11: deleting an account with entries and media signs out every device, and signing in again gives an empty app', async ({
   openDevice,
@@ -61,7 +61,7 @@ test('when the session has ended, another user sees none of the diary, and its o
     entries: [anEntry({body: WORDS})],
   });
   // The app remembers the account, and Firebase Auth does not.
-  await accessStorage(page, [['session', JSON.stringify(account)]]);
+  await storedValues(page, [['session', JSON.stringify(account)]]);
   await page.reload();
 
   const stranger = await createAccount();

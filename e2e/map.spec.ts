@@ -15,7 +15,7 @@ import {
   tapMap,
   tapPin,
 } from './support/map';
-import {accessStorage} from './support/storage';
+import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
 const EMPTY = 'Long-press the map to leave your first entry.';
@@ -121,7 +121,7 @@ test('a tap on a cluster zooms until it splits, and a relaunch opens on that reg
 
   const {zoom} = await mapRegion(page);
   await expect
-    .poll(async () => Object.values(await accessStorage(page)).join())
+    .poll(async () => Object.values(await storedValues(page)).join())
     .toContain(`"zoom":${zoom}}`);
   await page.reload();
   await counts(page).toEqual([1, 1]);

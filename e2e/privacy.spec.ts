@@ -12,7 +12,7 @@ import {
 } from './support/actions';
 import {longPress, mapDrawn} from './support/map';
 import {attach, fixture, storedFiles} from './support/media';
-import {accessStorage} from './support/storage';
+import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 import {chooseFile} from './support/transfer';
 
@@ -32,7 +32,7 @@ async function writeMarkedEntry(page) {
   await expect(field(page, 'Group name')).toBeHidden();
 
   const storedDraft = async () =>
-    Object.entries(await accessStorage(page)).filter(([, value]) =>
+    Object.entries(await storedValues(page)).filter(([, value]) =>
       value.includes(`${MARKER} draft`),
     );
   await field(page, 'Body').fill(`${MARKER} draft`);
@@ -85,7 +85,7 @@ test('after sign-out, a marker in an entry, a draft, a group, a photo, an import
   const draft = await writeMarkedEntry(page);
   await importAndExport(page);
   // As a kill would have left it.
-  await accessStorage(page, draft);
+  await storedValues(page, draft);
   for (const place of ['entry', 'draft', 'group', 'import'])
     expect(await everything()).toContain(`${MARKER} ${place}`);
   expect(await storedFiles(page)).toContainEqual(

@@ -2,7 +2,7 @@ import {anEntry} from '@/__tests__/support/entries';
 
 import {button, cards, openTab, text, writeAndSave} from './support/actions';
 import {drawnPins, longPress} from './support/map';
-import {accessStorage} from './support/storage';
+import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
 async function openOnlyEntry(page) {
@@ -16,7 +16,7 @@ async function editOffline({page, context}, body: string) {
   await writeAndSave(page, body);
 }
 
-const stored = async page => Object.values(await accessStorage(page)).join();
+const stored = async page => Object.values(await storedValues(page)).join();
 
 async function reconnectInTurn(devices) {
   for (const {page, context} of devices) {

@@ -18,7 +18,7 @@ import {
   pointUnder,
   tapMap,
 } from './support/map';
-import {accessStorage} from './support/storage';
+import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
 const position = ({lat, lng}) => ({latitude: lat, longitude: lng, accuracy: 5});
@@ -110,7 +110,7 @@ test('a recorded walk leaves out a wild fix and a pause, and outlives a kill', a
       await expect
         .poll(
           async () =>
-            Object.entries(await accessStorage(page)).find(([key]) =>
+            Object.entries(await storedValues(page)).find(([key]) =>
               key.endsWith('recording/head'),
             )?.[1],
         )

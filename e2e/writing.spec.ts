@@ -2,7 +2,7 @@ import {anEntry} from '@/__tests__/support/entries';
 
 import {button, cards, chip, field, openTab, text} from './support/actions';
 import {longPress} from './support/map';
-import {accessStorage} from './support/storage';
+import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
 test('acceptance 2: an empty entry is not saved, and an error appears under the body', async ({
@@ -17,7 +17,7 @@ test('acceptance 2: an empty entry is not saved, and an error appears under the 
   await expect(error).toBeVisible();
   const body = await field(page, 'Body').boundingBox();
   expect((await error.boundingBox()).y).toBeCloseTo(body.y + body.height, -1);
-  expect(Object.keys(await accessStorage(page)).join()).not.toContain(
+  expect(Object.keys(await storedValues(page)).join()).not.toContain(
     '/entries/',
   );
 
@@ -33,7 +33,7 @@ test('a draft comes back when the app is killed and launched again', async ({
   await chip(page, 'Calm').click();
   await field(page, 'Body').pressSequentially('last line');
   await expect
-    .poll(async () => JSON.stringify(await accessStorage(page)))
+    .poll(async () => JSON.stringify(await storedValues(page)))
     .toContain('last line');
   await page.goto('/');
 

@@ -9,7 +9,7 @@ const TYPING_PAUSE_MS = 250;
 
 type Answer = {request: string; places: FoundPlace[]; failed?: boolean};
 
-export type SearchStatus = 'answered' | 'searching' | 'offline' | 'failed';
+type SearchStatus = 'answered' | 'searching' | 'offline' | 'failed';
 
 /** Asks the server. The last answer stays in view until the next one comes. */
 export function useWorldSearch(query: string) {

@@ -1,6 +1,6 @@
 import {create} from 'zustand';
 
-export type Choice<Answer extends string> = {
+type Choice<Answer extends string> = {
   answer: Answer;
   label: string;
   look: 'main' | 'plain' | 'danger';

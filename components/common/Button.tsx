@@ -25,7 +25,7 @@ const LOOKS = {
   quiet: {box: '', text: 'text-soft', tone: 'soft'},
 } as const;
 
-export type ButtonLook = keyof typeof LOOKS;
+type ButtonLook = keyof typeof LOOKS;
 
 type Props = {
   label: string;

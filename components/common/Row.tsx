@@ -4,7 +4,7 @@ import {Text, View} from 'react-native';
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';
 
-export type RowProps = {
+type RowProps = {
   label: string;
   icon?: IconName;
   /** In the icon's place. */

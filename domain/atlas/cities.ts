@@ -3,7 +3,7 @@ import {metresBetween} from '../geo';
 import type {Entry, Point} from '../records';
 
 /** The point is that of one of its entries. */
-export type City = Point & {
+type City = Point & {
   key: string;
   name: string;
   countryCode: string | null;

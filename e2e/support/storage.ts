@@ -26,10 +26,6 @@ async function inDatabase(written: Pair[] | null) {
 
 export const storedValues = async (page: Page) =>
   Object.fromEntries(await page.evaluate(inDatabase, null));
-export const accessStorage = async (page: Page, values: Pair[] = []) => (
-  await page.evaluate(inDatabase, values),
-  storedValues(page)
-);
 
 const PAIRS_PER_MESSAGE = 100;
 

@@ -1,7 +1,7 @@
 import {createServer} from 'node:net';
 import which from 'which';
 
-export function fail(message: string): never {
+function fail(message: string): never {
   console.error(message);
   process.exit(1);
 }
