@@ -56,6 +56,7 @@ describe.each([
     const marker = firestore.doc(`deletions/${uid}`);
     expect([
       await push('notes', [aRecord('versions', uid)]),
+      await push('notes', [tombstoneOf(aRecord('versions', uid))]),
       await isAllowed(user.collection('notes').get()),
       await isAllowed(firestore.collectionGroup('entries').get()),
       await isAllowed(marker.get()),
