@@ -11,7 +11,7 @@ import {
   writeAndSave,
 } from './support/actions';
 import {attach, fakeServerFiles, storedFiles} from './support/media';
-import {storedValues} from './support/storage';
+import {storedValues, storeValues} from './support/storage';
 import {expect, test} from './support/test';
 
 const WORDS = 'Fog over the harbour';
@@ -61,7 +61,7 @@ test('when the session has ended, another user sees none of the diary, and its o
     entries: [anEntry({body: WORDS})],
   });
   // The app remembers the account, and Firebase Auth does not.
-  await storedValues(page, [['session', JSON.stringify(account)]]);
+  await storeValues(page, [['session', JSON.stringify(account)]]);
   await page.reload();
 
   const stranger = await createAccount();

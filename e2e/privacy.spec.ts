@@ -12,7 +12,7 @@ import {
 } from './support/actions';
 import {longPress, mapDrawn} from './support/map';
 import {attach, fixture, storedFiles} from './support/media';
-import {storedValues} from './support/storage';
+import {storedValues, storeValues} from './support/storage';
 import {expect, test} from './support/test';
 import {chooseFile} from './support/transfer';
 
@@ -85,7 +85,7 @@ test('after sign-out, a marker in an entry, a draft, a group, a photo, an import
   const draft = await writeMarkedEntry(page);
   await importAndExport(page);
   // As a kill would have left it.
-  await storedValues(page, draft);
+  await storeValues(page, draft);
   for (const place of ['entry', 'draft', 'group', 'import'])
     expect(await everything()).toContain(`${MARKER} ${place}`);
   expect(await storedFiles(page)).toContainEqual(

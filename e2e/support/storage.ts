@@ -29,11 +29,15 @@ export const storedValues = async (page: Page) =>
 
 const PAIRS_PER_MESSAGE = 100;
 
-/** For the app to find at its next launch. */
-export async function storeValues(page: Page, values: Map<string, string>) {
-  await page.route('**/blank', route => route.fulfill({body: ''}), {times: 1});
-  await page.goto('/blank');
+export async function storeValues(page: Page, values: Iterable<Pair>) {
   const pairs = [...values];
   while (pairs.length)
     await page.evaluate(inDatabase, pairs.splice(0, PAIRS_PER_MESSAGE));
+}
+
+/** Closes the app, and stores values for it to find at its next launch. */
+export async function storeForLaunch(page: Page, values: Iterable<Pair>) {
+  await page.route('**/blank', route => route.fulfill({body: ''}), {times: 1});
+  await page.goto('/blank');
+  await storeValues(page, values);
 }

@@ -5,7 +5,7 @@ import {aDiary} from '@/__tests__/support/entries';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 
 import {signIn, signInAs} from './actions';
-import {storeValues} from './storage';
+import {storeForLaunch} from './storage';
 
 /** Saves the records through the app's own store, as if written on this device. */
 async function seed(page, uid, records) {
@@ -17,7 +17,7 @@ async function seed(page, uid, records) {
       list.map(record => ({...record, userId: uid})),
     );
 
-  await storeValues(page, storage.values);
+  await storeForLaunch(page, storage.values);
 }
 
 export const test = base.extend({

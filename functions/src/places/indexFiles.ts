@@ -33,7 +33,7 @@ const FIELDS = [
 export const encodeSite = (site: Site) =>
   JSON.stringify(FIELDS.map(field => site[field]));
 
-export function decodeSite(text: string) {
+function decodeSite(text: string) {
   const values = JSON.parse(text);
   const site: Record<string, unknown> = {};
   FIELDS.forEach((field, index) => (site[field] = values[index]));
