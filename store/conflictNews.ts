@@ -30,7 +30,7 @@ export const conflictNews = ({entry: {id}}: Version) => ({
     onPress() {
       dismissConflicts(id);
       if (selectEntry(id)(useDiaryStore.getState())) showEntry(id);
-      else router.push('/recently-deleted');
+      else router.push('/settings/recently-deleted');
     },
   },
 });

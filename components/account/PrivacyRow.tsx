@@ -7,7 +7,7 @@ export default function PrivacyRow() {
     <Row
       icon="lock-outline"
       label="Privacy and lock"
-      onPress={() => router.navigate('/privacy')}
+      onPress={() => router.navigate('/settings/privacy')}
     />
   );
 }

@@ -12,13 +12,13 @@ export default function AccountSection() {
       <Row
         icon="logout"
         label="Sign out"
-        onPress={() => router.navigate('/sign-out')}
+        onPress={() => router.navigate('/settings/sign-out')}
       />
       <Row
         danger
         icon="account-remove-outline"
         label="Delete account"
-        onPress={() => router.navigate('/delete-account')}
+        onPress={() => router.navigate('/settings/delete-account')}
       />
     </Section>
   );

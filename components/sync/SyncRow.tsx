@@ -21,7 +21,7 @@ export default function SyncRow() {
         describeSync(sync),
         files > 0 && `${formats.count(files, 'file')} to upload`,
       )}
-      onPress={() => router.push('/sync')}
+      onPress={() => router.push('/settings/sync')}
     />
   );
 }

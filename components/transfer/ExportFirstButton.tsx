@@ -8,7 +8,7 @@ export default function ExportFirstButton() {
       look="plain"
       icon="export-variant"
       label="Export my diary first"
-      onPress={() => router.navigate('/export')}
+      onPress={() => router.navigate('/settings/export')}
     />
   );
 }

@@ -8,7 +8,7 @@ export default function ExportResultsButton() {
       icon="export-variant"
       label="Export these results"
       onPress={() =>
-        router.navigate({pathname: '/export', params: {of: 'search'}})
+        router.navigate({pathname: '/settings/export', params: {of: 'search'}})
       }
     />
   );

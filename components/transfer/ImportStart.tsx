@@ -57,7 +57,9 @@ export default function ImportStart({
             icon={icon}
             label={offer}
             detail={contents}
-            onPress={() => router.navigate({pathname: '/export', params: {as}})}
+            onPress={() =>
+              router.navigate({pathname: '/settings/export', params: {as}})
+            }
           />
         ))}
       </Section>

@@ -16,7 +16,7 @@ export default function TransferRow() {
       icon="swap-vertical"
       label="Import and export"
       value={value}
-      onPress={() => router.navigate('/transfer')}
+      onPress={() => router.navigate('/settings/transfer')}
     />
   );
 }

@@ -7,7 +7,7 @@ export default function RecentlyDeletedRow() {
     <Row
       icon="trash-can-outline"
       label="Recently deleted"
-      onPress={() => router.push('/recently-deleted')}
+      onPress={() => router.push('/settings/recently-deleted')}
     />
   );
 }

@@ -168,7 +168,7 @@ describe('with three pending entries and a session that has become invalid', () 
     expect(screen.queryByText(WORDS, {hidden: true})).toBeNull();
     expect(world.strangersServer.text()).toBe('');
 
-    await run(() => router.navigate('/sign-out'));
+    await run(() => router.navigate('/settings/sign-out'));
     await press('Sign out');
     world.chosen = ACCOUNT;
     await press('Continue with Google');
@@ -180,7 +180,7 @@ describe('with three pending entries and a session that has become invalid', () 
 describe('deleting the account', () => {
   test('needs the word DELETE', async () => {
     const world = createWorld();
-    await world.launch({url: '/delete-account'});
+    await world.launch({url: '/settings/delete-account'});
     fireEvent.changeText(screen.getByLabelText('Type DELETE'), 'delet');
     await press('Delete my account');
     expect(world.deletion).toBe('none');

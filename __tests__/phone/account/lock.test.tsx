@@ -57,7 +57,7 @@ async function appBecomes(...states) {
 const launchLocked = (options = {}) =>
   renderApp({
     deviceLock,
-    url: '/privacy',
+    url: '/settings/privacy',
     storage: createMemoryStorage(new Map([[accountKey(UID, 'lock'), 'true']])),
     ...options,
   });
@@ -84,7 +84,10 @@ async function flipSwitch(value, answer) {
 }
 
 test('the lock is off until the owner turns it on, and then holds at launch', async () => {
-  const {storage, unmount} = await renderApp({deviceLock, url: '/privacy'});
+  const {storage, unmount} = await renderApp({
+    deviceLock,
+    url: '/settings/privacy',
+  });
   await appBecomes('background', 'active');
   expect(authenticateAsync).not.toHaveBeenCalled();
   expect(hide).not.toHaveBeenCalled();

@@ -86,7 +86,7 @@ test('a deleted entry comes back with its media', async () => {
   const {id} = await savePhoto();
   await act(() => diary().deleteEntry(id));
   await settle(SYNCED_MS);
-  act(() => router.push('/recently-deleted'));
+  act(() => router.push('/settings/recently-deleted'));
   await settle();
   await press('Restore');
   act(() => showEntry(id));
@@ -153,7 +153,7 @@ test('with Wi-Fi only, media waits on mobile data and the Sync screen says so', 
   act(() => usePresenceStore.setState({online: true, cellular: true}));
   await chooseFromLibrary(anAsset());
   await press('Save');
-  act(() => router.push('/sync'));
+  act(() => router.push('/settings/sync'));
   await settle(SYNCED_MS);
   expect(screen.getByText('1 file to upload')).toBeOnTheScreen();
   expect(screen.getByText('Waiting for Wi-Fi.')).toBeOnTheScreen();

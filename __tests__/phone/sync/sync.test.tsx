@@ -28,7 +28,7 @@ async function launch({fails = _request => false, ...options} = {}) {
       return send();
     });
   AppState.addEventListener.mockClear();
-  const app = await renderApp({url: '/sync', syncServer, ...options});
+  const app = await renderApp({url: '/settings/sync', syncServer, ...options});
   return Object.assign(link, {app});
 }
 

@@ -45,7 +45,7 @@ const leftovers = ({files}) =>
 const entryCount = () => useDiaryStore.getState().entries.length;
 
 test('an import shows a preview and a receipt, keeps no copy, and can be undone after a relaunch', async () => {
-  const app = await renderApp({documents, url: '/transfer'});
+  const app = await renderApp({documents, url: '/settings/transfer'});
   const write = jest.spyOn(app.files, 'write');
   await choose(app, JOURNAL);
   await screen.findByText('2 entries · 2019');
@@ -63,7 +63,7 @@ test('an import shows a preview and a receipt, keeps no copy, and can be undone 
   );
 
   app.unmount();
-  await renderApp({documents, url: '/transfer', storage: app.storage});
+  await renderApp({documents, url: '/settings/transfer', storage: app.storage});
   await press('Undo the import of export.zip');
   await press('Undo import');
   await screen.findByText('2 entries removed.');
@@ -71,7 +71,7 @@ test('an import shows a preview and a receipt, keeps no copy, and can be undone 
 });
 
 test('a cut-off file and a cancelled preview change nothing and leave no copy', async () => {
-  const app = await renderApp({documents, url: '/transfer'});
+  const app = await renderApp({documents, url: '/settings/transfer'});
   await choose(app, JOURNAL.subarray(0, 200));
   await screen.findByText(/Nothing was imported. The ZIP is cut off/);
 
@@ -84,7 +84,7 @@ test('a cut-off file and a cancelled preview change nothing and leave no copy', 
 test('an archive goes to the share sheet, and is removed when the screen is left', async () => {
   const app = await renderApp({
     documents,
-    url: '/transfer',
+    url: '/settings/transfer',
     entries: [anEntry()],
   });
   await press(/Export an archive/);
@@ -108,7 +108,7 @@ test('an archive goes to the share sheet, and is removed when the screen is left
 test('a book of the latest year is printed on A5, and a failure is shown', async () => {
   const app = await renderApp({
     documents,
-    url: '/export?as=pdf',
+    url: '/settings/export?as=pdf',
     entries: [
       anEntry({body: 'This year'}),
       anEntry({body: 'Long ago', at: '2001-01-01T10:00:00Z'}),
@@ -139,11 +139,11 @@ test('a book of the latest year is printed on A5, and a failure is shown', async
 test.each([
   [
     'a chosen file',
-    '/transfer',
+    '/settings/transfer',
     app => choose(app, journalOf([aDayOneEntry({text: 'MARKER'})])),
   ],
-  ['an archive', '/export', () => press('Make the archive')],
-  ['a book', '/export?as=pdf', () => press('Make the book')],
+  ['an archive', '/settings/export', () => press('Make the archive')],
+  ['a book', '/settings/export?as=pdf', () => press('Make the book')],
 ])(
   'signing out removes %s whose screen is still open',
   async (_, url, make) => {
