@@ -109,7 +109,7 @@ function nameLayers(scheme: Scheme): LayerSpecification[] {
 
 export const SQUARE_IMAGE = {
   uri: `data:image/svg+xml,${encodeURIComponent(
-    '<svg xmlns="http://www.w3.org/2000/svg" width="72" height="72"><path d="M0 36h72M36 0v72" stroke="#8A949E" stroke-width="2" opacity="0.22"/></svg>',
+    '<svg xmlns="http://www.w3.org/2000/svg" width="24" height="24"><path d="M0 12.5h24M12.5 0v24" stroke="#8A949E" opacity="0.16"/></svg>',
   )}`,
 };
 

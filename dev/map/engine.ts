@@ -10,7 +10,6 @@ import {
 
 import {MARKER_IMAGES} from '@/assets/map';
 import {ZOOM} from '@/domain/map/camera';
-import {MARKERS} from '@/services/map/markers';
 
 import {SQUARE_IMAGE} from './basemapStyle';
 import {packOf, type TileId} from './tileSets';
@@ -61,7 +60,7 @@ function createMap(interactive: boolean) {
   map.keyboard.disableRotation();
   map.on('styleimagemissing', ({id}) => {
     const image = images.get(id);
-    if (image) map.addImage(id, image, {pixelRatio: MARKERS.density});
+    if (image) map.addImage(id, image);
   });
   // As an error, a tile that fails offline would cover the app with LogBox.
   map.on('error', ({error}) => console.warn(error));

@@ -8,7 +8,12 @@ import {MARKERS, tintOf} from './markers';
 
 const IS_CLUSTER: Expression = ['has', 'point_count'];
 const COUNT: Expression = ['get', 'point_count'];
-const ALWAYS_SHOWN = {'icon-allow-overlap': true};
+
+// The layer shrinks the image, since an iOS release ignores an image's own scale.
+const marker = (size = 1) => ({
+  'icon-allow-overlap': true,
+  'icon-size': size / MARKERS.density,
+});
 
 const tints = (scheme: Scheme) => TINTS.map(mood => tintOf(mood, scheme));
 
@@ -44,9 +49,8 @@ export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
     type: 'symbol',
     filter: ['has', 'tint'],
     layout: {
-      ...ALWAYS_SHOWN,
+      ...marker(size),
       'icon-image': byTint(tints(scheme).map(({name}) => `pin-${name}`)),
-      'icon-size': size,
     },
   },
   {
@@ -54,10 +58,9 @@ export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
     type: 'symbol',
     filter: ['has', 'kind'],
     layout: {
-      ...ALWAYS_SHOWN,
+      ...marker(size),
       'icon-image': ['concat', 'kind-', ['get', 'kind']],
-      'icon-offset': [15, 13],
-      'icon-size': size,
+      'icon-offset': [15 * MARKERS.density, 13 * MARKERS.density],
     },
   },
 ];
@@ -71,7 +74,7 @@ function ringStep(step: number, scheme: Scheme): MapLayer {
     type: 'symbol',
     filter: IS_CLUSTER,
     layout: {
-      ...ALWAYS_SHOWN,
+      ...marker(),
       'icon-ignore-placement': step > 0,
       'icon-rotate': (360 * step) / MARKERS.ringSteps,
       'icon-image': firstOf(

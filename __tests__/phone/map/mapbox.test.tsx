@@ -103,7 +103,22 @@ test('the shared sources and layers reach the native views, in order', () => {
   );
   const {reactStyle} = native('RNMBXSymbolLayer', 'cluster-ring-6');
   expect(reactStyle.iconRotate.stylevalue.value).toBe(90);
-  expect(native('RNMBXImages').images['pin-calm'].scale).toBe(3);
+});
+
+test('a layer shrinks its images, whose own scale an iOS release would ignore', () => {
+  showMap();
+  expect(native('RNMBXImages').images['pin-calm'].scale).toBeUndefined();
+  for (const id of ['entries-pin', 'entries-kind', 'cluster-ring-6']) {
+    const {iconSize} = native('RNMBXSymbolLayer', id).reactStyle;
+    expect(iconSize.stylevalue.value).toBe(1 / 3);
+  }
+});
+
+test('routes have a place below the pins to return to when their source is made anew', () => {
+  showMap();
+  const floor = native('RNMBXBackgroundLayer');
+  expect(floor.reactStyle.visibility.stylevalue.value).toBe('none');
+  expect(native('RNMBXLineLayer', 'routes-casing').aboveLayerID).toBe(floor.id);
 });
 
 test('a long press in another copy of the world gives a longitude in range', () => {

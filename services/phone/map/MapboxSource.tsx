@@ -28,7 +28,7 @@ const styleOf = ({layout, paint}: MapLayer) =>
 
 type Props = MapSource & {
   /** The top layer of the source below, so that a new source keeps its place. */
-  above?: string;
+  above: string;
   onTap?(tap: SourceTap): void;
 };
 

@@ -1,20 +1,22 @@
-import {Camera, Images, LocationPuck, MapView} from '@rnmapbox/maps';
+import {
+  BackgroundLayer,
+  Camera,
+  Images,
+  LocationPuck,
+  MapView,
+} from '@rnmapbox/maps';
 import {useEffect, useRef, useState} from 'react';
 
 import {MARKER_IMAGES} from '@/assets/map';
 import {PALETTES} from '@/constants/theme';
 import {pointAt, ZOOM, type Region} from '@/domain/map/camera';
 import type {MapViewProps} from '@/services/map/mapView';
-import {MARKERS} from '@/services/map/markers';
 
 import MapboxSource from './MapboxSource';
 
-const IMAGES = Object.fromEntries(
-  Object.entries(MARKER_IMAGES).map(([name, image]) => [
-    name,
-    {image, scale: MARKERS.density},
-  ]),
-);
+/** The lowest source stands on this, or once made anew it would cover the pins. */
+const FLOOR = {id: 'floor', style: {visibility: 'none'}} as const;
+
 const LOGO = {bottom: 4, left: 8};
 const CREDITS = {bottom: 4, left: 96};
 
@@ -84,12 +86,13 @@ export default function MapboxView({
       }
     >
       <MapboxCamera region={region} moveMs={moveMs} />
-      <Images images={IMAGES} />
+      <Images images={MARKER_IMAGES} />
+      <BackgroundLayer {...FLOOR} />
       {sources.map((source, index) => (
         <MapboxSource
           key={source.id}
           {...source}
-          above={sources[index - 1]?.layers.at(-1)?.id}
+          above={sources[index - 1]?.layers.at(-1)?.id ?? FLOOR.id}
           onTap={onSourceTap}
         />
       ))}
