@@ -1,14 +1,17 @@
+import {applicationId} from 'expo-application';
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {Image} from 'expo-image';
 
 import {isFilePath, type FileRef, type Files} from '@/services/files/files';
 
-/** Where Expo's modules leave their results, on both platforms. */
+/** Where Expo's modules leave their results. */
 const LIBRARY_FOLDERS = [
   'ImagePicker',
   'ImageManipulator',
   'DocumentPicker',
   'Print',
+  // Here iOS keeps requests with their answers, and fetch cannot tell it not to.
+  applicationId,
 ];
 
 function uriOf(file: FileRef) {

@@ -17,6 +17,8 @@ jest.mock('expo-image-manipulator', () =>
   require('../../support/fakeManipulator'),
 );
 
+jest.mock('expo-application', () => ({applicationId: 'app.inkmile.diary'}));
+
 const SIGNED = 'https://media.invalid/signed';
 const store = createSignedMediaStore(async () => SIGNED, files);
 
@@ -86,7 +88,9 @@ test("signing out clears the pickers' copies and the image caches", async () => 
   const memory = jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
   const disk = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
   await write('cache/ImagePicker/left.jpg', 'pixels');
+  await write('cache/app.inkmile.diary/Cache.db', 'words');
   await files.clearLibraryCaches();
+  expect(await files.size('cache/app.inkmile.diary/Cache.db')).toBeNull();
   expect(await files.size('cache/ImagePicker/left.jpg')).toBeNull();
   expect([memory.mock.calls, disk.mock.calls]).toEqual([[[]], [[]]]);
 });
