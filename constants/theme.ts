@@ -4,10 +4,11 @@ const light = {
   field: '#F3F5F6',
   wash: '#E7F0F2',
   rail: '#CFE0E4',
+  thumb: '#FFFFFF',
   accent: '#17708A',
   ink: '#18202A',
   soft: '#55616E',
-  hairline: '#E1E6EA',
+  divider: '#E1E6EA',
   action: '#18202A',
   onAction: '#FFFFFF',
   alert: '#BE3229',
@@ -25,10 +26,11 @@ export const PALETTES: Record<Scheme, Palette> = {
     field: '#171C1F',
     wash: '#101A1D',
     rail: '#2C4045',
+    thumb: '#456068',
     accent: '#74C3DB',
     ink: '#F4F7F8',
     soft: '#A2B0BA',
-    hairline: '#2A3338',
+    divider: '#2A3338',
     action: '#74C3DB',
     onAction: '#06222B',
     alert: '#FF8A80',
@@ -37,6 +39,9 @@ export const PALETTES: Record<Scheme, Palette> = {
 
 /** Mood and group colours are the same in both themes, so their ink is too. */
 export const INK_ON_COLOR = light.ink;
+
+/** As far as text in a bar, a grid or a display title follows the device's size. */
+export const BAR_TEXT_SCALE = 1.4;
 
 export const SHADOWS = {
   card: {boxShadow: '0 1px 4px rgba(0, 0, 0, 0.06)'},

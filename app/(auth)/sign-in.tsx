@@ -27,7 +27,6 @@ export default function SignInRoute() {
           icon="google"
           busy={busy}
           onPress={start}
-          className="py-3.5"
         />
         <Text className="text-center text-caption text-soft">
           Your diary is never shared with other people. Inkmile keeps your email

@@ -1,9 +1,8 @@
 import {Text, View} from 'react-native';
 
-import Card from '@/components/common/Card';
 import EmptyState from '@/components/common/EmptyState';
-import Icon from '@/components/common/Icon';
 import Loading from '@/components/common/Loading';
+import Panel from '@/components/common/Panel';
 import {useSyncStore} from '@/store/syncStore';
 
 /** Whether signing out would lose anything. */
@@ -20,13 +19,12 @@ export default function BackupVerdict({onlyHere}: {onlyHere?: string[]}) {
       />
     );
   return (
-    <Card role="alert" className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
-        <Icon name="cloud-alert-outline" size={26} tone="alert" />
-        <Text role="heading" className="flex-1 text-body font-bold text-ink">
-          Only on this device
-        </Text>
-      </View>
+    <Panel
+      icon="cloud-alert-outline"
+      tone="alert"
+      title="Only on this device"
+      detail="If you sign out now, what is listed here is lost for good."
+    >
       <View className="gap-1 rounded-xl bg-field px-4 py-3">
         {onlyHere.map(phrase => (
           <Text key={phrase} className="text-body font-semibold text-ink">
@@ -34,10 +32,7 @@ export default function BackupVerdict({onlyHere}: {onlyHere?: string[]}) {
           </Text>
         ))}
       </View>
-      <Text className="text-label text-soft">
-        {failure && `${failure} `}If you sign out now, what is listed here is
-        lost for good.
-      </Text>
-    </Card>
+      {failure && <Text className="text-label text-ink">{failure}</Text>}
+    </Panel>
   );
 }

@@ -3,6 +3,7 @@ import {Text, View} from 'react-native';
 import Section from '@/components/common/Section';
 import Tap from '@/components/common/Tap';
 import MoodBadge from '@/components/entry/MoodBadge';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import {MONTHS, type Period} from '@/domain/atlas/period';
 import {Tally} from '@/domain/atlas/tally';
@@ -44,12 +45,12 @@ export default function MonthChart({
                 {tally.entries ? (
                   <MoodBar upright tally={tally} most={most} />
                 ) : (
-                  <View className="h-0.5 w-6 rounded-full bg-hairline" />
+                  <View className="h-0.5 w-6 rounded-full bg-divider" />
                 )}
               </View>
               <Text
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
                 className="text-caption text-soft"
               >
                 {formats.month(dayIn(month))}

@@ -35,7 +35,7 @@ export default function Overview({period, page, cities}: Props) {
         </Text>
       )}
       <DottedWorld cities={cities} />
-      <View className="mx-2 flex-row flex-wrap border-t border-hairline">
+      <View className="mx-2 flex-row flex-wrap border-t border-divider">
         {LINKS.map(({figure, ...selection}) => (
           <Tap
             key={figure}

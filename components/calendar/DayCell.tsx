@@ -3,6 +3,7 @@ import {Text, View} from 'react-native';
 import Tap from '@/components/common/Tap';
 import {dotted} from '@/components/entry/describeEntry';
 import {MOOD_LOOKS} from '@/constants/looks';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {dayOfMonth} from '@/domain/calendar';
 import type {Timeline} from '@/domain/timeline';
 import {usePalette} from '@/hooks/useTheme';
@@ -53,7 +54,7 @@ export default function DayCell({
         className={`h-9 w-9 items-center justify-center overflow-hidden rounded-full ${selected ? 'bg-action' : isToday ? 'bg-wash' : ''}`}
       >
         <Text
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className={`text-base ${selected ? 'font-bold text-onAction' : resting}`}
         >
           {dayOfMonth(date)}

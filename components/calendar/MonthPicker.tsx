@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import ChipSet from '@/components/common/ChipSet';
 import Icon from '@/components/common/Icon';
-import SectionLabel from '@/components/common/SectionLabel';
 import Sheet from '@/components/common/Sheet';
 import Tap from '@/components/common/Tap';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {firstOfMonth, yearOf} from '@/domain/calendar';
 import type {CalendarState} from '@/hooks/useCalendar';
 import {formats} from '@/services/formats';
@@ -36,8 +36,8 @@ export default function MonthPicker({calendar}: {calendar: CalendarState}) {
         onPress={() => setOpen(true)}
       >
         <Text
-          aria-live="polite"
-          maxFontSizeMultiplier={1.4}
+          accessibilityLiveRegion="polite"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="shrink text-heading font-bold tracking-tight text-ink"
         >
           {name}
@@ -46,32 +46,28 @@ export default function MonthPicker({calendar}: {calendar: CalendarState}) {
       </Tap>
       {open && (
         <Sheet title="Go to" onClose={() => setOpen(false)}>
-          <View className="gap-1">
-            <SectionLabel>Year</SectionLabel>
-            <ChipSet
-              label="Year"
-              looks={chipsFrom(
-                lastYear + month.slice(4),
-                lastYear - firstYear + 1,
-                -12,
-                date => String(yearOf(date)),
-              )}
-              selected={[month]}
-              onToggle={showMonth}
-            />
-          </View>
-          <View className="gap-1">
-            <SectionLabel>Month</SectionLabel>
-            <ChipSet
-              label="Month"
-              looks={chipsFrom(`${yearOf(month)}-01-01`, 12, 1, formats.month)}
-              selected={[month]}
-              onToggle={chosen => {
-                showMonth(chosen);
-                setOpen(false);
-              }}
-            />
-          </View>
+          <ChipSet
+            headed
+            label="Year"
+            looks={chipsFrom(
+              lastYear + month.slice(4),
+              lastYear - firstYear + 1,
+              -12,
+              date => String(yearOf(date)),
+            )}
+            selected={[month]}
+            onToggle={showMonth}
+          />
+          <ChipSet
+            headed
+            label="Month"
+            looks={chipsFrom(`${yearOf(month)}-01-01`, 12, 1, formats.month)}
+            selected={[month]}
+            onToggle={chosen => {
+              showMonth(chosen);
+              setOpen(false);
+            }}
+          />
         </Sheet>
       )}
     </>

@@ -1,5 +1,6 @@
 import {Text, View} from 'react-native';
 
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {weekOf} from '@/domain/calendar';
 import {firstWeekday} from '@/services/firstWeekday';
 import {formats} from '@/services/formats';
@@ -13,7 +14,7 @@ export default function WeekdayLetters() {
       {ANY_WEEK.map(date => (
         <Text
           key={date}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="flex-1 text-center text-caption text-soft"
         >
           {formats.weekdayLetter(date)}

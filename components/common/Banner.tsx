@@ -1,5 +1,7 @@
 import {Text, View} from 'react-native';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 import Button from './Button';
 import Card from './Card';
 import Icon, {type IconName} from './Icon';
@@ -20,10 +22,11 @@ export default function Banner({
   action,
   onDismiss,
 }: Props) {
+  useAnnouncement(alert ? message : null);
   return (
     <Card
       role={alert ? 'alert' : 'status'}
-      className={`min-h-12 flex-row items-center gap-3 border border-hairline pl-4 ${onDismiss ? 'pr-1' : 'pr-4'}`}
+      className={`min-h-12 flex-row items-center gap-3 border border-divider pl-4 ${onDismiss ? 'pr-1' : 'pr-4'}`}
     >
       <Icon
         name={icon ?? (alert ? 'alert-circle-outline' : 'information-outline')}

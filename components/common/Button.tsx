@@ -12,12 +12,12 @@ const LOOKS = {
     tone: 'onAction',
   },
   plain: {
-    box: 'border border-hairline bg-field px-5',
+    box: 'border border-rail bg-field px-5',
     text: 'font-semibold text-ink',
     tone: 'ink',
   },
   danger: {
-    box: 'border border-hairline bg-field px-5',
+    box: 'border border-rail bg-field px-5',
     text: 'font-semibold text-alert',
     tone: 'alert',
   },

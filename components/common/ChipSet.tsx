@@ -2,9 +2,12 @@ import {View} from 'react-native';
 
 import Chip from './Chip';
 import type {IconName} from './Icon';
+import SectionLabel from './SectionLabel';
 
 type Props<Value extends string> = {
   label: string;
+  /** Shows the label above the chips. */
+  headed?: boolean;
   looks: Record<Value, {label: string; icon?: IconName; color?: string}>;
   selected: readonly (Value | null)[];
   onToggle(value: Value): void;
@@ -12,6 +15,7 @@ type Props<Value extends string> = {
 
 export default function ChipSet<Value extends string>({
   label,
+  headed,
   looks,
   selected,
   onToggle,
@@ -22,6 +26,11 @@ export default function ChipSet<Value extends string>({
       aria-label={label}
       className="flex-row flex-wrap gap-x-1.5"
     >
+      {headed && (
+        <View className="w-full pb-1">
+          <SectionLabel>{label}</SectionLabel>
+        </View>
+      )}
       {(Object.keys(looks) as Value[]).map(value => (
         <Chip
           key={value}

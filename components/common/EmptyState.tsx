@@ -1,7 +1,8 @@
 import {Text, View} from 'react-native';
 
 import Button from './Button';
-import Icon, {type IconName} from './Icon';
+import Emblem from './Emblem';
+import type {IconName} from './Icon';
 
 type Props = {
   icon: IconName;
@@ -12,10 +13,8 @@ type Props = {
 
 export default function EmptyState({icon, title, hint, action}: Props) {
   return (
-    <View className="grow items-center justify-center gap-3 px-8 py-12">
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-rail">
-        <Icon name={icon} size={30} tone="accent" />
-      </View>
+    <View className="grow items-center justify-center gap-3 px-6 py-12">
+      <Emblem icon={icon} />
       <Text className="text-center text-body font-semibold text-ink">
         {title}
       </Text>

@@ -1,4 +1,4 @@
-import {SHADOWS, type Tone} from '@/constants/theme';
+import type {Tone} from '@/constants/theme';
 
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';
@@ -8,8 +8,6 @@ type Props = {
   label: string;
   onPress(): void;
   tone?: Tone;
-  /** On a raised disc, for use over a map. */
-  floating?: boolean;
   disabled?: boolean;
 };
 
@@ -18,7 +16,6 @@ export default function IconButton({
   label,
   onPress,
   tone,
-  floating,
   disabled,
 }: Props) {
   return (
@@ -26,8 +23,7 @@ export default function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      className={`items-center justify-center rounded-full ${floating ? 'h-12 w-12 bg-raised' : ''}`}
-      style={floating ? SHADOWS.floating : undefined}
+      className="items-center justify-center"
     >
       <Icon name={icon} size={24} tone={tone} />
     </Tap>

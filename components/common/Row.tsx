@@ -4,7 +4,7 @@ import {Text, View} from 'react-native';
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';
 
-type RowProps = {
+export type RowProps = {
   label: string;
   icon?: IconName;
   /** In the icon's place. */
@@ -29,11 +29,13 @@ export default function Row({
   onPress,
   children,
 }: RowProps) {
-  const className = 'min-h-[52px] flex-row items-center gap-3';
+  // A control too wide to share the line, as with large text, goes below.
+  const className =
+    'min-h-[52px] flex-row flex-wrap content-center items-center justify-end gap-x-3';
   const content = (
     <>
       {icon ? <Icon name={icon} tone={danger ? 'alert' : 'ink'} /> : leading}
-      <View className="flex-1 py-2.5">
+      <View className="min-w-[22%] flex-1 py-2.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text
             className={`shrink text-base ${danger ? 'text-alert' : 'text-ink'}`}

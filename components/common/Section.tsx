@@ -14,7 +14,7 @@ export default function Section({label, note, children}: Props) {
       <Card className="px-4">
         {Children.toArray(children).map((row, index) => (
           <Fragment key={(row as {key: string}).key}>
-            {index > 0 && <View className="h-px bg-hairline" />}
+            {index > 0 && <View className="h-px bg-divider" />}
             {row}
           </Fragment>
         ))}

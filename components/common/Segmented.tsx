@@ -1,5 +1,6 @@
 import {Text, View} from 'react-native';
 
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {haptics} from '@/services/haptics';
 
 import Tap from './Tap';
@@ -11,6 +12,8 @@ type Props<Value extends string> = {
   onChange(value: Value): void;
   /** Darkens the track, which would vanish on the wash. */
   onWash?: boolean;
+  /** Only as wide as its words. On a phone, parts that grow take the whole row. */
+  compact?: boolean;
 };
 
 export default function Segmented<Value extends string>({
@@ -19,6 +22,7 @@ export default function Segmented<Value extends string>({
   value,
   onChange,
   onWash,
+  compact,
 }: Props<Value>) {
   return (
     <View
@@ -31,16 +35,17 @@ export default function Segmented<Value extends string>({
           key={option}
           role="radio"
           aria-checked={option === value}
-          className="grow p-1"
+          className={`p-1 ${compact ? '' : 'grow'}`}
           onPress={() => {
             haptics.select();
             onChange(option);
           }}
         >
           <View
-            className={`grow items-center justify-center rounded-lg border px-3 ${option === value ? 'border-hairline bg-raised' : 'border-transparent'}`}
+            className={`grow items-center justify-center rounded-lg border px-3 ${option === value ? 'border-divider bg-thumb' : 'border-transparent'}`}
           >
             <Text
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               className={`text-label font-medium ${option === value ? 'text-ink' : 'text-soft'}`}
             >
               {looks[option].label}

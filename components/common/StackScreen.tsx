@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Text, View} from 'react-native';
 
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {goBack} from '@/services/navigation';
 
 import IconButton from './IconButton';
@@ -24,6 +25,7 @@ export default function StackScreen({title, actions, paper, children}: Props) {
         <Text
           role="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="flex-1 text-body font-bold text-ink"
         >
           {title}

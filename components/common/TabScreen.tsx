@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {Text, View} from 'react-native';
 
+import {BAR_TEXT_SCALE} from '@/constants/theme';
+
 import SafeArea from './SafeArea';
 
 type Props = {
@@ -19,7 +21,7 @@ export default function TabScreen({title, actions, controls, children}: Props) {
       <View className="min-h-16 flex-row items-center pl-4 pr-2 pt-2">
         <Text
           role="heading"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="flex-1 text-title font-bold tracking-tight text-ink"
         >
           {title}

@@ -1,23 +1,26 @@
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {goBack} from '@/services/navigation';
 
 type Props = {isNew: boolean; saving: boolean; onSave(): void};
 
 export default function EditorHeader({isNew, saving, onSave}: Props) {
   return (
-    <View className="flex-row items-center justify-between gap-2 px-4 pt-2">
-      <Button
-        look="quiet"
-        label="Cancel"
-        onPress={goBack}
-        disabled={saving}
-        className="pr-8"
-      />
+    <View className="flex-row items-center justify-between gap-2 px-4 py-1.5">
+      <View className="min-w-20 items-start">
+        <Button
+          look="quiet"
+          label="Cancel"
+          onPress={goBack}
+          disabled={saving}
+        />
+      </View>
       <Text
         role="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className="shrink text-body font-bold text-ink"
       >
         {isNew ? 'New entry' : 'Edit entry'}

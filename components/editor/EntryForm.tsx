@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import FieldError from '@/components/common/FieldError';
 import GroupField from '@/components/groups/GroupField';
@@ -14,9 +14,19 @@ import FeelingField from './FeelingField';
 import WhenField from './WhenField';
 import WordsFields from './WordsFields';
 
-type Props = {draft: Draft; errors: DraftErrors; saving: boolean};
+type Props = {
+  draft: Draft;
+  errors: DraftErrors;
+  saving: boolean;
+  onWordsLayout: ViewProps['onLayout'];
+};
 
-export default function EntryForm({draft, errors, saving}: Props) {
+export default function EntryForm({
+  draft,
+  errors,
+  saving,
+  onWordsLayout,
+}: Props) {
   const {entry} = draft;
   const {id} = entry;
   return (
@@ -34,7 +44,9 @@ export default function EntryForm({draft, errors, saving}: Props) {
       <FieldError message={errors.placeName} />
       <KindFields draft={draft} />
       <FieldError message={errors.when} />
-      <WordsFields entry={entry} errors={errors} readOnly={saving} />
+      <View onLayout={onWordsLayout}>
+        <WordsFields entry={entry} errors={errors} readOnly={saving} />
+      </View>
       <FeelingField id={id} field="mood" value={entry.mood} />
       <FeelingField id={id} field="weather" value={entry.weather} />
       <GroupField id={id} groupId={entry.groupId} />

@@ -1,8 +1,6 @@
 import {memo} from 'react';
-import {View} from 'react-native';
 
 import ChipSet from '@/components/common/ChipSet';
-import SectionLabel from '@/components/common/SectionLabel';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {changeEntry} from '@/store/draftStore';
 
@@ -17,16 +15,14 @@ type Props = {id: string; field: keyof typeof FIELDS; value: string | null};
 export default memo(function FeelingField({id, field, value}: Props) {
   const {label, looks} = FIELDS[field];
   return (
-    <View className="gap-1">
-      <SectionLabel>{label}</SectionLabel>
-      <ChipSet<string>
-        label={label}
-        looks={looks}
-        selected={[value]}
-        onToggle={chosen =>
-          changeEntry(id, {[field]: chosen === value ? null : chosen})
-        }
-      />
-    </View>
+    <ChipSet<string>
+      headed
+      label={label}
+      looks={looks}
+      selected={[value]}
+      onToggle={chosen =>
+        changeEntry(id, {[field]: chosen === value ? null : chosen})
+      }
+    />
   );
 });

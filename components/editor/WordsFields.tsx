@@ -1,4 +1,5 @@
-import {Text, View} from 'react-native';
+import {useRef} from 'react';
+import {Text, type TextInput} from 'react-native';
 
 import FieldError from '@/components/common/FieldError';
 import Input from '@/components/common/Input';
@@ -29,19 +30,29 @@ export default function WordsFields({
   errors,
   readOnly,
 }: Props) {
+  const bodyInput = useRef<TextInput>(null);
   return (
-    <View>
+    <>
+      {/* A long title wraps, but stays one paragraph. */}
       <Input
+        multiline
         label="Title"
         placeholder="Title (optional)"
         value={title ?? ''}
         readOnly={readOnly}
-        onChangeText={text => changeEntry(id, {title: text || null})}
-        className="p-0 text-[22px] font-bold"
+        scrollEnabled={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => bodyInput.current?.focus()}
+        onChangeText={text =>
+          changeEntry(id, {title: text.replace(/\n/g, ' ') || null})
+        }
+        className="px-0 py-2 text-[22px] font-bold"
       />
       <Counter length={title?.length ?? 0} limit={LIMITS.title} />
       <FieldError message={errors.title} />
       <Input
+        ref={bodyInput}
         multiline
         label="Body"
         placeholder="What happened here?"
@@ -50,10 +61,10 @@ export default function WordsFields({
         scrollEnabled={false}
         textAlignVertical="top"
         onChangeText={text => changeEntry(id, {body: text})}
-        className="min-h-24 px-0 py-1 text-body"
+        className={`px-0 py-1 text-body ${errors.body ? '' : 'min-h-24'}`}
       />
       <Counter length={body.length} limit={LIMITS.body} />
       <FieldError message={errors.body} />
-    </View>
+    </>
   );
 }

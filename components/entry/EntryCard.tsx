@@ -85,7 +85,7 @@ export default memo(function EntryCard({
                 {title ? present(place, 1) : null}
               </Text>
             ) : null}
-            <Text className="text-caption text-soft">
+            <Text className="shrink-0 text-caption text-soft">
               {kind || title ? `· ${time}` : time}
             </Text>
             {weather && (

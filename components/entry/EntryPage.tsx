@@ -2,6 +2,8 @@ import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import ScrollBody from '@/components/common/ScrollBody';
+import Tag from '@/components/common/Tag';
+import {groupLook} from '@/components/groups/groupLook';
 import HereBefore from '@/components/hereBefore/HereBefore';
 import MiniMap from '@/components/map/MiniMap';
 import EntryMedia from '@/components/media/EntryMedia';
@@ -15,7 +17,6 @@ import {formats} from '@/services/formats';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
 import {describeKind, dotted} from './describeEntry';
-import Fact from './Fact';
 
 const describeDate = (entry: Entry) =>
   entry.lastDate && entry.lastDate !== entry.localDate
@@ -44,18 +45,12 @@ export default function EntryPage({entry}: {entry: Entry}) {
       </View>
       {(mood || weather || group || kind !== 'moment') && (
         <View className="flex-row flex-wrap gap-2">
-          {mood && <Fact {...MOOD_LOOKS[mood]} />}
-          {weather && <Fact {...WEATHER_LOOKS[weather]} />}
+          {mood && <Tag {...MOOD_LOOKS[mood]} />}
+          {weather && <Tag {...WEATHER_LOOKS[weather]} />}
           {kind !== 'moment' && (
-            <Fact icon={KIND_LOOKS[kind].icon} label={describeKind(entry)} />
+            <Tag icon={KIND_LOOKS[kind].icon} label={describeKind(entry)} />
           )}
-          {group && (
-            <Fact
-              icon="folder-outline"
-              label={group.name}
-              color={group.color}
-            />
-          )}
+          {group && <Tag {...groupLook(group)} />}
         </View>
       )}
       {body ? (

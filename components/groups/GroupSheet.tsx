@@ -22,7 +22,7 @@ export default function GroupSheet({group, onClose}: Props) {
     <Sheet title={group ? 'Edit group' : 'New group'} onClose={onClose}>
       <GroupForm group={group} onSaved={onClose} />
       {group && (
-        <View className="mt-1 border-t border-hairline pt-1">
+        <View className="mt-1 border-t border-divider pt-1">
           <Row
             icon="swap-vertical"
             label={`Position ${position + 1} of ${groups.length}`}

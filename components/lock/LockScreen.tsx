@@ -1,7 +1,7 @@
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import Icon from '@/components/common/Icon';
+import Emblem from '@/components/common/Emblem';
 import SafeArea from '@/components/common/SafeArea';
 import ThemeScope from '@/components/common/ThemeScope';
 import Wordmark from '@/components/common/Wordmark';
@@ -14,16 +14,14 @@ export default function LockScreen() {
     <ThemeScope>
       <SafeArea top bottom className="flex-1 bg-paper">
         <View className="flex-1 items-center justify-end gap-3">
-          <View className="h-16 w-16 items-center justify-center rounded-full bg-rail">
-            <Icon name="lock-outline" size={30} tone="accent" />
-          </View>
+          <Emblem icon="lock-outline" />
           <Wordmark />
         </View>
         <View className="flex-1 justify-between px-4 pb-4 pt-1">
           {locked && (
             <>
               <Text
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 className="text-center text-body text-soft"
               >
                 {refused ? 'Still locked. Try again.' : 'Your diary is locked.'}
@@ -32,7 +30,6 @@ export default function LockScreen() {
                 label="Unlock"
                 icon="lock-open-variant-outline"
                 onPress={unlock}
-                className="py-3.5"
               />
             </>
           )}

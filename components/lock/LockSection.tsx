@@ -1,9 +1,8 @@
 import {useState} from 'react';
 
 import Banner from '@/components/common/Banner';
-import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
-import Toggle from '@/components/common/Toggle';
+import ToggleRow from '@/components/common/ToggleRow';
 import {setLockEnabled, useLockStore} from '@/store/lockStore';
 import {reportFailure} from '@/store/noticeStore';
 
@@ -19,9 +18,12 @@ export default function LockSection() {
   return (
     <>
       <Section note="Asks for this device's face, fingerprint or passcode each time you open Inkmile, and hides your diary in the app switcher.">
-        <Row icon="lock-outline" label="App lock">
-          <Toggle label="App lock" value={enabled} onChange={change} />
-        </Row>
+        <ToggleRow
+          icon="lock-outline"
+          label="App lock"
+          value={enabled}
+          onChange={change}
+        />
       </Section>
       {!possible && (
         <Banner

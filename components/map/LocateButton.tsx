@@ -6,7 +6,6 @@ export default function LocateButton() {
   const [busy, locate] = useBusy(showMyLocation);
   return (
     <IconButton
-      floating
       icon={busy ? 'crosshairs' : 'crosshairs-gps'}
       tone={busy ? 'accent' : 'ink'}
       label="My location"

@@ -1,10 +1,9 @@
 import {router} from 'expo-router';
-import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
 import RecordButton from '@/components/walks/RecordButton';
-import {SHADOWS} from '@/constants/theme';
 import type {Point} from '@/domain/records';
 import {useBusy} from '@/hooks/useBusy';
 import {hereOrMapCentre} from '@/store/mapStore';
@@ -17,15 +16,16 @@ export default function MapControls({onWrite}: {onWrite(at: Point): void}) {
   );
   return (
     <>
-      <IconButton
-        floating
-        icon="earth"
-        label="Atlas"
-        onPress={() => router.push('/atlas')}
-      />
-      <RecordButton />
-      <LocateButton />
-      <View className="rounded-full" style={SHADOWS.floating}>
+      <FloatingBar>
+        <IconButton
+          icon="earth"
+          label="Atlas"
+          onPress={() => router.push('/atlas')}
+        />
+        <RecordButton />
+        <LocateButton />
+      </FloatingBar>
+      <FloatingBar>
         <Button
           label="Write here"
           icon="pencil-outline"
@@ -33,7 +33,7 @@ export default function MapControls({onWrite}: {onWrite(at: Point): void}) {
           onPress={write}
           className="min-h-12"
         />
-      </View>
+      </FloatingBar>
     </>
   );
 }

@@ -5,19 +5,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useFocusEffect} from 'expo-router';
 import {useCallback, type ReactNode} from 'react';
-import {
-  BackHandler,
-  Platform,
-  Text,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {BackHandler, Platform, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 
-import IconButton from '@/components/common/IconButton';
+import SheetHeader from '@/components/common/SheetHeader';
 import Tap from '@/components/common/Tap';
 import EntryCard from '@/components/entry/EntryCard';
 import EntryList from '@/components/timeline/EntryList';
@@ -55,17 +49,10 @@ function ClusterList({entries, height}: {entries: Timeline; height: number}) {
   const {close} = useBottomSheet();
   return (
     <View style={{height}}>
-      <View className="flex-row items-center pl-4 pr-2">
-        <Text role="heading" className="flex-1 text-body font-bold text-ink">
-          {formats.entries(entries.length)} here
-        </Text>
-        <IconButton
-          icon="close"
-          label="Close"
-          tone="soft"
-          onPress={() => close()}
-        />
-      </View>
+      <SheetHeader
+        title={`${formats.entries(entries.length)} here`}
+        onClose={() => close()}
+      />
       <EntryList
         aboveBar
         entries={entries}

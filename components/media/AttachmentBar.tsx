@@ -44,7 +44,7 @@ export default memo(function AttachmentBar({id, attachments, saving}: Props) {
   return (
     <SafeArea
       bottom
-      className={`border-t border-hairline bg-paper ${saving ? 'pointer-events-none' : ''}`}
+      className={`border-t border-divider bg-paper ${saving ? 'pointer-events-none' : ''}`}
     >
       {(problems.length > 0 || offer) && (
         <ScrollView style={{maxHeight: height * 0.4}}>

@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {Text, View} from 'react-native';
 
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {useEntryMedia} from '@/hooks/useEntryMedia';
 
 import RetryBadge from './RetryBadge';
@@ -16,7 +17,7 @@ export default memo(function EntryThumbnail({entryId}: {entryId: string}) {
       {attachments.length > 1 && (
         <View className="absolute bottom-1 right-1 rounded-md bg-black/70 px-1">
           <Text
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             className="text-xs font-semibold text-white"
           >
             +{attachments.length - 1}

@@ -2,6 +2,7 @@ import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 
 import {OVER_MEDIA} from './looks';
 
@@ -25,7 +26,7 @@ export default function Pager({index, count, onChange}: Props) {
       <View className="absolute inset-1.5 rounded-full bg-black/70" />
       {step('Previous', 'left', index - 1)}
       <Text
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className="text-caption font-semibold text-white"
       >
         {index + 1} / {count}

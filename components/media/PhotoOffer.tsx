@@ -25,7 +25,7 @@ function Line({icon, fact, ...button}: LineProps) {
 export default function PhotoOffer({id, offer}: {id: string; offer: Offer}) {
   const {when, point} = offer;
   return (
-    <Card role="status" className="border border-hairline pb-1 pl-4 pr-1">
+    <Card role="status" className="border border-divider pb-1 pl-4 pr-1">
       <View className="flex-row items-center">
         <Text className="flex-1 text-caption font-semibold text-soft">
           From your photo

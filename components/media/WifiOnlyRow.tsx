@@ -1,9 +1,6 @@
-import Row from '@/components/common/Row';
-import Toggle from '@/components/common/Toggle';
+import ToggleRow from '@/components/common/ToggleRow';
 import {setWifiOnly, useUploadStore} from '@/store/media/uploadStore';
 import {reportFailure} from '@/store/noticeStore';
-
-const LABEL = 'Upload on Wi-Fi only';
 
 const change = (wifiOnly: boolean) =>
   setWifiOnly(wifiOnly).catch(reportFailure('The setting was not saved.'));
@@ -11,8 +8,11 @@ const change = (wifiOnly: boolean) =>
 export default function WifiOnlyRow() {
   const wifiOnly = useUploadStore(state => state.wifiOnly);
   return (
-    <Row icon="wifi" label={LABEL}>
-      <Toggle label={LABEL} value={wifiOnly} onChange={change} />
-    </Row>
+    <ToggleRow
+      icon="wifi"
+      label="Upload on Wi-Fi only"
+      value={wifiOnly}
+      onChange={change}
+    />
   );
 }

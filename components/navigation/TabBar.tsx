@@ -4,6 +4,7 @@ import {Text, View} from 'react-native';
 import Icon, {type IconName} from '@/components/common/Icon';
 import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 
 const TABS: {name: string; label: string; icon: IconName}[] = [
   {name: 'index', label: 'Map', icon: 'map-outline'},
@@ -17,7 +18,7 @@ export default function TabBar({state, navigation}: BottomTabBarProps) {
     <SafeArea
       bottom
       role="tablist"
-      className="flex-row border-t border-hairline bg-paper"
+      className="flex-row border-t border-divider bg-paper"
     >
       {TABS.map(({name, label, icon}) => {
         const selected = state.routes[state.index].name === name;
@@ -38,7 +39,7 @@ export default function TabBar({state, navigation}: BottomTabBarProps) {
             <Text
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               className={`text-xs ${selected ? 'font-bold text-ink' : 'text-soft'}`}
             >
               {label}

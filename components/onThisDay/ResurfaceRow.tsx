@@ -1,11 +1,8 @@
-import Row from '@/components/common/Row';
-import Toggle from '@/components/common/Toggle';
+import ToggleRow from '@/components/common/ToggleRow';
 import type {Entry} from '@/domain/records';
 import {useBusy} from '@/hooks/useBusy';
 import {currentDiary} from '@/store/diaryStore';
 import {reportFailure} from '@/store/noticeStore';
-
-const LABEL = "Don't resurface";
 
 export default function ResurfaceRow({entry}: {entry: Entry}) {
   const [, flip] = useBusy(() =>
@@ -16,12 +13,12 @@ export default function ResurfaceRow({entry}: {entry: Entry}) {
       .catch(reportFailure('The entry was not changed.')),
   );
   return (
-    <Row
+    <ToggleRow
       icon="eye-off-outline"
-      label={LABEL}
+      label="Don't resurface"
       detail="Keeps this entry out of On This Day"
-    >
-      <Toggle label={LABEL} value={!entry.resurface} onChange={flip} />
-    </Row>
+      value={!entry.resurface}
+      onChange={flip}
+    />
   );
 }

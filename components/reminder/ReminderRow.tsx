@@ -3,14 +3,13 @@ import {Text, View} from 'react-native';
 import Button from '@/components/common/Button';
 import DateTimeField from '@/components/common/DateTimeField';
 import Row from '@/components/common/Row';
-import Toggle from '@/components/common/Toggle';
+import ToggleRow from '@/components/common/ToggleRow';
 import {timeOf, wallOfTime} from '@/domain/timeOfDay';
 import {services} from '@/services/services';
 import {reportFailure} from '@/store/noticeStore';
 import {setPreferences, usePreferencesStore} from '@/store/preferencesStore';
 import {switchReminder, useReminderStore} from '@/store/reminderStore';
 
-const LABEL = 'On This Day reminder';
 const report = reportFailure('The reminder was not changed.');
 
 export default function ReminderRow() {
@@ -19,13 +18,12 @@ export default function ReminderRow() {
   const isOn = reminderEnabled && !refused;
   return (
     <View>
-      <Row icon="bell-outline" label={LABEL}>
-        <Toggle
-          label={LABEL}
-          value={isOn}
-          onChange={on => switchReminder(on).catch(report)}
-        />
-      </Row>
+      <ToggleRow
+        icon="bell-outline"
+        label="On This Day reminder"
+        value={isOn}
+        onChange={on => switchReminder(on).catch(report)}
+      />
       <View className="pl-[34px]">
         {isOn && (
           <Row label="Every day at">

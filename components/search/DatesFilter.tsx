@@ -26,7 +26,7 @@ function Bound({label, bound, suggested}: BoundProps) {
   return (
     <Row label={label}>
       {date ? (
-        <>
+        <View className="flex-row items-center">
           <DateTimeField
             mode="date"
             label={`${label} date`}
@@ -39,7 +39,7 @@ function Bound({label, bound, suggested}: BoundProps) {
             label={`Remove ${name}`}
             onPress={() => set(null)}
           />
-        </>
+        </View>
       ) : (
         <Button
           look="link"

@@ -13,7 +13,7 @@ export default function SyncBanners() {
       <DamageBanner />
       <ConflictBanner />
       {filling && (
-        <Card className="border border-hairline px-4 py-3">
+        <Card className="border border-divider px-4 py-3">
           <FillingProgress />
         </Card>
       )}

@@ -6,7 +6,7 @@ import {useSyncStatus} from '@/hooks/useSyncStatus';
 import {formats} from '@/services/formats';
 import {useUploadStore} from '@/store/media/uploadStore';
 
-import {describeSync, SYNC_LOOKS} from './describeSync';
+import {summariseSync, SYNC_LOOKS} from './describeSync';
 
 export default function SyncRow() {
   const sync = useSyncStatus();
@@ -16,9 +16,9 @@ export default function SyncRow() {
     <Row
       icon={icon}
       label="Sync"
-      value={label}
+      value={summariseSync(sync)}
       detail={dotted(
-        describeSync(sync),
+        sync.status !== 'synced' && label,
         files > 0 && `${formats.count(files, 'file')} to upload`,
       )}
       onPress={() => router.push('/settings/sync')}

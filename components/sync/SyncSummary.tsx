@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import Button from '@/components/common/Button';
-import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
+import Panel from '@/components/common/Panel';
 import {useSyncStatus} from '@/hooks/useSyncStatus';
 import {haptics} from '@/services/haptics';
 import {askToRetry} from '@/store/media/mediaSession';
@@ -34,29 +33,10 @@ export default function SyncSummary() {
   }
 
   return (
-    <Card className="items-center gap-3 px-4 pb-4 pt-6">
-      <View className="h-16 w-16 items-center justify-center rounded-full bg-wash">
-        <Icon name={icon} size={32} tone={tone} />
-      </View>
-      <View role="status" className="gap-1">
-        <Text className="text-center text-body font-bold text-ink">
-          {label}
-        </Text>
-        <Text className="text-center text-label text-soft">
-          {describeSync(sync)}
-        </Text>
-      </View>
-      {reason && (
-        <Text className="text-center text-label text-ink">{reason}</Text>
-      )}
+    <Panel icon={icon} tone={tone} title={label} detail={describeSync(sync)}>
+      {reason && <Text className="text-label text-ink">{reason}</Text>}
       <FillingProgress />
-      <Button
-        label="Sync now"
-        icon="sync"
-        busy={asked}
-        onPress={ask}
-        className="mt-1 self-stretch"
-      />
-    </Card>
+      <Button label="Sync now" icon="sync" busy={asked} onPress={ask} />
+    </Panel>
   );
 }

@@ -13,13 +13,17 @@ export const SYNC_LOOKS = {
   halted: {icon: 'cloud-alert-outline', label: 'Paused', tone: 'alert'},
 } as const;
 
-export const describeSync = ({
-  lastSyncedAt,
-  pending,
-}: ReturnType<typeof useSyncStatus>) => {
-  const last =
-    lastSyncedAt === null
-      ? 'No sync yet'
-      : `Last synced ${describeInstant(lastSyncedAt)}`;
-  return `${last} · ${formats.number(pending)}\u00a0pending`;
-};
+type Status = ReturnType<typeof useSyncStatus>;
+
+const withPending = (last: string | false, pending: number) =>
+  `${last || 'No sync yet'} · ${formats.number(pending)}\u00a0pending`;
+
+export const describeSync = ({lastSyncedAt, pending}: Status) =>
+  withPending(
+    lastSyncedAt !== null && `Last synced ${describeInstant(lastSyncedAt)}`,
+    pending,
+  );
+
+/** Short enough for the right of a row. */
+export const summariseSync = ({lastSyncedAt, pending}: Status) =>
+  withPending(lastSyncedAt !== null && describeInstant(lastSyncedAt), pending);

@@ -5,6 +5,7 @@ import Icon from '@/components/common/Icon';
 import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {dotted} from '@/components/entry/describeEntry';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {Entry} from '@/domain/records';
 import {positionOf} from '@/domain/timeline';
 import {formats} from '@/services/formats';
@@ -47,13 +48,16 @@ function Step({from, way}: {from: Entry; way: keyof typeof WAYS}) {
       <Icon name={icon} size={24} />
       <View className={`shrink ${align}`}>
         <Text
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="text-label font-semibold text-ink"
         >
           {way}
         </Text>
         {date && (
-          <Text maxFontSizeMultiplier={1.4} className="text-caption text-soft">
+          <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="text-caption text-soft"
+          >
             {date}
           </Text>
         )}
@@ -65,7 +69,7 @@ function Step({from, way}: {from: Entry; way: keyof typeof WAYS}) {
 /** The bar under an entry, for reading the diary through. */
 export default function EntrySteps({entry}: {entry: Entry}) {
   return (
-    <SafeArea bottom className="flex-row border-t border-hairline bg-paper">
+    <SafeArea bottom className="flex-row border-t border-divider bg-paper">
       <Step from={entry} way="Previous" />
       <Step from={entry} way="Next" />
     </SafeArea>

@@ -5,6 +5,7 @@ import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
+import Panel from '@/components/common/Panel';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Segmented from '@/components/common/Segmented';
@@ -16,7 +17,6 @@ import {TOO_MANY_FOR_A_BOOK} from '@/services/transfer/book/composeBook';
 import {usePresenceStore} from '@/store/presenceStore';
 
 import {EXPORT_LOOKS} from './exportLooks';
-import Panel from './Panel';
 import ScopeSheet from './ScopeSheet';
 
 type Props = {choice: ExportChoice; failure?: string};
@@ -33,7 +33,7 @@ export default function ExportForm({choice, failure}: Props) {
     return (
       <EmptyState
         icon={icon}
-        title="There is nothing to export yet."
+        title="Nothing to export yet"
         hint="Write or import an entry, and come back."
       />
     );
@@ -66,14 +66,13 @@ export default function ExportForm({choice, failure}: Props) {
       {!online && (
         <Banner
           icon="cloud-off-outline"
-          message="You are offline. Photos and videos that are not on this device will be left out, and listed."
+          message="You're offline. Photos and videos that are not on this device will be left out, and listed."
         />
       )}
       <View className="grow justify-end">
         <Button
           label={action}
           disabled={!count || tooMany}
-          className="py-3.5"
           onPress={choice.start}
         />
       </View>

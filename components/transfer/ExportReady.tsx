@@ -1,6 +1,7 @@
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import Panel from '@/components/common/Panel';
 import {dotted} from '@/components/entry/describeEntry';
 import {MB} from '@/domain/transfer/limits';
 import {formats} from '@/services/formats';
@@ -11,7 +12,6 @@ import type {Exported} from '@/store/transfer/exportStore';
 
 import {EXPORT_LOOKS} from './exportLooks';
 import Omissions from './Omissions';
-import Panel from './Panel';
 
 type Props = {exported: Exported; shared: boolean};
 
@@ -36,12 +36,11 @@ export default function ExportReady({exported, shared}: Props) {
           look={shared ? 'plain' : 'main'}
           icon="export-variant"
           label="Save or share"
-          className="py-3.5"
           onPress={() =>
             shareExport().catch(reportFailure('The file was not shared.'))
           }
         />
-        {shared && <Button label="Done" className="py-3.5" onPress={goBack} />}
+        {shared && <Button label="Done" onPress={goBack} />}
       </View>
     </>
   );

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import DateTimeField from '@/components/common/DateTimeField';
+import Panel from '@/components/common/Panel';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import {dotted} from '@/components/entry/describeEntry';
@@ -14,7 +15,6 @@ import type {Preview} from '@/services/transfer/preview';
 import {closeImport, confirmImport} from '@/store/transfer/importing';
 
 import Omissions from './Omissions';
-import Panel from './Panel';
 import Tally from './Tally';
 
 type Props = {fileName: string; preview: Preview};
@@ -106,7 +106,6 @@ export default function ImportPreview({fileName, preview}: Props) {
         {hasNews && (
           <Button
             label={`Import ${count ? formats.entries(count) : 'the media'}`}
-            className="py-3.5"
             onPress={() => confirmImport(date)}
           />
         )}

@@ -2,13 +2,13 @@ import {View} from 'react-native';
 
 import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
+import Panel from '@/components/common/Panel';
 import {dotted} from '@/components/entry/describeEntry';
 import {formats} from '@/services/formats';
 import {addedAnything, type Receipt} from '@/services/transfer/runImport';
 import {closeImport} from '@/store/transfer/importing';
 
 import Omissions from './Omissions';
-import Panel from './Panel';
 import Tally from './Tally';
 
 type Props = {fileName: string; receipt: Receipt; onUndo(): void};
@@ -46,7 +46,7 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
         {addedAnything(receipt) && (
           <Button look="plain" icon="undo" label="Undo" onPress={onUndo} />
         )}
-        <Button label="Done" className="py-3.5" onPress={closeImport} />
+        <Button label="Done" onPress={closeImport} />
       </View>
     </>
   );

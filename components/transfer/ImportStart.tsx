@@ -3,6 +3,7 @@ import {router} from 'expo-router';
 import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
+import Panel from '@/components/common/Panel';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import {dotted} from '@/components/entry/describeEntry';
@@ -13,7 +14,6 @@ import type {PastImport} from '@/services/transfer/history';
 import {chooseFile} from '@/store/transfer/importing';
 
 import {EXPORT_LOOKS} from './exportLooks';
-import Panel from './Panel';
 
 type Props = {
   failure?: string;

@@ -1,8 +1,6 @@
-import {View} from 'react-native';
-
 import ChipSet from '@/components/common/ChipSet';
-import SectionLabel from '@/components/common/SectionLabel';
 import Sheet from '@/components/common/Sheet';
+import {groupLook} from '@/components/groups/groupLook';
 import type {Scope} from '@/domain/transfer/scope';
 import type {ExportChoice} from '@/hooks/useExport';
 
@@ -17,28 +15,24 @@ export default function ScopeSheet({offered, scope, setScope, onClose}: Props) {
       ...(offered.search ? [['search', {label: 'Current search'}]] : []),
     ],
     Year: offered.years.map(year => [`year:${year}`, {label: year}]),
-    Group: offered.groups.map(({id, name, color}) => [
-      `group:${id}`,
-      {label: name, color, icon: 'folder-outline'},
-    ]),
+    Group: offered.groups.map(group => [`group:${group.id}`, groupLook(group)]),
   };
   return (
     <Sheet title="Which entries?" onClose={onClose}>
       {Object.entries(sets)
         .filter(([, choices]) => choices.length)
         .map(([label, choices]) => (
-          <View key={label}>
-            <SectionLabel>{label}</SectionLabel>
-            <ChipSet<Scope>
-              label={label}
-              looks={Object.fromEntries(choices)}
-              selected={[scope]}
-              onToggle={chosen => {
-                setScope(chosen);
-                onClose();
-              }}
-            />
-          </View>
+          <ChipSet<Scope>
+            key={label}
+            headed
+            label={label}
+            looks={Object.fromEntries(choices)}
+            selected={[scope]}
+            onToggle={chosen => {
+              setScope(chosen);
+              onClose();
+            }}
+          />
         ))}
     </Sheet>
   );

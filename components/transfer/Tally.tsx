@@ -21,7 +21,7 @@ export default function Tally({found, added, alreadyHere, skipped}: Props) {
       accessible
       role="group"
       aria-label={figures.map(spoken).join(', ')}
-      className="flex-row flex-wrap gap-y-2 border-t border-hairline pt-3"
+      className="flex-row flex-wrap gap-y-2 border-t border-divider pt-3"
     >
       {figures.map(figure => (
         <Figure key={figure.unit} {...figure} />

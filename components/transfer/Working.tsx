@@ -3,9 +3,8 @@ import type {ComponentProps} from 'react';
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import Panel from '@/components/common/Panel';
 import ProgressBar from '@/components/common/ProgressBar';
-
-import Panel from './Panel';
 
 type Props = Omit<ComponentProps<typeof Panel>, 'children'> & {
   /** A store's hook, so that only this card follows the progress. */

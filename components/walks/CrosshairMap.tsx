@@ -2,10 +2,10 @@ import type {ComponentProps, ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
+import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
 import SafeArea from '@/components/common/SafeArea';
 import MapCanvas from '@/components/map/MapCanvas';
-import {SHADOWS} from '@/constants/theme';
 import type {Crosshair} from '@/hooks/useCrosshair';
 import {usePalette} from '@/hooks/useTheme';
 
@@ -60,10 +60,7 @@ export default function CrosshairMap({
             <Path d={HAIRS} stroke={palette.ink} strokeWidth={3} />
           </Svg>
         </View>
-        <View
-          className="absolute bottom-11 right-4 flex-row rounded-full bg-raised"
-          style={SHADOWS.floating}
-        >
+        <FloatingBar className="absolute bottom-11 right-4 flex-row">
           {ARROWS.map(({icon, way, step: [east, south]}) => (
             <IconButton
               key={way}
@@ -72,7 +69,7 @@ export default function CrosshairMap({
               onPress={() => crosshair.nudge(east, south)}
             />
           ))}
-        </View>
+        </FloatingBar>
         {overlay && <View className="absolute inset-x-4 top-3">{overlay}</View>}
       </View>
       <SafeArea bottom>

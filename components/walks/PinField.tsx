@@ -3,6 +3,7 @@ import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import MiniMap from '@/components/map/MiniMap';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {hasPlace} from '@/domain/entry';
 import type {Entry} from '@/domain/records';
 
@@ -28,7 +29,7 @@ export default function PinField({entry}: {entry: Entry}) {
         className="pointer-events-none absolute right-2 top-2 rounded-full bg-raised px-2.5 py-1"
       >
         <Text
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="text-caption font-semibold text-ink"
         >
           Move

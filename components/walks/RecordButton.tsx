@@ -13,6 +13,6 @@ export default function RecordButton() {
   }
 
   return underWay ? null : (
-    <IconButton floating icon="walk" label="Record a walk" onPress={start} />
+    <IconButton icon="walk" label="Record a walk" onPress={start} />
   );
 }

@@ -44,14 +44,17 @@ export default function RecordingBar() {
     <Card
       role="group"
       aria-label="Walk recording"
-      className="flex-row items-center gap-2 border border-hairline py-2 pl-3 pr-2"
+      className="flex-row items-center gap-2 border border-divider py-2 pl-3 pr-2"
     >
       <Icon name="record-circle-outline" tone={isPaused ? 'soft' : 'alert'} />
       <View accessible className="flex-1">
         <Text className="text-body font-bold text-ink">
           {formats.distance(recording.distanceM)}
         </Text>
-        <Text className="text-caption tabular-nums text-soft">
+        <Text
+          className="text-caption text-soft"
+          style={{fontVariant: ['tabular-nums']}}
+        >
           <Stopwatch recording={recording} /> · {statusOf(recording)}
         </Text>
       </View>

@@ -44,7 +44,7 @@ export default memo(function StayField({
   const picker = {mode: 'date', max: startOf(latest)} as const;
   return (
     <View className="gap-1">
-      <View className="rounded-xl border border-hairline py-1 pl-3 pr-2">
+      <View className="rounded-xl border border-divider py-1 pl-3 pr-2">
         <Row label="First day">
           <DateTimeField
             {...picker}

@@ -44,7 +44,7 @@ export default function DateTimeInput({
         minHeight: 44,
         padding: '0 12px',
         borderRadius: 12,
-        font: '15px system-ui',
+        font: '15px -apple-system, Roboto, system-ui',
         color: palette.ink,
         background: palette.field,
       }}

@@ -42,6 +42,28 @@
       textarea:focus {
         outline: none;
       }
+      /* As on a phone: a switch's white thumb runs inside its track. */
+      html div:has(> [role='switch']) {
+        width: 48px !important;
+        height: 28px !important;
+        > div:first-child {
+          height: 100%;
+          border-radius: 14px !important;
+        }
+        > div:nth-child(2) {
+          top: 4px;
+          translate: 4px;
+          scale: 1.15;
+          background: #fff !important;
+        }
+        &:has(:checked) > div:nth-child(2) {
+          translate: -4px;
+        }
+        > input {
+          top: -8px;
+          height: 44px;
+        }
+      }
     </style>
   </head>
   <body>

@@ -2,6 +2,7 @@ import {liveRecord} from '@/domain/rows';
 import {hereAndNow} from '@/services/device';
 import type {Diary} from '@/services/diary/diary';
 import {useDiaryStore} from '@/store/diaryStore';
+import {flyTo} from '@/store/mapStore';
 import {reportFailure} from '@/store/noticeStore';
 import {useSessionStore} from '@/store/sessionStore';
 import {syncNow} from '@/store/sync';
@@ -24,10 +25,15 @@ const PICTURED = [
   '2024-02-11 23:35',
 ];
 
+/** From Marrakesh to Edinburgh, where most of the sample was written. */
+const FIRST_VIEW = {lat: 45, lng: 3.5, zoom: 3.05};
+
 async function fill(diary: Diary) {
   const {uid} = diary.store;
   const {occurredAt: now, localDate: today} = hereAndNow();
   const entries = sampleEntries(uid, now, today);
+  if (!diary.store.row('entries', entries[0].id))
+    flyTo(FIRST_VIEW, FIRST_VIEW.zoom);
   // As an import, it duplicates nothing, undoes no edit and revives nothing.
   await diary.addImported('groups', sampleGroups(uid, now));
   await diary.addImported('entries', entries);

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 
+import FloatingBar from '@/components/common/FloatingBar';
 import EntriesMap from '@/components/map/EntriesMap';
 import LocateButton from '@/components/map/LocateButton';
 import MapControls from '@/components/map/MapControls';
@@ -23,7 +24,11 @@ export default function MapRoute() {
           track={track}
           showsPosition={showsPosition}
           controls={<MapControls onWrite={writeAt} />}
-          previewControls={<LocateButton />}
+          previewControls={
+            <FloatingBar>
+              <LocateButton />
+            </FloatingBar>
+          }
           onLongPress={writeAt}
           onRegionChange={rememberRegion}
         />

@@ -1,7 +1,5 @@
 import {useLocalSearchParams} from 'expo-router';
-import {useRef} from 'react';
 import {View} from 'react-native';
-import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 
 import Banner from '@/components/common/Banner';
 import SafeArea from '@/components/common/SafeArea';
@@ -10,13 +8,12 @@ import EditorHeader from '@/components/editor/EditorHeader';
 import EntryForm from '@/components/editor/EntryForm';
 import AttachmentBar from '@/components/media/AttachmentBar';
 import {useEditor} from '@/hooks/useEditor';
+import {useFaultScroll} from '@/hooks/useFaultScroll';
 
 export default function EditorRoute() {
   const {id} = useLocalSearchParams<{id: string}>();
-  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const {draft, errors, failure, saving, save} = useEditor(id, () =>
-    scroller.current?.scrollTo({y: 0}),
-  );
+  const {scroller, measureWords, showFault} = useFaultScroll(id);
+  const {draft, errors, failure, saving, save} = useEditor(id, showFault);
   if (!draft) return null;
 
   return (
@@ -28,7 +25,12 @@ export default function EditorRoute() {
         </View>
       )}
       <ScrollBody aboveBar ref={scroller}>
-        <EntryForm draft={draft} errors={errors} saving={saving} />
+        <EntryForm
+          draft={draft}
+          errors={errors}
+          saving={saving}
+          onWordsLayout={measureWords}
+        />
       </ScrollBody>
       <AttachmentBar id={id} attachments={draft.attachments} saving={saving} />
     </SafeArea>

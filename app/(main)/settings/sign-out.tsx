@@ -16,12 +16,7 @@ export default function SignOutRoute() {
       <ScrollBody>
         <BackupVerdict onlyHere={onlyHere} />
         {onlyHere?.length === 0 && (
-          <Button
-            label="Sign out"
-            busy={leaving}
-            onPress={leave}
-            className="py-3.5"
-          />
+          <Button label="Sign out" busy={leaving} onPress={leave} />
         )}
         {Boolean(onlyHere?.length) && (
           <>
@@ -40,11 +35,7 @@ export default function SignOutRoute() {
                 busy={leaving}
                 onPress={leave}
               />
-              <Button
-                label="Stay signed in"
-                onPress={goBack}
-                className="py-3.5"
-              />
+              <Button label="Stay signed in" onPress={goBack} />
             </View>
           </>
         )}

@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {Text, View} from 'react-native';
+
+import type {Tone} from '@/constants/theme';
+
+import Card from './Card';
+import Emblem from './Emblem';
+import type {IconName} from './Icon';
+
+type Props = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail: string;
+  children: ReactNode;
+};
+
+/** The card that says where a backup, an import or an export stands. */
+export default function Panel({icon, tone, title, detail, children}: Props) {
+  return (
+    <Card role={tone === 'alert' ? tone : undefined} className="gap-4 p-4">
+      <View className="flex-row gap-3">
+        <Emblem icon={icon} tone={tone} size={48} />
+        <View className="flex-1" aria-live="polite">
+          <Text className="text-body font-bold text-ink">{title}</Text>
+          <Text className="text-label text-soft">{detail}</Text>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}

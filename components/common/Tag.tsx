@@ -1,0 +1,42 @@
+import {Text, View} from 'react-native';
+
+import {INK_ON_COLOR} from '@/constants/theme';
+import {usePalette} from '@/hooks/useTheme';
+
+import Badge from './Badge';
+import Icon, {type IconName} from './Icon';
+
+export type TagProps = {
+  label: string;
+  icon?: IconName;
+  color?: string;
+  selected?: boolean;
+  /** It opens a choice, and is not one itself. */
+  opens?: boolean;
+};
+
+/** A fact on a pill. A Chip is one that can be pressed. */
+export default function Tag({label, icon, color, selected, opens}: TagProps) {
+  const palette = usePalette();
+  const selectedInk = color ? INK_ON_COLOR : palette.onAction;
+  const ink = selected ? selectedInk : palette.ink;
+  return (
+    <View
+      className={`min-h-9 max-w-full flex-row items-center justify-center gap-1 rounded-full ${color ? 'pl-1.5 pr-2.5' : icon ? 'px-2.5' : 'px-3'}`}
+      style={{
+        backgroundColor: selected ? (color ?? palette.action) : palette.field,
+      }}
+    >
+      {icon &&
+        (color ? (
+          <Badge icon={icon} color={color} size={20} />
+        ) : (
+          <Icon name={icon} size={17} color={ink} />
+        ))}
+      <Text className="shrink text-sm font-medium" style={{color: ink}}>
+        {label}
+      </Text>
+      {opens && <Icon name="chevron-down" size={18} color={ink} />}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import {sampleEntries, sampleGroups} from '@/dev/sample/records';
+import {inZone} from '@/domain/dates';
+import {PHONE} from '@/scripts/lib/chromium';
+
+import {button, cards, chip, field, openTab, text} from './actions';
+import {tapPin} from './map';
+import {attach} from './media';
+import {guide, type Inspect} from './tour';
+
+/** The sample diary in an account of its own, since the sample login is shared. */
+function sampleDiary() {
+  const now = Date.now();
+  const today = inZone(now, PHONE.timezoneId).localDate;
+  return {
+    entries: sampleEntries('diarist', now, today),
+    groups: sampleGroups('diarist', now),
+  };
+}
+
+/** Each way of finding and reading an entry, and of tidying a diary. */
+export async function tourFilledDiary(openDevice, inspect: Inspect) {
+  const {page} = await openDevice(sampleDiary());
+  const {press, stop, sheet, choose} = guide(page, inspect);
+
+  await openTab(page, 'On This Day');
+  await stop('On This Day', text(page, /years? ago/));
+  await openTab(page, 'Map');
+  await stop('Map', button(page, 'Write here'));
+  await press('Atlas');
+  await stop('Atlas', text(page, 'Mood by city'));
+  await press(/^All \d+ countries/);
+  await stop('Atlas, countries', text(page, /^Countries$/));
+  await press(/^Portugal/);
+  await stop('Atlas, entries', cards(page));
+  await press('Back', 'Back', 'Back');
+
+  await openTab(page, 'Search');
+  await press('Calendar', /Go to another month/);
+  await chip(page, '2026').click();
+  await stop('Calendar, go to', sheet('Go to'));
+  await chip(page, 'Oct').click();
+  await stop('Calendar', cards(page));
+  await press('Back', 'Dates');
+  await chip(page, 'Last 30 days').click();
+  await stop('Search, dates', sheet('Dates'));
+  await press('Done', 'Mood');
+  await chip(page, 'Angry').click();
+  await stop('Search, moods', sheet('Mood'));
+  await press('Done');
+  await stop('Search, no match', text(page, 'No entries match.'));
+  await press('Clear filters');
+  await field(page, 'Search your diary').fill('river');
+  await stop('Search', page.getByTestId('mark'));
+  await field(page, 'Search your diary').fill('tour boats');
+  await text(page, /^1 entry$/).waitFor();
+  await choose('Map');
+  await tapPin(page);
+  await stop('Search, map with a preview', button(page, 'Close preview'));
+
+  await cards(page).click();
+  await press('Edit', /^Group/);
+  await stop('Group picker', sheet('Group'));
+  await press('Close');
+  await attach(page, 'harbour.jpg', 'waves.mp4');
+  await press('Save');
+  await stop('Entry', button(page, /^View Photo/));
+  await press(/^View Photo/);
+  await stop('Photo', button(page, 'Close'));
+  await press('Close', /earlier entries here/);
+  await stop('Here before', cards(page));
+  await press('Back', 'Delete entry');
+  await stop('Delete an entry', sheet(/^Delete/));
+  await press('Delete');
+
+  await openTab(page, 'Settings');
+  await press(/^Recently deleted/);
+  await stop('Recently deleted', cards(page));
+  await cards(page).click();
+  await stop('Deleted entry', sheet('Deleted entry'));
+  await press('Close', 'Back', /^Groups/);
+  await stop('Groups', page.getByTestId('group'));
+  await press(/^Travel/);
+  await stop('Edit group', sheet('Edit group'));
+  await press('Close', 'Back', /^Import and export/, /^Export an archive/);
+  await stop('Export', button(page, 'Make the archive'));
+  await press(/^Whole diary/);
+  await stop('Export, which entries', sheet('Which entries?'));
+  await press('Close', 'Make the archive');
+  await stop('Export, ready', button(page, 'Save or share'));
+  await press('Back', 'Back');
+  await stop('Settings', button(page, /^Atlas: \d/));
+  await press(/^Sync/);
+  await stop('Sync', button(page, 'Sync now'));
+}
