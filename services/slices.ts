@@ -1,4 +1,7 @@
-const SLICE_MS = 5;
+/** It runs inside the caller's own render or keystroke. */
+const FIRST_SLICE_MS = 5;
+/** On a phone the shortest pause lasts until the next frame, so this fills most of one. */
+const SLICE_MS = 12;
 
 export const pause = (ms: number) =>
   new Promise(resolve => setTimeout(resolve, ms));
@@ -12,7 +15,7 @@ export async function inSlices<T>(
   step: (item: T) => void,
   isWanted: () => boolean,
 ) {
-  let sliceEnd = Date.now() + SLICE_MS;
+  let sliceEnd = Date.now() + FIRST_SLICE_MS;
   for (const item of items) {
     step(item);
     if (Date.now() < sliceEnd) continue;
