@@ -1,7 +1,6 @@
-import {Keyboard, Platform, type AppStateStatus} from 'react-native';
+import {Keyboard, type AppStateStatus} from 'react-native';
 import * as v from 'valibot';
 
-import {isOnSystemTrip, systemTrip} from '@/services/lock/systemTrip';
 import {services} from '@/services/services';
 import {accountKey} from '@/services/storage/keys';
 import {readValue, writeValue} from '@/services/storage/storedValue';
@@ -9,9 +8,6 @@ import {readValue, writeValue} from '@/services/storage/storedValue';
 import {createAccountStore} from './createAccountStore';
 import {notify} from './noticeStore';
 import {currentUid} from './sessionStore';
-
-/** Time to film a video; after that, the phone may have changed hands. */
-const LONGEST_TRIP_MS = 120_000;
 
 export const useLockStore = createAccountStore(() => ({
   enabled: false,
@@ -23,7 +19,6 @@ export const useLockStore = createAccountStore(() => ({
   /** Whether to open the prompt, unasked, once the app is in front. */
   promptDue: false,
   refused: false,
-  tripBeganAt: null as number | null,
 }));
 
 const {getState, setState} = useLockStore;
@@ -36,9 +31,9 @@ export async function restoreLock(uid: string) {
 
 async function verifyOwner(reason: string) {
   setState({verifying: true});
-  const verdict = await systemTrip(() =>
-    services().deviceLock.verifyOwner(reason),
-  ).catch(() => 'refused' as const);
+  const verdict = await services()
+    .deviceLock.verifyOwner(reason)
+    .catch(() => 'refused' as const);
   setState({verifying: false});
   return verdict;
 }
@@ -66,6 +61,8 @@ export async function setLockEnabled(enabled: boolean) {
   );
   if (verdict === 'unprotected' && enabled) return false;
   if (verdict !== 'refused') {
+    // Android's passcode screen locked the diary by covering it.
+    setState({locked: false});
     await writeValue(key, enabled);
     setState({enabled});
   }
@@ -80,20 +77,14 @@ function lock() {
 }
 
 export function followAppState(status: AppStateStatus) {
-  const {verifying, tripBeganAt} = getState();
-  if (status === 'inactive') setState({covered: !verifying});
+  if (status === 'inactive') setState({covered: !getState().verifying});
 
-  if (status === 'background') {
-    // iOS shows its pickers inside the app, so there the diarist has left.
-    if (Platform.OS === 'android' && isOnSystemTrip())
-      setState({tripBeganAt: Date.now()});
-    else lock();
-  }
+  // Android's pickers count too. From behind one, the app cannot see that the
+  // diarist has gone, or whether it is brought back by a link or the launcher.
+  if (status === 'background') lock();
 
   if (status === 'active') {
-    const away = tripBeganAt === null ? 0 : Date.now() - tripBeganAt;
-    if (away < 0 || away > LONGEST_TRIP_MS) lock();
-    setState({covered: false, tripBeganAt: null});
+    setState({covered: false});
     if (getState().promptDue) void unlock();
   }
 }

@@ -9,3 +9,7 @@ export const requestCameraPermissionsAsync = jest.fn(async () => ({
   granted: true,
 }));
 export const getPendingResultAsync = jest.fn(async () => null);
+export const getCameraPermissionsAsync = jest.fn(async () => ({
+  granted: false,
+  canAskAgain: true,
+}));

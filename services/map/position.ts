@@ -2,7 +2,7 @@ import * as Location from 'expo-location';
 
 import type {Point} from '@/domain/records';
 import {withTimeout} from '@/services/backend/timeout';
-import {systemTrip} from '@/services/lock/systemTrip';
+import {askIfOpen} from '@/services/permission';
 
 export type LocationAccess = `${Location.PermissionStatus}`;
 
@@ -12,7 +12,12 @@ export const readLocationAccess = async (): Promise<LocationAccess> =>
   (await Location.getForegroundPermissionsAsync()).status;
 
 export const askLocationAccess = async (): Promise<LocationAccess> =>
-  (await systemTrip(() => Location.requestForegroundPermissionsAsync())).status;
+  (
+    await askIfOpen(
+      Location.getForegroundPermissionsAsync,
+      Location.requestForegroundPermissionsAsync,
+    )
+  ).status;
 
 async function takeFix(): Promise<Point> {
   const {coords} =

@@ -3,7 +3,7 @@ import {Platform} from 'react-native';
 
 import {LIMITS} from '@/domain/limits';
 import type {MediaKind} from '@/domain/media/names';
-import {systemTrip} from '@/services/lock/systemTrip';
+import {askIfOpen} from '@/services/permission';
 
 /**
  * A file in the cache. The picker's measures are left out: its duration is in
@@ -39,7 +39,7 @@ const launch = (
   open: () => Promise<ImagePicker.ImagePickerResult>,
   {isCopy} = {isCopy: false},
 ) =>
-  systemTrip(open).then(
+  open().then(
     result => pickedFrom(result, isCopy),
     (error: {code?: string}) => {
       if (error.code === 'ERR_USER_REJECTED_PERMISSIONS')
@@ -66,7 +66,10 @@ export const pickFromLibrary = (room: number) =>
   );
 
 export async function pickFromCamera(kind?: MediaKind) {
-  const {granted} = await systemTrip(ImagePicker.requestCameraPermissionsAsync);
+  const {granted} = await askIfOpen(
+    ImagePicker.getCameraPermissionsAsync,
+    ImagePicker.requestCameraPermissionsAsync,
+  );
   if (!granted) return 'denied';
   return launch(() =>
     ImagePicker.launchCameraAsync({

@@ -2,7 +2,6 @@ import {getDocumentAsync} from 'expo-document-picker';
 import {printToFileAsync} from 'expo-print';
 import {shareAsync} from 'expo-sharing';
 
-import {systemTrip} from '@/services/lock/systemTrip';
 import type {Documents} from '@/services/transfer/documents';
 
 const TYPES = {
@@ -14,9 +13,7 @@ const TYPES = {
 export const documents: Documents = {
   async pick() {
     // Any type, since neither system knows GPX.
-    const {assets} = await systemTrip(() =>
-      getDocumentAsync({copyToCacheDirectory: true}),
-    );
+    const {assets} = await getDocumentAsync({copyToCacheDirectory: true});
     return assets?.[0] ?? null;
   },
 
@@ -33,5 +30,5 @@ export const documents: Documents = {
     return uri;
   },
 
-  share: ({uri, kind}) => systemTrip(() => shareAsync(uri, TYPES[kind])),
+  share: ({uri, kind}) => shareAsync(uri, TYPES[kind]),
 };

@@ -11,7 +11,6 @@ import {Platform} from 'react-native';
 import {SIGN_IN_PATH} from '@/services/auth/signInRedirect';
 import {withTimeout} from '@/services/backend/timeout';
 import {newId} from '@/services/device';
-import {systemTrip} from '@/services/lock/systemTrip';
 
 const GOOGLE = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -27,7 +26,7 @@ async function authorize(config: AuthRequestConfig) {
     // which Android's browser opens no app.
     prompt: Prompt.SelectAccount,
   });
-  const result = await systemTrip(() => request.promptAsync(GOOGLE));
+  const result = await request.promptAsync(GOOGLE);
   if (result.type !== 'success')
     throw new Error(`Google sign-in ended with "${result.type}".`);
   return {params: result.params, verifier: request.codeVerifier ?? ''};

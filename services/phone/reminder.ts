@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import {systemTrip} from '@/services/lock/systemTrip';
+import {askIfOpen} from '@/services/permission';
 import {
   REMINDER_WORDS,
   type ReminderService,
@@ -21,8 +21,9 @@ export const reminder: ReminderService = {
 
   async askPermission() {
     await createChannel();
-    const {granted} = await systemTrip(() =>
-      Notifications.requestPermissionsAsync(),
+    const {granted} = await askIfOpen(
+      Notifications.getPermissionsAsync,
+      Notifications.requestPermissionsAsync,
     );
     return granted;
   },

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import {PALETTES} from '@/constants/theme';
-import {systemTrip} from '@/services/lock/systemTrip';
+import {askIfOpen} from '@/services/permission';
 import type {Tracker} from '@/services/walks/tracker';
 
 export const WALK_TASK = 'inkmile-walk';
@@ -13,8 +13,9 @@ export const WALK_TASK = 'inkmile-walk';
 export const tracker: Tracker = {
   async prepare() {
     if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
-    const {granted, ios, android} = await systemTrip(() =>
-      Location.requestForegroundPermissionsAsync(),
+    const {granted, ios, android} = await askIfOpen(
+      Location.getForegroundPermissionsAsync,
+      Location.requestForegroundPermissionsAsync,
     );
     if (!granted) return 'denied';
     return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'

@@ -1,10 +1,12 @@
+import {subYears} from 'date-fns/subYears';
+import {launchImageLibraryAsync} from 'expo-image-picker';
 import {authenticateAsync} from 'expo-local-authentication';
 import {router} from 'expo-router';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 import * as ScreenCapture from 'expo-screen-capture';
 import {AppState, Platform} from 'react-native';
 
-import {systemTrip} from '@/services/lock/systemTrip';
+import {deviceZone} from '@/services/device';
 import {showEditor} from '@/services/navigation';
 import {deviceLock} from '@/services/phone/deviceLock';
 import {accountKey} from '@/services/storage/keys';
@@ -13,8 +15,13 @@ import {draftNewEntry} from '@/store/draftStore';
 
 import {anEntry, UID} from '../../support/entries';
 import {createMemoryStorage} from '../../support/memoryStorage';
-import {renderApp, settle} from '../../support/renderApp';
+import {press, renderApp, settle} from '../../support/renderApp';
+import {anAsset, tiles} from '../media/editing';
 
+jest.mock('expo-image-picker', () => require('../../support/fakePicker'));
+jest.mock('expo-image-manipulator', () =>
+  require('../../support/fakeManipulator'),
+);
 jest.mock('expo-local-authentication', () => ({authenticateAsync: jest.fn()}));
 jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
@@ -164,18 +171,50 @@ test.each([
   expect(unlockButton() === null).toBe(answer.success);
 });
 
-test("a short visit to Android's picker does not lock, unlike a long one or leaving on iOS", async () => {
+test('a return from behind a picker is locked however soon, asks once, and keeps the pick', async () => {
   await launchAndPass();
-  async function pickFor(ms) {
-    void systemTrip(() => new Promise(done => setTimeout(done, ms)));
-    await appBecomes('background');
-    await settle(ms);
-    await appBecomes('active');
-  }
-  await pickFor(5000);
-  expect(unlockButton() !== null).toBe(IS_IOS);
-  await pickFor(180_000);
-  expect(unlockButton()).toBeOnTheScreen();
+  act(() => showEditor(draftNewEntry({})));
+  await settle();
+  let finish;
+  launchImageLibraryAsync.mockReturnValueOnce(
+    new Promise(resolve => (finish = resolve)),
+  );
+  await press('Library');
+  await appBecomes('background', 'active');
+  finish({assets: [anAsset()]});
+  await settle();
+  expect(screen.queryByLabelText('Body')).toBeNull();
+  expect(authenticateAsync).toHaveBeenCalledTimes(2);
+
+  await unlock();
+  expect(tiles()).toHaveLength(1);
+});
+
+test("a reminder's tap waits beneath it", async () => {
+  const entry = anEntry({
+    at: subYears(Date.now(), 4).toISOString(),
+    zone: deviceZone(),
+  });
+  const {reminder} = await launchLocked({entries: [entry]});
+  await unlock();
+  await appBecomes('background');
+  act(reminder.onTap.mock.lastCall[0]);
+  await appBecomes('active');
+  expect(screen.queryByText(entry.body)).toBeNull();
+
+  await unlock();
+  expect(screen.getByText(entry.body)).toBeOnTheScreen();
+});
+
+test("switching it off by Android's passcode screen leaves dialogs working", async () => {
+  await launchAndPass();
+  let close;
+  await flipSwitch(false, new Promise(resolve => (close = resolve)));
+  await appBecomes('background', 'active');
+  close(PASSED);
+  act(() => void ask({title: 'A question', choices: []}));
+  await settle();
+  expect(screen.getByText('A question')).toBeOnTheScreen();
 });
 
 test('a device that has lost its passcode opens the diary, and cannot lock it anew', async () => {

@@ -10,6 +10,7 @@ import {press, renderApp, settle} from '../../support/renderApp';
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   getPendingResultAsync: async () => null,
+  getCameraPermissionsAsync: async () => ({canAskAgain: true}),
   // The system takes over, and kills the app before it answers.
   requestCameraPermissionsAsync: () => new Promise(() => {}),
 }));

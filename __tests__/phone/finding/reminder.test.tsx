@@ -18,7 +18,10 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {DEFAULT: 5},
   SchedulableTriggerInputTypes: {DAILY: 'daily'},
   setNotificationChannelAsync: async id => mockSystem.channels.add(id),
-  getPermissionsAsync: async () => ({granted: mockSystem.granted}),
+  getPermissionsAsync: async () => ({
+    granted: mockSystem.granted,
+    canAskAgain: true,
+  }),
   requestPermissionsAsync: jest.fn(async () => {
     mockSystem.granted = mockSystem.willGrant && mockSystem.channels.size > 0;
     return {granted: mockSystem.granted};

@@ -26,7 +26,10 @@ const drawn = id =>
     .features;
 
 function locationIs(status, answer = status) {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({status});
+  Location.getForegroundPermissionsAsync.mockResolvedValue({
+    status,
+    canAskAgain: true,
+  });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({
     status: answer,
   });
@@ -48,6 +51,12 @@ beforeEach(() => {
   Location.getCurrentPositionAsync.mockResolvedValue({
     coords: {latitude: 35.0116, longitude: 135.7681},
   });
+});
+
+test('an entry that is not to resurface stays on the map', async () => {
+  await renderApp({entries: [anEntry({id: 'hardest-day', resurface: false})]});
+  await settle(500);
+  expect(drawn('entries')).toMatchObject([{properties: {id: 'hardest-day'}}]);
 });
 
 test('location is asked for on Write here and not at launch, and the entry starts at the device', async () => {

@@ -9,6 +9,7 @@ import {spot} from '../../support/walks';
 const mockRegistered = new Map();
 const mockLocation = {
   hasServicesEnabledAsync: jest.fn(async () => true),
+  getForegroundPermissionsAsync: jest.fn(async () => ({canAskAgain: true})),
   requestForegroundPermissionsAsync: jest.fn(),
   startLocationUpdatesAsync: async (name, options) =>
     mockRegistered.set(name, options),
@@ -104,6 +105,19 @@ test.each([
       permission,
     );
     expect(await launch().tracker.prepare()).toBe(obstacle);
+  },
+);
+
+test.each([
+  [{granted: true, canAskAgain: true}, null],
+  [{granted: false, canAskAgain: false}, 'denied'],
+])(
+  'the standing answer %j is not asked for again',
+  async (answer, obstacle) => {
+    const request = mockLocation.requestForegroundPermissionsAsync.mockClear();
+    mockLocation.getForegroundPermissionsAsync.mockResolvedValueOnce(answer);
+    expect(await launch().tracker.prepare()).toBe(obstacle);
+    expect(request).not.toHaveBeenCalled();
   },
 );
 
