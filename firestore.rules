@@ -76,8 +76,9 @@ function isOwned(d, uid) {
 }
 
 function isTombstone(d, keys) {
-  return keys.hasOnly(['id', 'userId', 'updatedAt', 'deleted', 'undone'])
-    && d.get('undone', true) == true;
+  return keys.hasOnly(['id', 'userId', 'updatedAt', 'deleted', 'undone', 'removedAt'])
+    && d.get('undone', true) == true
+    && isInstant(d.get('removedAt', 0));
 }
 
 function isEntry(d, keys) {
@@ -85,7 +86,8 @@ function isEntry(d, keys) {
       'id', 'userId', 'updatedAt', 'deleted', 'kind', 'lat', 'lng', 'placeName',
       'city', 'countryCode', 'lookedUp', 'autoNamed', 'title', 'body',
       'occurredAt', 'tzOffsetMin', 'localDate', 'lastDate', 'route',
-      'distanceM', 'mood', 'weather', 'groupId', 'resurface', 'createdAt'
+      'distanceM', 'riddenM', 'mood', 'weather', 'groupId', 'resurface',
+      'createdAt'
     ])
     && d.kind in ['moment', 'stay', 'walk', 'city']
     && (d.lat == null || d.lat >= -90 && d.lat <= 90)
@@ -103,6 +105,7 @@ function isEntry(d, keys) {
     && (d.lastDate == null || isDay(d.lastDate))
     && (d.route == null || isText(d.route, 100000))
     && (d.distanceM == null || d.distanceM >= 0 && d.distanceM <= 9007199254740991)
+    && isCount(d.riddenM)
     && d.mood in [
       null, 'happy', 'excited', 'grateful', 'calm', 'proud', 'loved',
       'nostalgic', 'tired', 'bored', 'anxious', 'sad', 'angry', 'lonely'

@@ -45,6 +45,7 @@ export function finishedEntry({entry}: Draft): Entry {
       entry.kind === 'stay' ? (entry.lastDate ?? entry.localDate) : null,
     route: isWalk ? entry.route : null,
     distanceM: isWalk ? entry.distanceM : null,
+    riddenM: isWalk && entry.route ? entry.riddenM : 0,
   };
 }
 

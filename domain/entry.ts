@@ -13,6 +13,11 @@ export const placeLabel = (entry: Entry) =>
 export const nightsOf = ({localDate, lastDate}: Entry) =>
   lastDate ? Math.max(0, daysBetween(localDate, lastDate)) : 0;
 
+export type Lengths = Pick<Entry, 'distanceM' | 'riddenM'>;
+
+export const metresWalked = ({distanceM, riddenM}: Lengths) =>
+  Math.max(0, Math.round(distanceM ?? 0) - riddenM);
+
 export const createEntry = (
   fields: Pick<Entry, 'id' | 'userId' | 'createdAt'> & When & Partial<Entry>,
 ): Entry => ({
@@ -29,6 +34,7 @@ export const createEntry = (
   lastDate: null,
   route: null,
   distanceM: null,
+  riddenM: 0,
   mood: null,
   weather: null,
   groupId: null,

@@ -88,6 +88,8 @@ export const EntrySchema = v.looseObject({
   route: v.nullable(text(LIMITS.route)),
   /** A walk's length before its line was simplified. */
   distanceM: v.nullable(amount),
+  /** As much of that length as does not count as walked. */
+  riddenM: count,
   mood: v.nullable(v.picklist(MOODS)),
   weather: v.nullable(v.picklist(WEATHERS)),
   groupId: v.nullable(id),
@@ -131,6 +133,8 @@ export const TombstoneSchema = v.looseObject({
   deleted: v.literal(true),
   /** Left by undoing an import, so the same file may bring the record back. */
   undone: v.optional(v.literal(true)),
+  /** Set while the server still holds an undone attachment's files. */
+  removedAt: v.optional(instant),
 });
 
 export type Point = v.InferOutput<typeof PointSchema>;

@@ -11,6 +11,8 @@ export type Row<C extends Collection = Collection> = {
   seen?: Sighting[];
   /** Imported, and not edited since. This alone goes up with the record. */
   imported?: true;
+  /** An attachment back from Recently deleted, of which the server knows nothing. */
+  restored?: true;
   /** A version that the diarist has yet to be told of. */
   unread?: true;
 };
@@ -33,7 +35,7 @@ export const tombstoneOf = ({
   id,
   userId,
   updatedAt,
-}: Omit<Tombstone, 'deleted'>): Tombstone => ({
+}: Pick<Tombstone, 'id' | 'userId' | 'updatedAt'>): Tombstone => ({
   id,
   userId,
   updatedAt,

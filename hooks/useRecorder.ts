@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 
-import {newRecording} from '@/domain/walks/recording';
+import {metresWalked} from '@/domain/entry';
+import {lengthsOf, newRecording} from '@/domain/walks/recording';
 import {hereAndNow, newId} from '@/services/device';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
@@ -60,7 +61,7 @@ async function stop() {
     );
 
   const answer = await ask({
-    title: `You walked ${formats.distance(recording.distanceM)}`,
+    title: `You walked ${formats.distance(metresWalked(lengthsOf(recording)))}`,
     message: 'Keep it, and add words, a mood or photos if you like.',
     choices: [
       {answer: 'discard', label: 'Discard walk', look: 'danger'},

@@ -12,7 +12,12 @@ import {createDraftStorage} from '@/services/diary/draftStorage';
 import {services} from '@/services/services';
 
 import {createAccountStore} from './createAccountStore';
-import {currentDiary, selectAttachments, useDiaryStore} from './diaryStore';
+import {
+  currentDiary,
+  selectAttachments,
+  selectEntry,
+  useDiaryStore,
+} from './diaryStore';
 import {reportFailure} from './noticeStore';
 import {currentUid} from './sessionStore';
 
@@ -101,6 +106,12 @@ export function reviseDraft(
 export const changeEntry = (id: string, fields: Partial<Entry>) =>
   reviseDraft(id, ({entry}) => ({entry: {...entry, ...fields}}));
 
+/** For what has no other copy: rejects unless the draft is on the disk. */
+export async function keepDraft(id: string) {
+  const draft = getDraft(id);
+  if (draft) await storage?.write(id, draft);
+}
+
 /** Stores the entry. The draft stays until it is dropped. */
 export async function saveDraft(draft: Draft) {
   const diary = await currentDiary();
@@ -111,11 +122,19 @@ export async function saveDraft(draft: Draft) {
   );
 }
 
+/** A save that failed halfway may have stored a new entry's photos without it. */
+async function dropStrayMedia(id: string) {
+  const state = useDiaryStore.getState();
+  const ids = selectAttachments(id)(state).map(each => each.id);
+  if (!ids.length || !getDraft(id)?.isNew || selectEntry(id)(state)) return;
+  if (!state.versions.some(({entry}) => entry.id === id))
+    await state.diary?.remove('attachments', ids);
+}
+
 export async function dropDraft(id: string) {
-  const erase = () =>
-    storage
-      ?.write(id, null)
-      .catch(reportFailure('The draft could not be cleared.'));
+  const report = reportFailure('The draft could not be cleared.');
+  const erase = () => storage?.write(id, null).catch(report);
+  await dropStrayMedia(id).catch(report);
   // The disk first, so that a draft seen to close never comes back after a kill.
   await erase();
   setDraft(id, undefined);

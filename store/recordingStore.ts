@@ -1,8 +1,8 @@
 import {createEntry} from '@/domain/entry';
+import type {Entry} from '@/domain/records';
 import {liveRecord} from '@/domain/rows';
 import {asWalk} from '@/domain/walks/drawing';
-import {joinLegs, type Recording} from '@/domain/walks/recording';
-import type {Segments} from '@/domain/walks/route';
+import {joinLegs, lengthsOf, type Recording} from '@/domain/walks/recording';
 import {
   clearRecording,
   restoreRecording,
@@ -12,7 +12,7 @@ import {readFullLegs} from '@/services/walks/recordingStorage';
 
 import {createAccountStore} from './createAccountStore';
 import {currentDiary} from './diaryStore';
-import {changeEntry, draftEdit, getDraft} from './draftStore';
+import {changeEntry, draftEdit, getDraft, keepDraft} from './draftStore';
 import {reportFailure} from './noticeStore';
 import {currentUid} from './sessionStore';
 
@@ -32,7 +32,10 @@ export function openRecording(uid: string) {
   return close;
 }
 
-async function saveAsEntry({id, started}: Recording, segments: Segments) {
+async function saveAsEntry(
+  {id, started}: Recording,
+  walkOf: (entry: Entry) => Partial<Entry>,
+) {
   const diary = await currentDiary();
   const stored = () => liveRecord(diary.store.row('entries', id));
   const entry =
@@ -43,7 +46,7 @@ async function saveAsEntry({id, started}: Recording, segments: Segments) {
       createdAt: Date.now(),
       ...started,
     });
-  const walk = {...entry, ...asWalk(entry, segments)};
+  const walk = {...entry, ...walkOf(entry)};
   await diary.saveEntry(walk, stored() ?? null);
   draftEdit(stored() ?? walk);
 }
@@ -56,8 +59,12 @@ export async function keepRecording(recording: Recording) {
   const uid = currentUid();
   const {id, fullLegs, leg} = recording;
   const segments = joinLegs([...(await readFullLegs(uid, fullLegs)), leg]);
+  const walkOf = (entry: Entry) =>
+    asWalk(entry, segments, lengthsOf(recording).riddenM);
   const draft = getDraft(id);
-  if (draft) changeEntry(id, asWalk(draft.entry, segments));
-  else await saveAsEntry(recording, segments);
+  if (draft) {
+    changeEntry(id, walkOf(draft.entry));
+    await keepDraft(id);
+  } else await saveAsEntry(recording, walkOf);
   await clearRecording(uid);
 }

@@ -1,7 +1,8 @@
-import {KIND_LOOKS} from '@/constants/looks';
+import {kindLabel} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
 import {nightsOf} from '@/domain/entry';
 import type {Entry} from '@/domain/records';
+import {describeLength} from '@/domain/walks/describeLength';
 import {formats} from '@/services/formats';
 
 export const dotted = (...parts: (string | null | false | undefined)[]) =>
@@ -10,9 +11,9 @@ export const dotted = (...parts: (string | null | false | undefined)[]) =>
 /** "Stay · 3 nights". Empty for a moment, which needs no saying. */
 export const describeKind = (entry: Entry) =>
   dotted(
-    entry.kind !== 'moment' && KIND_LOOKS[entry.kind].label,
+    entry.kind !== 'moment' && kindLabel(entry),
     entry.kind === 'stay' && formats.count(nightsOf(entry), 'night'),
-    entry.distanceM !== null && formats.distance(entry.distanceM),
+    entry.distanceM !== null && describeLength(entry, formats),
   );
 
 /** By how much of it the list around a card has already said. */

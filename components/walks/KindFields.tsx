@@ -8,7 +8,7 @@ import StayField from './StayField';
 
 /** What a stay or a walk has that a moment has not. */
 export default function KindFields({draft: {entry, isNew}}: {draft: Draft}) {
-  const {id, kind, localDate, lastDate, route, distanceM} = entry;
+  const {id, kind, localDate, lastDate, route, distanceM, riddenM} = entry;
   const recordingId = useRecordingStore(state => state.recording?.id);
 
   if (recordingId === id) return <RecordingBar />;
@@ -27,6 +27,7 @@ export default function KindFields({draft: {entry, isNew}}: {draft: Draft}) {
         id={id}
         route={route}
         distanceM={distanceM}
+        riddenM={riddenM}
         canRecord={isNew && !recordingId}
       />
     );

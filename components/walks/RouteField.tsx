@@ -6,19 +6,20 @@ import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import {KIND_LOOKS} from '@/constants/looks';
+import {describeLength, isTrip} from '@/domain/walks/describeLength';
 import {NO_ROUTE, type RouteFields} from '@/domain/walks/route';
 import {useRecorder} from '@/hooks/useRecorder';
 import {formats} from '@/services/formats';
 import {confirmLoss} from '@/store/dialogStore';
 import {changeEntry} from '@/store/draftStore';
 
-type Props = RouteFields & {id: string; canRecord: boolean};
+type Props = RouteFields & {id: string; riddenM: number; canRecord: boolean};
 
 export default memo(function RouteField({
   id,
   route,
-  distanceM,
   canRecord,
+  ...lengths
 }: Props) {
   const {run} = useRecorder();
   const draw = () => router.navigate({pathname: '/draw/[id]', params: {id}});
@@ -56,10 +57,10 @@ export default memo(function RouteField({
     );
 
   return (
-    <View className="rounded-xl border border-hairline pl-3 pr-1">
+    <View className="rounded-xl border border-divider pl-3 pr-1">
       <Row
         icon={KIND_LOOKS.walk.icon}
-        label={`${formats.distance(distanceM ?? 0)} walked`}
+        label={`${describeLength(lengths, formats)} ${isTrip(lengths) ? 'travelled' : 'walked'}`}
       >
         <View className="flex-row">
           <IconButton icon="pencil-outline" label="Edit route" onPress={draw} />

@@ -1,3 +1,4 @@
+import {metresWalked} from '../entry';
 import {awaitsLookup} from '../places/naming';
 import type {Entry} from '../records';
 import {createCityRegister} from './cities';
@@ -49,7 +50,7 @@ export class Atlas {
       if (awaitsLookup(entry) && !entry.countryCode) page.unnamed += sign;
       page.nights += sign * nights;
       // Whole metres, since fractions would not cancel when counted out.
-      page.distanceM += sign * Math.round(entry.distanceM ?? 0);
+      page.distanceM += sign * metresWalked(entry);
       countUnder(page.month, Tally, monthOf(first), entry, sign);
       countUnder(page.weather, Tally, entry.weather, entry, sign);
       for (const place of [

@@ -117,7 +117,12 @@ export function planEntry(found: Found, userId: string): Planned {
       ...fields,
       ...whenOfPart(when, index),
       // A walk's length must count once.
-      ...(index > 0 && {kind: 'moment', route: null, distanceM: null}),
+      ...(index > 0 && {
+        kind: 'moment',
+        route: null,
+        distanceM: null,
+        riddenM: 0,
+      }),
       id: index ? idFrom(id, 'part', index) : id,
       userId,
       title: titleOfPart(fields.title, index),

@@ -9,10 +9,15 @@ import {
 } from './route';
 
 /** Makes the entry this walk, with its pin at the start. */
-export const asWalk = (entry: Entry, segments: Segments): Partial<Entry> => ({
+export const asWalk = (
+  entry: Entry,
+  segments: Segments,
+  riddenM = 0,
+): Partial<Entry> => ({
   kind: 'walk',
   lastDate: null,
   ...encodeRoute(segments),
+  riddenM,
   ...movedTo(entry, segments[0][0]),
 });
 

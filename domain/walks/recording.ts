@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {MINUTE_MS, type When} from '../dates';
 import {EntrySchema, PointSchema, type Point} from '../records';
 import {EMPTY_SIEVE, SieveSchema, sift, type Fix} from './fixes';
+import {metresRidden, NO_PACE, paced, PaceSchema} from './pace';
 import {metresAlong} from './route';
 
 /** A piece of the track. Each but the first opens with the point before it. */
@@ -19,6 +20,7 @@ export const RecordingSchema = v.object({
   earlierMs: v.number(),
   distanceM: v.number(),
   sieve: SieveSchema,
+  pace: PaceSchema,
   /** Full legs are stored apart, so that a fix never rewrites the whole walk. */
   fullLegs: v.number(),
   leg: LegSchema,
@@ -37,12 +39,18 @@ export const newRecording = (id: string, started: When): Recording => ({
   earlierMs: 0,
   distanceM: 0,
   sieve: EMPTY_SIEVE,
+  pace: NO_PACE,
   fullLegs: 0,
   leg: [],
 });
 
 export const elapsedMs = ({earlierMs, runningSince}: Recording, now: number) =>
   earlierMs + Math.max(0, now - (runningSince ?? now));
+
+export const lengthsOf = ({distanceM, pace}: Recording) => ({
+  distanceM,
+  riddenM: Math.round(metresRidden(pace)),
+});
 
 export const running = (recording: Recording, now: number): Recording => ({
   ...recording,
@@ -80,6 +88,10 @@ export function withFix(recording: Recording, fix: Fix): Recording {
   return {
     ...recording,
     sieve,
+    pace: kept.reduce(
+      (pace, each, index) => paced(pace, each, !index && !line.length),
+      recording.pace,
+    ),
     distanceM:
       recording.distanceM + metresAlong([[...line.slice(-1), ...points]]),
     leg: [...leg, [...line, ...points]],

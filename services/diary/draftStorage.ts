@@ -14,9 +14,11 @@ export function createDraftStorage(storage: KeyValueStore, uid: string) {
 
   async function flush(id: string) {
     const draft = waiting.get(id);
-    if (!waiting.delete(id)) return;
+    if (draft === undefined) return;
     if (draft) await storage.setItem(prefix + id, JSON.stringify(draft));
     else await storage.multiRemove([prefix + id]);
+    // Only now, so that after a failure the next in line tries, and fails, too.
+    if (waiting.get(id) === draft) waiting.delete(id);
   }
 
   return {
@@ -37,7 +39,7 @@ export function createDraftStorage(storage: KeyValueStore, uid: string) {
     },
     async close() {
       closed = true;
-      await inTurn(() => {});
+      await inTurn(() => waiting.clear());
     },
   };
 }

@@ -1,4 +1,4 @@
-import {KIND_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import {kindLabel, WEATHER_LOOKS} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
 import {hasPlace, placeLabel} from '@/domain/entry';
 import {causeOf, isDiskFull} from '@/domain/failure';
@@ -7,6 +7,7 @@ import type {Attachment, Entry, Group} from '@/domain/records';
 import type {Omission} from '@/domain/transfer/found';
 import {Cancelled} from '@/domain/transfer/job';
 import {labelOf} from '@/domain/transfer/parts';
+import {describeLength} from '@/domain/walks/describeLength';
 
 /** What goes into an archive or a book, as it stood when that began. */
 export type Selection = {
@@ -31,8 +32,8 @@ export function factsOf({formats, groups}: Selection, entry: Entry) {
   const until = lastDate ? ` until ${formats.longDate(lastDate)}` : '';
   return [
     (entry.placeName || hasPlace(entry)) && placeLabel(entry),
-    kind !== 'moment' && KIND_LOOKS[kind].label + until,
-    distanceM !== null && formats.distance(distanceM),
+    kind !== 'moment' && kindLabel(entry) + until,
+    distanceM !== null && describeLength(entry, formats),
     weather && WEATHER_LOOKS[weather].label,
     groups.get(entry.groupId)?.name,
   ].filter(Boolean) as string[];

@@ -14,17 +14,17 @@ export const whileAddingMedia = async <T>(work: () => Promise<T>) =>
   (await currentMedia()).sweeper.whileAdding(work);
 
 type Request = Source &
-  Pick<Attachment, 'id' | 'entryId' | 'order'> & {keepRefused?: boolean};
+  Pick<Attachment, 'id' | 'entryId' | 'order'> & {keepSource?: boolean};
 
 /**
  * Stores a photo's or video's files, and returns its record for the caller to
- * save. The source is used up, unless the fault is the device's.
+ * save. The source is used up, unless it is to be kept or the device is at fault.
  */
 export async function createAttachment({
   id,
   entryId,
   order,
-  keepRefused,
+  keepSource,
   ...source
 }: Request): Promise<Attachment> {
   const {diary, own, sweeper} = await currentMedia();
@@ -34,11 +34,11 @@ export async function createAttachment({
   const measures = await prepareMedia(source, made =>
     own.add({id, kind}, made),
   ).catch(async error => {
-    if (error instanceof MediaRefusal && !keepRefused)
+    if (error instanceof MediaRefusal && !keepSource)
       await files.remove(source.file);
     throw error;
   });
-  await files.remove(source.file);
+  if (!keepSource) await files.remove(source.file);
   return {
     ...measures,
     id,

@@ -18,7 +18,7 @@ import {services} from '@/services/services';
 
 import {createAttachment, whileAddingMedia} from './attachmentFiles';
 import {addProblem, getPicks, setPicks} from './pickStore';
-import {getDraft, reviseDraft} from '../draftStore';
+import {getDraft, keepDraft, reviseDraft} from '../draftStore';
 import {reportFailure} from '../noticeStore';
 
 /** Where each waiting file came from. Its name never becomes part of a path. */
@@ -62,10 +62,13 @@ async function addToDraft(id: string, file: FilePath) {
       order,
       file,
       kind,
-      keepRefused: true,
+      keepSource: true,
     });
     reviseDraft(id, draft => ({attachments: [...draft.attachments, added]}));
   });
+  // Only now can a kill not lose it. A failure to keep it has been reported.
+  await keepDraft(id).catch(() => {});
+  await services().files.remove(file);
 
   const draft = getDraft(id);
   if (draft && !getPicks(id).offer)

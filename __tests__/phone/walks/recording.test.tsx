@@ -67,3 +67,33 @@ test('a walk that cannot be saved stays, and can be kept later', async () => {
   await pressEach('Stop', 'Keep walk');
   expect(entries()).toMatchObject([{kind: 'walk', distanceM: 40, ...START}]);
 });
+
+test('a tram ride is part of the route, but not of what was walked', async () => {
+  await renderApp();
+  await press('Record a walk');
+  let at = Date.now();
+  const fixes = Array.from({length: 21}, (_, step) => ({
+    ...spot(step * 110),
+    accuracyM: 5,
+    at: (at += step > 5 ? 10_000 : 80_000),
+  }));
+  await act(() => addFixes(fixes));
+  await press('Stop');
+  expect(screen.getByText('You walked 550 m')).toBeOnTheScreen();
+  await press('Keep walk');
+  expect(screen.getByText('550 m of 2.2 km walked')).toBeOnTheScreen();
+  expect(entries()).toMatchObject([{distanceM: 2200, riddenM: 1650}]);
+});
+
+test('a recording stays until the draft that takes it is on the disk', async () => {
+  const {storage} = await renderApp();
+  fireEvent(screen.getByLabelText('Map of entries'), 'longPress', START);
+  await settle(500);
+  fireEvent.press(screen.getByRole('radio', {name: 'Walk'}));
+  await press('Record');
+  await walk40Metres();
+  await press('Stop');
+  jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  await press('Keep walk');
+  expect([...storage.values.keys()].join()).toContain('recording/head');
+});

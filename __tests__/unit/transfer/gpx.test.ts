@@ -1,3 +1,8 @@
+import {kindLabel} from '@/constants/looks';
+import {Atlas} from '@/domain/atlas/atlas';
+import {ALL_TIME} from '@/domain/atlas/period';
+import {createFormats} from '@/domain/formats';
+import {describeLength} from '@/domain/walks/describeLength';
 import {decodeRoute} from '@/domain/walks/route';
 
 import {importFile} from '../../support/transfer';
@@ -22,6 +27,46 @@ describe('GPX', () => {
       tzOffsetMin: 420,
     });
     expect(decodeRoute(walk.route)).toHaveLength(2);
+  });
+
+  test.each([
+    ['a run', [0, 4, 8, 12], 3336, 'Walk 3.3 km'],
+    [
+      'a walk, a bus and a walk',
+      [0, 15, 17, 32],
+      2224,
+      'Walk 2.2 km of 3.3 km',
+    ],
+    ['a drive', [0, 1, 2, 3], 0, 'Trip 3.3 km'],
+    ['a plan with one time throughout', [0, 0, 0, 0], 3336, 'Walk 3.3 km'],
+  ])(
+    '%s keeps its length, and only what was walked counts',
+    async (_, minutes, walked, label) => {
+      const points = minutes.map((minute, step) =>
+        point(
+          13 + step / 100,
+          new Date(Date.UTC(2020, 0, 1, 9, minute)).toISOString(),
+        ),
+      );
+      const [walk] = await read(
+        `<trk><trkseg>${points.join('')}</trkseg></trk>`,
+      );
+      const atlas = new Atlas();
+      atlas.count(walk, 1);
+      expect([walk.distanceM, atlas.page(ALL_TIME).distanceM]).toEqual([
+        3336,
+        walked,
+      ]);
+      const formats = createFormats({locale: 'en-GB'});
+      expect(`${kindLabel(walk)} ${describeLength(walk, formats)}`).toBe(label);
+    },
+  );
+
+  test('a flight with no times is ridden, and a gap between segments is not', async () => {
+    const [flown] =
+      await read(`<trk><trkseg>${point(13)}${point(13.01)}${point(20)}</trkseg>
+      <trkseg>${point(30)}${point(30.01)}</trkseg></trk>`);
+    expect(flown.distanceM - flown.riddenM).toBeCloseTo(2224, -1);
   });
 
   test('a route becomes a walk and a waypoint a moment, each under its own name', async () => {

@@ -1,4 +1,5 @@
 import {wallInZone} from '../../dates';
+import {metresRidden} from '../../walks/pace';
 import {encodeRoute} from '../../walks/route';
 import {idFrom, type Found, type Intake} from '../found';
 import {Unreadable} from '../unreadable';
@@ -6,7 +7,10 @@ import {readShapes, type Shape} from './gpxShapes';
 import {tidy} from './plainText';
 import {whenOf, zoneOf} from './time';
 
-function entryOf({segments, words, time}: Shape, deviceZone: string): Found {
+function entryOf(
+  {segments, pace, words, time}: Shape,
+  deviceZone: string,
+): Found {
   const points = segments.flat();
   const [start] = points;
   if (!start) throw new Unreadable('It has no point on the map.');
@@ -38,6 +42,7 @@ function entryOf({segments, words, time}: Shape, deviceZone: string): Found {
       body,
       ...start,
       ...line,
+      riddenM: Math.round(metresRidden(pace)),
     },
   };
 }

@@ -1,6 +1,7 @@
 import {Parser} from 'htmlparser2';
 
 import type {Point} from '../../records';
+import {NO_PACE, paced, type Pace, type Timed} from '../../walks/pace';
 import {checkLimit, Unreadable} from '../unreadable';
 import {pointOf} from './fields';
 import {parseTime} from './time';
@@ -8,6 +9,7 @@ import {parseTime} from './time';
 /** A track, a route or a waypoint. */
 export type Shape = {
   segments: Point[][];
+  pace: Pace;
   /** Its own name, desc and cmt. */
   words: Record<string, string>;
   /** The first that makes sense. */
@@ -37,6 +39,7 @@ export async function readShapes(
   let held = 0;
   let text = '';
   let shape: Shape | undefined;
+  let point: Timed | undefined;
 
   const parser = new Parser(
     {
@@ -47,15 +50,11 @@ export async function readShapes(
         text = '';
         held = 0;
         if (root === 'gpx' && depth === 2 && SHAPE.test(name)) {
-          shape = {segments: [[]], words: {}};
+          shape = {segments: [[]], pace: NO_PACE, words: {}};
           points = 0;
         }
         if (name === 'trkseg') shape?.segments.push([]);
-        const point = POINT.test(name) && pointOf(degrees(lat), degrees(lon));
-        if (shape && point) {
-          checkLimit('trackPoints', ++points);
-          shape.segments[shape.segments.length - 1].push(point);
-        }
+        if (POINT.test(name)) point = pointOf(degrees(lat), degrees(lon));
       },
       ontext(piece) {
         text += piece;
@@ -65,9 +64,17 @@ export async function readShapes(
         depth--;
         if (!shape) return;
         if (depth === 2 && WORDS.test(name)) shape.words[name] = text.trim();
-        if (name === 'time' && !shape.time) {
-          const time = parseTime(text);
-          if (time.ms >= FIRST_REAL_TIME) shape.time = time;
+        const time = name === 'time' && parseTime(text);
+        if (time && time.ms >= FIRST_REAL_TIME) {
+          shape.time ??= time;
+          if (point) point.at = time.ms;
+        }
+        if (point && POINT.test(name)) {
+          checkLimit('trackPoints', ++points);
+          const segment = shape.segments[shape.segments.length - 1];
+          shape.pace = paced(shape.pace, point, !segment.length);
+          segment.push({lat: point.lat, lng: point.lng});
+          point = undefined;
         }
         if (depth === 1) {
           onShape(shape);

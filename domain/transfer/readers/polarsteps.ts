@@ -134,6 +134,8 @@ export function readTripTrack(root: object, intake: Intake) {
         title: `${trip?.name ?? 'Polarsteps'}: the route`,
         ...points[0],
         ...line,
+        // Its fixes are too far apart to tell a stroll from a taxi and a wait.
+        riddenM: line.distanceM ?? 0,
         groupId: trip?.id ?? null,
       },
     };

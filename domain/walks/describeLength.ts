@@ -1,0 +1,14 @@
+import {metresWalked, type Lengths} from '../entry';
+import type {Formats} from '../formats';
+
+/** A route of which nothing counts as walked, and which is not called a walk. */
+export const isTrip = (lengths: Lengths) =>
+  lengths.riddenM > 0 && !metresWalked(lengths);
+
+/** "3 km", or "3 km of 12 km" if the rest was ridden. */
+export function describeLength(lengths: Lengths, formats: Formats) {
+  const whole = formats.distance(lengths.distanceM ?? 0);
+  return lengths.riddenM && !isTrip(lengths)
+    ? `${formats.distance(metresWalked(lengths))} of ${whole}`
+    : whole;
+}
