@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 
 import Card from '@/components/common/Card';
 import SafeArea from '@/components/common/SafeArea';
+import ListCell from '@/components/timeline/ListCell';
 import type {VisitedPlace} from '@/domain/atlas/places';
 import {showSelection} from '@/hooks/useAtlas';
 
@@ -14,6 +15,7 @@ export default function PlaceList({places}: {places: VisitedPlace[]}) {
   return (
     <FlashList
       data={places}
+      CellRendererComponent={ListCell}
       keyExtractor={place => place.key}
       renderItem={({item}) => (
         <View className="px-4 pb-2">
