@@ -13,6 +13,7 @@ import {sightingOf} from './words';
 /** A device's rows and clock, as a change finds them. */
 export type Replica = {
   row<C extends Collection>(collection: C, id: string): Row<C> | undefined;
+  rows(collection: 'entries'): Row<'entries'>[];
   records(collection: 'versions'): Version[];
   now(): number;
 };
@@ -72,7 +73,7 @@ export function kept(
  * but for an imported record's, which stops the next import reviving it.
  */
 export function confirmed({collection, id, row}: Located): Change {
-  const {origin, seen, ...lasting} = row;
+  const {origin, seen, restored, ...lasting} = row;
   const stays =
     !row.record.deleted || (collection !== 'versions' && isSourceId(id));
   return {

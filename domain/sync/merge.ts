@@ -3,11 +3,9 @@ import {dequal} from 'dequal';
 import type {Collection, Entry} from '../records';
 import {located, type Change, type Located, type Row} from '../rows';
 import {withAutomatic} from './automatic';
-import {confirmed, entryIn, kept, type Replica} from './changes';
+import {confirmed, edited, entryIn, kept, type Replica} from './changes';
+import {isUndone, sparedFromUndo} from './undo';
 import {sameWords, sightingOf} from './words';
-
-export const isUndone = ({record}: Row) =>
-  record.deleted && record.undone === true;
 
 function oursWins(collection: Collection, ours: Row, theirs: Row) {
   if (isUndone(ours))
@@ -38,6 +36,8 @@ export function merged(replica: Replica, pulled: Located): Change[] {
     return ours.syncState === 'synced'
       ? []
       : [confirmed(located(collection, ours))];
+  const spared = sparedFromUndo(replica, pulled);
+  if (spared) return [edited(replica, collection, spared)];
   if (!ours || ours.syncState === 'synced') return [confirmed(pulled)];
 
   const won = oursWins(collection, ours, theirs);

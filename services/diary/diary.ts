@@ -56,9 +56,12 @@ export class Diary {
     return this.store.commit(() =>
       ids.flatMap(id => {
         const record = liveRecord(this.store.row(collection, id));
-        return record
-          ? edited(this.store, collection, tombstoneOf(record))
-          : [];
+        if (!record) return [];
+        const {row} = edited(this.store, collection, tombstoneOf(record));
+        // Not dated now, so that it loses to a restore that has yet to arrive.
+        if (collection === 'attachments')
+          row.record.updatedAt = record.updatedAt + 1;
+        return located(collection, row);
       }),
     );
   }
@@ -118,7 +121,12 @@ export class Diary {
         const row = this.store.row(collection, id);
         return row?.imported && row.record.updatedAt === importedAt
           ? located(collection, {
-              record: {...tombstoneOf(row.record), undone: true},
+              record: {
+                ...tombstoneOf(row.record),
+                undone: true,
+                ...('remotePath' in row.record &&
+                  row.record.remotePath && {removedAt: this.store.now()}),
+              },
               syncState: 'pending',
               origin: 'automatic',
             })

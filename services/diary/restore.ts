@@ -1,4 +1,5 @@
 import {LIMITS} from '@/domain/limits';
+import type {Attachment} from '@/domain/records';
 import {liveRecord, located} from '@/domain/rows';
 import {edited} from '@/domain/sync/changes';
 import {recentlyDeleted, type DeletedItem} from '@/domain/sync/recentlyDeleted';
@@ -16,20 +17,36 @@ export const listDeleted = ({store}: Diary) =>
     store.records('attachments'),
   );
 
+/** Written anew, so that it stands against a deletion made without knowing. */
+function broughtBack({store}: Diary, attachment: Attachment) {
+  const {row} = edited(store, 'attachments', attachment);
+  return located('attachments', {...row, restored: true});
+}
+
 export async function restoreVersion(diary: Diary, id: string) {
   const {store} = diary;
   await store.commit(() => {
     const version = liveRecord(store.row('versions', id));
     if (!version) throw new Error(GONE);
-    return restored(store, version.entry);
+    const {entry} = version;
+    const waiting = liveRecord(store.row('entries', entry.id))
+      ? []
+      : store
+          .records('attachments')
+          .filter(each => each.entryId === entry.id && each.removedAt === null);
+    return [
+      ...waiting.map(each => broughtBack(diary, each)),
+      ...restored(store, entry),
+    ];
   });
   // Only now, so that a crash leaves the words in two places and not in none.
   await diary.remove('versions', [id]);
 }
 
 /** Puts a removed photo or video back, at the end of its entry. */
-export const restoreAttachment = ({store}: Diary, id: string) =>
-  store.commit(() => {
+export const restoreAttachment = (diary: Diary, id: string) =>
+  diary.store.commit(() => {
+    const {store} = diary;
     const attachment = liveRecord(store.row('attachments', id));
     if (!attachment?.removedAt) throw new Error(GONE);
     const {entryId} = attachment;
@@ -45,9 +62,7 @@ export const restoreAttachment = ({store}: Diary, id: string) =>
         `Its entry already has ${LIMITS.attachments} photos and videos, which is the limit. Remove one first.`,
       );
     const order = Math.max(-1, ...orders) + 1;
-    return [
-      edited(store, 'attachments', {...attachment, removedAt: null, order}),
-    ];
+    return [broughtBack(diary, {...attachment, removedAt: null, order})];
   });
 
 /** Spares whatever has been restored since the items were listed. */

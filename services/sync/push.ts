@@ -3,7 +3,7 @@ import {located, type Change, type Located, type Row} from '@/domain/rows';
 import {isSourceId} from '@/domain/sourceId';
 import {confirmed} from '@/domain/sync/changes';
 import {documentText, type ServerDocument} from '@/domain/sync/documents';
-import {isUndone} from '@/domain/sync/merge';
+import {isUndone} from '@/domain/sync/undo';
 import type {LocalStore} from '@/services/diary/localStore';
 
 import {takeIn} from './pull';

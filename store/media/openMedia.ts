@@ -48,7 +48,7 @@ export async function openMedia(diary: Diary) {
     onRest: restCause => useUploadStore.setState({restCause}),
   });
   const review = (ids: string[]) => ids.forEach(id => queue.review(id));
-  const sweeper = createSweeper(store, own, fetched, review);
+  const sweeper = createSweeper(diary, own, fetched, review);
 
   const ends = [
     store.subscribe(changes => {

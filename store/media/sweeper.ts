@@ -1,6 +1,8 @@
 import {fileName, idOfFile, VARIANTS} from '@/domain/media/names';
+import type {Attachment} from '@/domain/records';
 import {liveRecord, type Row} from '@/domain/rows';
-import type {Committed, LocalStore} from '@/services/diary/localStore';
+import type {Diary} from '@/services/diary/diary';
+import type {Committed} from '@/services/diary/localStore';
 import type {FetchedFiles} from '@/services/media/fetchedFiles';
 import type {OwnFiles} from '@/services/media/ownFiles';
 
@@ -17,11 +19,12 @@ const idsIn = (drafts: Drafts) =>
 
 /** Removes the files that neither the diary nor a draft names any more. */
 export function createSweeper(
-  store: LocalStore,
+  diary: Diary,
   own: OwnFiles,
   fetched: FetchedFiles,
   onSwept: (ids: string[]) => void,
 ) {
+  const {store} = diary;
   const suspects = new Set<string>();
   let adding = 0;
   let stopped = false;
@@ -46,12 +49,21 @@ export function createSweeper(
     if (fetchedNames.length) fetched.forget(fetchedNames).catch(report);
   }
 
+  /** The server let it go before it heard of the restore, but the file is here. */
+  const canReturn = (row: Row, {id, entryId}: Attachment) =>
+    row.restored && own.get(id) && liveRecord(store.row('entries', entryId));
+
   function followDiary(changes: Committed[]) {
-    const gone = changes.flatMap(({collection, id, before}) =>
-      collection === 'attachments' && !isInDiary(id)
-        ? (liveRecord(before as Row<'attachments'> | undefined) ?? [])
-        : [],
-    );
+    const gone: Attachment[] = [];
+    for (const {collection, id, before} of changes) {
+      if (collection !== 'attachments' || !before || isInDiary(id)) continue;
+      const attachment = liveRecord(before as Row<'attachments'>);
+      if (attachment && canReturn(before, attachment))
+        diary
+          .put('attachments', [{...attachment, remotePath: null}])
+          .catch(reportFailure('A photo or video was not restored.'));
+      else if (attachment) gone.push(attachment);
+    }
     sweep(
       gone.map(({id}) => id),
       gone.flatMap(each => VARIANTS.map(variant => fileName(each, variant))),

@@ -1,6 +1,13 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
 import {firestore} from '@/__tests__/support/accountServer';
 import {anEntry} from '@/__tests__/support/entries';
 import {anAttachment} from '@/__tests__/support/fakeMedia';
+import {
+  filesOnServer,
+  putOnServer,
+  withServer,
+} from '@/__tests__/support/mediaServer';
 import {
   aDevice,
   storedText,
@@ -9,6 +16,7 @@ import {
 import {createEmulatorServer} from '@/__tests__/support/sync/emulatorServer';
 import {DAY_MS} from '@/domain/dates';
 import {COLLECTIONS} from '@/domain/records';
+import {sourceId} from '@/domain/sourceId';
 import {expireDeleted} from '@/functions/src/sync/expireDeleted';
 import {listDeleted} from '@/services/diary/restore';
 
@@ -67,4 +75,40 @@ test('after 30 days, and no sooner, nothing of a deleted entry or photo remains'
     expect(text).not.toMatch(/expired (words|draft)/);
   }
   await server.close();
+});
+
+withServer('on the real media server', () => {
+  test("an undone import's files wait 30 days, and it can still be imported again", async () => {
+    const server = await createEmulatorServer();
+    const {uid} = server;
+    const device = await aDevice(server, server);
+    const ids = [29, 31].map(days => sourceId(`${days}`));
+    const names = ids.map(id => `${id}.mp4`);
+    await putOnServer(server, names);
+    for (const [index, id] of ids.entries()) {
+      const path = `users/${uid}/${names[index]}`;
+      const video = anAttachment({
+        id,
+        userId: uid,
+        kind: 'video',
+        remotePath: path,
+      });
+      await device.diary.addImported('attachments', [video]);
+      await device.sync();
+      device.clock = daysAgo(index ? 31 : 29);
+      await device.diary.undoImported('attachments', [id], video.updatedAt);
+      await device.sync();
+      await server.call('removeMedia', {path});
+    }
+    expect(await filesOnServer(server)).toHaveLength(2);
+
+    await expireDeleted.run({});
+    const bothRemain = async () => (await filesOnServer(server)).length > 1;
+    for (let tries = 0; tries < 150 && (await bothRemain()); tries++)
+      await sleep(200);
+    expect(await filesOnServer(server)).toEqual([names[0]]);
+    await device.sync();
+    expect(device.diary.canImport('attachments', ids[1])).toBe(true);
+    await server.close();
+  });
 });

@@ -1,8 +1,13 @@
 import {router} from 'expo-router';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
+import {tombstoneOf} from '@/domain/rows';
 import {sourceId} from '@/domain/sourceId';
-import {deleteForGood, listDeleted} from '@/services/diary/restore';
+import {
+  deleteForGood,
+  listDeleted,
+  restoreVersion,
+} from '@/services/diary/restore';
 import {showEntry} from '@/services/navigation';
 import {useDiaryStore} from '@/store/diaryStore';
 import {
@@ -93,6 +98,49 @@ test('a deleted entry comes back with its media', async () => {
   await press('Edit');
   expect(tiles()).toHaveLength(1);
   expect(onDevice()).toHaveLength(2);
+});
+
+test('an entry restored offline as its 30 days end sends its photo up again', async () => {
+  const server = createMemoryServer(UID);
+  const {id, files} = await savePhoto(online(server));
+  await act(() => diary().deleteEntry(id));
+  await settle(SYNCED_MS);
+
+  const data = tombstoneOf(diary().store.records('attachments')[0]);
+  server.write([{collection: 'attachments', id: data.id, data}]);
+  await files.remove(FAKE_SERVER);
+  await act(() =>
+    restoreVersion(diary(), listDeleted(diary())[0].versions[0].id),
+  );
+  await settle(SYNCED_MS);
+  expect(onDevice()).toHaveLength(2);
+  expect(await files.list(FAKE_SERVER)).toHaveLength(2);
+  expect(server.text()).toContain(`${data.id}.jpg`);
+});
+
+test('discarding an entry that a full disk half saved leaves none of its photos', async () => {
+  const {storage, files} = await openEditor(online());
+  await chooseFromLibrary(anAsset());
+  const {setItem} = storage;
+  storage.setItem = (key, value) =>
+    key.includes('/entries/')
+      ? Promise.reject(new Error('ENOSPC'))
+      : setItem(key, value);
+  for (const name of ['Save', 'Cancel', 'Discard']) await press(name);
+  await settle(SYNCED_MS);
+  expect(diary().store.records('attachments')).toEqual([]);
+  expect([...files.contents.keys()]).toEqual([]);
+});
+
+test('a shot outlasts a kill that comes before its draft is stored', async () => {
+  const app = await openEditor();
+  const {setItem} = app.storage;
+  const storage = {...app.storage};
+  app.storage.setItem = (key, value) =>
+    key.includes('/drafts/') ? new Promise(() => {}) : setItem(key, value);
+  await chooseFromLibrary(anAsset());
+  await relaunch({...app, storage});
+  expect(tiles()).toHaveLength(1);
 });
 
 test('an entry syncs while its photo cannot, and a damaged queue still counts the photo', async () => {

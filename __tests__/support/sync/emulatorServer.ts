@@ -4,5 +4,5 @@ import {signedInClient} from '../emulatorClient';
 export async function createEmulatorServer() {
   const {uid, call, syncServer, firestore, close} = await signedInClient();
   const openAccount = () => call('openAccount');
-  return {...syncServer(uid), uid, firestore, openAccount, close};
+  return {...syncServer(uid), uid, call, firestore, openAccount, close};
 }

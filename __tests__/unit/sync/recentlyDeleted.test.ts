@@ -48,6 +48,34 @@ test('deleting for good spares an entry that was restored meanwhile', async () =
   expect(b.store.records('attachments')).toHaveLength(1);
 });
 
+test('deleting for good offline spares the photo of an entry that another device has restored', async () => {
+  const {a, b, items} = await withDeletedEntry();
+  await restoreVersion(a.diary, items[0].versions[0].id);
+  b.clock = at('12:00');
+  await deleteForGood(b.diary, items);
+  await syncInTurn(a, b, a);
+  for (const {store} of [a, b])
+    expect(store.records('attachments')).toHaveLength(1);
+});
+
+test.each(['08:00', '12:00'])(
+  'words and a photo added offline at %s outlast a deletion for good',
+  async time => {
+    const {a, b} = await twoDevices();
+    b.clock = at(time);
+    const entry = b.entry('entry');
+    await b.diary.saveEntry({...entry, body: 'New'}, entry, [
+      anAttachment({id: 'new'}),
+    ]);
+    a.clock = at('10:00');
+    await a.diary.deleteEntry('entry');
+    await deleteForGood(a.diary, listDeleted(a.diary));
+    await syncInTurn(a, b, a);
+    expect([a.entry('entry')?.body, ...a.versions()]).toContain('New');
+    expect(a.store.records('attachments')).toMatchObject([{id: 'new'}]);
+  },
+);
+
 test('no later edit revives an attachment whose file is gone', async () => {
   const photo = anAttachment({id: 'photo'});
   const {a, b} = await twoDevices({}, [photo]);

@@ -3,7 +3,7 @@ import {undoImport} from '@/services/transfer/undoImport';
 
 import {aDiary, anEntry, UID} from '../../support/entries';
 import {createMemoryStorage} from '../../support/memoryStorage';
-import {aDevice, syncInTurn} from '../../support/sync/devices';
+import {aDevice, BOTH_ORDERS, syncInTurn} from '../../support/sync/devices';
 import {createMemoryServer} from '../../support/sync/memoryServer';
 import {attachInto, entriesOf, importFile} from '../../support/transfer';
 import {aDayOneEntry, journalOf, zipOf} from '../../support/transferFiles';
@@ -176,6 +176,31 @@ describe('Undo', () => {
     for (const {diary} of [a, b])
       expect(bodies(diary)).toEqual(['Edited meanwhile']);
   });
+
+  test.each(BOTH_ORDERS)(
+    'leaves the photo and group of an entry edited offline elsewhere, when %s',
+    async (_, syncBoth) => {
+      const server = createMemoryServer(UID);
+      const [a, b] = [await aDevice(server), await aDevice(server)];
+      const done = await importFile(THREE, {diary: a.diary});
+      await syncInTurn(a, b);
+      await a.diary.amend('attachments', [...done.media.keys()], ({id}) => ({
+        remotePath: `users/${UID}/${id}.jpg`,
+      }));
+      const {id} = done.entries[1];
+      await b.edit(id, {body: 'Edited meanwhile'});
+
+      await undo(done);
+      await syncBoth(a, b);
+      await a.sync();
+      for (const {diary, store} of [a, b]) {
+        expect(counts(diary)).toEqual([1, 1, 1]);
+        expect(store.records('attachments')).toMatchObject([
+          {entryId: id, remotePath: expect.stringMatching(/jpg$/)},
+        ]);
+      }
+    },
+  );
 
   test('leaves what an earlier import added', async () => {
     const [first, second] = [

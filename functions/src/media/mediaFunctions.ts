@@ -1,3 +1,4 @@
+import type {DocumentSnapshot} from 'firebase-admin/firestore';
 import {onDocumentUpdated} from 'firebase-functions/firestore';
 import {
   HttpsError,
@@ -33,10 +34,12 @@ function callersFile({auth, data}: CallableRequest) {
   return {uid: auth.uid, id, key: folder + name};
 }
 
-async function isInDiary(uid: string, id: string) {
-  const stored = await users().doc(uid).collection('attachments').doc(id).get();
-  return stored.get('deleted') === false;
-}
+const readAttachment = (uid: string, id: string) =>
+  users().doc(uid).collection('attachments').doc(id).get();
+
+/** An undone import's wait too, since an edit of their entry may be on its way. */
+const holdsFiles = (attachment: DocumentSnapshot) =>
+  attachment.get('deleted') === false || Boolean(attachment.get('removedAt'));
 
 export const signMediaUpload = onCall(OPTIONS, async request => {
   const {uid, id, key} = callersFile(request);
@@ -46,13 +49,13 @@ export const signMediaUpload = onCall(OPTIONS, async request => {
     throw new HttpsError('invalid-argument', 'The file is empty or too large.');
 
   // A deleted user's token stays valid for up to an hour.
-  const [user, inDiary] = await Promise.all([
+  const [user, attachment] = await Promise.all([
     users().doc(uid).get(),
-    isInDiary(uid, id),
+    readAttachment(uid, id),
   ]);
   if (user.get('pendingDelete') !== false || !user.get('diaryId'))
     throw new HttpsError('permission-denied', 'This account takes no uploads.');
-  if (!inDiary)
+  if (attachment.get('deleted') !== false)
     throw new HttpsError('not-found', 'The file belongs to no synced entry.');
 
   return signUrl('PUT', key, {
@@ -69,25 +72,24 @@ export const signMediaDownload = onCall(OPTIONS, request =>
  * An undone import may have been imported again, under the same ids. And if the
  * tombstone is merely yet to arrive, its trigger removes the files.
  */
-async function removeUnlessInDiary(uid: string, id: string, keys: string[]) {
-  if (!(await isInDiary(uid, id))) await removeKeys(keys);
+async function removeUnlessHeld(uid: string, id: string, keys: string[]) {
+  if (!holdsFiles(await readAttachment(uid, id))) await removeKeys(keys);
 }
 
 export const removeMedia = onCall(OPTIONS, request => {
   const {uid, id, key} = callersFile(request);
-  return removeUnlessInDiary(uid, id, [key]);
+  return removeUnlessHeld(uid, id, [key]);
 });
 
 /** Whichever device or function made the tombstone, its files follow it. */
 export const removeDeletedMedia = onDocumentUpdated(
   {...OPTIONS, document: 'users/{uid}/attachments/{id}', retry: true},
   async ({data, params: {uid, id}}) => {
-    if (!data?.after.get('deleted') || data.before.get('deleted')) return;
-    const named = {id, kind: data.before.get('kind')};
-    await removeUnlessInDiary(
-      uid,
-      id,
-      VARIANTS.map(variant => remotePathOf(uid, named, variant)),
+    if (!data || holdsFiles(data.after) || !holdsFiles(data.before)) return;
+    // A tombstone does not say which kind it was.
+    const keys = (['photo', 'video'] as const).flatMap(kind =>
+      VARIANTS.map(variant => remotePathOf(uid, {id, kind}, variant)),
     );
+    await removeUnlessHeld(uid, id, [...new Set(keys)]);
   },
 );

@@ -69,7 +69,8 @@ const bury = (
         userId: user.id,
         updatedAt,
       });
-      transaction.set(document.ref, {...tombstone, seq});
+      const undone = document.get('undone') && {undone: true};
+      transaction.set(document.ref, {...tombstone, ...undone, seq});
     }
   });
 
