@@ -12,6 +12,12 @@ import {
   removeAllMedia,
   whatRemains,
 } from '../../support/accountServer';
+import {
+  FILES,
+  filesOnServer,
+  putOnServer,
+  withServer,
+} from '../../support/mediaServer';
 
 const askToDelete = ({uid}) =>
   functions.deleteAccount.run({auth: {uid}, data: {uid}});
@@ -144,4 +150,14 @@ test('an account that the device turns away never gets its session', async () =>
   await expect(device.auth.signIn(admit)).rejects.toThrow();
   expect(admit).toHaveBeenCalledWith({uid: device.uid, email: device.email});
   await expect(device.call('openAccount')).rejects.toThrow('Sign in again');
+});
+
+withServer('on the real media server', () => {
+  test("deletion removes the account's files, and nobody else's", async () => {
+    const both = await Promise.all([aDiarist(), aDiarist()]);
+    for (const diarist of both) await putOnServer(diarist);
+    const [{uid, call}] = both;
+    expect(await call('deleteAccount', {uid})).toBe('finished');
+    expect(await Promise.all(both.map(filesOnServer))).toEqual([[], FILES]);
+  });
 });

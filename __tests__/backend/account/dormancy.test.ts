@@ -12,6 +12,13 @@ import {
   removeAllMedia,
   whatRemains,
 } from '../../support/accountServer';
+import {
+  bucket,
+  FILES,
+  filesOnServer,
+  putOnServer,
+  withServer,
+} from '../../support/mediaServer';
 
 const {openAccount, removeDormantDiaries, removeIfDormant} = functions;
 
@@ -124,4 +131,16 @@ test('the schedule works through several pages, past an account that fails', asy
   removeAllMedia.mockResolvedValue();
   await runTheSchedule();
   expect(await remaining()).toEqual([]);
+});
+
+withServer('on the real media server', () => {
+  test('files go just past 24 months, and stay just short of it', async () => {
+    const both = await Promise.all(
+      [2, -2].map(days => awayFor({months: 24, days})),
+    );
+    for (const diarist of both) await putOnServer(diarist);
+    removeAllMedia.mockImplementation(bucket.removeAllMedia);
+    await runTheSchedule();
+    expect(await Promise.all(both.map(filesOnServer))).toEqual([[], FILES]);
+  });
 });

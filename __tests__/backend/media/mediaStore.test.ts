@@ -12,14 +12,8 @@ import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 
 import {signedInClient} from '../../support/emulatorClient';
 import {anAttachment} from '../../support/fakeMedia';
+import {withServer} from '../../support/mediaServer';
 import {createMemoryFiles} from '../../support/memoryFiles';
-
-const HAS_SERVER = Boolean(process.env.MEDIA_BUCKET_URL);
-const withServer = HAS_SERVER ? describe : describe.skip;
-if (!HAS_SERVER)
-  console.warn(
-    'MEDIA_BUCKET_URL is not set, so the media server tests are skipped.',
-  );
 
 process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${PORTS.firestore}`;
 process.env.METADATA_SERVER_DETECTION = 'none';
