@@ -72,6 +72,46 @@ describe('Journey', () => {
     expect(entries.map(filesOf)).toEqual([['first'], []]);
   });
 
+  test('the newer backup brings its place, and its listed files in order', async () => {
+    const {entries, filesOf, receipt} = await importFile(
+      zipOf({
+        'one/one.json': {
+          id: 'one',
+          dateOfJournal: '2024-01-01T20:00:00.000Z',
+          timezone: 'Asia/Seoul',
+          location: {lat: 37.57, lng: 126.98},
+          weather: {id: 0, icon: '13d'},
+          attachments: ['z.jpg', 'lost.jpg', 'a.jpg'],
+        },
+        'one/a.jpg': 'second',
+        'one/z.jpg': 'first',
+      }),
+    );
+    expect(entries).toMatchObject([
+      {localDate: '2024-01-02', lng: 126.98, weather: 'snowy'},
+    ]);
+    expect(filesOf(entries[0])).toEqual(['first', 'second']);
+    expect(receipt.leftOut).toMatchObject([{cause: 'Missing from the file.'}]);
+  });
+
+  test.each([
+    [1_560_456_000, undefined, '2019-06-14'],
+    [1_560_456_000.5, 1_560_456_000_000, '2019-06-14'],
+    [500_000_000, 1_560_456_000, '1985-11-05'],
+    [500_000_000, 1_560_456_000_000, '1970-01-07'],
+    [-500_000_000_000, undefined, '1954-02-27'],
+    [0, undefined, undefined],
+  ])(
+    'the time %d, modified at %s, is on %s',
+    async (date_journal, date_modified, date) => {
+      const {entries, receipt} = await importFile(
+        anEntry({date_journal, date_modified}),
+      );
+      expect(entries[0]?.localDate).toBe(date);
+      expect(receipt.skipped).toHaveLength(date ? 0 : 1);
+    },
+  );
+
   test('one damaged document does not stop the others', async () => {
     const {receipt} = await importFile(
       zipOf({'a.json': anEntry(), 'b.json': '{"id": "b", "date_jou'}),
@@ -151,7 +191,7 @@ describe('Polarsteps', () => {
     expect(entries.map(filesOf)).toEqual([['market', 'bus'], ['waves']]);
   });
 
-  test('the track is put in order of time, and joins its trip as a walk', async () => {
+  test('the track is put in order of time, and joins its trip as a walk that was not walked', async () => {
     const {entries} = await importFile(
       zipOf({'locations.json': {locations}, 'trip.json': trip}),
     );
@@ -159,6 +199,7 @@ describe('Polarsteps', () => {
       kind: 'walk',
       lat: 0.01,
       distanceM: 2224,
+      riddenM: 2224,
       groupId: entries[0].groupId,
     });
   });

@@ -19,6 +19,7 @@ import {parseTime, whenOf} from './time';
 const EntrySchema = v.object({
   id: maybeText,
   date_journal: maybeNumber,
+  date_modified: maybeNumber,
   dateOfJournal: maybeText,
   timezone: maybeText,
   type: maybeText,
@@ -30,7 +31,22 @@ const EntrySchema = v.object({
   weather: maybe(v.object({icon: maybeText})),
   tags: maybeList(v.string()),
   photos: maybeList(v.string()),
+  attachments: maybeList(v.string()),
 });
+
+const secondsAt = (year: number) => Date.UTC(year, 0) / 1000;
+
+/**
+ * Journey counts milliseconds, but a converter may write seconds. Only a file
+ * that shows milliseconds elsewhere can mean a day within weeks of 1 January
+ * 1970, and not even that one if the number, in seconds, is of our own time.
+ */
+function millisecondsOf(time: number, modified = 0) {
+  const isSmall = (number: number) => Math.abs(number) < secondsAt(2050);
+  const inSeconds =
+    isSmall(time) && (isSmall(modified) || time >= secondsAt(2000));
+  return inSeconds ? time * 1000 : time;
+}
 
 export const isJourney = (root: object) =>
   'date_journal' in root || 'dateOfJournal' in root;
@@ -47,12 +63,15 @@ export function readJourney(root: Record<string, unknown>, intake: Intake) {
     const {id, text, location, ...entry} = checked(EntrySchema, root);
     const point =
       pointOf(entry.lat, entry.lon) ?? pointOf(location?.lat, location?.lng);
-    const time = entry.date_journal ?? parseTime(entry.dateOfJournal ?? '').ms;
+    const time = entry.date_journal
+      ? millisecondsOf(entry.date_journal, entry.date_modified)
+      : parseTime(entry.dateOfJournal ?? '').ms;
     const isHtml = /html/i.test(entry.type ?? '') || /^<p\b/.test(text);
-    // The newer backup lists no files: each entry has a folder of its own.
+    const listed = [...entry.photos, ...entry.attachments];
+    // The newer backup may list no files: each entry has a folder of its own.
     const ownFolder =
       entry.dateOfJournal &&
-      !entry.photos.length &&
+      !listed.length &&
       bundle.folders.get(folderOf(document.path).toLowerCase());
 
     return {
@@ -67,7 +86,7 @@ export function readJourney(root: Record<string, unknown>, intake: Intake) {
       tags: entry.tags,
       media: ownFolder
         ? ownFolder.map(file => mediaNamed(file.path, file))
-        : entry.photos.map(name =>
+        : listed.map(name =>
             mediaNamed(name, bundle.beside(document, withoutExtension(name))),
           ),
     };
