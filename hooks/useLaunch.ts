@@ -1,10 +1,11 @@
 import * as SplashScreen from 'expo-splash-screen';
 import {useEffect, useState} from 'react';
 
-import {resumeDeletion} from '@/store/account/deletion';
+import {clearHiddenIfDeleted, resumeDeletion} from '@/store/account/deletion';
 import {reportFailure} from '@/store/noticeStore';
 import {restorePreferences} from '@/store/preferencesStore';
 import {restoreSession} from '@/store/session';
+import {useSessionStore} from '@/store/sessionStore';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -25,6 +26,11 @@ export function useLaunch() {
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
+
+  const uid = useSessionStore(state => state.account?.uid);
+  useEffect(() => {
+    if (ready) clearHiddenIfDeleted();
+  }, [ready, uid]);
 
   return ready;
 }

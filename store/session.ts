@@ -5,12 +5,18 @@ import {services} from '@/services/services';
 import {readValue, writeValue} from '@/services/storage/storedValue';
 import {createTurns} from '@/services/turns';
 
-import {closeAccount, reportLeftovers, wipeAccount} from './account/wipe';
+import {
+  clearCaches,
+  closeAccount,
+  reportLeftovers,
+  wipeAccount,
+} from './account/wipe';
 import {confirmLoss} from './dialogStore';
 import {openDiary} from './diaryStore';
 import {openDrafts} from './draftStore';
 import {restoreLock} from './lockStore';
 import {askToRetry} from './media/mediaSession';
+import {reportFailure} from './noticeStore';
 import {useSessionStore} from './sessionStore';
 import {syncNow} from './sync';
 
@@ -71,6 +77,11 @@ async function makeWayFor(next: Account) {
   if (!confirmed) throw new Error('Sign-in was cancelled.');
   await forgetSession();
   await closeAccount();
+  await Promise.all(clearCaches()).catch(
+    reportFailure(
+      "The other account's cached pictures and maps were not cleared.",
+    ),
+  );
 }
 
 export const signIn = () =>

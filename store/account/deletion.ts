@@ -5,6 +5,7 @@ import {services} from '@/services/services';
 import {readValue, writeValue} from '@/services/storage/storedValue';
 import {haltOf} from '@/services/sync/failure';
 
+import {hiddenAccounts, reportLeftovers, wipeHiddenAccount} from './wipe';
 import {notify, useNoticeStore} from '../noticeStore';
 import {signOut} from '../session';
 
@@ -60,6 +61,17 @@ export async function clearIfDeleted(uid: string) {
   await clearDevice(uid, status);
   resumeDeletion();
 }
+
+async function wipeHiddenIfDeleted() {
+  for (const uid of await hiddenAccounts()) {
+    const status = await askStatus(uid);
+    if (status && status !== 'none') await wipeHiddenAccount(uid);
+  }
+}
+
+/** A diary that another account took over from has no sync to be turned away. */
+export const clearHiddenIfDeleted = () =>
+  void wipeHiddenIfDeleted().catch(reportLeftovers);
 
 async function finishDeletion() {
   const uid = await readValue(KEY, v.string());

@@ -42,9 +42,13 @@ useDiaryStore.subscribe((now, before) => {
 /** Needs no session, so a wipe that was cut short can run again. */
 export async function wipeMedia(uid: string) {
   const {files} = services();
-  await stopMedia();
   await files.remove(`${OWN_FOLDER}/${uid}`);
   await files.remove(`${FETCHED_FOLDER}/${uid}`);
+}
+
+/** What lies in folders that are no one account's. */
+export async function clearMediaCaches() {
+  const {files} = services();
   await files.remove(TEMPORARY_FOLDER);
   await files.clearLibraryCaches();
 }

@@ -175,6 +175,27 @@ describe('with three pending entries and a session that has become invalid', () 
     await settle();
     expect(await world.server.countEntries()).toBe(3);
   });
+
+  test("they leave another user's device once their account is deleted, and not before", async () => {
+    const world = createWorld({user: null, chosen: STRANGER});
+    const entries = secrets(3);
+    const {unmount} = await world.launch({entries});
+    await addPhoto(world, entries[0]);
+    await press('Sign in again');
+    await press('Switch account');
+    const own = anEntry({userId: STRANGER.uid});
+    await run(async () => (await currentDiary()).put('entries', [own]));
+    expect(world.stored()).toContain(WORDS);
+    expect(world.files.contents.size).toBe(2);
+
+    unmount();
+    world.deletion = 'finished';
+    await world.launch({signedIn: false});
+    expect(world.stored()).not.toContain(`account/${ACCOUNT.uid}`);
+    expect(world.files.contents.size).toBe(0);
+    expect(world.stored()).toContain(own.id);
+    expect(world.user).toBe(STRANGER.uid);
+  });
 });
 
 describe('deleting the account', () => {
