@@ -1,6 +1,7 @@
 import {useIsFocused} from 'expo-router';
 import {usePreventRemove} from 'expo-router/react-navigation';
 import {useEffect, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 import {checkDraft, isChanged, type DraftErrors} from '@/domain/draft';
 import {causeOf} from '@/domain/failure';
@@ -79,6 +80,8 @@ export function useEditor(id: string, onRefused: () => void) {
     saveUnderWay.current = false;
     setSaving(false);
     haptics.refuse();
+    // The reason may stand behind it.
+    Keyboard.dismiss();
     onRefused();
   }
 

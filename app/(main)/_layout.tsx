@@ -12,6 +12,12 @@ import {useDiaryStore} from '@/store/diaryStore';
 
 export const unstable_settings = {anchor: '(tabs)'};
 
+const SCREENS = {
+  headerShown: false,
+  // Or iOS 26 takes a drag across a map, a photo or a month for the swipe back.
+  fullScreenGestureEnabled: false,
+};
+
 export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
   useSync();
@@ -25,7 +31,7 @@ export default function SignedInLayout() {
   return failed ? (
     <DiaryUnreadable />
   ) : (
-    <Stack screenOptions={{headerShown: false}}>
+    <Stack screenOptions={SCREENS}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="media/[id]" options={{animation: 'fade'}} />
     </Stack>

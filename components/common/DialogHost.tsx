@@ -1,5 +1,7 @@
-import {Text} from 'react-native';
+import {useEffect} from 'react';
+import {Keyboard, Text} from 'react-native';
 
+import {haptics} from '@/services/haptics';
 import {useDialogStore} from '@/store/dialogStore';
 
 import Button from './Button';
@@ -7,9 +9,13 @@ import Sheet from './Sheet';
 
 export default function DialogHost() {
   const dialog = useDialogStore(state => state.open);
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
+
   if (!dialog) return null;
   return (
-    <Sheet title={dialog.title} onClose={() => dialog.settle(null)}>
+    <Sheet topmost title={dialog.title} onClose={() => dialog.settle(null)}>
       {dialog.message && (
         <Text className="pb-1 text-label text-soft">{dialog.message}</Text>
       )}
@@ -18,7 +24,10 @@ export default function DialogHost() {
           key={answer}
           label={label}
           look={look}
-          onPress={() => dialog.settle(answer)}
+          onPress={() => {
+            if (look === 'danger') haptics.drop();
+            dialog.settle(answer);
+          }}
         />
       ))}
     </Sheet>

@@ -1,26 +1,28 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {notify, useNoticeStore} from '@/store/noticeStore';
 
 import Banner from './Banner';
 
 const SHOWN_MS = 8000;
 const ABOVE_TAB_BAR = 76;
+const MARGIN = 16;
 
 const dismiss = () => notify(null);
 
 export default function NoticeHost() {
   const notice = useNoticeStore(state => state.notice);
-  const {bottom} = useSafeAreaInsets();
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  // An alert announces itself.
+  useAnnouncement(notice?.alert ? null : notice?.message);
 
   useEffect(() => {
-    if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.message);
     // A failure stays until it has been read.
-    if (notice.alert) return;
+    if (!notice || notice.alert) return;
     const timer = setTimeout(dismiss, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice]);
@@ -32,9 +34,9 @@ export default function NoticeHost() {
     action?.onPress();
   };
   return (
-    <View
-      className="absolute inset-x-4"
-      style={{bottom: bottom + ABOVE_TAB_BAR}}
+    <KeyboardStickyView
+      offset={{opened: bottom - MARGIN}}
+      style={{position: 'absolute', left: MARGIN, right: MARGIN, bottom}}
     >
       <Animated.View entering={FadeInDown.duration(180)}>
         <Banner
@@ -43,6 +45,6 @@ export default function NoticeHost() {
           onDismiss={dismiss}
         />
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }

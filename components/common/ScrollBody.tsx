@@ -17,6 +17,8 @@ export default function ScrollBody({ref, children, aboveBar}: Props) {
       ref={ref}
       tabIndex={0}
       bottomOffset={32}
+      // An iPhone's keyboard has no key that puts it away.
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{flexGrow: 1}}
     >

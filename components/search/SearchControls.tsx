@@ -44,7 +44,7 @@ export default function SearchControls({filter, count}: Props) {
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
           <Text
             role="status"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             className="text-label text-soft"
           >
             {count === null ? 'Searching…' : formats.entries(count)}
@@ -54,6 +54,7 @@ export default function SearchControls({filter, count}: Props) {
           )}
         </View>
         <Segmented
+          compact
           label="Show results as"
           looks={VIEWS}
           value={view}

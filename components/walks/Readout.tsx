@@ -1,13 +1,22 @@
 import {Text, View} from 'react-native';
 
+import {BAR_TEXT_SCALE} from '@/constants/theme';
+
 /** What the map above it has come to, and how to change that. */
 export default function Readout({value, hint}: {value: string; hint: string}) {
   return (
     <View>
-      <Text aria-live="polite" className="text-heading font-bold text-ink">
+      <Text
+        accessibilityLiveRegion="polite"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        className="text-heading font-bold text-ink"
+      >
         {value}
       </Text>
-      <Text maxFontSizeMultiplier={1.5} className="text-caption text-soft">
+      <Text
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        className="text-caption text-soft"
+      >
         {hint}
       </Text>
     </View>
