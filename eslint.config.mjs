@@ -109,7 +109,7 @@ export default ts.config(
       ],
       '@typescript-eslint/no-require-imports': [
         'error',
-        {allow: ['\\.(png|jpg|mp4|webm)$']},
+        {allow: ['\\.(png|jpg|mp4|webm|ttf)$']},
       ],
     },
   },

@@ -1,9 +1,13 @@
-import Glyph from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
+import glyphs from '@/assets/glyphs.json';
 import type {Tone} from '@/constants/theme';
 import {usePalette} from '@/hooks/useTheme';
 
-export type IconName = keyof typeof Glyph.glyphMap;
+/** To add one, write its Material Design Icons name and `npm run draw:font`. */
+export type IconName = keyof typeof glyphs;
+
+const Glyph = createIconSet(glyphs, 'glyphs', require('@/assets/glyphs.ttf'));
 
 type Props = {name: IconName; size?: number; tone?: Tone; color?: string};
 
