@@ -67,6 +67,7 @@ test.each([
     '~5 km, or 6~7 & <b>more</b> &amp; <3',
     '~5 km, or 6~7 & <b>more</b> &amp; <3',
   ],
+  ['2*3*4, 2m*3m*4m, `6*7` and *5*', '2*3*4, 2m*3m*4m, 6*7 and 5'],
   ['\\# not a title', '# not a title'],
 ])('the Markdown %j reads as %j', async (text, body) => {
   expect((await one({text})).entry).toMatchObject({title: null, body});

@@ -7,6 +7,8 @@ const ESCAPE = /\\([!-/:-@[-`{-~])/g;
 const MARKUP = /[*_`[<~|]|\+\+|==|^[ \t]*[-+#>]/m;
 // Day One's own additions: ++underline++ and ==highlight==.
 const EMPHASIS = /(^|[^\w\\+=])(\+\+|==)([^\s+=](?:[^\n+=]*[^\s\\+=])?)\2/g;
+// Taken for emphasis, 2*3*4 would read 234.
+const TIMES = /(\d[a-z]{0,2})\*(?=\d)/g;
 
 // The lexer's time grows with the square of some inputs, so it gets short ones.
 const PIECE = 4000;
@@ -70,8 +72,9 @@ function wordsOf(token: MarkedToken): string {
     case 'text':
       return token.tokens ? block(join(token.tokens), token) : token.raw;
     case 'escape':
-    case 'codespan':
       return token.text;
+    case 'codespan':
+      return token.text.replace(/\\\*(?=\d)/g, '*');
     case 'br':
       return '\n';
     case 'checkbox':
@@ -86,7 +89,8 @@ function pieceToText(markdown: string) {
   if (!MARKUP.test(markdown.replace(ESCAPE, 'x')))
     return markdown.replace(ESCAPE, '$1');
   return splitText(markdown, PIECE)
-    .map(piece => join(marked.lexer(piece.replace(EMPHASIS, '$1$3'))))
+    .map(piece => piece.replace(EMPHASIS, '$1$3').replace(TIMES, '$1\\*'))
+    .map(piece => join(marked.lexer(piece)))
     .join('');
 }
 
