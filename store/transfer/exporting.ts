@@ -1,8 +1,10 @@
+import {isChanged} from '@/domain/draft';
 import {causeOf} from '@/domain/failure';
 import type {Timeline} from '@/domain/timeline';
 import type {Omission} from '@/domain/transfer/found';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 import {hereAndNow} from '@/services/device';
+import {listDeleted} from '@/services/diary/restore';
 import type {FilePath} from '@/services/files/files';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
@@ -14,6 +16,8 @@ import {withOwnGroups, type Selection} from '@/services/transfer/selection';
 import {writeArchive} from '@/services/transfer/writeArchive';
 
 import {useDiaryStore} from '../diaryStore';
+import {useDraftStore} from '../draftStore';
+import {useRecordingStore} from '../recordingStore';
 import {useSyncStore} from '../syncStore';
 import {useExportStore, type ExportStage} from './exportStore';
 import {openAttachment, pictureOf} from './mediaFiles';
@@ -25,14 +29,25 @@ const show = (stage: ExportStage) => useExportStore.setState({stage});
 /** What the diarist has written that no selection of this device's entries holds. */
 function absentEntries(wholeDiary: boolean) {
   const {holds, damaged} = useSyncStore.getState();
+  const {diary, versions} = useDiaryStore.getState();
+  const unsaved =
+    useRecordingStore.getState().recording ||
+    Object.values(useDraftStore.getState().drafts).some(
+      draft => draft && isChanged(draft),
+    );
   const absent: Omit<Omission, 'kind'>[] = [];
-  if (holds !== 'all' || damaged)
+  if (holds !== 'all' || damaged || diary?.store.unreadable().length)
     absent.push({
       name: 'Any entries that are only in your backup',
       cause:
         'This device may not hold the whole diary yet. Sync, and export again.',
     });
-  if (wholeDiary && useDiaryStore.getState().versions.length)
+  if (wholeDiary && unsaved)
+    absent.push({
+      name: 'An unsaved entry or walk',
+      cause: 'Save it, and export again.',
+    });
+  if (wholeDiary && (versions.length || (diary && listDeleted(diary).length)))
     absent.push({
       name: 'Earlier versions and Recently deleted',
       cause: 'Restore what you want to keep, and export again.',

@@ -6,10 +6,11 @@ import {unzipSync} from 'fflate';
 
 import {documents} from '@/services/phone/documents';
 import {useDiaryStore} from '@/store/diaryStore';
+import {changeEntry, draftNewEntry} from '@/store/draftStore';
 import {signOut} from '@/store/session';
 
 import {anEntry, UID} from '../../support/entries';
-import {jpegOf} from '../../support/fakeMedia';
+import {anAttachment, jpegOf} from '../../support/fakeMedia';
 import {press, renderApp, settle} from '../../support/renderApp';
 import {
   aDayOneEntry,
@@ -103,6 +104,20 @@ test('an archive goes to the share sheet, and is removed when the screen is left
   await press('Done');
   await settle(1000);
   expect(leftovers(app)).toEqual([]);
+});
+
+test('an archive says that it lacks a draft and a removed photo', async () => {
+  await renderApp({documents, url: '/settings/transfer', entries: [anEntry()]});
+  act(() => changeEntry(draftNewEntry({}), {body: 'Unfinished'}));
+  await act(() =>
+    useDiaryStore
+      .getState()
+      .diary.put('attachments', [anAttachment({removedAt: Date.now()})]),
+  );
+  await press(/Export an archive/);
+  await press('Make the archive');
+  expect(await screen.findByText('An unsaved entry or walk')).toBeOnTheScreen();
+  expect(screen.getByText(/versions and Recently deleted/)).toBeOnTheScreen();
 });
 
 test('a book of the latest year is printed on A5, and a failure is shown', async () => {
