@@ -7,6 +7,7 @@ import {
 } from '@/domain/draft';
 import {createEntry} from '@/domain/entry';
 import type {Entry} from '@/domain/records';
+import {filesWait, withItsFiles} from '@/domain/sync/undo';
 import {hereAndNow, newId} from '@/services/device';
 import {createDraftStorage} from '@/services/diary/draftStorage';
 import {services} from '@/services/services';
@@ -115,10 +116,16 @@ export async function keepDraft(id: string) {
 /** Stores the entry. The draft stays until it is dropped. */
 export async function saveDraft(draft: Draft) {
   const diary = await currentDiary();
+  // Its import was undone on another device while the editor was open.
+  const undone = draft.attachments.flatMap((each, order) =>
+    filesWait(diary.store.row('attachments', each.id))
+      ? withItsFiles({...each, order})
+      : [],
+  );
   await diary.saveEntry(
     finishedEntry(draft),
     draft.isNew ? null : draft.opened.entry,
-    changedAttachments(draft, Date.now()),
+    [...changedAttachments(draft, Date.now()), ...undone],
   );
 }
 

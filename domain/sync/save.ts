@@ -1,6 +1,7 @@
 import type {Attachment, Entry} from '../records';
 import {liveRecord, type Change} from '../rows';
 import {edited, kept, type Replica} from './changes';
+import {filesWait} from './undo';
 import {sameWords} from './words';
 
 /** Dates an entry after its delete, by the versions: the tombstone may be gone. */
@@ -18,7 +19,9 @@ function stillExists(
   {id, remotePath, removedAt}: Attachment,
 ) {
   const row = replica.row('attachments', id);
-  return row ? !row.record.deleted : !remotePath && removedAt === null;
+  return row
+    ? !row.record.deleted || filesWait(row)
+    : !remotePath && removedAt === null;
 }
 
 /** What to store when an editor saves. */

@@ -1,9 +1,19 @@
 import {remotePathOf} from '../media/names';
+import type {Attachment} from '../records';
 import {liveRecord, type Located, type Row} from '../rows';
 import type {Replica} from './changes';
 
 export const isUndone = ({record}: Row) =>
   record.deleted && record.undone === true;
+
+/** Whether an undo took this attachment, and the server still has its files. */
+export const filesWait = (row?: Row) =>
+  Boolean(row?.record.deleted && row.record.removedAt);
+
+export const withItsFiles = (attachment: Attachment): Attachment => ({
+  ...attachment,
+  remotePath: remotePathOf(attachment.userId, attachment, 'full'),
+});
 
 const isDiarists = (row: Row) => !row.imported && !isUndone(row);
 
@@ -15,8 +25,7 @@ export function sparedFromUndo(
   replica: Replica,
   {collection, id, row}: Located,
 ) {
-  const {record: tombstone} = row;
-  if (!tombstone.deleted || !tombstone.undone) return undefined;
+  if (!isUndone(row)) return undefined;
 
   if (collection === 'groups') {
     const inUse = replica
@@ -25,13 +34,12 @@ export function sparedFromUndo(
     return inUse ? liveRecord(replica.row('groups', id)) : undefined;
   }
 
-  // Without removedAt, the server has no file to come back to.
-  if (collection !== 'attachments' || !tombstone.removedAt) return undefined;
+  if (collection !== 'attachments' || !filesWait(row)) return undefined;
   const ours = liveRecord(replica.row('attachments', id));
   const entry = ours && replica.row('entries', ours.entryId);
   return entry &&
     isDiarists(entry) &&
-    entry.record.updatedAt > tombstone.updatedAt
-    ? {...ours, remotePath: remotePathOf(ours.userId, ours, 'full')}
+    entry.record.updatedAt > row.record.updatedAt
+    ? withItsFiles(ours)
     : undefined;
 }

@@ -30,7 +30,8 @@ import {
   relaunch,
   tiles,
 } from './editing';
-import {UID} from '../../support/entries';
+import {anEntry, UID} from '../../support/entries';
+import {anAttachment} from '../../support/fakeMedia';
 import {press, renderApp, settle} from '../../support/renderApp';
 import {createMemoryServer} from '../../support/sync/memoryServer';
 
@@ -141,6 +142,22 @@ test('a shot outlasts a kill that comes before its draft is stored', async () =>
   await chooseFromLibrary(anAsset());
   await relaunch({...app, storage});
   expect(tiles()).toHaveLength(1);
+});
+
+test('an import that is undone under an open editor keeps its photo on Save', async () => {
+  await renderApp({url: '/settings'});
+  const records = {
+    entries: anEntry({id: 'entry'}),
+    attachments: anAttachment({entryId: 'entry', remotePath: 'up'}),
+  };
+  for (const [name, record] of Object.entries(records))
+    await act(() => diary().addImported(name, [record]));
+  act(() => showEntry('entry'));
+  await press('Edit');
+  for (const [name, {id, updatedAt}] of Object.entries(records))
+    await act(() => diary().undoImported(name, [id], updatedAt));
+  await press('Save');
+  expect(diary().store.records('attachments')).toHaveLength(1);
 });
 
 test('an entry syncs while its photo cannot, and a damaged queue still counts the photo', async () => {
