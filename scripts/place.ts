@@ -8,7 +8,7 @@ import {supervise} from './lib/processes';
 
 supervise(async () => {
   const queries = process.argv.slice(2);
-  if (!queries.length)
+  if (!queries.length || queries.some(query => query.startsWith('--')))
     throw new Error('Usage: npm run -s place -- "48.8584,2.2945" "sao paulo"');
 
   const {search} = openGazetteer(await ensurePlaceIndex());
