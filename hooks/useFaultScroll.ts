@@ -6,7 +6,7 @@ import {checkDraft} from '@/domain/draft';
 import {getDraft} from '@/store/draftStore';
 
 /** The share of the screen that stays between the header and an open keyboard. */
-const IN_VIEW = 0.4;
+const IN_VIEW = 0.45;
 
 /** Scrolls the editor to why a save was refused. */
 export function useFaultScroll(id: string) {

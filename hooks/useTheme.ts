@@ -1,13 +1,12 @@
-import {useColorScheme} from 'react-native';
-
 import {PALETTES, type Scheme} from '@/constants/theme';
+import {useAppearanceStore} from '@/store/appearanceStore';
 import {usePreferencesStore} from '@/store/preferencesStore';
 
 export function useScheme(): Scheme {
   const preference = usePreferencesStore(state => state.themePref);
-  const device = useColorScheme();
+  const deviceIsDark = useAppearanceStore(state => state.dark);
   if (preference !== 'system') return preference;
-  return device === 'dark' ? 'dark' : 'light';
+  return deviceIsDark ? 'dark' : 'light';
 }
 
 /** For what takes no class, such as an icon's colour. */

@@ -1,5 +1,5 @@
 // Takes the README's pictures from the sample diary, while `npm run dev` runs.
-import {chromium, type Browser, type Page} from '@playwright/test';
+import {chromium, type Page} from '@playwright/test';
 import path from 'node:path';
 
 import {PALETTES, type Scheme} from '../constants/theme';
@@ -8,26 +8,31 @@ import {launchOptions, PHONE} from './lib/chromium';
 
 const GAP = 24;
 /** Maps and pictures are drawn a little after their screen. */
-const SETTLE_MS = 4000;
+const SETTLE_MS = 3000;
+const SCHEMES = ['light', 'dark'] as const;
 
 async function photograph(page: Page) {
-  const shots: Buffer[] = [];
+  const shots: Record<Scheme, Buffer[]> = {light: [], dark: []};
   const press = (name: string | RegExp) =>
     page.getByRole('button', {name, exact: true}).click();
   const openTab = (name: string) => page.getByRole('tab', {name}).click();
   async function shoot() {
-    await page.waitForTimeout(SETTLE_MS);
-    shots.push(await page.screenshot());
+    for (const colorScheme of SCHEMES) {
+      await page.emulateMedia({colorScheme});
+      await page.waitForTimeout(SETTLE_MS);
+      shots[colorScheme].push(await page.screenshot());
+    }
   }
 
+  // An edited file must not reload the page between two pictures.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
   await page.goto(`http://localhost:${PORTS.app}`);
   await press('Continue with Google');
   await press('Sample diary');
-  await openTab('On This Day');
-  await page.getByTestId('thumbnail').nth(2).locator('img').waitFor();
-  await openTab('Map');
+  await page.getByRole('tab', {name: 'Map'}).waitFor();
   await shoot();
   await openTab('On This Day');
+  await page.getByTestId('thumbnail').nth(2).locator('img').waitFor();
   await shoot();
   await openTab('Search');
   await press(/^Before the tour boats/);
@@ -42,17 +47,12 @@ async function photograph(page: Page) {
   return shots;
 }
 
-async function drawStrip(browser: Browser, colorScheme: Scheme) {
-  const phone = await browser.newPage({...PHONE, colorScheme});
-  // An edited file must not reload the page between two pictures.
-  await phone.routeWebSocket(/\/(hot|message)\b/, () => {});
-  const pictures = (await photograph(phone)).map(
+async function drawStrip(strip: Page, colorScheme: Scheme, shots: Buffer[]) {
+  const pictures = shots.map(
     shot =>
       `<img style="border-radius: 28px" src="data:image/png;base64,${shot.toString('base64')}">`,
   );
-  await phone.close();
 
-  const strip = await browser.newPage();
   await strip.setContent(
     `<main style="display: inline-flex; gap: ${GAP}px; padding: ${GAP}px; background: ${PALETTES[colorScheme].rail}">${pictures.join('')}</main>`,
   );
@@ -64,8 +64,9 @@ async function drawStrip(browser: Browser, colorScheme: Scheme) {
 async function main() {
   const browser = await chromium.launch(launchOptions());
   try {
-    await drawStrip(browser, 'light');
-    await drawStrip(browser, 'dark');
+    const shots = await photograph(await browser.newPage(PHONE));
+    for (const scheme of SCHEMES)
+      await drawStrip(await browser.newPage(), scheme, shots[scheme]);
   } finally {
     await browser.close();
   }

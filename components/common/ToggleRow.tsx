@@ -26,7 +26,8 @@ export default function ToggleRow({value, onChange, ...row}: Props) {
         hitSlop={12}
         // On iOS a switch asks to stand at the top of its row.
         style={{alignSelf: 'center'}}
-        trackColor={{true: palette.accent, false: palette.soft}}
+        trackColor={{true: palette.accent, false: palette.off}}
+        ios_backgroundColor={palette.off}
         thumbColor={PALETTES.light.paper}
       />
     </Row>

@@ -20,6 +20,8 @@ import type {Timeline} from '@/domain/timeline';
 import {formats} from '@/services/formats';
 
 const HANDLE_HEIGHT = 24;
+/** Of the screen's height, which leaves the middle of the map in view. */
+const LIST_SHARE = 0.4;
 
 // The library's own ground and handle announce themselves as sliders.
 function Ground() {
@@ -74,7 +76,7 @@ type Props = {
 export default function PreviewSheet({entries, onClose, children}: Props) {
   const top = useSharedValue(0);
   const above = useAnimatedStyle(() => ({height: top.value}));
-  const listHeight = useWindowDimensions().height / 2;
+  const listHeight = useWindowDimensions().height * LIST_SHARE;
   const isOne = entries.length === 1;
 
   useFocusEffect(

@@ -24,7 +24,13 @@
         max-width: 430px;
         margin: 0 auto;
         transform: translateZ(0);
-        box-shadow: 0 0 0 1px #8884;
+        background: light-dark(#fff, #000);
+        box-shadow: 0 0 40px #0002;
+      }
+      @media (width > 600px) {
+        html {
+          background: light-dark(#cfe0e4, #2c4045);
+        }
       }
       #root {
         display: flex;
@@ -34,8 +40,8 @@
       textarea {
         field-sizing: content;
       }
-      html input::placeholder,
-      html textarea::placeholder {
+      :root ::placeholder,
+      :root :placeholder-shown {
         color: var(--soft);
       }
       input:focus,

@@ -26,6 +26,18 @@ export const AWAY: Town[] = [
     ['2024-02-08 14:00', ['Tromsø', 69.6492, 18.9553], 'calm', 'snowy', 'A cabin by the harbour', 'Blue light until two, then lamps. Everyone leaves their curtains open.', {nights: 4}],
     ['2024-02-11 23:35', ['Kvaløya, Tromsø', 69.6951, 18.6172], 'grateful', null, 'On the last night', 'Three nights of cloud, and then the whole sky moved. I forgot that I had a camera.'],
   ]},
+  {city: 'Bergen', countryCode: 'NO', zone: 'Europe/Oslo', group: 'Travel', pages: [
+    ['2024-02-13 11:15', ['Bryggen, Bergen', 60.3975, 5.3242], 'calm', 'rainy', 'Between two planes', 'Five hours, one cinnamon bun, and the loan of an umbrella from a man who said that everyone has three.'],
+  ]},
+  {city: 'Gothenburg', countryCode: 'SE', zone: 'Europe/Stockholm', group: 'Travel', pages: [
+    ['2025-06-20 22:40', ['Saltholmen, Gothenburg', 57.6603, 11.8408], 'happy', 'sunny', 'Midsummer', 'Danced round a pole like a frog, with a judge and two dentists. It is still not dark.'],
+  ]},
+  {city: 'Cork', countryCode: 'IE', zone: 'Europe/Dublin', group: 'Family', pages: [
+    ['2023-06-17 23:20', ['Shandon, Cork', 51.9033, -8.4763], 'loved', 'cloudy', "My cousin's wedding", 'They let the guests ring the church bells. The whole town now knows that I cannot count to eight.'],
+  ]},
+  {city: 'Barcelona', countryCode: 'ES', zone: 'Europe/Madrid', group: 'Work', pages: [
+    ['2026-04-23 12:45', ['Gràcia, Barcelona', 41.4026, 2.1567], 'proud', 'sunny', 'Books and roses', 'Found ours on a stall, and moved it to the front when nobody was looking.'],
+  ]},
   {city: 'Naples', countryCode: 'IT', zone: 'Europe/Rome', pages: [
     ['2022-09-09 20:15', ['Centro Storico, Naples', 40.8506, 14.2572], 'happy', 'sunny', 'Ticket number 84', 'An hour in the street for a pizza that took sixty seconds. No complaints.', {group: 'Food'}],
     ['2022-09-11 08:50', ['Molo Beverello, Naples', 40.8374, 14.2551], 'bored', 'windy', null, 'Ferry cancelled. So is the next one.', {group: 'Travel'}],

@@ -25,8 +25,8 @@ const PICTURED = [
   '2024-02-11 23:35',
 ];
 
-/** From Marrakesh to Edinburgh, where most of the sample was written. */
-const FIRST_VIEW = {lat: 45, lng: 3.5, zoom: 3.05};
+/** From Marrakesh to Bergen, where most of the sample was written. */
+const FIRST_VIEW = {lat: 46.5, lng: 5.3, zoom: 3.01};
 
 async function fill(diary: Diary) {
   const {uid} = diary.store;

@@ -34,6 +34,7 @@ export const test = base.extend({
         account,
         entries = [],
         groups = [],
+        versions = [],
         signedIn = true,
         ...options
       } = {}) => {
@@ -49,7 +50,7 @@ export const test = base.extend({
           uncaught.push(error.stack ?? error.message),
         );
         if (entries.length || groups.length)
-          await seed(page, account.uid, {entries, groups});
+          await seed(page, account.uid, {entries, groups, versions});
         await page.goto('/');
         if (signedIn) await signIn(page);
         return {page, context, account};

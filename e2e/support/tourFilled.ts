@@ -1,4 +1,5 @@
-import {sampleEntries, sampleGroups} from '@/dev/sample/records';
+import {createAccount} from '@/__tests__/support/accounts';
+import {sampleEntries, sampleGroups, sampleId} from '@/dev/sample/records';
 import {inZone} from '@/domain/dates';
 import {PHONE} from '@/scripts/lib/chromium';
 
@@ -8,24 +9,36 @@ import {attach} from './media';
 import {guide, type Inspect} from './tour';
 
 /** The sample diary in an account of its own, since the sample login is shared. */
-function sampleDiary() {
+function sampleDiary(uid: string) {
   const now = Date.now();
   const today = inZone(now, PHONE.timezoneId).localDate;
-  return {
-    entries: sampleEntries('diarist', now, today),
-    groups: sampleGroups('diarist', now),
+  const entries = sampleEntries(uid, now, today);
+  const entry = entries.find(({title}) => title === 'Deadline');
+  const version = {
+    id: sampleId('version'),
+    updatedAt: now,
+    deleted: false,
+    reason: 'conflict',
+    keptAt: now,
+    entry: {...entry, body: 'Last one out.'},
   };
+  return {entries, groups: sampleGroups(uid, now), versions: [version]};
 }
 
 /** Each way of finding and reading an entry, and of tidying a diary. */
 export async function tourFilledDiary(openDevice, inspect: Inspect) {
-  const {page} = await openDevice(sampleDiary());
+  const account = await createAccount();
+  const {page} = await openDevice({
+    account,
+    permissions: ['notifications'],
+    ...sampleDiary(account.uid),
+  });
   const {press, stop, sheet, choose} = guide(page, inspect);
 
   await openTab(page, 'On This Day');
   await stop('On This Day', text(page, /years? ago/));
   await openTab(page, 'Map');
-  await stop('Map', button(page, 'Write here'));
+  await stop('Map, location denied', text(page, 'Location is off.'));
   await press('Atlas');
   await stop('Atlas', text(page, 'Mood by city'));
   await press(/^All \d+ countries/);
@@ -57,8 +70,14 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await tapPin(page);
   await stop('Search, map with a preview', button(page, 'Close preview'));
 
-  await cards(page).click();
-  await press('Edit', /^Group/);
+  await choose('List');
+  await field(page, 'Search your diary').fill('studio');
+  await text(page, /^4 entries$/).waitFor();
+  await choose('Map');
+  await tapPin(page);
+  await stop('Search, map with a list', text(page, '4 entries here'));
+
+  await press(/^Deadline/, 'Edit', /^Group/);
   await stop('Group picker', sheet('Group'));
   await press('Close');
   await attach(page, 'harbour.jpg', 'waves.mp4');
@@ -68,7 +87,9 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await stop('Photo', button(page, 'Close'));
   await press('Close', /earlier entries here/);
   await stop('Here before', cards(page));
-  await press('Back', 'Delete entry');
+  await press('Back', /Kept when two devices/);
+  await stop('Earlier version', sheet('Earlier version'));
+  await press('Close', 'Delete entry');
   await stop('Delete an entry', sheet(/^Delete/));
   await press('Delete');
 
@@ -88,7 +109,8 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await press('Close', 'Make the archive');
   await stop('Export, ready', button(page, 'Save or share'));
   await press('Back', 'Back');
-  await stop('Settings', button(page, /^Atlas: \d/));
+  await page.getByRole('switch', {name: 'On This Day reminder'}).click();
+  await stop('Settings', page.getByLabel('Reminder time'));
   await press(/^Sync/);
   await stop('Sync', button(page, 'Sync now'));
 }
