@@ -4,6 +4,7 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import {
+  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -57,7 +58,16 @@ export default function TimelineList({
   const {bottom} = useSafeAreaInsets();
   const [grown, setGrown] = useState({subject, reach: FIRST_REACH});
   const reach = grown.subject === subject ? grown.reach : FIRST_REACH;
-  const head = useMemo(() => entries.slice(0, reach), [entries, reach]);
+  // FlashList fills its whole window before a frame is drawn. So that a tap is
+  // answered at once, the screen opens on one card and the rest follow.
+  // Not useDeferredValue: FlashList breaks if a render of it is interrupted.
+  const [opened, setOpened] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setOpened(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  const given = opened ? reach : 1;
+  const head = useMemo(() => entries.slice(0, given), [entries, given]);
   const periodAt = (index: number) =>
     head[index]?.localDate.slice(0, DATE_PREFIX[period]);
 
@@ -74,7 +84,8 @@ export default function TimelineList({
         renderEntry(item, periodAt(index) !== periodAt(index - 1))
       }
       onEndReached={() => {
-        if (reach < entries.length) setGrown({subject, reach: reach * 2});
+        if (opened && reach < entries.length)
+          setGrown({subject, reach: reach * 2});
       }}
       onEndReachedThreshold={4}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
