@@ -53,9 +53,17 @@ function createMap(interactive: boolean) {
     maxPitch: 0,
     dragRotate: false,
     fadeDuration: 0,
+    trackResize: false,
     validateStyle: false,
     attributionControl: {compact: false},
   });
+  // A screen below another has no size. Following that would redraw its map twice.
+  new ResizeObserver(() => {
+    const {clientWidth: width, clientHeight: height} = container;
+    const canvas = map.getCanvas();
+    const fits = width === canvas.clientWidth && height === canvas.clientHeight;
+    if (width && !fits) map.resize();
+  }).observe(container);
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.on('styleimagemissing', ({id}) => {
