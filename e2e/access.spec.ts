@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import {PALETTES} from '@/constants/theme';
+import {PALETTES, type Scheme} from '@/constants/theme';
 
 import {expect, test} from './support/test';
 import type {Inspect} from './support/tour';
@@ -14,8 +14,11 @@ const TOURS = {
   'a filled diary': tourFilledDiary,
 };
 
+const schemes: Scheme[] = ['dark', 'light'];
+
 const auditBothThemes: Inspect = async (page, stop) => {
-  for (const colorScheme of ['light', 'dark'] as const) {
+  // Each stop starts in the theme that the last one ended in, to switch less.
+  for (const colorScheme of schemes.reverse()) {
     await page.emulateMedia({colorScheme});
     await expect(page.locator('main')).toHaveCSS(
       '--paper',

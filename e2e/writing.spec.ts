@@ -78,3 +78,16 @@ test('an entry of 1 April stays there through five saves in Los Angeles and five
     await expect(button(page, /^Sync .* at .* 0\spending$/)).toBeVisible();
   }
 });
+
+test('on a small phone, a refused save brings its reason into view', async ({
+  openDevice,
+}) => {
+  const {page} = await openDevice({viewport: {width: 320, height: 568}});
+  await longPress(page, {x: 160, y: 280});
+  await page.getByRole('radio', {name: 'Stay'}).click();
+  for (const body of ['', 'On and on. '.repeat(1000)]) {
+    await field(page, 'Body').fill(body);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
+  }
+});

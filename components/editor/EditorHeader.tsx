@@ -20,6 +20,7 @@ export default function EditorHeader({isNew, saving, onSave}: Props) {
       <Text
         role="heading"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={BAR_TEXT_SCALE}
         className="shrink text-body font-bold text-ink"
       >

@@ -10,6 +10,7 @@ import EntryMedia from '@/components/media/EntryMedia';
 import ResurfaceRow from '@/components/onThisDay/ResurfaceRow';
 import EarlierVersions from '@/components/versions/EarlierVersions';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records';
@@ -37,6 +38,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
         {title && (
           <Text
             selectable
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             className="text-title font-bold tracking-tight text-ink"
           >
             {title}
@@ -62,7 +64,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
         <MiniMap entry={entry} className="h-40" />
         <View className="flex-row items-center gap-1.5">
           <Icon name="map-marker-outline" size={18} tone="soft" />
-          <Text selectable className="flex-1 text-label text-soft">
+          <Text selectable className="min-w-0 flex-1 text-label text-soft">
             {placeLabel(entry)}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import {Text} from 'react-native';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import SafeArea from '@/components/common/SafeArea';
+import ScrollBody from '@/components/common/ScrollBody';
 import ListCell from '@/components/timeline/ListCell';
 import {LIMITS} from '@/domain/limits';
 import {lastWritten, type DeletedItem} from '@/domain/sync/recentlyDeleted';
@@ -20,11 +21,13 @@ export default function DeletedList({items}: {items: DeletedItem[]}) {
   const open = items.find(({id}) => id === openId);
   if (!items.length)
     return (
-      <EmptyState
-        icon="trash-can-outline"
-        title="Nothing recently deleted"
-        hint={PROMISE}
-      />
+      <ScrollBody>
+        <EmptyState
+          icon="trash-can-outline"
+          title="Nothing recently deleted"
+          hint={PROMISE}
+        />
+      </ScrollBody>
     );
 
   return (

@@ -113,4 +113,6 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await stop('Settings', page.getByLabel('Reminder time'));
   await press(/^Sync/);
   await stop('Sync', button(page, 'Sync now'));
+  await page.goto('/memories');
+  await stop('On This Day, from the reminder', cards(page));
 }

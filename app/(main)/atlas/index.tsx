@@ -5,6 +5,7 @@ import AtlasSections from '@/components/atlas/AtlasSections';
 import PeriodPicker from '@/components/atlas/PeriodPicker';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
+import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import {ALL_TIME} from '@/domain/atlas/period';
 import {useAtlas} from '@/hooks/useAtlas';
@@ -25,15 +26,17 @@ export default function AtlasRoute() {
           <AtlasSections atlas={atlas} period={period} />
         </>
       ) : (
-        <EmptyState
-          icon="earth"
-          title="Your atlas is still blank"
-          hint="Each entry adds its city and country here, with the nights you stayed and the way you walked."
-          action={{
-            label: 'Go to the map',
-            onPress: () => router.dismissTo('/'),
-          }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="earth"
+            title="Your atlas is still blank"
+            hint="Each entry adds its city and country here, with the nights you stayed and the way you walked."
+            action={{
+              label: 'Go to the map',
+              onPress: () => router.dismissTo('/'),
+            }}
+          />
+        </ScrollBody>
       )}
     </StackScreen>
   );
