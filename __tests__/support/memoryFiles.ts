@@ -33,6 +33,9 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()) {
         close: async () => void contents.set(path, Buffer.concat(chunks)),
       };
     },
+    async copy(file: string, to: string) {
+      contents.set(to, bytesOf(file));
+    },
     async move(file: string, to: string) {
       contents.set(to, bytesOf(file));
       contents.delete(keyOf(file));

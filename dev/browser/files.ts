@@ -78,8 +78,10 @@ export const files: Files = {
     };
   },
 
+  copy: async (file, to) => store(await blobOf(file), to),
+
   async move(file, to) {
-    await store(await blobOf(file), to);
+    await files.copy(file, to);
     await files.remove(file);
   },
 

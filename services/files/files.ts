@@ -39,6 +39,7 @@ export type Files = {
   size(file: FileRef): Promise<number | null>;
   read(file: FileRef): Promise<FileReader>;
   write(path: FilePath): Promise<FileWriter>;
+  copy(file: FileRef, to: FilePath): Promise<void>;
   move(file: FileRef, to: FilePath): Promise<void>;
   /** A file, or a folder with all in it. One that is not there is no error. */
   remove(file: FileRef): Promise<void>;

@@ -60,6 +60,9 @@ export const files: Files = {
     };
   },
 
+  copy: async (ref, to) =>
+    fileAt(ref).copy(withFolder(fileAt(to)), {overwrite: true}),
+
   move: async (ref, to) =>
     fileAt(ref).move(withFolder(fileAt(to)), {overwrite: true}),
 

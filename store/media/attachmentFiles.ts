@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import {fileName, type Named, type Variant} from '@/domain/media/names';
 import {MediaRefusal} from '@/domain/media/refusal';
 import type {Attachment} from '@/domain/records';
+import {TEMPORARY_FOLDER, type FileRef} from '@/services/files/files';
 import {ownPath} from '@/services/media/ownFiles';
 import {prepareMedia, type Source} from '@/services/media/prepare';
 import {services} from '@/services/services';
@@ -31,8 +32,15 @@ export async function createAttachment({
   const {files} = services();
   const {kind} = source;
   sweeper.suspect(id);
-  const measures = await prepareMedia(source, made =>
-    own.add({id, kind}, made),
+  // A video is stored as it is, which would move the source that is to be kept.
+  async function spare(file: FileRef) {
+    if (!keepSource || file !== source.file) return file;
+    const copy = `${TEMPORARY_FOLDER}/${id}` as const;
+    await files.copy(file, copy);
+    return copy;
+  }
+  const measures = await prepareMedia(source, async made =>
+    own.add({id, kind}, {...made, full: await spare(made.full)}),
   ).catch(async error => {
     if (error instanceof MediaRefusal && !keepSource)
       await files.remove(source.file);

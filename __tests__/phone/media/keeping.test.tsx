@@ -133,16 +133,19 @@ test('discarding an entry that a full disk half saved leaves none of its photos'
   expect([...files.contents.keys()]).toEqual([]);
 });
 
-test('a shot outlasts a kill that comes before its draft is stored', async () => {
-  const app = await openEditor();
-  const {setItem} = app.storage;
-  const storage = {...app.storage};
-  app.storage.setItem = (key, value) =>
-    key.includes('/drafts/') ? new Promise(() => {}) : setItem(key, value);
-  await chooseFromLibrary(anAsset());
-  await relaunch({...app, storage});
-  expect(tiles()).toHaveLength(1);
-});
+test.each(['a.jpg', 'a.mov'])(
+  'the shot %s outlasts a kill that comes before its draft is stored',
+  async name => {
+    const app = await openEditor();
+    const {setItem} = app.storage;
+    const storage = {...app.storage};
+    app.storage.setItem = (key, value) =>
+      key.includes('/drafts/') ? new Promise(() => {}) : setItem(key, value);
+    await chooseFromLibrary(anAsset(name));
+    await relaunch({...app, storage});
+    expect(tiles()).toHaveLength(1);
+  },
+);
 
 test('an import that is undone under an open editor keeps its photo on Save', async () => {
   await renderApp({url: '/settings'});
