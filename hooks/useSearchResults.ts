@@ -59,9 +59,16 @@ export function useSearchResults(filter: SearchFilter) {
   useFocusEffect(
     useCallback(() => {
       let wanted = true;
-      void pause(PREPARE_AFTER_MS).then(
-        () => wanted && inSlices(timeline, searcher.prepare, () => wanted),
-      );
+      void pause(PREPARE_AFTER_MS).then(() => {
+        if (!wanted) return;
+        // A scan does this for itself. Done now, it spares the first keystroke.
+        const corpus = searcher.corpusOf(timeline);
+        return inSlices(
+          timeline.keys(),
+          at => corpus.textAt(at),
+          () => wanted,
+        );
+      });
       return () => void (wanted = false);
     }, [searcher, timeline]),
   );

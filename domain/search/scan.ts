@@ -1,8 +1,7 @@
 import {dequal} from 'dequal';
 
 import type {Entry} from '../records';
-import type {Timeline} from '../timeline';
-import type {Folded} from './corpus';
+import type {Corpus, Folded} from './corpus';
 import {isFiltering, passesFacets, type SearchFilter} from './filter';
 import {finderOf, termsOf, type Finder} from './terms';
 
@@ -25,13 +24,12 @@ export class Scan {
 
   constructor(
     private filter: SearchFilter,
-    private timeline: Timeline,
-    private textOf: (entry: Entry) => Folded,
+    private corpus: Corpus,
     finished: readonly Scan[],
   ) {
     this.terms = termsOf(filter.text);
     this.wider = finished.find(scan => scan.covers(this));
-    this.total = (this.wider?.matches ?? timeline).length;
+    this.total = (this.wider?.matches ?? corpus.timeline).length;
     this.offsets = new Int32Array(this.total);
 
     const last = this.terms.at(-1) ?? '';
@@ -60,12 +58,12 @@ export class Scan {
   }
 
   private readTimeline(end: number) {
-    const {filter, timeline, terms} = this;
+    const {filter, corpus, terms} = this;
     const hasFacets = isFiltering({...filter, text: ''});
     for (let index = this.read; index < end; index++) {
-      const entry = timeline[index];
+      const entry = corpus.timeline[index];
       if (hasFacets && !passesFacets(filter, entry)) continue;
-      if (terms.length) this.consider(this.textOf(entry), 0);
+      if (terms.length) this.consider(corpus.textAt(index), 0);
       else this.matches.push(entry);
     }
   }

@@ -1,5 +1,5 @@
 import type {Timeline} from '../timeline';
-import {createCorpus} from './corpus';
+import {Corpus} from './corpus';
 import type {SearchFilter} from './filter';
 import {Scan} from './scan';
 
@@ -11,18 +11,22 @@ const REMEMBERED_SCANS = 16;
  * keystroke reads only the matches of an earlier one.
  */
 export class Searcher {
-  /** A scan does this for itself. Done beforehand, it spares the first keystroke. */
-  readonly prepare = createCorpus();
-
-  private timeline: Timeline = [];
+  private corpus = new Corpus([]);
   /** Latest first. */
   private scans: Scan[] = [];
 
+  corpusOf(timeline: Timeline) {
+    if (timeline !== this.corpus.timeline) {
+      this.corpus = new Corpus(timeline, this.corpus);
+      this.scans = [];
+    }
+    return this.corpus;
+  }
+
   begin(timeline: Timeline, filter: SearchFilter) {
-    const finished =
-      timeline === this.timeline ? this.scans.filter(scan => scan.isDone) : [];
-    const scan = new Scan(filter, timeline, this.prepare, finished);
-    this.timeline = timeline;
+    const corpus = this.corpusOf(timeline);
+    const finished = this.scans.filter(scan => scan.isDone);
+    const scan = new Scan(filter, corpus, finished);
     this.scans = [scan, ...finished].slice(0, REMEMBERED_SCANS);
     return scan;
   }

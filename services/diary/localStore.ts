@@ -5,8 +5,10 @@ import type {ServerDocument} from '@/domain/sync/documents';
 import {keptIfLost} from '@/domain/sync/merge';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {PagedTable, type Stored} from '@/services/storage/pagedTable';
+import type {Packing} from '@/services/storage/pages';
 import {createTurns} from '@/services/turns';
 
+import {ENTRY_PACKING} from './entryPacking';
 import {byCollection, UnsyncedIndex} from './unsyncedIndex';
 
 export type Committed = Stored<Row> & {collection: Collection};
@@ -33,9 +35,18 @@ export class LocalStore {
     readonly uid: string,
     readonly now: () => number,
   ) {
-    const table = <T>(name: string, idOf: (row: T) => string) =>
-      new PagedTable(storage, accountKey(uid, `${name}/`), idOf);
-    this.tables = byCollection(name => table<Row>(name, row => row.record.id));
+    const table = <T>(
+      name: string,
+      idOf: (row: T) => string,
+      packing?: Packing<T>,
+    ) => new PagedTable(storage, accountKey(uid, `${name}/`), idOf, packing);
+    this.tables = byCollection(name =>
+      table<Row>(
+        name,
+        row => row.record.id,
+        name === 'entries' ? ENTRY_PACKING : undefined,
+      ),
+    );
     this.setAsideTable = table<ServerDocument>('unreadable', pathOf);
   }
 

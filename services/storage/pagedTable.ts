@@ -1,5 +1,5 @@
 import type {KeyValueStore} from './keys';
-import {encodePage, readPages} from './pages';
+import {encodePage, readPages, type Packing} from './pages';
 
 // In UTF-16 units, each at most 3 bytes, so a page stays far below the 2 MB
 // that Android can read back. The gap between the two lets rows grow in place.
@@ -34,6 +34,7 @@ export class PagedTable<T> {
     private storage: KeyValueStore,
     private prefix: string,
     private idOf: (row: T) => string,
+    private packing: Packing<T> = {pack: row => row, unpack: row => row as T},
   ) {}
 
   async load(allKeys: readonly string[]) {
@@ -41,7 +42,7 @@ export class PagedTable<T> {
       this.storage,
       this.prefix,
       allKeys,
-      this.idOf,
+      stored => this.readRow(stored),
       (number, content) => {
         this.nextNumber = number + 1;
         this.last = content && {number, ...content};
@@ -85,11 +86,21 @@ export class PagedTable<T> {
       await this.store(sheet, onStored);
   }
 
+  private readRow(stored: unknown) {
+    const row = this.packing.unpack(stored);
+    if (typeof this.idOf(row) !== 'string') throw new Error('It has no id.');
+    return row;
+  }
+
+  private toLine(row: T): Line<T> {
+    return {row, json: JSON.stringify(this.packing.pack(row))};
+  }
+
   /** The pages to write, highest first. */
   private layOut(changes: ReadonlyMap<string, T | null>, touched: Page<T>[]) {
     const homeless: Line<T>[] = [];
     for (const [id, row] of changes)
-      if (row && !this.slots.has(id)) homeless.push(toLine(row));
+      if (row && !this.slots.has(id)) homeless.push(this.toLine(row));
 
     const pages = new Set(touched);
     if (homeless.length && this.last && this.last.size < FILL_TO)
@@ -101,7 +112,7 @@ export class PagedTable<T> {
         const id = this.idOf(old);
         const row = changes.has(id) ? changes.get(id) : old;
         if (!row || this.slots.get(id)?.page !== page) continue;
-        const line = toLine(row);
+        const line = this.toLine(row);
         if (!addLine(sheet, line, SPILL_AT)) homeless.push(line);
       }
       return sheet;
@@ -153,8 +164,6 @@ export class PagedTable<T> {
     return previous?.row;
   }
 }
-
-const toLine = <T>(row: T): Line<T> => ({row, json: JSON.stringify(row)});
 
 /** An empty page takes any row, so that none is too long to store. */
 function addLine<T>(sheet: Sheet<T>, line: Line<T>, limit: number) {

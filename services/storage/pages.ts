@@ -4,7 +4,10 @@ const FORMAT = 1;
 
 // Enough reads in flight to keep the disk busy while a page is parsed, and few
 // enough that a large diary's text is never in memory twice.
-const READ_AHEAD = 8;
+const READ_AHEAD = 32;
+
+/** Between a row and the JSON value that stands for it in a page. */
+export type Packing<T> = {pack(row: T): unknown; unpack(stored: unknown): T};
 
 type Content<T> = {rows: T[]; size: number};
 
@@ -28,32 +31,32 @@ export function encodePage(rows: string[]) {
 async function readPage<T>(
   storage: KeyValueStore,
   key: string,
-  idOf: (row: T) => string,
+  readRow: (stored: unknown) => T,
 ): Promise<Content<T> | undefined> {
   try {
     const json = (await storage.getItem(key)) ?? '';
-    const {format, rows} = JSON.parse(json) as {format: number; rows: T[]};
-    const whole =
-      format === FORMAT && rows.every(row => typeof idOf(row) === 'string');
-    return whole ? {rows, size: json.length} : undefined;
+    const {format, rows} = JSON.parse(json);
+    return format === FORMAT
+      ? {rows: rows.map(readRow), size: json.length}
+      : undefined;
   } catch {
     return undefined;
   }
 }
 
-/** Hands over each page in order, without content if it cannot be read. */
+/** Hands over each page in order, without content if it or a row cannot be read. */
 export async function readPages<T>(
   storage: KeyValueStore,
   prefix: string,
   allKeys: readonly string[],
-  idOf: (row: T) => string,
+  readRow: (stored: unknown) => T,
   onPage: (number: number, content?: Content<T>) => void,
 ) {
   const numbers = allKeys
     .filter(key => key.startsWith(prefix))
     .map(key => Number(key.slice(prefix.length)))
     .sort((a, b) => a - b);
-  const read = (number: number) => readPage(storage, prefix + number, idOf);
+  const read = (number: number) => readPage(storage, prefix + number, readRow);
 
   const reads = numbers.slice(0, READ_AHEAD).map(read);
   for (const [index, number] of numbers.entries()) {
