@@ -6,7 +6,7 @@ import type {
 
 import type {Scheme} from '@/constants/theme';
 import {NO_FEATURES} from '@/domain/map/features';
-import {isBulky, type MapSource} from '@/services/map/mapView';
+import type {MapSource} from '@/services/map/mapView';
 
 import {basemapStyle} from './basemapStyle';
 
@@ -24,28 +24,19 @@ function emptyStyle(scheme: Scheme, sources: MapSource[]) {
 /** Sets a style for each theme, and then only the data that has changed. */
 export function createStyleWriter(map: MapLibre) {
   const sent = new WeakMap<GeoJSONSource, string>();
-  const addresses: Record<string, string> = {};
   let styled: Scheme | undefined;
   let wanted: MapSource[] = [];
-
-  // From an address, bulky text is read and parsed by MapLibre's worker.
-  function addressOf(id: string, geojson: string) {
-    URL.revokeObjectURL(addresses[id]);
-    return (addresses[id] = URL.createObjectURL(new Blob([geojson])));
-  }
 
   function fill() {
     for (const {id, geojson} of wanted) {
       const source = map.getSource<GeoJSONSource>(id);
       if (!source || geojson === (sent.get(source) ?? NO_FEATURES)) continue;
       sent.set(source, geojson);
-      source.setData(
-        isBulky(geojson) ? addressOf(id, geojson) : JSON.parse(geojson),
-      );
+      // Given an address, MapLibre's worker would copy it all back, more slowly.
+      source.setData(JSON.parse(geojson));
     }
   }
 
-  const loading = map.on('style.load', fill);
   return {
     write(scheme: Scheme, sources: MapSource[]) {
       wanted = sources;
@@ -53,9 +44,6 @@ export function createStyleWriter(map: MapLibre) {
       styled = scheme;
       map.setStyle(emptyStyle(scheme, sources), {diff: false, validate: false});
     },
-    close() {
-      loading.unsubscribe();
-      Object.values(addresses).forEach(URL.revokeObjectURL);
-    },
+    close: map.on('style.load', fill).unsubscribe,
   };
 }

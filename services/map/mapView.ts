@@ -67,6 +67,3 @@ export type MapService = {
 
 /** The side of the square around a finger in which a feature counts as tapped. */
 export const TAP_BOX = 16;
-
-/** Long enough to drop frames if it were parsed on the main thread. */
-export const isBulky = (geojson: string) => geojson.length > 50_000;

@@ -3,7 +3,9 @@ import {useEffect, useState} from 'react';
 
 import {NO_FEATURES} from '@/domain/map/features';
 import {newId} from '@/services/device';
-import {isBulky} from '@/services/map/mapView';
+
+/** Long enough to drop frames if it were parsed on the main thread. */
+const isBulky = (geojson: string) => geojson.length > 50_000;
 
 type Data = {url: string} | {shape: GeoJSON.FeatureCollection};
 
