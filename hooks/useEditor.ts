@@ -23,7 +23,7 @@ const NO_ERRORS: DraftErrors = {};
 export function useEditor(id: string, onRefused: () => void) {
   const live = useDraftStore(state => state.drafts[id]);
   const draft = useLastDefined(live);
-  const [checkedAt, setCheckedAt] = useState<number>();
+  const [checked, setChecked] = useState(false);
   const [saving, setSaving] = useState(false);
   const [failure, setFailure] = useState<string>();
   const saveUnderWay = useRef(false);
@@ -58,9 +58,8 @@ export function useEditor(id: string, onRefused: () => void) {
     const picksAreIn = await picksSettled(id);
     const current = getDraft(id);
     if (!picksAreIn || !current) return false;
-    const now = Date.now();
-    setCheckedAt(now);
-    if (Object.keys(checkDraft(current, now)).length) return false;
+    setChecked(true);
+    if (Object.keys(checkDraft(current, Date.now())).length) return false;
     await saveDraft(current);
     return true;
   }
@@ -85,6 +84,6 @@ export function useEditor(id: string, onRefused: () => void) {
     onRefused();
   }
 
-  const errors = draft && checkedAt ? checkDraft(draft, checkedAt) : NO_ERRORS;
+  const errors = draft && checked ? checkDraft(draft, Date.now()) : NO_ERRORS;
   return {draft, errors, failure, saving, save};
 }
