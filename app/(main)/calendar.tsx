@@ -6,12 +6,12 @@ import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import EntryList from '@/components/timeline/EntryList';
-import {useCalendar} from '@/hooks/useCalendar';
+import {useDiaryMonth} from '@/hooks/useDiaryMonth';
 import {useDiaryIsLoading} from '@/hooks/useTimeline';
 import {formats} from '@/services/formats';
 
 export default function CalendarRoute() {
-  const calendar = useCalendar();
+  const calendar = useDiaryMonth();
   const loading = useDiaryIsLoading();
   const {today, month, day, days, entries, showMonth} = calendar;
   const when = day

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import type {CalendarState} from '@/hooks/useCalendar';
+import type {CalendarState} from '@/hooks/useDiaryMonth';
 
 import MonthGrid from './MonthGrid';
 import MonthPicker from './MonthPicker';

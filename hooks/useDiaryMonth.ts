@@ -6,7 +6,7 @@ import {entriesBetween} from '@/domain/timeline';
 import {useTimeline} from './useTimeline';
 import {useToday} from './useToday';
 
-export function useCalendar() {
+export function useDiaryMonth() {
   const timeline = useTimeline();
   const today = useToday();
   // A month goes by its first day. With no day chosen, all of it is listed.
@@ -47,4 +47,4 @@ export function useCalendar() {
   };
 }
 
-export type CalendarState = ReturnType<typeof useCalendar>;
+export type CalendarState = ReturnType<typeof useDiaryMonth>;
