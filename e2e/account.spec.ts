@@ -10,7 +10,7 @@ import {
   text,
   writeAndSave,
 } from './support/actions';
-import {attach, fakeServerFiles, storedFiles} from './support/media';
+import {attach, fakeServerFiles, storedFiles, tiles} from './support/media';
 import {storedValues, storeValues} from './support/storage';
 import {expect, test} from './support/test';
 
@@ -24,6 +24,7 @@ test('acceptance 11: deleting an account with entries and media signs out every 
   const {page, context, account} = await openDevice();
   await button(page, 'Write here').click();
   await attach(page, 'harbour.jpg');
+  await expect(tiles(page)).toHaveCount(1);
   await writeAndSave(page, WORDS);
   await expect.poll(() => fakeServerFiles(page)).toHaveLength(2);
   const {page: other} = await openDevice({account});

@@ -2,7 +2,7 @@ import {mkdtempSync, readFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {startEmulators} from './lib/emulators';
+import {requireRoomForEmulators, startEmulators} from './lib/emulators';
 import {requireChromium} from './lib/prerequisites';
 import {start, stopAll, supervise} from './lib/processes';
 import {serveWebBuild} from './lib/webBuild';
@@ -39,7 +39,7 @@ async function runChromium(address: string) {
   const {stats, errors} = readReport(file);
   return {
     code,
-    passed: stats.expected,
+    passed: stats.expected + stats.flaky,
     failed: stats.unexpected + errors.length,
     skipped: stats.skipped,
   };
@@ -47,8 +47,11 @@ async function runChromium(address: string) {
 
 supervise(async () => {
   requireChromium();
-  await startEmulators();
-  const address = await serveWebBuild();
+  await requireRoomForEmulators();
+  const [address] = await Promise.all([
+    serveWebBuild({minify: false}),
+    startEmulators(),
+  ]);
   const runs = [await runJest(), await runChromium(address)];
   await stopAll();
 

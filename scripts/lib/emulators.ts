@@ -33,14 +33,18 @@ function writeLanConfig() {
   return file;
 }
 
-/** Resolves once the emulators answer. */
-export async function startEmulators({dataFolder, lan}: Options = {}) {
+export async function requireRoomForEmulators() {
   requireEmulatorPrograms();
   await requireFreePorts({
     'Auth emulator': auth.port,
     'Firestore emulator': firestore.port,
     'Functions emulator': functions.port,
   });
+}
+
+/** Resolves once the emulators answer. */
+export async function startEmulators({dataFolder, lan}: Options = {}) {
+  await requireRoomForEmulators();
   await run('npm', ['run', '-s', 'build:functions']);
 
   // The emulator would ask Google for any secret that this file lacks.

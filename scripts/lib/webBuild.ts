@@ -7,13 +7,17 @@ import {ROOT, run} from './processes';
 import {buildBasemap} from '../map/buildBasemap';
 
 /** Builds the dev entry as for production, serves it, and returns its address. */
-export async function serveWebBuild() {
+export async function serveWebBuild({minify = true} = {}) {
   const dev = path.join(ROOT, 'dev');
   buildBasemap();
-  await run('npx', ['expo', 'export', '--platform=web'], {
-    cwd: dev,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  await run(
+    'npx',
+    ['expo', 'export', '--platform=web', ...(minify ? [] : ['--no-minify'])],
+    {
+      cwd: dev,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
 
   const server = createServer(
     sirv(path.join(dev, 'dist'), {single: true, dotfiles: true}),
