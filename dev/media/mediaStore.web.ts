@@ -1,6 +1,5 @@
 import type {CallFunction} from '@/services/backend/call';
 import type {Files} from '@/services/files/files';
-import {OutOfReach} from '@/services/media/mediaStore';
 import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 
 import {createFakeMediaStore} from './fakeMediaStore';
@@ -9,7 +8,6 @@ import {createFakeMediaStore} from './fakeMediaStore';
 const choice = () => localStorage.getItem('mediaStore');
 
 function failure() {
-  if (!navigator.onLine) return new OutOfReach();
   if (choice() === 'failing')
     return new Error('The fake media server was told to fail.');
 }

@@ -46,8 +46,6 @@ export const test = base.extend({
         await signInAs(context, account.email);
 
         const page = await context.newPage();
-        // From the start, or a quick click could open a chooser that nobody hears.
-        page.on('filechooser', () => {});
         page.on('pageerror', error =>
           uncaught.push(error.stack ?? error.message),
         );
