@@ -44,7 +44,7 @@ test('acceptance 7: an entry written offline is pending, goes up, and reaches a 
   await expect(text(page, /\b1\spending/)).toBeVisible();
   await text(page, /^Dark$/).click();
   await context.setOffline(false);
-  await expect(text(page, / at \d\d:\d\d · 0\spending/)).toBeVisible();
+  await expect(text(page, / at \d+:\d\d · 0\spending/)).toBeVisible();
 
   const second = await openDevice({account});
   await openTab(second.page, 'Search');
