@@ -1,7 +1,6 @@
-import pLimit from 'p-limit';
-
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {PagedTable} from '@/services/storage/pagedTable';
+import {createTurns} from '@/services/turns';
 
 /** Stores the rows, and drops those that are null. */
 type Write<Row> = (rows: [id: string, row: Row | null][]) => Promise<void>;
@@ -17,7 +16,7 @@ export async function openLedger<Row extends {id: string}>(
     accountKey(uid, `media/${name}/`),
     row => row.id,
   ).load(await storage.getAllKeys());
-  const inTurn = pLimit(1);
+  const inTurn = createTurns();
   let closed = false;
 
   return {

@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-
 import {causeOf, isDiskFull} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
 import {FULL_MESSAGE} from '@/domain/media/refusal';
@@ -19,6 +17,7 @@ import {
 } from '@/services/media/picker';
 import {showEditor} from '@/services/navigation';
 import {services} from '@/services/services';
+import {createTurns} from '@/services/turns';
 
 import {prepareWaiting, receive} from './intake';
 import {addProblem, getPicks, setPicks, usePickStore} from './pickStore';
@@ -57,7 +56,7 @@ const SOURCES = {
 
 const {getState: getWork} = createAccountStore(() => ({
   // One photo is decoded at a time, whichever draft it is for.
-  inTurn: pLimit(1),
+  inTurn: createTurns(),
   underWay: new Set<Promise<void>>(),
 }));
 
