@@ -14,8 +14,8 @@ const LAYERS = [
   'store',
   'tasks',
   'services',
-  'constants',
   'domain',
+  'constants',
 ];
 const SHIPPED = [
   ...LAYERS.map(layer => `${layer}/**`),
@@ -43,6 +43,19 @@ const NO_NATIVE_ALERT = {
   message: 'Dialogs come from store/dialogStore, and styles from classes.',
 };
 
+const usesOf = name =>
+  `MemberExpression[property.name="${name}"], ObjectPattern > Property[key.name="${name}"]`;
+const NO_LOCAL_STORE = {
+  selector: usesOf('store'),
+  message:
+    "Only services/ touches the local store. Use the diary's commands, or useDiaryStore.",
+};
+const NO_SET_STATE = {
+  selector: usesOf('setState'),
+  message:
+    'State is changed by the store or engine that keeps it. Add an action there.',
+};
+
 const layerRules = LAYERS.map((layer, depth) => ({
   files: [`${layer}/**`],
   rules: {
@@ -54,6 +67,7 @@ const layerRules = LAYERS.map((layer, depth) => ({
           NO_DEV,
           depth > 0 && {
             regex: folders(LAYERS.slice(0, depth)),
+            allowTypeImports: layer === 'constants',
             message: `Imports point one way: ${LAYERS.join(' → ')}.`,
           },
           layer !== 'services' && NO_STORAGE,
@@ -102,6 +116,7 @@ export default ts.config(
           alphabetize: {order: 'asc', caseInsensitive: true},
         },
       ],
+      'import/no-duplicates': ['error', {'prefer-inline': true}],
       'unused-imports/no-unused-imports': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
@@ -120,6 +135,14 @@ export default ts.config(
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
   ...layerRules,
+  {
+    files: ['app/**', 'components/**', 'hooks/**', 'tasks/**'],
+    rules: {'no-restricted-syntax': ['error', NO_LOCAL_STORE, NO_SET_STATE]},
+  },
+  {
+    files: ['store/**'],
+    rules: {'no-restricted-syntax': ['error', NO_LOCAL_STORE]},
+  },
   {
     files: ['index.ts', 'createApp.tsx', 'functions/src/**'],
     rules: {'no-restricted-imports': ['error', {patterns: [NO_DEV]}]},

@@ -1,8 +1,8 @@
 rules_version = '2';
 
-// The limits and lists here are those of domain/records.ts and
+// The limits and lists here are those of domain/records/schemas.ts and
 // domain/preferences.ts, and a test holds them equal. Reading a missing field
-// is an error, so each field that is checked is also required.
+// is an error, so a field is required unless it is read by get() with a default.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{uid} {
@@ -87,7 +87,7 @@ function isEntry(d, keys) {
       'city', 'countryCode', 'lookedUp', 'autoNamed', 'title', 'body',
       'occurredAt', 'tzOffsetMin', 'localDate', 'lastDate', 'route',
       'distanceM', 'riddenM', 'mood', 'weather', 'groupId', 'resurface',
-      'createdAt'
+      'createdAt', 'starred'
     ])
     && d.kind in ['moment', 'stay', 'walk', 'city']
     && (d.lat == null || d.lat >= -90 && d.lat <= 90)
@@ -113,7 +113,8 @@ function isEntry(d, keys) {
     && d.weather in [null, 'sunny', 'cloudy', 'rainy', 'snowy', 'windy', 'foggy']
     && (d.groupId == null || isId(d.groupId))
     && d.resurface is bool
-    && isInstant(d.createdAt);
+    && isInstant(d.createdAt)
+    && d.get('starred', false) is bool;
 }
 
 function isGroup(d, keys) {

@@ -9,6 +9,7 @@ import {createElement} from 'react';
 import MissingSettings from '@/components/launch/MissingSettings';
 import {createApp} from '@/createApp';
 import {createBackend} from '@/services/backend/backend';
+import {expoServices} from '@/services/expoServices';
 import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 import {persistence} from '@/services/phone/authPersistence';
 import {createDeviceServices} from '@/services/phone/device';
@@ -33,9 +34,10 @@ function createReleaseApp() {
   );
   const device = createDeviceServices({mapboxToken: settings.MAPBOX_TOKEN});
   return createApp({
+    ...expoServices,
     ...device,
     ...backend,
-    mediaStore: createSignedMediaStore(backend.call, device.files),
+    mediaStore: createSignedMediaStore(backend.api, device.files),
   });
 }
 

@@ -3,14 +3,16 @@ import '../global.css';
 import {Stack} from 'expo-router';
 
 import AppFrame from '@/components/launch/AppFrame';
-import {useAccountWatch} from '@/hooks/useAccountWatch';
-import {useLaunch} from '@/hooks/useLaunch';
-import {useSessionStore} from '@/store/sessionStore';
+import {useAbsenceNotice} from '@/hooks/account/useAbsenceNotice';
+import {useLaunch} from '@/hooks/launch/useLaunch';
+import {useAccountStore} from '@/store/accountStore';
+
+export {default as ErrorBoundary} from '@/components/launch/AppError';
 
 export default function RootLayout() {
   const ready = useLaunch();
-  const signedIn = useSessionStore(state => state.account !== null);
-  useAccountWatch();
+  const signedIn = useAccountStore(state => state.account !== null);
+  useAbsenceNotice();
   if (!ready) return null;
 
   return (

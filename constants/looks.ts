@@ -1,5 +1,4 @@
-import type {Entry, Kind, Mood, Weather} from '@/domain/records';
-import {isTrip} from '@/domain/walks/describeLength';
+import type {Kind, Mood, Weather} from '@/domain/records/schemas';
 
 type Look = {label: string; icon: string; color?: string};
 
@@ -43,6 +42,3 @@ export const KIND_LOOKS = {
   walk: {label: 'Walk', icon: 'walk'},
   city: {label: 'City', icon: 'city-variant-outline'},
 } as const satisfies Record<Kind, Look>;
-
-export const kindLabel = (entry: Entry) =>
-  isTrip(entry) ? 'Trip' : KIND_LOOKS[entry.kind].label;

@@ -1,4 +1,5 @@
 import type {Services} from '@/services/services';
+import {createRecorder} from '@/services/walks/recorder';
 import {notify} from '@/store/noticeStore';
 
 import DateTimeInput from './browser/DateTimeInput';
@@ -15,7 +16,7 @@ import {inspectVideo} from './media/inspectVideo';
 export const device = {
   storage,
   reminder,
-  tracker,
+  recorder: createRecorder(storage, tracker),
   deviceLock,
   map: mapLibre,
   files,

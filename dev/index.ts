@@ -2,6 +2,7 @@ import {registerRootComponent} from 'expo';
 
 import {createApp} from '@/createApp';
 import {createBackend} from '@/services/backend/backend';
+import {expoServices} from '@/services/expoServices';
 
 import {device} from './device';
 import {connectEmulators} from './emulators';
@@ -10,7 +11,9 @@ import {fillSampleDiary} from './sample/fillSampleDiary';
 import {chooseTestLogin} from './testLogins';
 
 const backend = createBackend(connectEmulators(), chooseTestLogin);
-const mediaStore = chooseMediaStore(backend.call, device.files);
+const mediaStore = chooseMediaStore(backend.api, device.files);
 
-registerRootComponent(createApp({...device, ...backend, mediaStore}));
+registerRootComponent(
+  createApp({...expoServices, ...device, ...backend, mediaStore}),
+);
 fillSampleDiary();

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {wallAtOffset, wallInZone} from './dates';
 import {hasPlace} from './entry';
 import {LIMITS} from './limits';
-import {PointSchema, type Attachment, type Entry} from './records';
+import {PointSchema, type Attachment, type Entry} from './records/schemas';
 import {wellFormed} from './text';
 
 export type DraftContent = {entry: Entry; attachments: readonly Attachment[]};
@@ -28,13 +28,13 @@ export const FUTURE_MESSAGE = 'The date and time cannot be in the future.';
  * A new entry takes the device's zone. An edit keeps the entry's own offset,
  * so that travelling never moves a memory.
  */
-export const redated = ({isNew, entry}: Draft, wall: number, zone: string) =>
+export const redate = ({isNew, entry}: Draft, wall: number, zone: string) =>
   isNew ? wallInZone(wall, zone) : wallAtOffset(wall, entry.tzOffsetMin);
 
 const tidy = (text: string | null) => wellFormed(text ?? '').trim() || null;
 
 /** The entry to store. A draft keeps what another kind needed, in case of a slip. */
-export function finishedEntry({entry}: Draft): Entry {
+export function finishEntry({entry}: Draft): Entry {
   const isWalk = entry.kind === 'walk';
   return {
     ...entry,
@@ -70,7 +70,7 @@ export function changedAttachments(
 }
 
 export function checkDraft(draft: Draft, now: number): DraftErrors {
-  const entry = finishedEntry(draft);
+  const entry = finishEntry(draft);
   const errors: DraftErrors = {};
 
   for (const field of ['placeName', 'title', 'body'] as const) {

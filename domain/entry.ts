@@ -1,6 +1,6 @@
 import {daysBetween, type When} from './dates';
 import {formatPoint} from './geo';
-import type {Entry, Point} from './records';
+import type {Entry, Point} from './records/schemas';
 
 export type PlacedEntry = Entry & Point;
 
@@ -39,6 +39,7 @@ export const createEntry = (
   weather: null,
   groupId: null,
   resurface: true,
+  starred: false,
   updatedAt: fields.createdAt,
   deleted: false,
   ...fields,

@@ -1,4 +1,4 @@
-import type {Point} from './records';
+import type {Point} from './records/schemas';
 
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS = Math.PI / 180;

@@ -1,5 +1,5 @@
 import {LIMITS} from './limits';
-import {GROUP_COLORS, type Group} from './records';
+import {GROUP_COLORS, type Group} from './records/schemas';
 import {oneLine} from './search/terms';
 import {wellFormed} from './text';
 import type {Timeline} from './timeline';
@@ -7,8 +7,11 @@ import type {Timeline} from './timeline';
 export const tidyGroupName = (typed: string) =>
   oneLine(wellFormed(typed)).normalize();
 
-const sameName = (a: string, b: string) =>
-  tidyGroupName(a).toLowerCase() === tidyGroupName(b).toLowerCase();
+/** Two names are the same if their keys are. */
+export const groupNameKey = (name: string) => tidyGroupName(name).toLowerCase();
+
+export const sortGroups = (groups: Group[]) =>
+  groups.sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
 
 /** `renamed` is the group that is to bear the name, unless it is a new one. */
 export function groupNameError(
@@ -20,9 +23,11 @@ export function groupNameError(
   if (!name) return 'Give the group a name.';
   if (name.length > LIMITS.groupName)
     return `The limit is ${LIMITS.groupName} characters. Remove ${name.length - LIMITS.groupName} to save.`;
+  const hasName = (group: Group) =>
+    groupNameKey(group.name) === groupNameKey(name);
   // An import or a second phone can repeat a name, which must not block a new colour.
-  if (renamed && sameName(name, renamed.name)) return null;
-  const twin = groups.find(group => sameName(name, group.name));
+  if (renamed && hasName(renamed)) return null;
+  const twin = groups.find(hasName);
   return twin ? `You already have a group called “${twin.name}”.` : null;
 }
 
@@ -39,7 +44,7 @@ export function freshColor(groups: readonly Group[]) {
  * The groups to write so that one stands at a new position. It takes an order
  * between its neighbours', since rewriting them could undo another phone's edit.
  */
-export function movedGroups(
+export function planGroupMove(
   groups: readonly Group[],
   id: string,
   position: number,

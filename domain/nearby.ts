@@ -1,6 +1,6 @@
 import {hasPlace} from './entry';
 import {metresBetween} from './geo';
-import type {Entry, Point} from './records';
+import type {Entry, Point} from './records/schemas';
 import type {Timeline} from './timeline';
 
 /** About a city block: the same café, allowing for a loose pin or a poor fix. */

@@ -1,6 +1,6 @@
 import {yearOf} from './calendar';
 import {shiftDate} from './dates';
-import type {Entry} from './records';
+import type {Entry} from './records/schemas';
 import {entriesBetween, type Timeline} from './timeline';
 
 /**

@@ -1,5 +1,6 @@
+import {countLeading} from './binarySearch';
 import {wallTime} from './dates';
-import type {Entry} from './records';
+import type {Entry} from './records/schemas';
 
 /**
  * Entries newest first, by their own clocks. So local dates never rise along a
@@ -10,27 +11,15 @@ export type Timeline = readonly Entry[];
 export const newestFirst = (a: Entry, b: Entry) =>
   wallTime(b) - wallTime(a) || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 
-/** How many entries lead the timeline while `leads` holds. */
-function countLeading(timeline: Timeline, leads: (entry: Entry) => boolean) {
-  let low = 0;
-  let high = timeline.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (leads(timeline[middle])) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Where the entry stands, or would stand. */
 export const positionOf = (timeline: Timeline, entry: Entry) =>
-  countLeading(timeline, other => newestFirst(other, entry) < 0);
+  countLeading(timeline.length, at => newestFirst(timeline[at], entry) < 0);
 
 /** Both days are included. */
 export const entriesBetween = (timeline: Timeline, from: string, to: string) =>
   timeline.slice(
-    countLeading(timeline, entry => entry.localDate > to),
-    countLeading(timeline, entry => entry.localDate >= from),
+    countLeading(timeline.length, at => timeline[at].localDate > to),
+    countLeading(timeline.length, at => timeline[at].localDate >= from),
   );
 
 /** A new timeline, made by copying the unchanged stretches whole. */

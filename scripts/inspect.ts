@@ -2,9 +2,9 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 
 import {dateOf, inZone, startOf} from '@/domain/dates';
-import {createJob} from '@/domain/transfer/job';
-import {partsOn} from '@/domain/transfer/parts';
-import {planImport} from '@/domain/transfer/plan';
+import {partsOn} from '@/domain/import/parts';
+import {planImport} from '@/domain/import/plan';
+import {createJob} from '@/services/slices';
 
 import {openBytes} from './lib/fileBytes';
 

@@ -1,17 +1,22 @@
 import type {ComponentType, ReactElement} from 'react';
 
+import type {Formats} from '@/domain/formats';
+
 import type {AuthService} from './auth/auth';
-import type {CallFunction} from './backend/call';
+import type {FunctionsApi} from './backend/functionsApi';
+import type {Documents} from './files/documents';
 import type {Files} from './files/files';
+import type {haptics} from './haptics';
 import type {DeviceLock} from './lock/deviceLock';
 import type {MapService} from './map/mapView';
-import type {InspectVideo} from './media/jpeg';
+import type {encodeJpeg, InspectVideo} from './media/jpeg';
 import type {MediaStore} from './media/mediaStore';
+import type {picker} from './picks/picker';
+import type {WatchPresence} from './presence/presence';
 import type {ReminderService} from './reminder/reminder';
 import type {KeyValueStore} from './storage/keys';
 import type {SyncServer} from './sync/server';
-import type {Documents} from './transfer/documents';
-import type {Tracker} from './walks/tracker';
+import type {Recorder} from './walks/recorder';
 
 export type DateTimeInputProps = {
   label: string;
@@ -27,17 +32,25 @@ export type DateTimeInputProps = {
 
 /** The outside world, as an entry point hands it to the app. */
 export type Services = {
+  now(): number;
+  deviceZone(): string;
+  newId(): string;
+  formats: Formats;
+  haptics: typeof haptics;
+  watchPresence: WatchPresence;
   storage: KeyValueStore;
   auth: AuthService;
-  call: CallFunction;
+  api: FunctionsApi;
   documents: Documents;
   files: Files;
   mediaStore: MediaStore;
+  picker: typeof picker;
+  encodeJpeg: typeof encodeJpeg;
   inspectVideo: InspectVideo;
   syncServer(uid: string): SyncServer;
   map: MapService;
   deviceLock: DeviceLock;
-  tracker: Tracker;
+  recorder: Recorder;
   reminder: ReminderService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   openSystemSettings(): void;
@@ -51,7 +64,7 @@ export function provideServices(value: Services) {
   provided = value;
 }
 
-/** Not a React context, because stores and background tasks need them too. */
+/** For screens and the background task. An engine is handed its services instead. */
 export function services() {
   if (!provided) throw new Error('The entry point has provided no services.');
   return provided;

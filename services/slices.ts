@@ -1,10 +1,27 @@
+import {Cancelled, type Job} from '@/domain/transfer/job';
+
 /** It runs inside the caller's own render or keystroke. */
 const FIRST_SLICE_MS = 5;
 /** On a phone the shortest pause lasts until the next frame, so this fills most of one. */
 const SLICE_MS = 12;
+/** Behind a progress bar only Cancel must be answered, and fewer pauses end it sooner. */
+const JOB_SLICE_MS = 40;
 
 export const pause = (ms: number) =>
-  new Promise(resolve => setTimeout(resolve, ms));
+  new Promise<void>(resolve => setTimeout(resolve, ms));
+
+/** Tells long work when to let the screen draw and answer. */
+function createSlicer(sliceMs: number, firstMs = sliceMs) {
+  let beganAt = Date.now() - (sliceMs - firstMs);
+  return {
+    // Either way, since the clock may be set back meanwhile.
+    isDue: () => Math.abs(Date.now() - beganAt) >= sliceMs,
+    async yieldToScreen() {
+      await pause(0);
+      beganAt = Date.now();
+    },
+  };
+}
 
 /**
  * Goes through a long list without holding up a frame or a keystroke. False if
@@ -15,13 +32,47 @@ export async function inSlices<T>(
   step: (item: T) => void,
   isWanted: () => boolean,
 ) {
-  let sliceEnd = Date.now() + FIRST_SLICE_MS;
+  const slicer = createSlicer(SLICE_MS, FIRST_SLICE_MS);
   for (const item of items) {
     step(item);
-    if (Date.now() < sliceEnd) continue;
-    await pause(0);
+    if (!slicer.isDue()) continue;
+    await slicer.yieldToScreen();
     if (!isWanted()) return false;
-    sliceEnd = Date.now() + SLICE_MS;
   }
   return true;
+}
+
+export function createJob(
+  onProgress: (fraction: number) => void = () => {},
+): Job & {cancel(): void} {
+  const slicer = createSlicer(JOB_SLICE_MS);
+  let cancelled = false;
+  let total = 1;
+  let done = 0;
+  let interrupt = () => {};
+
+  return {
+    cancel() {
+      cancelled = true;
+      interrupt();
+    },
+    wait: waiting =>
+      new Promise((resolve, reject) => {
+        interrupt = () => reject(new Cancelled());
+        if (cancelled) interrupt();
+        waiting.then(resolve, reject);
+      }),
+    begin(amount) {
+      total = amount || 1;
+      done = 0;
+    },
+    async advance(amount) {
+      done += amount;
+      if (slicer.isDue()) {
+        onProgress(done / total);
+        await slicer.yieldToScreen();
+      }
+      if (cancelled) throw new Cancelled();
+    },
+  };
 }

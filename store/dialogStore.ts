@@ -16,9 +16,11 @@ export const useDialogStore = create<{
   open: (Question<string> & {settle(answer: string | null): void}) | null;
 }>(() => ({open: null}));
 
+export const dismissDialog = () => useDialogStore.getState().open?.settle(null);
+
 /** Null if the question is dismissed, or another takes its place. */
 export function ask<const Answer extends string>(question: Question<Answer>) {
-  useDialogStore.getState().open?.settle(null);
+  dismissDialog();
   return new Promise<Answer | null>(resolve => {
     const settle = (answer: string | null) => {
       useDialogStore.setState({open: null});

@@ -5,19 +5,16 @@ import {
   ZOOM,
   type Region,
 } from '@/domain/map/camera';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 import {
   askLocationAccess,
   findPosition,
   readLocationAccess,
   type LocationAccess,
 } from '@/services/map/position';
-import {accountKey} from '@/services/storage/keys';
-import {readValue, writeValue} from '@/services/storage/storedValue';
 
-import {createAccountStore} from './createAccountStore';
+import {createAccountStore, currentAccount} from './accountStore';
 import {notify, reportFailure} from './noticeStore';
-import {currentUid} from './sessionStore';
 
 type MapState = {
   /** Where the Map tab was last sent. Null until the stored region is read. */
@@ -40,7 +37,7 @@ export const useMapStore = createAccountStore<MapState>(() => ({
 const WRITING_PATIENCE_MS = 3000;
 const LOOKING_PATIENCE_MS = 12_000;
 
-const regionKey = () => accountKey(currentUid(), 'region');
+const storedRegion = () => currentAccount().storedValue('region', RegionSchema);
 
 export const lastRegion = () => useMapStore.getState().viewed;
 
@@ -51,7 +48,9 @@ export function flyTo(point: Point, zoom: number = ZOOM.district) {
 
 async function restoreRegion() {
   // The world will do in place of a region that cannot be read.
-  const stored = await readValue(regionKey(), RegionSchema).catch(() => null);
+  const stored = await storedRegion()
+    .read()
+    .catch(() => null);
   const region = stored ?? WORLD;
   if (!useMapStore.getState().target)
     useMapStore.setState({target: region, viewed: region});
@@ -60,9 +59,9 @@ async function restoreRegion() {
 export function rememberRegion(viewed: Region) {
   if (!useMapStore.getState().target) return;
   useMapStore.setState({viewed});
-  writeValue(regionKey(), viewed).catch(
-    reportFailure('Your place on the map is not being kept.'),
-  );
+  storedRegion()
+    .write(viewed)
+    .catch(reportFailure('Your place on the map is not being kept.'));
 }
 
 async function learnAccess(learn: () => Promise<LocationAccess>) {

@@ -3,7 +3,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {PORTS, PROJECT_ID} from '@/dev/addresses';
-import {COLLECTIONS} from '@/domain/records';
+import {COLLECTIONS} from '@/domain/records/schemas';
 
 import {signedInClient} from './emulatorClient';
 import {anEntry} from './entries';

@@ -1,12 +1,12 @@
 import {HaltError} from '@/services/sync/failure';
-import {relayed} from '@/services/sync/server';
+import {interceptRequests} from '@/services/sync/server';
 
 import {UID} from './entries';
 import {createFakeMedia} from './fakeMedia';
+import {ACCOUNT} from './fakeServices';
 import {createMemoryStorage} from './memoryStorage';
 import {renderApp} from './renderApp';
 import {createMemoryServer} from './sync/memoryServer';
-import {ACCOUNT} from './testServices';
 
 export const STRANGER = {uid: 'stranger', email: 'stranger@example.com'};
 
@@ -47,7 +47,7 @@ export function createWorld(state = {}) {
       mediaStore: world.mediaStore,
       call: name => reach(world.functions[name]),
       syncServer: uid =>
-        relayed(serverOf(uid), async send => {
+        interceptRequests(serverOf(uid), async send => {
           if (world.user !== uid) throw new HaltError('session-invalid');
           return reach(send);
         }),

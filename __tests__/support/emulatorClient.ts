@@ -5,7 +5,8 @@ import {connectFunctionsEmulator, getFunctions} from 'firebase/functions';
 import {randomUUID} from 'node:crypto';
 
 import {PORTS, PROJECT_ID} from '@/dev/addresses';
-import {createBackend} from '@/services/backend/backend';
+import type {CallName} from '@/domain/calls';
+import {createBackend, createCallSender} from '@/services/backend/backend';
 
 /** The app's own back-end services, signed in on the emulators, from Node. */
 export async function signedInClient(email = `${randomUUID()}@example.com`) {
@@ -27,6 +28,9 @@ export async function signedInClient(email = `${randomUUID()}@example.com`) {
   return {
     ...backend,
     ...(await backend.auth.signIn()),
+    /** Sends any request, also one that the app never would. */
+    call: (name: CallName, request?: unknown) =>
+      createCallSender(getFunctions(app))(name, request),
     firestore,
     close: () => deleteApp(app),
   };

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {inZone} from '@/domain/dates';
 import {createEntry} from '@/domain/entry';
-import {Diary} from '@/services/diary/diary';
+import {loadDiary} from '@/services/diary/diary';
 
 import {createMemoryStorage} from './memoryStorage';
 
@@ -29,4 +29,4 @@ export const aDiary = ({
   storage = createMemoryStorage(),
   now = Date.now,
   uid = UID,
-} = {}) => Diary.open(uid, {storage, now});
+} = {}) => loadDiary(uid, {storage, now});

@@ -1,4 +1,4 @@
-import {GROUP_COLORS} from '@/domain/records';
+import {GROUP_COLORS} from '@/domain/records/schemas';
 
 import {UID} from './entries';
 

@@ -6,14 +6,11 @@ import {
 } from 'expo-router/testing-library';
 
 import {provideServices} from '@/services/services';
-import {resetAccountStores} from '@/store/createAccountStore';
-import {useDialogStore} from '@/store/dialogStore';
-import {closeDiary} from '@/store/diaryStore';
-import {notify} from '@/store/noticeStore';
-import {useSessionStore} from '@/store/sessionStore';
+import {launch, useSessionStore} from '@/store/sessionStore';
 
 import {aDiary} from './entries';
-import {ACCOUNT, createTestServices} from './testServices';
+import {ACCOUNT} from './fakeServices';
+import {createTestServices} from './testServices';
 
 /**
  * Launches the whole app. Other options replace services: to relaunch, unmount
@@ -26,11 +23,8 @@ export async function renderApp({
   groups = [],
   ...overrides
 } = {}) {
-  await closeDiary();
-  resetAccountStores();
-  useSessionStore.setState({account: null});
-  useDialogStore.setState({open: null});
-  notify(null);
+  await useSessionStore.getState().session?.close();
+  useSessionStore.setState(useSessionStore.getInitialState());
 
   const services = createTestServices(overrides);
   if (entries.length || groups.length) {
@@ -43,8 +37,14 @@ export async function renderApp({
   provideServices(services);
 
   renderRouter('./app', {initialUrl: url});
+  await act(async () => void launch(services));
   await settle();
-  return {...services, unmount: screen.unmount};
+  return {...services, unmount: kill};
+}
+
+function kill() {
+  screen.unmount();
+  return useSessionStore.getState().session.close();
 }
 
 /** renderRouter turns on fake timers. */

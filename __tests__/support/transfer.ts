@@ -1,10 +1,10 @@
 import {createFormats} from '@/domain/formats';
+import {planImport} from '@/domain/import/plan';
 import {newestFirst} from '@/domain/timeline';
-import {createJob} from '@/domain/transfer/job';
-import {planImport} from '@/domain/transfer/plan';
-import {previewImport} from '@/services/transfer/preview';
-import {runImport} from '@/services/transfer/runImport';
-import {writeArchive} from '@/services/transfer/writeArchive';
+import {writeArchive} from '@/services/export/writeArchive';
+import {previewImport} from '@/services/import/preview';
+import {runImport} from '@/services/import/runImport';
+import {createJob} from '@/services/slices';
 
 import {aDiary, UID} from './entries';
 import {anAttachment} from './fakeMedia';

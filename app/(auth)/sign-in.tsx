@@ -6,7 +6,7 @@ import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
 import Wordmark from '@/components/common/Wordmark';
 import MapDrawing from '@/components/signIn/MapDrawing';
-import {useSignIn} from '@/hooks/useSignIn';
+import {useSignIn} from '@/hooks/account/useSignIn';
 
 export default function SignInRoute() {
   const {busy, failure, start} = useSignIn();

@@ -1,13 +1,9 @@
 import {Stack} from 'expo-router';
 
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
-import {useAtlasUpkeep} from '@/hooks/useAtlas';
-import {useMedia} from '@/hooks/useMedia';
-import {useOpenRecording} from '@/hooks/useOpenRecording';
-import {usePlaceNaming} from '@/hooks/usePlaceNaming';
-import {useRecoveredDrafts} from '@/hooks/useRecoveredDrafts';
-import {useReminder} from '@/hooks/useReminder';
-import {useSync} from '@/hooks/useSync';
+import {withErrorBoundary} from '@/components/launch/ScreenError';
+import {useRecoveredDrafts} from '@/hooks/editor/useRecoveredDrafts';
+import {useReminderTaps} from '@/hooks/reminder/useReminderTaps';
 import {useDiaryStore} from '@/store/diaryStore';
 
 export const unstable_settings = {anchor: '(tabs)'};
@@ -20,18 +16,13 @@ const SCREENS = {
 
 export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
-  useSync();
-  usePlaceNaming();
-  useAtlasUpkeep();
   useRecoveredDrafts();
-  useMedia();
-  useReminder();
-  useOpenRecording();
+  useReminderTaps();
 
   return failed ? (
     <DiaryUnreadable />
   ) : (
-    <Stack screenOptions={SCREENS}>
+    <Stack screenOptions={SCREENS} screenLayout={withErrorBoundary}>
       <Stack.Screen name="(tabs)" />
       <Stack.Screen name="media/[id]" options={{animation: 'fade'}} />
     </Stack>

@@ -6,8 +6,8 @@ import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import EntryList from '@/components/timeline/EntryList';
-import {useDiaryMonth} from '@/hooks/useDiaryMonth';
-import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {useDiaryMonth} from '@/hooks/calendar/useDiaryMonth';
+import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 
 export default function CalendarRoute() {

@@ -2,7 +2,7 @@ import {StepButtons} from '@/components/calendar/Paging';
 import StackScreen from '@/components/common/StackScreen';
 import Memories from '@/components/onThisDay/Memories';
 import WeekStrip from '@/components/onThisDay/WeekStrip';
-import {useOnThisDay} from '@/hooks/useOnThisDay';
+import {useOnThisDay} from '@/hooks/onThisDay/useOnThisDay';
 
 /** On This Day, as the reminder opens it over a screen that must stay. */
 export default function MemoriesRoute() {

@@ -1,13 +1,15 @@
 import Banner from '@/components/common/Banner';
-import {useBackUpAgain} from '@/hooks/useBackUpAgain';
-import {useSignIn} from '@/hooks/useSignIn';
+import {useSignIn} from '@/hooks/account/useSignIn';
+import {useBusy} from '@/hooks/common/useBusy';
+import {backUpAgain} from '@/services/account/backup';
+import {currentAccount} from '@/store/accountStore';
 import {useSyncStore} from '@/store/syncStore';
 
 /** Says what the diarist must do before the diary can be backed up again. */
 export default function AccountBanner() {
   const halt = useSyncStore(state => state.halt);
   const signIn = useSignIn();
-  const backUp = useBackUpAgain();
+  const [backingUp, backUp] = useBusy(() => backUpAgain(currentAccount()));
 
   if (halt === 'session-invalid')
     return (
@@ -31,8 +33,8 @@ export default function AccountBanner() {
         icon="cloud-off-outline"
         message="Your diary is no longer on the server. This device still has it."
         action={{
-          label: backUp.busy ? 'Backing up…' : 'Back it up again',
-          onPress: backUp.start,
+          label: backingUp ? 'Backing up…' : 'Back it up again',
+          onPress: backUp,
         }}
       />
     );

@@ -5,7 +5,7 @@ import {WEATHER_LOOKS} from '@/constants/looks';
 import type {Atlas} from '@/domain/atlas/atlas';
 import type {Period} from '@/domain/atlas/period';
 import {visitedPlaces} from '@/domain/atlas/places';
-import {WEATHERS} from '@/domain/records';
+import {WEATHERS} from '@/domain/records/schemas';
 
 import BarChart from './BarChart';
 import MonthChart from './MonthChart';

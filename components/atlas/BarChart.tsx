@@ -7,7 +7,7 @@ import MoodBadge from '@/components/entry/MoodBadge';
 import {MOOD_LOOKS} from '@/constants/looks';
 import type {Selection} from '@/domain/atlas/selection';
 import type {Tally} from '@/domain/atlas/tally';
-import {showSelection} from '@/hooks/useAtlas';
+import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
 import {describeTally} from './describeAtlas';

@@ -4,7 +4,7 @@ import Svg, {Path} from 'react-native-svg';
 import {MOOD_LOOKS} from '@/constants/looks';
 import {WORLD_DOTS} from '@/constants/worldDots';
 import type {VisitedPlace} from '@/domain/atlas/places';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 const {north, degrees, rows} = WORLD_DOTS;
 const COLUMNS = 360 / degrees;

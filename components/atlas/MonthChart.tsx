@@ -7,7 +7,7 @@ import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import {MONTHS, type Period} from '@/domain/atlas/period';
 import {Tally} from '@/domain/atlas/tally';
-import {showSelection} from '@/hooks/useAtlas';
+import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
 import {dayIn, describeTally} from './describeAtlas';

@@ -5,7 +5,7 @@ import MoodBadge from '@/components/entry/MoodBadge';
 import {MOOD_LOOKS} from '@/constants/looks';
 import type {Period} from '@/domain/atlas/period';
 import type {Tally} from '@/domain/atlas/tally';
-import {showSelection} from '@/hooks/useAtlas';
+import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
 /** Says which colour is which, and how often each mood came. */

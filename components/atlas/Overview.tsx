@@ -5,7 +5,7 @@ import Tap from '@/components/common/Tap';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import type {Period} from '@/domain/atlas/period';
 import type {VisitedPlace} from '@/domain/atlas/places';
-import {showSelection} from '@/hooks/useAtlas';
+import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
 import DottedWorld from './DottedWorld';

@@ -5,7 +5,7 @@ import Card from '@/components/common/Card';
 import SafeArea from '@/components/common/SafeArea';
 import ListCell from '@/components/timeline/ListCell';
 import type {VisitedPlace} from '@/domain/atlas/places';
-import {showSelection} from '@/hooks/useAtlas';
+import {showSelection} from '@/hooks/atlas/useAtlas';
 
 import MoodBar from './MoodBar';
 import PlaceRow from './PlaceRow';

@@ -3,7 +3,7 @@ import {Text, View} from 'react-native';
 import Row from '@/components/common/Row';
 import type {VisitedPlace} from '@/domain/atlas/places';
 import {flagOf} from '@/domain/countries';
-import {showSelection} from '@/hooks/useAtlas';
+import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
 import {describeVisits} from './describeAtlas';

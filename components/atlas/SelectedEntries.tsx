@@ -4,7 +4,7 @@ import EmptyState from '@/components/common/EmptyState';
 import EntryList from '@/components/timeline/EntryList';
 import type {Atlas} from '@/domain/atlas/atlas';
 import {selectedEntries, type Selection} from '@/domain/atlas/selection';
-import {useTimeline} from '@/hooks/useTimeline';
+import {useTimeline} from '@/hooks/timeline/useTimeline';
 
 type Props = {atlas: Atlas; selection: Selection};
 

@@ -4,7 +4,7 @@ import Card from '@/components/common/Card';
 import Tap from '@/components/common/Tap';
 import {emptyPage} from '@/domain/atlas/atlas';
 import {ALL_TIME} from '@/domain/atlas/period';
-import {useAtlas} from '@/hooks/useAtlas';
+import {useAtlas} from '@/hooks/atlas/useAtlas';
 
 import Figure, {figuresOf, spoken} from './Figure';
 

@@ -6,7 +6,7 @@ import {MOOD_LOOKS} from '@/constants/looks';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {dayOfMonth} from '@/domain/calendar';
 import type {Timeline} from '@/domain/timeline';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
 

@@ -1,7 +1,7 @@
 import {createContext, useContext} from 'react';
 import {Calendar, type DateData} from 'react-native-calendars';
 
-import type {CalendarState} from '@/hooks/useDiaryMonth';
+import type {CalendarState} from '@/hooks/calendar/useDiaryMonth';
 import {firstWeekday} from '@/services/firstWeekday';
 
 import DayCell from './DayCell';

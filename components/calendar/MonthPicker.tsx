@@ -7,7 +7,7 @@ import Sheet from '@/components/common/Sheet';
 import Tap from '@/components/common/Tap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {firstOfMonth, yearOf} from '@/domain/calendar';
-import type {CalendarState} from '@/hooks/useDiaryMonth';
+import type {CalendarState} from '@/hooks/calendar/useDiaryMonth';
 import {formats} from '@/services/formats';
 
 /** A chip for each of so many months, `apart` months from one to the next. */

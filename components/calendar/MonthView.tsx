@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import type {CalendarState} from '@/hooks/useDiaryMonth';
+import type {CalendarState} from '@/hooks/calendar/useDiaryMonth';
 
 import MonthGrid from './MonthGrid';
 import MonthPicker from './MonthPicker';

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import {INK_ON_COLOR} from '@/constants/theme';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 import Icon, {type IconName} from './Icon';
 

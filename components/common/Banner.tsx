@@ -1,6 +1,6 @@
 import {Text, View} from 'react-native';
 
-import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useAnnouncement} from '@/hooks/common/useAnnouncement';
 
 import Button from './Button';
 import Card from './Card';

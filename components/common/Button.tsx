@@ -1,6 +1,6 @@
 import {ActivityIndicator, Text} from 'react-native';
 
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';

@@ -1,6 +1,6 @@
 import {Text} from 'react-native';
 
-import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useAnnouncement} from '@/hooks/common/useAnnouncement';
 
 export default function FieldError({message}: {message?: string | null}) {
   useAnnouncement(message);

@@ -2,7 +2,7 @@ import createIconSet from '@expo/vector-icons/createIconSet';
 
 import glyphs from '@/assets/glyphs.json';
 import type {Tone} from '@/constants/theme';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 /** To add one, write its Material Design Icons name and `npm run draw:font`. */
 export type IconName = keyof typeof glyphs;

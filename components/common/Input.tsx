@@ -1,7 +1,7 @@
 import type {Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 
-import {usePalette, useScheme} from '@/hooks/useTheme';
+import {usePalette, useScheme} from '@/hooks/common/useTheme';
 
 export type InputProps = TextInputProps & {label: string; ref?: Ref<TextInput>};
 

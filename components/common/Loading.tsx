@@ -1,6 +1,6 @@
 import {ActivityIndicator, Text, View} from 'react-native';
 
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 export default function Loading({label = 'Opening your diary…'}) {
   return (

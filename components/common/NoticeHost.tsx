@@ -3,7 +3,7 @@ import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useAnnouncement} from '@/hooks/common/useAnnouncement';
 import {notify, useNoticeStore} from '@/store/noticeStore';
 
 import Banner from './Banner';

@@ -3,7 +3,7 @@ import {Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {useOnceUnlocked} from '@/hooks/useOnceUnlocked';
+import {useOnceUnlocked} from '@/hooks/lock/useOnceUnlocked';
 
 import Overlay from './Overlay';
 import Rise from './Rise';

@@ -1,7 +1,7 @@
 import {Text, View} from 'react-native';
 
 import {INK_ON_COLOR} from '@/constants/theme';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 import Badge from './Badge';
 import Icon, {type IconName} from './Icon';

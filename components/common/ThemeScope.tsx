@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {PALETTES, type Palette, type Scheme} from '@/constants/theme';
-import {useScheme} from '@/hooks/useTheme';
+import {useScheme} from '@/hooks/common/useTheme';
 
 const toVariables = (palette: Palette) =>
   vars(

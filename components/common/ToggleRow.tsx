@@ -1,7 +1,7 @@
 import {Platform, Switch} from 'react-native';
 
 import {PALETTES} from '@/constants/theme';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 import {haptics} from '@/services/haptics';
 
 import Row, {type RowProps} from './Row';

@@ -9,7 +9,7 @@ import Row from '@/components/common/Row';
 import Sheet from '@/components/common/Sheet';
 import Tap from '@/components/common/Tap';
 import {wallTime} from '@/domain/dates';
-import {FUTURE_MESSAGE, redated, type Draft} from '@/domain/draft';
+import {FUTURE_MESSAGE, redate, type Draft} from '@/domain/draft';
 import {deviceZone, hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
 import {changeEntry} from '@/store/draftStore';
@@ -20,12 +20,12 @@ function WhenSheet({draft, onClose}: {draft: Draft; onClose(): void}) {
   const [refused, setRefused] = useState(false);
 
   function change(wall: number) {
-    const when = redated(draft, wall, deviceZone());
+    const when = redate(draft, wall, deviceZone());
     const isFuture = when.occurredAt > hereAndNow().occurredAt;
     setRefused(isFuture);
     changeEntry(
       entry.id,
-      isFuture ? redated(draft, latest, deviceZone()) : when,
+      isFuture ? redate(draft, latest, deviceZone()) : when,
     );
   }
   const latest = wallTime(

@@ -5,7 +5,7 @@ import FieldError from '@/components/common/FieldError';
 import Input from '@/components/common/Input';
 import type {DraftErrors} from '@/domain/draft';
 import {LIMITS} from '@/domain/limits';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {formats} from '@/services/formats';
 import {changeEntry} from '@/store/draftStore';
 

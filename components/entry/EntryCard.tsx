@@ -8,9 +8,9 @@ import EntryThumbnail from '@/components/media/EntryThumbnail';
 import {UPLOAD_FAILED} from '@/components/media/RetryBadge';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {excerpt} from '@/domain/text';
-import {useEntryMedia} from '@/hooks/useEntryMedia';
+import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
 

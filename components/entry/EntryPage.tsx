@@ -13,7 +13,7 @@ import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {formats} from '@/services/formats';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 

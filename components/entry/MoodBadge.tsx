@@ -1,6 +1,6 @@
 import Badge from '@/components/common/Badge';
 import {MOOD_LOOKS} from '@/constants/looks';
-import type {Mood} from '@/domain/records';
+import type {Mood} from '@/domain/records/schemas';
 
 export default function MoodBadge({
   mood,

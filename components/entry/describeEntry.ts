@@ -1,7 +1,7 @@
-import {kindLabel} from '@/constants/looks';
 import {wallTime} from '@/domain/dates';
 import {nightsOf} from '@/domain/entry';
-import type {Entry} from '@/domain/records';
+import {kindLabel} from '@/domain/kindLabel';
+import type {Entry} from '@/domain/records/schemas';
 import {describeLength} from '@/domain/walks/describeLength';
 import {formats} from '@/services/formats';
 

@@ -6,8 +6,8 @@ import SectionLabel from '@/components/common/SectionLabel';
 import Tap from '@/components/common/Tap';
 import TextField from '@/components/common/TextField';
 import {INK_ON_COLOR} from '@/constants/theme';
-import {GROUP_COLORS, type Group} from '@/domain/records';
-import {useGroupForm} from '@/hooks/useGroupForm';
+import {GROUP_COLORS, type Group} from '@/domain/records/schemas';
+import {useGroupForm} from '@/hooks/groups/useGroupForm';
 import {haptics} from '@/services/haptics';
 
 type Props = {

@@ -9,12 +9,12 @@ import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import {dotted} from '@/components/entry/describeEntry';
 import {countByGroup} from '@/domain/groups';
-import type {Group} from '@/domain/records';
-import {useTimeline} from '@/hooks/useTimeline';
+import type {Group} from '@/domain/records/schemas';
+import {useTimeline} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
-import {moveGroup} from '@/store/groups';
 
+import {moveGroup} from './groupActions';
 import {groupLook} from './groupLook';
 
 type CardProps = {group: Group; count: string; onPress(): void};

@@ -6,7 +6,7 @@ import Button from '@/components/common/Button';
 import Chip from '@/components/common/Chip';
 import Loading from '@/components/common/Loading';
 import Sheet from '@/components/common/Sheet';
-import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {useDiaryStore} from '@/store/diaryStore';
 
 import GroupForm from './GroupForm';

@@ -3,10 +3,10 @@ import {View} from 'react-native';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import Sheet from '@/components/common/Sheet';
-import type {Group} from '@/domain/records';
+import type {Group} from '@/domain/records/schemas';
 import {useDiaryStore} from '@/store/diaryStore';
-import {askToDeleteGroup, moveGroup} from '@/store/groups';
 
+import {askToDeleteGroup, moveGroup} from './groupActions';
 import GroupForm from './GroupForm';
 
 type Props = {

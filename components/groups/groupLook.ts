@@ -1,4 +1,4 @@
-import type {Group} from '@/domain/records';
+import type {Group} from '@/domain/records/schemas';
 
 export const GROUP_ICON = 'folder-outline';
 

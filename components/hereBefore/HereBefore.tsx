@@ -5,7 +5,7 @@ import {Keyboard, Text} from 'react-native';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import {otherVisits, type Visit} from '@/domain/nearby';
-import {useDeferredTimeline} from '@/hooks/useTimeline';
+import {useDeferredTimeline} from '@/hooks/timeline/useTimeline';
 
 import {describeVisits} from './describeVisits';
 

@@ -10,7 +10,7 @@ import DialogHost from '@/components/common/DialogHost';
 import NoticeHost from '@/components/common/NoticeHost';
 import ThemeScope from '@/components/common/ThemeScope';
 import LockGate from '@/components/lock/LockGate';
-import {usePalette, useScheme} from '@/hooks/useTheme';
+import {usePalette, useScheme} from '@/hooks/common/useTheme';
 import {services} from '@/services/services';
 import {usePreferencesStore} from '@/store/preferencesStore';
 

@@ -1,6 +1,6 @@
 import EmptyState from '@/components/common/EmptyState';
-import {openDiary} from '@/store/diaryStore';
-import {currentUid} from '@/store/sessionStore';
+import {reportFailure} from '@/store/noticeStore';
+import {currentSession} from '@/store/sessionStore';
 
 /** Stands in for the whole app, since a failed read must not look like an empty diary. */
 export default function DiaryUnreadable() {
@@ -9,7 +9,13 @@ export default function DiaryUnreadable() {
       icon="book-alert-outline"
       title="Your diary could not be opened"
       hint="This device's storage did not answer. Nothing has been changed."
-      action={{label: 'Try again', onPress: () => openDiary(currentUid())}}
+      action={{
+        label: 'Try again',
+        onPress: () =>
+          currentSession()
+            .reopen()
+            .catch(reportFailure('It still cannot be opened.')),
+      }}
     />
   );
 }

@@ -1,8 +1,8 @@
-import type {ReactNode} from 'react';
-import {BackHandler, View} from 'react-native';
+import {useEffect, type ReactNode} from 'react';
+import {BackHandler, Keyboard, View} from 'react-native';
 
 import Overlay from '@/components/common/Overlay';
-import {useAppLock} from '@/hooks/useAppLock';
+import {useLockStore} from '@/store/lockStore';
 
 import LockScreen from './LockScreen';
 
@@ -11,7 +11,15 @@ import LockScreen from './LockScreen';
  * beneath it, and keep whatever was typed.
  */
 export default function LockGate({children}: {children: ReactNode}) {
-  const hidden = useAppLock();
+  const locked = useLockStore(state => state.locked);
+  const hidden = useLockStore(
+    state => state.enabled && (state.locked || state.covered),
+  );
+  useEffect(() => {
+    // The keyboard lies above every screen, and its suggestions hold words.
+    if (locked) Keyboard.dismiss();
+  }, [locked]);
+
   return (
     <>
       <View

@@ -10,12 +10,12 @@ import {
   pinFeature,
   type Pin,
 } from '@/domain/map/features';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
-import {useEntryShapes} from '@/hooks/useEntryShapes';
-import {useMapSelection} from '@/hooks/useMapSelection';
-import {useOverride} from '@/hooks/useOverride';
-import {useTimeline} from '@/hooks/useTimeline';
+import {useOverride} from '@/hooks/common/useOverride';
+import {useEntryShapes} from '@/hooks/map/useEntryShapes';
+import {useMapSelection} from '@/hooks/map/useMapSelection';
+import {useTimeline} from '@/hooks/timeline/useTimeline';
 
 import MapFrame, {type MapFrameProps} from './MapFrame';
 import PreviewSheet from './PreviewSheet';

@@ -1,5 +1,5 @@
 import IconButton from '@/components/common/IconButton';
-import {useBusy} from '@/hooks/useBusy';
+import {useBusy} from '@/hooks/common/useBusy';
 import {showMyLocation} from '@/store/mapStore';
 
 export default function LocateButton() {

@@ -8,7 +8,7 @@ import {
   type Line,
   type Pin,
 } from '@/domain/map/features';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 import MapFrame, {type MapFrameProps} from './MapFrame';
 

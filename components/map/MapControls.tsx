@@ -4,8 +4,8 @@ import Button from '@/components/common/Button';
 import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
 import RecordButton from '@/components/walks/RecordButton';
-import type {Point} from '@/domain/records';
-import {useBusy} from '@/hooks/useBusy';
+import type {Point} from '@/domain/records/schemas';
+import {useBusy} from '@/hooks/common/useBusy';
 import {hereOrMapCentre} from '@/store/mapStore';
 
 import LocateButton from './LocateButton';

@@ -9,8 +9,8 @@ import {
   type Region,
   type Size,
 } from '@/domain/map/camera';
-import {useOverride} from '@/hooks/useOverride';
-import {useScheme} from '@/hooks/useTheme';
+import {useOverride} from '@/hooks/common/useOverride';
+import {useScheme} from '@/hooks/common/useTheme';
 import type {MapViewProps} from '@/services/map/mapView';
 import {sourcesFor, type MapData} from '@/services/map/sources';
 import {services} from '@/services/services';

@@ -28,7 +28,7 @@ function DeniedBanner() {
 function DiaryState() {
   const loading = useDiaryStore(state => state.status === 'loading');
   const isEmpty = useDiaryStore(
-    ({entries, diary}) => !entries.length && !diary?.store.damagedPages.length,
+    ({entries, damaged}) => !entries.length && !damaged,
   );
   const awaited = useSyncStore(selectAwaitingDiary);
   if (loading)

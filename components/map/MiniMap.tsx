@@ -6,7 +6,7 @@ import MoodBadge from '@/components/entry/MoodBadge';
 import {hasPlace} from '@/domain/entry';
 import {ZOOM} from '@/domain/map/camera';
 import type {Pin} from '@/domain/map/features';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {decodeRoute} from '@/domain/walks/route';
 
 import MapCanvas from './MapCanvas';

@@ -1,14 +1,13 @@
-import {memo, useEffect} from 'react';
+import {memo} from 'react';
 import {ScrollView, Text, useWindowDimensions, View} from 'react-native';
 
 import Banner from '@/components/common/Banner';
 import Icon from '@/components/common/Icon';
 import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
-import type {Attachment} from '@/domain/records';
-import {attachFrom, forgetPicks} from '@/store/media/picking';
-import {selectPicks, setPicks, usePickStore} from '@/store/media/pickStore';
-import {reportFailure} from '@/store/noticeStore';
+import type {Attachment} from '@/domain/records/schemas';
+import {currentAccount} from '@/store/accountStore';
+import {selectPicks, attachFrom, usePickStore} from '@/store/pickStore';
 
 import AttachmentStrip, {TILE_GAP} from './AttachmentStrip';
 import {TILE_SIZE} from './AttachmentTile';
@@ -33,14 +32,6 @@ export default memo(function AttachmentBar({id, attachments, saving}: Props) {
   const worded =
     tiles * (TILE_SIZE + TILE_GAP) + WORDED_WIDTH * fontScale <= width;
 
-  useEffect(
-    () => () =>
-      void forgetPicks(id).catch(
-        reportFailure('A picked file is still on this device.'),
-      ),
-    [id],
-  );
-
   return (
     <SafeArea
       bottom
@@ -55,9 +46,7 @@ export default memo(function AttachmentBar({id, attachments, saving}: Props) {
                 alert
                 {...problem}
                 onDismiss={() =>
-                  setPicks(id, {
-                    problems: problems.filter(other => other !== problem),
-                  })
+                  currentAccount().picks.dismissProblem(id, problem)
                 }
               />
             ))}

@@ -3,11 +3,13 @@ import {Text, View} from 'react-native';
 import Button from '@/components/common/Button';
 import Sheet from '@/components/common/Sheet';
 import {LIMITS} from '@/domain/limits';
-import type {Attachment} from '@/domain/records';
-import {getDraft} from '@/store/draftStore';
-import {askToRetry} from '@/store/media/mediaSession';
-import {moveInDraft, takeOffDraft} from '@/store/media/pickStore';
-import {selectHasFailed, useUploadStore} from '@/store/media/uploadStore';
+import type {Attachment} from '@/domain/records/schemas';
+import {getDraft, moveInDraft, takeOffDraft} from '@/store/draftStore';
+import {
+  retryUploads,
+  selectHasFailed,
+  useUploadStore,
+} from '@/store/uploadStore';
 
 import {describeAttachment} from './looks';
 import Thumbnail from './Thumbnail';
@@ -56,7 +58,7 @@ export default function AttachmentSheet({attachments, index, onClose}: Props) {
           look="plain"
           icon="refresh"
           label="Retry the upload"
-          onPress={() => askToRetry([id])}
+          onPress={() => retryUploads([id])}
         />
       )}
       <Button

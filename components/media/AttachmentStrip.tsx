@@ -3,11 +3,11 @@ import {ActivityIndicator, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import type {Attachment} from '@/domain/records';
-import {usePalette} from '@/hooks/useTheme';
+import type {Attachment} from '@/domain/records/schemas';
+import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
-import {moveInDraft} from '@/store/media/pickStore';
+import {moveInDraft} from '@/store/draftStore';
 
 import AttachmentSheet from './AttachmentSheet';
 import AttachmentTile, {TILE_SIZE} from './AttachmentTile';

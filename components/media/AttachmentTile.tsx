@@ -2,8 +2,8 @@ import {View} from 'react-native';
 
 import ProgressBar from '@/components/common/ProgressBar';
 import Tap from '@/components/common/Tap';
-import type {Attachment} from '@/domain/records';
-import {selectHasFailed, useUploadStore} from '@/store/media/uploadStore';
+import type {Attachment} from '@/domain/records/schemas';
+import {selectHasFailed, useUploadStore} from '@/store/uploadStore';
 
 import RetryBadge, {UPLOAD_FAILED} from './RetryBadge';
 import Thumbnail from './Thumbnail';

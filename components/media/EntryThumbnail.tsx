@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {Text, View} from 'react-native';
 
 import {BAR_TEXT_SCALE} from '@/constants/theme';
-import {useEntryMedia} from '@/hooks/useEntryMedia';
+import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 
 import RetryBadge from './RetryBadge';
 import Thumbnail from './Thumbnail';

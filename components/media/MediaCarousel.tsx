@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import Tap from '@/components/common/Tap';
-import type {Attachment} from '@/domain/records';
+import type {Attachment} from '@/domain/records/schemas';
 
 import {DiscButton} from './Disc';
 import {describeAttachment, FILL} from './looks';

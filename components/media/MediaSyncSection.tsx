@@ -1,10 +1,9 @@
 import Button from '@/components/common/Button';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
-import {useUploadHold} from '@/hooks/useUploadHold';
+import {useUploadHold} from '@/hooks/media/useUploadHold';
 import {formats} from '@/services/formats';
-import {askToRetry} from '@/store/media/mediaSession';
-import {useUploadStore} from '@/store/media/uploadStore';
+import {retryUploads, useUploadStore} from '@/store/uploadStore';
 
 /** The Sync screen's account of the photos and videos. */
 export default function MediaSyncSection() {
@@ -39,7 +38,7 @@ export default function MediaSyncSection() {
           label={`${formats.count(failed, 'upload')} failed`}
           detail={cause}
         >
-          <Button look="link" label="Retry" onPress={askToRetry} />
+          <Button look="link" label="Retry" onPress={retryUploads} />
         </Row>
       )}
     </Section>

@@ -10,7 +10,7 @@ import {
 } from 'react-native-zoom-toolkit';
 
 import SafeArea from '@/components/common/SafeArea';
-import type {Attachment} from '@/domain/records';
+import type {Attachment} from '@/domain/records/schemas';
 import {goBack} from '@/services/navigation';
 
 import {DiscButton} from './Disc';

@@ -7,8 +7,8 @@ import IconButton from '@/components/common/IconButton';
 import {wallTime} from '@/domain/dates';
 import {formatPoint} from '@/domain/geo';
 import type {Offer} from '@/domain/media/offer';
+import {useAccount} from '@/hooks/account/useAccount';
 import {formats} from '@/services/formats';
-import {acceptOffer, setPicks} from '@/store/media/pickStore';
 
 type LineProps = {icon: IconName; fact: string; label: string; onPress(): void};
 
@@ -23,6 +23,7 @@ function Line({icon, fact, ...button}: LineProps) {
 }
 
 export default function PhotoOffer({id, offer}: {id: string; offer: Offer}) {
+  const {picks} = useAccount();
   const {when, point} = offer;
   return (
     <Card role="status" className="border border-divider pb-1 pl-4 pr-1">
@@ -34,7 +35,7 @@ export default function PhotoOffer({id, offer}: {id: string; offer: Offer}) {
           icon="close"
           tone="soft"
           label="Keep the entry as it is"
-          onPress={() => setPicks(id, {offer: undefined})}
+          onPress={() => picks.dismissOffer(id)}
         />
       </View>
       {when && (
@@ -42,7 +43,7 @@ export default function PhotoOffer({id, offer}: {id: string; offer: Offer}) {
           icon="clock-outline"
           fact={`${formats.shortDate(when.localDate)}, ${formats.time(wallTime(when))}`}
           label="Use date"
-          onPress={() => acceptOffer(id, 'when')}
+          onPress={() => picks.acceptOffer(id, 'when')}
         />
       )}
       {point && (
@@ -50,7 +51,7 @@ export default function PhotoOffer({id, offer}: {id: string; offer: Offer}) {
           icon="map-marker-outline"
           fact={formatPoint(point)}
           label="Use place"
-          onPress={() => acceptOffer(id, 'point')}
+          onPress={() => picks.acceptOffer(id, 'point')}
         />
       )}
     </Card>

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import type {Attachment} from '@/domain/records';
-import {useAttachmentUri} from '@/hooks/useAttachmentUri';
+import type {Attachment} from '@/domain/records/schemas';
+import {useAttachmentUri} from '@/hooks/media/useAttachmentUri';
 
 import FileStatus from './FileStatus';
 import Picture from './Picture';

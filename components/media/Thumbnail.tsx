@@ -2,8 +2,8 @@ import {memo} from 'react';
 import {View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
-import type {Attachment} from '@/domain/records';
-import {useAttachmentUri} from '@/hooks/useAttachmentUri';
+import type {Attachment} from '@/domain/records/schemas';
+import {useAttachmentUri} from '@/hooks/media/useAttachmentUri';
 
 import {Disc} from './Disc';
 import {MEDIA_LOOKS} from './looks';

@@ -3,10 +3,10 @@ import {Text, View} from 'react-native';
 import Banner from '@/components/common/Banner';
 import Icon from '@/components/common/Icon';
 import ProgressBar from '@/components/common/ProgressBar';
-import {useEntryMedia} from '@/hooks/useEntryMedia';
-import {useUploadHold} from '@/hooks/useUploadHold';
+import {useEntryMedia} from '@/hooks/media/useEntryMedia';
+import {useUploadHold} from '@/hooks/media/useUploadHold';
 import {formats} from '@/services/formats';
-import {askToRetry} from '@/store/media/mediaSession';
+import {retryUploads} from '@/store/uploadStore';
 
 /** Says so while some of an entry's media is only on this device. */
 export default function UploadNote({entryId}: {entryId: string}) {
@@ -22,7 +22,7 @@ export default function UploadNote({entryId}: {entryId: string}) {
         message={`${formats.count(failed, 'upload')} failed. ${cause}`}
         action={{
           label: 'Retry',
-          onPress: () => askToRetry(attachments.map(({id}) => id)),
+          onPress: () => retryUploads(attachments.map(({id}) => id)),
         }}
       />
     );

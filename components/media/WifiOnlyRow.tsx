@@ -1,6 +1,6 @@
 import ToggleRow from '@/components/common/ToggleRow';
-import {setWifiOnly, useUploadStore} from '@/store/media/uploadStore';
 import {reportFailure} from '@/store/noticeStore';
+import {setWifiOnly, useUploadStore} from '@/store/uploadStore';
 
 const change = (wifiOnly: boolean) =>
   setWifiOnly(wifiOnly).catch(reportFailure('The setting was not saved.'));

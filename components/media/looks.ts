@@ -1,5 +1,5 @@
 import {PALETTES} from '@/constants/theme';
-import type {Attachment} from '@/domain/records';
+import type {Attachment} from '@/domain/records/schemas';
 import {formats} from '@/services/formats';
 
 /** What lies over a picture is light on dark, whatever the theme. */

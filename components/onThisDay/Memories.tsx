@@ -6,9 +6,9 @@ import Loading from '@/components/common/Loading';
 import EntryCard from '@/components/entry/EntryCard';
 import TimelineList from '@/components/timeline/TimelineList';
 import {yearOf} from '@/domain/calendar';
-import type {OnThisDay} from '@/hooks/useOnThisDay';
-import {useDiaryIsLoading} from '@/hooks/useTimeline';
-import {useWriteAboutToday} from '@/hooks/useWriteAboutToday';
+import type {OnThisDay} from '@/hooks/onThisDay/useOnThisDay';
+import {useWriteAboutToday} from '@/hooks/onThisDay/useWriteAboutToday';
+import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 
 function YearHeading({then, now}: {then: string; now: string}) {

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import DayCell from '@/components/calendar/DayCell';
 import {SwipedDays} from '@/components/calendar/Paging';
 import WeekdayLetters from '@/components/calendar/WeekdayLetters';
-import type {OnThisDay} from '@/hooks/useOnThisDay';
+import type {OnThisDay} from '@/hooks/onThisDay/useOnThisDay';
 
 export default function WeekStrip({
   today,

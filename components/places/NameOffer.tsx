@@ -4,13 +4,9 @@ import {Text} from 'react-native';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import {SAME_SPOT_M} from '@/domain/nearby';
-import {
-  namedByDiarist,
-  nameToOffer,
-  sameSpotAndName,
-} from '@/domain/places/naming';
-import type {Entry} from '@/domain/records';
-import {useEntriesNear} from '@/hooks/useEntriesNear';
+import {setOwnName, nameToOffer, sameSpotAndName} from '@/domain/places/naming';
+import type {Entry} from '@/domain/records/schemas';
+import {useEntriesNear} from '@/hooks/places/useEntriesNear';
 import {haptics} from '@/services/haptics';
 import {changeEntry} from '@/store/draftStore';
 
@@ -24,7 +20,7 @@ function NameOffer({entry}: {entry: Entry}) {
       className="-my-2 max-w-full flex-row items-center gap-2 self-start px-3"
       onPress={() => {
         haptics.select();
-        changeEntry(entry.id, namedByDiarist(name));
+        changeEntry(entry.id, setOwnName(name));
       }}
     >
       <Icon name="history" size={20} tone="accent" />

@@ -2,9 +2,9 @@ import {memo, useState} from 'react';
 
 import TextField from '@/components/common/TextField';
 import {placeLabel} from '@/domain/entry';
-import {namedByDiarist, sameSpotAndName} from '@/domain/places/naming';
-import type {Entry} from '@/domain/records';
-import {useDraftPlace} from '@/hooks/useDraftPlace';
+import {setOwnName, sameSpotAndName} from '@/domain/places/naming';
+import type {Entry} from '@/domain/records/schemas';
+import {useDraftPlace} from '@/hooks/places/useDraftPlace';
 import {changeEntry} from '@/store/draftStore';
 
 type Props = {entry: Entry; readOnly: boolean};
@@ -28,7 +28,7 @@ function PlaceField({entry, readOnly}: Props) {
       onBlur={() => setAboutToType(false)}
       onChangeText={text => {
         setAboutToType(!text);
-        changeEntry(entry.id, namedByDiarist(text));
+        changeEntry(entry.id, setOwnName(text));
       }}
     />
   );

@@ -12,8 +12,8 @@ import Row from '@/components/common/Row';
 import {SHADOWS} from '@/constants/theme';
 import {OUT_OF_RANGE_MESSAGE} from '@/domain/places/coordinates';
 import type {FoundPlace} from '@/domain/places/place';
-import type {PlaceSearchState} from '@/hooks/usePlaceSearch';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
+import type {PlaceSearchState} from '@/hooks/places/usePlaceSearch';
 
 const ICONS: Record<FoundPlace['kind'], IconName> = {
   country: 'earth',

@@ -5,8 +5,8 @@ import TextField from '@/components/common/TextField';
 import {LIMITS} from '@/domain/limits';
 import {zoomAround} from '@/domain/map/camera';
 import type {FoundPlace} from '@/domain/places/place';
-import type {Point} from '@/domain/records';
-import {usePlaceSearch} from '@/hooks/usePlaceSearch';
+import type {Point} from '@/domain/records/schemas';
+import {usePlaceSearch} from '@/hooks/places/usePlaceSearch';
 import {haptics} from '@/services/haptics';
 import {flyTo} from '@/store/mapStore';
 

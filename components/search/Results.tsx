@@ -11,7 +11,7 @@ import {
   type SearchFilter,
 } from '@/domain/search/filter';
 import type {Timeline} from '@/domain/timeline';
-import {useWriteAboutToday} from '@/hooks/useWriteAboutToday';
+import {useWriteAboutToday} from '@/hooks/onThisDay/useWriteAboutToday';
 import {changeFilter, useSearchStore} from '@/store/searchStore';
 
 import {markTerms} from './markTerms';

@@ -9,7 +9,12 @@ import {
   type SearchFilter,
 } from '@/domain/search/filter';
 import {formats} from '@/services/formats';
-import {changeFilter, clearFilter, useSearchStore} from '@/store/searchStore';
+import {
+  changeFilter,
+  clearFilter,
+  showResultsAs,
+  useSearchStore,
+} from '@/store/searchStore';
 
 import FilterBar from './FilterBar';
 
@@ -58,7 +63,7 @@ export default function SearchControls({filter, count}: Props) {
           label="Show results as"
           looks={VIEWS}
           value={view}
-          onChange={chosen => useSearchStore.setState({view: chosen})}
+          onChange={showResultsAs}
         />
       </View>
     </View>

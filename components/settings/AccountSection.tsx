@@ -1,12 +1,12 @@
 import {router} from 'expo-router';
 
+import {DORMANCY_GUIDANCE} from '@/components/account/accountTexts';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
-import {DORMANCY_GUIDANCE} from '@/constants/accountTexts';
-import {useSessionStore} from '@/store/sessionStore';
+import {useAccountStore} from '@/store/accountStore';
 
 export default function AccountSection() {
-  const email = useSessionStore(state => state.account?.email);
+  const email = useAccountStore(state => state.account?.email);
   return (
     <Section label={`Account · ${email}`} note={DORMANCY_GUIDANCE}>
       <Row

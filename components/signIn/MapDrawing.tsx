@@ -4,7 +4,7 @@ import Svg, {G, Path, Rect} from 'react-native-svg';
 import Badge from '@/components/common/Badge';
 import {MOOD_LOOKS} from '@/constants/looks';
 import {SHADOWS} from '@/constants/theme';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 
 const STREETS = Array.from({length: 14}, (_, index) => {
   const at = index * 46 - 120;

@@ -1,17 +1,16 @@
 import Banner from '@/components/common/Banner';
 import {
-  conflictNews,
+  describeConflict,
   dismissConflicts,
-  selectUnreadVersion,
-} from '@/store/conflictNews';
-import {useDiaryStore} from '@/store/diaryStore';
+  useDiaryStore,
+} from '@/store/diaryStore';
 import {useNoticeStore} from '@/store/noticeStore';
 
 /** Takes over from the passing notice, which is easy to miss. */
 export default function ConflictBanner() {
-  const version = useDiaryStore(selectUnreadVersion);
+  const version = useDiaryStore(state => state.unreadConflict);
   const passing = useNoticeStore(state => state.notice?.message);
-  const news = version && conflictNews(version);
+  const news = version && describeConflict(version);
   if (!news || news.message === passing) return null;
 
   return (

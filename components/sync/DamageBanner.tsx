@@ -1,11 +1,10 @@
 import Banner from '@/components/common/Banner';
 import {reportFailure} from '@/store/noticeStore';
-import {dismissDamage} from '@/store/sync';
-import {useSyncStore} from '@/store/syncStore';
+import {dismissDamage, useSyncStore} from '@/store/syncStore';
 
 export default function DamageBanner() {
   const damaged = useSyncStore(state => state.damaged);
-  const whole = useSyncStore(state => state.holds === 'all');
+  const whole = useSyncStore(state => state.firstPull === 'done');
   if (!damaged) return null;
 
   const remedy = whole

@@ -1,14 +1,10 @@
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import {excerpt} from '@/domain/text';
+import {useAccount} from '@/hooks/account/useAccount';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
-import {
-  explainStuck,
-  stuckRecords,
-  type StuckRecord,
-} from '@/services/sync/stuck';
-import {useDiaryStore} from '@/store/diaryStore';
+import {explainStuck, type StuckRecord} from '@/services/sync/stuck';
 import {useSyncStore} from '@/store/syncStore';
 
 const MOST_SHOWN = 20;
@@ -35,9 +31,9 @@ const opens = ({collection, cause, data}: StuckRecord) =>
   collection === 'entries' && cause !== 'unreadable' && !data.deleted;
 
 export default function StuckSection() {
-  const store = useDiaryStore(state => state.diary?.store);
+  const {sync} = useAccount();
   const count = useSyncStore(state => state.stuck);
-  if (!store || !count) return null;
+  if (!count) return null;
 
   const more =
     count > MOST_SHOWN
@@ -48,7 +44,8 @@ export default function StuckSection() {
       label="Stuck"
       note={`${more}The rest of your diary syncs as usual.`}
     >
-      {stuckRecords(store)
+      {sync
+        .listStuck()
         .slice(0, MOST_SHOWN)
         .map(stuck => (
           <Row

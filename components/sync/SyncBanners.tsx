@@ -3,18 +3,20 @@ import {useSyncStore} from '@/store/syncStore';
 
 import ConflictBanner from './ConflictBanner';
 import DamageBanner from './DamageBanner';
-import FillingProgress from './FillingProgress';
+import FirstPullProgress from './FirstPullProgress';
 
 /** What the Map has to say about sync. Nothing, most of the time. */
 export default function SyncBanners() {
-  const filling = useSyncStore(state => Boolean(state.filling?.total));
+  const fetching = useSyncStore(state =>
+    Boolean(state.firstPullProgress?.total),
+  );
   return (
     <>
       <DamageBanner />
       <ConflictBanner />
-      {filling && (
+      {fetching && (
         <Card className="border border-divider px-4 py-3">
-          <FillingProgress />
+          <FirstPullProgress />
         </Card>
       )}
     </>

@@ -2,9 +2,9 @@ import {router} from 'expo-router';
 
 import Row from '@/components/common/Row';
 import {dotted} from '@/components/entry/describeEntry';
-import {useSyncStatus} from '@/hooks/useSyncStatus';
+import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
 import {formats} from '@/services/formats';
-import {useUploadStore} from '@/store/media/uploadStore';
+import {useUploadStore} from '@/store/uploadStore';
 
 import {summariseSync, SYNC_LOOKS} from './describeSync';
 

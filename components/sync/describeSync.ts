@@ -1,4 +1,4 @@
-import type {useSyncStatus} from '@/hooks/useSyncStatus';
+import type {useSyncStatus} from '@/hooks/sync/useSyncStatus';
 import {formats} from '@/services/formats';
 
 import {describeInstant} from './describeInstant';
@@ -6,7 +6,7 @@ import {describeInstant} from './describeInstant';
 export const SYNC_LOOKS = {
   synced: {icon: 'cloud-check-outline', label: 'Backed up', tone: 'accent'},
   sending: {icon: 'cloud-upload-outline', label: 'Backing up', tone: 'accent'},
-  filling: {icon: 'cloud-download-outline', label: 'Fetching', tone: 'accent'},
+  fetching: {icon: 'cloud-download-outline', label: 'Fetching', tone: 'accent'},
   offline: {icon: 'cloud-off-outline', label: 'Offline', tone: 'soft'},
   failing: {icon: 'cloud-alert-outline', label: 'Not syncing', tone: 'alert'},
   stuck: {icon: 'cloud-alert-outline', label: 'Needs attention', tone: 'alert'},

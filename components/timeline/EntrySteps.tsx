@@ -6,7 +6,7 @@ import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {dotted} from '@/components/entry/describeEntry';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {positionOf} from '@/domain/timeline';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';

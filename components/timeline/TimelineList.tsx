@@ -14,7 +14,7 @@ import {
 import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
 
 import ListCell from './ListCell';

@@ -9,11 +9,11 @@ import Panel from '@/components/common/Panel';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Segmented from '@/components/common/Segmented';
+import {TOO_MANY_FOR_A_BOOK} from '@/domain/export/book/composeBook';
 import {TRANSFER_LIMITS} from '@/domain/transfer/limits';
-import type {ExportChoice} from '@/hooks/useExport';
-import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
+import type {ExportChoice} from '@/hooks/transfer/useExport';
 import {formats} from '@/services/formats';
-import {TOO_MANY_FOR_A_BOOK} from '@/services/transfer/book/composeBook';
 import {usePresenceStore} from '@/store/presenceStore';
 
 import {EXPORT_LOOKS} from './exportLooks';

@@ -4,11 +4,12 @@ import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import {dotted} from '@/components/entry/describeEntry';
 import {MB} from '@/domain/transfer/limits';
+import {shareExport} from '@/services/export/exportFlow';
+import type {Exported} from '@/services/export/exportStage';
 import {formats} from '@/services/formats';
 import {goBack} from '@/services/navigation';
+import {currentAccount} from '@/store/accountStore';
 import {reportFailure} from '@/store/noticeStore';
-import {shareExport} from '@/store/transfer/exporting';
-import type {Exported} from '@/store/transfer/exportStore';
 
 import {EXPORT_LOOKS} from './exportLooks';
 import Omissions from './Omissions';
@@ -37,7 +38,9 @@ export default function ExportReady({exported, shared}: Props) {
           icon="export-variant"
           label="Save or share"
           onPress={() =>
-            shareExport().catch(reportFailure('The file was not shared.'))
+            shareExport(currentAccount()).catch(
+              reportFailure('The file was not shared.'),
+            )
           }
         />
         {shared && <Button label="Done" onPress={goBack} />}

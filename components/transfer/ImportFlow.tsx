@@ -1,6 +1,5 @@
-import type {useImport} from '@/hooks/useImport';
-import {cancelImport} from '@/store/transfer/importing';
-import {useImportStore} from '@/store/transfer/importStore';
+import type {useImport} from '@/hooks/transfer/useImport';
+import {cancelImport, useImportStore} from '@/store/importStore';
 
 import ImportPreview from './ImportPreview';
 import ImportReceipt from './ImportReceipt';

@@ -11,8 +11,10 @@ import {dateOf, startOf} from '@/domain/dates';
 import {LIMITS} from '@/domain/limits';
 import {hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
-import type {Preview} from '@/services/transfer/preview';
-import {closeImport, confirmImport} from '@/store/transfer/importing';
+import {confirmImport} from '@/services/import/importFlow';
+import type {Preview} from '@/services/import/preview';
+import {currentAccount} from '@/store/accountStore';
+import {closeImport} from '@/store/importStore';
 
 import Omissions from './Omissions';
 import Tally from './Tally';
@@ -106,7 +108,7 @@ export default function ImportPreview({fileName, preview}: Props) {
         {hasNews && (
           <Button
             label={`Import ${count ? formats.entries(count) : 'the media'}`}
-            onPress={() => confirmImport(date)}
+            onPress={() => confirmImport(currentAccount(), date)}
           />
         )}
       </View>

@@ -5,8 +5,8 @@ import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import {dotted} from '@/components/entry/describeEntry';
 import {formats} from '@/services/formats';
-import {addedAnything, type Receipt} from '@/services/transfer/runImport';
-import {closeImport} from '@/store/transfer/importing';
+import {addedAnything, type Receipt} from '@/services/import/runImport';
+import {closeImport} from '@/store/importStore';
 
 import Omissions from './Omissions';
 import Tally from './Tally';

@@ -10,8 +10,9 @@ import {dotted} from '@/components/entry/describeEntry';
 import {inZone} from '@/domain/dates';
 import {deviceZone} from '@/services/device';
 import {formats} from '@/services/formats';
-import type {PastImport} from '@/services/transfer/history';
-import {chooseFile} from '@/store/transfer/importing';
+import type {PastImport} from '@/services/import/history';
+import {chooseFile} from '@/services/import/importFlow';
+import {currentAccount} from '@/store/accountStore';
 
 import {EXPORT_LOOKS} from './exportLooks';
 
@@ -47,7 +48,11 @@ export default function ImportStart({
         title="Bring your years"
         detail="From Day One, Journey, Polarsteps, a GPX track or an Inkmile archive. You see a preview first."
       >
-        <Button label="Choose a file" busy={choosing} onPress={chooseFile} />
+        <Button
+          label="Choose a file"
+          busy={choosing}
+          onPress={() => chooseFile(currentAccount())}
+        />
       </Panel>
 
       <Section label="Take them away">

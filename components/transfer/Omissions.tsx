@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Sheet from '@/components/common/Sheet';
-import type {Omission} from '@/domain/transfer/found';
+import type {Omission} from '@/domain/import/found';
 import {formats} from '@/services/formats';
 
 const LOOKS = {

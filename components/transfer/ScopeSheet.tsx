@@ -1,8 +1,8 @@
 import ChipSet from '@/components/common/ChipSet';
 import Sheet from '@/components/common/Sheet';
 import {groupLook} from '@/components/groups/groupLook';
-import type {Scope} from '@/domain/transfer/scope';
-import type {ExportChoice} from '@/hooks/useExport';
+import type {Scope} from '@/domain/export/scope';
+import type {ExportChoice} from '@/hooks/transfer/useExport';
 
 type Props = Pick<ExportChoice, 'offered' | 'scope' | 'setScope'> & {
   onClose(): void;

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 
 import Figure, {spoken} from '@/components/atlas/Figure';
 import {formats} from '@/services/formats';
-import type {Receipt} from '@/services/transfer/runImport';
+import type {Receipt} from '@/services/import/runImport';
 
 type Props = Pick<Receipt, 'found' | 'alreadyHere' | 'skipped'> & {
   added: {amount: number; unit: string};

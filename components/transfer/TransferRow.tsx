@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
 
 import Row from '@/components/common/Row';
-import {useImportStore} from '@/store/transfer/importStore';
+import {useImportStore} from '@/store/importStore';
 
 export default function TransferRow() {
   const value = useImportStore(({stage: {step}}) =>

@@ -8,7 +8,7 @@ import {dotted} from '@/components/entry/describeEntry';
 import EntryCard from '@/components/entry/EntryCard';
 import Thumbnail from '@/components/media/Thumbnail';
 import {placeLabel} from '@/domain/entry';
-import type {Attachment} from '@/domain/records';
+import type {Attachment} from '@/domain/records/schemas';
 import {
   daysLeft,
   lastWritten,
@@ -16,7 +16,8 @@ import {
 } from '@/domain/sync/recentlyDeleted';
 import {formats} from '@/services/formats';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
-import {eraseDeleted, restoreDeleted} from '@/store/restoring';
+
+import {eraseDeleted, restoreDeleted} from './versionActions';
 
 function RemovedMedia({attachment}: {attachment: Attachment}) {
   const entry = useDiaryStore(selectEntry(attachment.entryId));

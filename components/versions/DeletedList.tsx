@@ -9,9 +9,9 @@ import ScrollBody from '@/components/common/ScrollBody';
 import ListCell from '@/components/timeline/ListCell';
 import {LIMITS} from '@/domain/limits';
 import {lastWritten, type DeletedItem} from '@/domain/sync/recentlyDeleted';
-import {eraseDeleted, restoreDeleted} from '@/store/restoring';
 
 import DeletedCard from './DeletedCard';
+import {eraseDeleted, restoreDeleted} from './versionActions';
 import VersionSheet from './VersionSheet';
 
 const PROMISE = `Entries, photos and videos that you delete wait here for ${LIMITS.recentlyDeletedDays} days, and are then gone for good.`;

@@ -5,10 +5,9 @@ import {useShallow} from 'zustand/react/shallow';
 import Row from '@/components/common/Row';
 import SectionLabel from '@/components/common/SectionLabel';
 import {describeInstant} from '@/components/sync/describeInstant';
-import {dismissConflicts} from '@/store/conflictNews';
-import {useDiaryStore} from '@/store/diaryStore';
-import {deleteEarlierVersion, restoreEarlierVersion} from '@/store/restoring';
+import {dismissConflicts, useDiaryStore} from '@/store/diaryStore';
 
+import {deleteEarlierVersion, restoreEarlierVersion} from './versionActions';
 import VersionSheet from './VersionSheet';
 
 const REASONS = {

@@ -9,7 +9,7 @@ import {
 } from '@/components/entry/describeEntry';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
 type Props = {

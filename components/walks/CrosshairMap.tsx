@@ -6,8 +6,8 @@ import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
 import SafeArea from '@/components/common/SafeArea';
 import MapCanvas from '@/components/map/MapCanvas';
-import type {Crosshair} from '@/hooks/useCrosshair';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
+import type {Crosshair} from '@/hooks/walks/useCrosshair';
 
 // Wide enough apart to frame a pin.
 const HAIRS = 'M0 0h.01M0 -30v11M0 30v-11M-30 0h11M30 0h-11';

@@ -2,7 +2,7 @@ import {memo} from 'react';
 
 import Segmented from '@/components/common/Segmented';
 import {KIND_LOOKS} from '@/constants/looks';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {changeEntry} from '@/store/draftStore';
 
 export default memo(function KindSwitch({

@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import MiniMap from '@/components/map/MiniMap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {hasPlace} from '@/domain/entry';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 
 /** The editor's mini map, which leads to moving the pin. */
 export default function PinField({entry}: {entry: Entry}) {

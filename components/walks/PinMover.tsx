@@ -5,10 +5,10 @@ import StackScreen from '@/components/common/StackScreen';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import {hasPlace} from '@/domain/entry';
 import {formatPoint} from '@/domain/geo';
-import {movedTo} from '@/domain/places/naming';
-import type {Entry} from '@/domain/records';
+import {movePin} from '@/domain/places/naming';
+import type {Entry} from '@/domain/records/schemas';
 import {decodeRoute} from '@/domain/walks/route';
-import {useCrosshair} from '@/hooks/useCrosshair';
+import {useCrosshair} from '@/hooks/walks/useCrosshair';
 import {haptics} from '@/services/haptics';
 import {goBack} from '@/services/navigation';
 import {changeEntry} from '@/store/draftStore';
@@ -28,7 +28,7 @@ export default function PinMover({entry}: {entry: Entry}) {
 
   function place() {
     if (!hasPlace(entry) || formatPoint(entry) !== aim)
-      changeEntry(entry.id, movedTo(entry, crosshair.centre));
+      changeEntry(entry.id, movePin(entry, crosshair.centre));
     haptics.drop();
     goBack();
   }

@@ -1,5 +1,5 @@
 import IconButton from '@/components/common/IconButton';
-import {useRecorder} from '@/hooks/useRecorder';
+import {useRecorder} from '@/hooks/walks/useRecorder';
 import {showMyLocation} from '@/store/mapStore';
 import {useRecordingStore} from '@/store/recordingStore';
 

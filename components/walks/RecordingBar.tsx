@@ -7,7 +7,7 @@ import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import {elapsedMs, type Recording} from '@/domain/walks/recording';
-import {useRecorder} from '@/hooks/useRecorder';
+import {useRecorder} from '@/hooks/walks/useRecorder';
 import {formats} from '@/services/formats';
 import {usePresenceStore} from '@/store/presenceStore';
 import {useRecordingStore} from '@/store/recordingStore';

@@ -8,7 +8,7 @@ import Row from '@/components/common/Row';
 import {KIND_LOOKS} from '@/constants/looks';
 import {describeLength, isTrip} from '@/domain/walks/describeLength';
 import {NO_ROUTE, type RouteFields} from '@/domain/walks/route';
-import {useRecorder} from '@/hooks/useRecorder';
+import {useRecorder} from '@/hooks/walks/useRecorder';
 import {formats} from '@/services/formats';
 import {confirmLoss} from '@/store/dialogStore';
 import {changeEntry} from '@/store/draftStore';

@@ -5,8 +5,8 @@ import DateTimeField from '@/components/common/DateTimeField';
 import FieldError from '@/components/common/FieldError';
 import Row from '@/components/common/Row';
 import {dateOf, startOf, wallTime} from '@/domain/dates';
-import {redated} from '@/domain/draft';
-import type {Entry} from '@/domain/records';
+import {redate} from '@/domain/draft';
+import type {Entry} from '@/domain/records/schemas';
 import {deviceZone, hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
 import {changeEntry, getDraft} from '@/store/draftStore';
@@ -35,10 +35,7 @@ export default memo(function StayField({
     const draft = getDraft(id);
     if (!draft) return;
     const moved = startOf(allowedDay(wall)) - startOf(localDate);
-    changeEntry(
-      id,
-      redated(draft, wallTime(draft.entry) + moved, deviceZone()),
-    );
+    changeEntry(id, redate(draft, wallTime(draft.entry) + moved, deviceZone()));
   }
 
   const picker = {mode: 'date', max: startOf(latest)} as const;

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import StackScreen from '@/components/common/StackScreen';
-import type {Entry} from '@/domain/records';
-import {useCrosshair} from '@/hooks/useCrosshair';
-import {useDrawing} from '@/hooks/useDrawing';
+import type {Entry} from '@/domain/records/schemas';
+import {useCrosshair} from '@/hooks/walks/useCrosshair';
+import {useDrawing} from '@/hooks/walks/useDrawing';
 import {formats} from '@/services/formats';
 import {goBack} from '@/services/navigation';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {LIMITS} from '@/domain/limits';
-import {usePalette} from '@/hooks/useTheme';
+import {usePalette} from '@/hooks/common/useTheme';
 import type {DateTimeInputProps} from '@/services/services';
 
 function partsOf(wall: number) {

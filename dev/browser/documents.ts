@@ -1,5 +1,5 @@
+import type {Documents} from '@/services/files/documents';
 import {documents as onPhone} from '@/services/phone/documents';
-import type {Documents} from '@/services/transfer/documents';
 
 /**
  * A page can open no share sheet for a file and make no PDF. So a file is

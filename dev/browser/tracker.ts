@@ -1,4 +1,4 @@
-import {addFixes} from '@/services/walks/recorder';
+import {services} from '@/services/services';
 import type {Tracker} from '@/services/walks/tracker';
 
 let watch: number | undefined;
@@ -12,7 +12,7 @@ export const tracker: Tracker = {
   async start() {
     watch ??= navigator.geolocation.watchPosition(
       ({coords: {latitude, longitude, accuracy}, timestamp}) =>
-        addFixes([
+        services().recorder.addFixes([
           {lat: latitude, lng: longitude, accuracyM: accuracy, at: timestamp},
         ]),
       null,

@@ -1,7 +1,7 @@
-import type {CallFunction} from '@/services/backend/call';
+import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {Files} from '@/services/files/files';
 
 import {createFakeMediaStore} from './fakeMediaStore';
 
-export const chooseMediaStore = (_call: CallFunction, files: Files) =>
+export const chooseMediaStore = (_api: FunctionsApi, files: Files) =>
   createFakeMediaStore(files);

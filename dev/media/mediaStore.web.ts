@@ -1,4 +1,4 @@
-import type {CallFunction} from '@/services/backend/call';
+import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {Files} from '@/services/files/files';
 import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 
@@ -12,7 +12,7 @@ function failure() {
     return new Error('The fake media server was told to fail.');
 }
 
-export const chooseMediaStore = (call: CallFunction, files: Files) =>
+export const chooseMediaStore = (api: FunctionsApi, files: Files) =>
   choice() === 'real'
-    ? createSignedMediaStore(call, files)
+    ? createSignedMediaStore(api, files)
     : createFakeMediaStore(files, failure);

@@ -1,11 +1,7 @@
 import {sourceId} from '@/domain/sourceId';
+import type {Account} from '@/services/account/openAccount';
 import {TEMPORARY_FOLDER} from '@/services/files/files';
-import {services} from '@/services/services';
-import {
-  createAttachment,
-  whileAddingMedia,
-} from '@/store/media/attachmentFiles';
-import {currentMedia} from '@/store/media/mediaSession';
+import {ownPath} from '@/services/media/ownFiles';
 
 import {drawLandscape} from './drawLandscape';
 
@@ -13,20 +9,27 @@ import {drawLandscape} from './drawLandscape';
  * Draws a picture for each id, so an entry that is listed twice gets two. The
  * fake media server is each device's own, so each device draws them again.
  */
-export const addSamplePictures = (entryIds: string[]) =>
-  whileAddingMedia(async () => {
-    const {diary, own} = await currentMedia();
+export const addSamplePictures = (
+  {uid, diary, media, services: {files}}: Account,
+  entryIds: string[],
+) =>
+  media.whileAdding(async () => {
     for (const [seed, entryId] of entryIds.entries()) {
-      const id = sourceId(`sample-picture/${entryId}/${seed}`);
-      if (own.get(id) || diary.store.row('attachments', id)?.record.deleted)
+      const photo = {
+        id: sourceId(`sample-picture/${entryId}/${seed}`),
+        kind: 'photo',
+      } as const;
+      const isDeleted = diary.store.row('attachments', photo.id)?.record
+        .deleted;
+      if (isDeleted || (await files.size(ownPath(uid, photo, 'full'))))
         continue;
 
-      const file = `${TEMPORARY_FOLDER}/sample/${id}.bmp` as const;
-      const writer = await services().files.write(file);
+      const file = `${TEMPORARY_FOLDER}/sample/${photo.id}.bmp` as const;
+      const writer = await files.write(file);
       await writer.write(drawLandscape(seed));
       await writer.close();
       await diary.addImported('attachments', [
-        await createAttachment({id, entryId, order: seed, file, kind: 'photo'}),
+        await media.createAttachment({...photo, entryId, order: seed, file}),
       ]);
     }
   });

@@ -1,11 +1,7 @@
-import {liveRecord} from '@/domain/rows';
+import type {Account} from '@/services/account/openAccount';
 import {hereAndNow} from '@/services/device';
-import type {Diary} from '@/services/diary/diary';
-import {useDiaryStore} from '@/store/diaryStore';
+import {useAccountStore} from '@/store/accountStore';
 import {flyTo} from '@/store/mapStore';
-import {reportFailure} from '@/store/noticeStore';
-import {useSessionStore} from '@/store/sessionStore';
-import {syncNow} from '@/store/sync';
 
 import {addSamplePictures} from '../media/samplePictures';
 import {SAMPLE_EMAIL} from '../testLogins';
@@ -28,8 +24,9 @@ const PICTURED = [
 /** From Marrakesh to Bergen, where most of the sample was written. */
 const FIRST_VIEW = {lat: 46.5, lng: 5.3, zoom: 3.01};
 
-async function fill(diary: Diary) {
-  const {uid} = diary.store;
+async function fill(account: Account) {
+  const {uid, diary, view, sync, lifetime} = account;
+  await view.ready;
   const {occurredAt: now, localDate: today} = hereAndNow();
   const entries = sampleEntries(uid, now, today);
   if (!diary.store.row('entries', entries[0].id))
@@ -37,26 +34,25 @@ async function fill(diary: Diary) {
   // As an import, it duplicates nothing, undoes no edit and revives nothing.
   await diary.addImported('groups', sampleGroups(uid, now));
   await diary.addImported('entries', entries);
-  await syncNow();
-  if (useDiaryStore.getState().diary !== diary) return;
+  await sync.syncNow();
+  if (!lifetime.isAlive()) return;
 
   const anniversaries = entries
     .filter(({localDate}) => localDate.slice(5) === today.slice(5))
     .flatMap(({id, occurredAt, tzOffsetMin, localDate, lastDate}) => {
-      const stored = liveRecord(diary.store.row('entries', id));
+      const stored = diary.store.record('entries', id);
       return stored && stored.localDate !== localDate
         ? {...stored, occurredAt, tzOffsetMin, localDate, lastDate}
         : [];
     });
   await diary.put('entries', anniversaries);
-  await addSamplePictures(PICTURED.map(sampleId));
+  await addSamplePictures(account, PICTURED.map(sampleId));
 }
 
 /** Fills the sample login's diary each time it opens. */
 export function fillSampleDiary() {
-  useDiaryStore.subscribe(({diary}, before) => {
-    const isSample = useSessionStore.getState().account?.email === SAMPLE_EMAIL;
-    if (diary && diary !== before.diary && isSample)
-      fill(diary).catch(reportFailure('The sample diary was not filled.'));
+  useAccountStore.subscribe(({account}) => {
+    if (account?.email === SAMPLE_EMAIL)
+      fill(account).catch(account.report('The sample diary was not filled.'));
   });
 }

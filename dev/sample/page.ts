@@ -1,4 +1,4 @@
-import type {Entry, Mood, Weather} from '@/domain/records';
+import type {Entry, Mood, Weather} from '@/domain/records/schemas';
 
 export type GroupName = 'Travel' | 'Food' | 'Family' | 'Outdoors' | 'Work';
 

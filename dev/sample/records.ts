@@ -1,6 +1,6 @@
 import {shiftDate, wallInZone} from '@/domain/dates';
 import {createEntry} from '@/domain/entry';
-import {GROUP_COLORS, type Group} from '@/domain/records';
+import {GROUP_COLORS, type Group} from '@/domain/records/schemas';
 import {sourceId} from '@/domain/sourceId';
 import {encodeRoute} from '@/domain/walks/route';
 

@@ -1,5 +1,9 @@
+import * as v from 'valibot';
+
 /** 'none' means that the owner never asked for it. */
-export type DeletionStatus = 'none' | 'pending' | 'finished';
+export const DeletionStatusSchema = v.picklist(['none', 'pending', 'finished']);
+
+export type DeletionStatus = v.InferOutput<typeof DeletionStatusSchema>;
 
 export const DELETE_WORD = 'DELETE';
 

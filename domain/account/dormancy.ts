@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 /** Months without opening the app. */
 export const DORMANCY = {notice: 12, removal: 24} as const;
 
@@ -8,4 +10,9 @@ export function dormancyCutoff(stage: keyof typeof DORMANCY, now: number) {
 }
 
 /** What a diarist who returns after a year or more is told. */
-export type Absence = {lastActiveAt: number; removed: boolean};
+export const AbsenceSchema = v.object({
+  lastActiveAt: v.number(),
+  removed: v.boolean(),
+});
+
+export type Absence = v.InferOutput<typeof AbsenceSchema>;

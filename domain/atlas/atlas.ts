@@ -1,9 +1,9 @@
 import {metresWalked} from '../entry';
-import {awaitsLookup} from '../places/naming';
-import type {Entry} from '../records';
 import {createCityRegister} from './cities';
 import {ALL_TIME, monthOf, periodsOf, visitIn, type Period} from './period';
 import {PlaceTally, Tally, type Sign} from './tally';
+import {awaitsLookup} from '../places/naming';
+import type {Entry} from '../records/schemas';
 
 export const emptyPage = () => ({
   all: new Tally(),

@@ -1,6 +1,6 @@
 import {hasPlace} from '../entry';
 import {metresBetween} from '../geo';
-import type {Entry, Point} from '../records';
+import type {Entry, Point} from '../records/schemas';
 
 /** The point is that of one of its entries. */
 type City = Point & {

@@ -1,5 +1,5 @@
 import {daysBetween} from '../dates';
-import type {Entry} from '../records';
+import type {Entry} from '../records/schemas';
 
 /** A year, as YYYY, or all time. */
 export type Period = string;

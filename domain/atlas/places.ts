@@ -1,8 +1,8 @@
 import {countryName} from '../countries';
-import type {Point} from '../records';
 import type {Atlas} from './atlas';
 import type {Period} from './period';
 import type {PlaceTally} from './tally';
+import type {Point} from '../records/schemas';
 
 type PlaceFacet = 'country' | 'city';
 

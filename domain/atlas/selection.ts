@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type {Entry} from '../records';
+import type {Entry} from '../records/schemas';
 import type {Timeline} from '../timeline';
 import type {Atlas} from './atlas';
 import {ALL_TIME, isIn, monthOf, MONTHS, visitIn} from './period';

@@ -1,4 +1,4 @@
-import {MOODS, type Mood} from '../records';
+import {MOODS, type Mood} from '../records/schemas';
 
 /** 1 counts an entry in, and -1 counts it out again. */
 export type Sign = 1 | -1;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import {wrapLongitude} from '../geo';
-import {PointSchema, type Point} from '../records';
+import {PointSchema, type Point} from '../records/schemas';
 
 export const ZOOM = {
   world: 0,

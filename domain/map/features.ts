@@ -1,4 +1,4 @@
-import {MOODS, type Entry, type Mood, type Point} from '../records';
+import {MOODS, type Entry, type Mood, type Point} from '../records/schemas';
 import {linesOf} from '../walks/route';
 
 /**

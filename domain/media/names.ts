@@ -1,5 +1,5 @@
 import {LIMITS} from '../limits';
-import type {Attachment} from '../records';
+import type {Attachment} from '../records/schemas';
 
 export const VARIANTS = ['thumbnail', 'full'] as const;
 

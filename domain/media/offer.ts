@@ -1,10 +1,10 @@
 import {MINUTE_MS, shiftDate, wallAtOffset, type When} from '../dates';
-import {redated, type Draft} from '../draft';
+import {redate, type Draft} from '../draft';
 import {hasPlace, nightsOf} from '../entry';
 import {metresBetween} from '../geo';
-import {movedTo} from '../places/naming';
-import type {Entry, Point} from '../records';
 import type {PhotoFacts} from './photoFacts';
+import {movePin} from '../places/naming';
+import type {Entry, Point} from '../records/schemas';
 
 const SAME_TIME_MS = 15 * MINUTE_MS;
 const SAME_PLACE_M = 100;
@@ -15,7 +15,7 @@ export type Offer = {when?: When; point?: Point};
 function takenAt({wall, offsetMin}: PhotoFacts, draft: Draft, zone: string) {
   if (wall === undefined) return undefined;
   return offsetMin === undefined
-    ? redated(draft, wall, zone)
+    ? redate(draft, wall, zone)
     : wallAtOffset(wall, offsetMin);
 }
 
@@ -45,11 +45,11 @@ export function offerFrom(
 }
 
 /** The entry's changes. A stay keeps its number of nights. */
-export const accepted = (
+export const applyOffer = (
   entry: Entry,
   {when, point}: Offer,
 ): Partial<Entry> => ({
-  ...(point && movedTo(entry, point)),
+  ...(point && movePin(entry, point)),
   ...when,
   ...(when &&
     entry.lastDate && {lastDate: shiftDate(when.localDate, nightsOf(entry))}),

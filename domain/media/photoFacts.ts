@@ -5,7 +5,7 @@ import {DateTimeOriginal, OffsetTimeOriginal} from 'exifreader/tags/exif';
 import * as v from 'valibot';
 
 import {LIMITS} from '../limits';
-import {PointSchema, type Point} from '../records';
+import {PointSchema, type Point} from '../records/schemas';
 
 /** When and where a photo says that it was taken. */
 export type PhotoFacts = {wall?: number; offsetMin?: number; point?: Point};

@@ -8,7 +8,7 @@ export type OwnFile = Named & {
   tried?: true;
   /** Gone from the device, and yet to go from the server. */
   discarded?: true;
-  trouble?: {
+  lastFailure?: {
     cause: string;
     failures: number;
     /** Null once the retries are used up. */
@@ -16,25 +16,26 @@ export type OwnFile = Named & {
   };
 };
 
-export const hasFailed = (file: OwnFile) => file.trouble?.retryAt === null;
+export const hasFailed = (file: OwnFile) => file.lastFailure?.retryAt === null;
 
-export const withoutTrouble = ({trouble, ...file}: OwnFile): OwnFile => file;
+export const clearFailure = ({lastFailure, ...file}: OwnFile): OwnFile => file;
 
-export function afterFailure(
+export function countFailure(
   file: OwnFile,
   cause: string,
   now: number,
 ): OwnFile {
-  const failures = (file.trouble?.failures ?? 0) + 1;
+  const failures = (file.lastFailure?.failures ?? 0) + 1;
   const delay = RETRY_DELAYS_MS.at(failures - 1);
   return {
     ...file,
-    trouble: {cause, failures, retryAt: delay ? now + delay : null},
+    lastFailure: {cause, failures, retryAt: delay ? now + delay : null},
   };
 }
 
 /** Capped, in case the clock has been set back since the failure. */
-export const timeToRetry = ({trouble}: OwnFile, now: number) =>
-  trouble?.retryAt && trouble.retryAt - now <= Math.max(...RETRY_DELAYS_MS)
-    ? trouble.retryAt - now
+export const timeToRetry = ({lastFailure}: OwnFile, now: number) =>
+  lastFailure?.retryAt &&
+  lastFailure.retryAt - now <= Math.max(...RETRY_DELAYS_MS)
+    ? lastFailure.retryAt - now
     : 0;

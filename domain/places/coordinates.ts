@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import {formatPoint} from '../geo';
-import {PointSchema, type Point} from '../records';
 import {SPOT_RADIUS_M, type FoundPlace} from './place';
+import {PointSchema, type Point} from '../records/schemas';
 
 const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const SIZE = String.raw`([+-]?${NUMBER})(?: ?°(?: ?(${NUMBER})')?(?: ?(${NUMBER})")?)?`;

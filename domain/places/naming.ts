@@ -1,13 +1,13 @@
 import type {Draft} from '../draft';
 import {hasPlace, type PlacedEntry} from '../entry';
-import type {Entry, Point} from '../records';
 import type {Place} from './place';
+import type {Entry, Point} from '../records/schemas';
 
 export const awaitsLookup = (entry: Entry): entry is PlacedEntry =>
   !entry.lookedUp && hasPlace(entry);
 
 /** The fields that change with the pin. A name that the diarist gave stays. */
-export const movedTo = (entry: Entry, {lat, lng}: Point): Partial<Entry> => ({
+export const movePin = (entry: Entry, {lat, lng}: Point): Partial<Entry> => ({
   lat,
   lng,
   city: null,
@@ -17,7 +17,7 @@ export const movedTo = (entry: Entry, {lat, lng}: Point): Partial<Entry> => ({
 });
 
 /** The fields that the answer for `point` fills in; null if it came too late. */
-export function answered(
+export function applyLookup(
   entry: Entry,
   point: Point,
   place: Place | null,
@@ -36,16 +36,16 @@ export function answered(
 }
 
 /** The answer goes into `opened` too, so that it never counts as a change. */
-export function answeredDraft(
+export function applyLookupToDraft(
   {entry, opened}: Draft,
   point: Point,
   place: Place | null,
 ): Partial<Draft> {
-  const named = (old: Entry) => ({...old, ...answered(old, point, place)});
+  const named = (old: Entry) => ({...old, ...applyLookup(old, point, place)});
   return {entry: named(entry), opened: {...opened, entry: named(opened.entry)}};
 }
 
-export const namedByDiarist = (name: string): Partial<Entry> => ({
+export const setOwnName = (name: string): Partial<Entry> => ({
   placeName: name || null,
   autoNamed: false,
 });

@@ -1,6 +1,6 @@
 import {hasPlace, type PlacedEntry} from '../entry';
-import type {Entry} from '../records';
-import {wordsOf} from './words';
+import {splitName} from './words';
+import type {Entry} from '../records/schemas';
 
 export type OwnPlace = {
   name: string;
@@ -21,7 +21,7 @@ export function countPlace(places: OwnPlaces, entry: Entry) {
   const known = places.get(key);
   if (known) known.count++;
   else {
-    const words = ` ${wordsOf(`${name} ${city ?? ''}`).join(' ')}`;
+    const words = ` ${splitName(`${name} ${city ?? ''}`).join(' ')}`;
     places.set(key, {name, entry, count: 1, words});
   }
 }
@@ -31,7 +31,7 @@ const UNSPACED = /[\u0e00-\u0eff\u3040-\u9fff\uac00-\ud7af]/;
 
 /** Those that start with the query come first, then the most written about. */
 export function findOwnPlaces(places: OwnPlace[], query: string) {
-  const typed = wordsOf(query).map(word =>
+  const typed = splitName(query).map(word =>
     UNSPACED.test(word) ? word : ` ${word}`,
   );
   if (!typed.length) return [];

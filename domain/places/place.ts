@@ -1,19 +1,36 @@
-import type {Point} from '../records';
+import * as v from 'valibot';
+
+import {PointSchema} from '../records/schemas';
 
 /** What a point is called. Far from any town, it has no city. */
-export type Place = {name: string; city: string | null; countryCode: string};
+export const PlaceSchema = v.object({
+  name: v.string(),
+  city: v.nullable(v.string()),
+  countryCode: v.string(),
+});
 
-export type FoundPlace = Point & {
-  kind:
-    'country' | 'region' | 'town' | 'district' | 'airport' | 'point' | 'diary';
-  name: string;
+export const FoundPlaceSchema = v.object({
+  ...PointSchema.entries,
+  kind: v.picklist([
+    'country',
+    'region',
+    'town',
+    'district',
+    'airport',
+    'point',
+    'diary',
+  ]),
+  name: v.string(),
   /** Tells it from its namesakes: "Illinois, United States". */
-  detail: string;
-  city: string | null;
-  countryCode: string | null;
+  detail: v.string(),
+  city: v.nullable(v.string()),
+  countryCode: v.nullable(v.string()),
   /** About how much of the map it takes to show it. */
-  radiusM: number;
-};
+  radiusM: v.number(),
+});
+
+export type Place = v.InferOutput<typeof PlaceSchema>;
+export type FoundPlace = v.InferOutput<typeof FoundPlaceSchema>;
 
 /** A few streets around a single spot. */
 export const SPOT_RADIUS_M = 400;

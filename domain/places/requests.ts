@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import {LIMITS} from '../limits';
-import {PointSchema} from '../records';
 import {OUT_OF_RANGE_MESSAGE, parseCoordinates} from './coordinates';
+import {PointSchema} from '../records/schemas';
 
 /** The most points in one lookup. */
 export const LOOKUP_BATCH = 1000;

@@ -8,7 +8,7 @@ const SHORT_FORMS = new Map([
 ]);
 
 /** A name without its case, accents and punctuation: "St. John's" is st johns. */
-export const wordsOf = (text: string) =>
+export const splitName = (text: string) =>
   fold(text)
     .replace(/['.]/g, '')
     .split(/[\s,;:/()"·・、–—-]+/)

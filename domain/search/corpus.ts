@@ -1,4 +1,4 @@
-import type {Entry} from '../records';
+import type {Entry} from '../records/schemas';
 import {newestFirst, type Timeline} from '../timeline';
 import {fold} from './fold';
 

@@ -1,4 +1,4 @@
-import type {Entry, Kind, Mood, Weather} from '../records';
+import type {Entry, Kind, Mood, Weather} from '../records/schemas';
 
 export type SearchFilter = {
   text: string;

@@ -1,9 +1,9 @@
 import {dequal} from 'dequal';
 
-import type {Entry} from '../records';
 import type {Corpus, Folded} from './corpus';
 import {isFiltering, passesFacets, type SearchFilter} from './filter';
 import {finderOf, termsOf, type Finder} from './terms';
+import type {Entry} from '../records/schemas';
 
 /** One filter's pass over a timeline. It can be taken a few entries at a time. */
 export class Scan {

@@ -1,5 +1,5 @@
-import type {Attachment, Collection, Entry} from '../records';
-import type {Row} from '../rows';
+import type {Row} from '../records/rows';
+import type {Attachment, Collection, Entry} from '../records/schemas';
 
 const withLookup = (entry: Entry, other: Entry): Entry =>
   other.lookedUp &&

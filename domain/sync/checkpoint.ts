@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import {COLLECTIONS} from '../records';
+import {COLLECTIONS} from '../records/schemas';
+import {upgradeCheckpoint} from '../records/upgrade';
 
 const PositionSchema = v.object({seq: v.number(), id: v.string()});
 
@@ -13,9 +14,11 @@ const CheckpointSchema = v.object({
   /** Where an unfinished pull had come to in each collection. */
   reached: v.record(v.picklist(COLLECTIONS), PositionSchema),
   /** Entries fetched so far, while the whole diary is being fetched. */
-  filled: v.nullable(v.number()),
+  firstPullCount: v.nullable(v.number()),
   syncedAt: v.nullable(v.number()),
-  /** The local pages that could not be read while the cursor came this far. */
+  /** The pages that have been written, so that a lost one is noticed. */
+  pages: v.optional(v.array(v.string()), []),
+  /** The pages and rows that could not be read while the cursor came this far. */
   damaged: v.array(v.string()),
   damageDismissed: v.boolean(),
 });
@@ -23,29 +26,37 @@ const CheckpointSchema = v.object({
 export type Position = v.InferOutput<typeof PositionSchema>;
 export type Checkpoint = v.InferOutput<typeof CheckpointSchema>;
 
-export const REWOUND = {cursor: 0, reached: {}, filled: null};
+export const REWOUND = {cursor: 0, reached: {}, firstPullCount: null};
 
 const FIRST: Checkpoint = {
   ...REWOUND,
   diaryId: null,
   syncedAt: null,
+  pages: [],
   damaged: [],
   damageDismissed: false,
 };
 
+const StoredCheckpointSchema = v.fallback(
+  v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.transform(upgradeCheckpoint),
+    CheckpointSchema,
+  ),
+  FIRST,
+);
+
+export const parseCheckpoint = (json: string | null): Checkpoint =>
+  v.parse(StoredCheckpointSchema, json);
+
 /**
  * A page that stops reading takes its rows with it, and one that reads again
- * brings back stale ones. Either way, the whole diary is pulled anew.
+ * brings back stale ones. Either way, the whole diary is pulled anew. Null if
+ * the damage is what the checkpoint knows of.
  */
-export function resumeCheckpoint(
-  json: string | null,
-  damaged: string[],
-): Checkpoint {
-  const stored = v.parse(
-    v.fallback(v.pipe(v.string(), v.parseJson(), CheckpointSchema), FIRST),
-    json,
-  );
-  if (stored.damaged.join() === damaged.join()) return stored;
-  const filled = stored.diaryId === null ? null : 0;
-  return {...stored, ...REWOUND, filled, damaged, damageDismissed: false};
+export function rewindForDamage(checkpoint: Checkpoint, damaged: string[]) {
+  if (checkpoint.damaged.join() === damaged.join()) return null;
+  const firstPullCount = checkpoint.diaryId === null ? null : 0;
+  return {...REWOUND, firstPullCount, damaged, damageDismissed: false};
 }

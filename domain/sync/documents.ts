@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import {SCHEMAS, TombstoneSchema, type Collection} from '../records';
-import {located, type Located, type Row} from '../rows';
+import {toChange, type RowChange, type Row} from '../records/rows';
+import {schemaOf, type Collection} from '../records/schemas';
+import {upgradeRecord} from '../records/upgrade';
 
 /** A record as the server holds it, less its seq. */
 export type ServerDocument = {
@@ -16,17 +17,17 @@ export const documentText = ({record, imported}: Row) =>
 
 /** The first field that does not fit its schema, if any. */
 export function faultyField({collection, data}: Omit<ServerDocument, 'id'>) {
-  const schema = data.deleted === true ? TombstoneSchema : SCHEMAS[collection];
+  const schema = schemaOf(collection, data);
   const {issues} = v.safeParse(schema, data, {abortEarly: true});
   return issues && v.getDotPath(issues[0]);
 }
 
 /** Undefined if this version of the app cannot read it. */
-export function readDocument(document: ServerDocument): Located | undefined {
+export function readDocument(document: ServerDocument): RowChange | undefined {
   const {imported, ...record} = document.data;
   if (record.id !== document.id || faultyField(document)) return undefined;
-  return located(document.collection, {
-    record: record as Row['record'],
+  return toChange(document.collection, {
+    record: upgradeRecord(document.collection, record) as Row['record'],
     syncState: 'synced',
     ...(imported === true && {imported}),
   });

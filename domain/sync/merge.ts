@@ -1,11 +1,17 @@
 import {dequal} from 'dequal';
 
-import type {Collection, Entry} from '../records';
-import {located, type Change, type Located, type Row} from '../rows';
 import {withAutomatic} from './automatic';
-import {confirmed, edited, entryIn, kept, type Replica} from './changes';
-import {isUndone, sparedFromUndo} from './undo';
-import {sameWords, sightingOf} from './words';
+import {
+  markSynced,
+  planEdit,
+  entryIn,
+  keepAsVersion,
+  type Replica,
+} from './changes';
+import {hasSameContent, hashRevision} from './revisions';
+import {isUndone, findSparedByUndo} from './undo';
+import {toChange, type Change, type RowChange, type Row} from '../records/rows';
+import type {Collection, Entry} from '../records/schemas';
 
 function oursWins(collection: Collection, ours: Row, theirs: Row) {
   if (isUndone(ours))
@@ -22,23 +28,23 @@ function oursWins(collection: Collection, ours: Row, theirs: Row) {
 }
 
 /** Keeps the entry, unless `winner` says the same or was made on top of it. */
-export const keptIfLost = (replica: Replica, entry: Entry, winner?: Row) =>
-  sameWords(entry, entryIn('entries', winner)) ||
-  winner?.seen?.includes(sightingOf(entry))
+export const keepLoser = (replica: Replica, entry: Entry, winner?: Row) =>
+  hasSameContent(entry, entryIn('entries', winner)) ||
+  winner?.baseRevisions?.includes(hashRevision(entry))
     ? []
-    : kept(replica, entry, 'conflict');
+    : keepAsVersion(replica, entry, 'conflict');
 
 /** What to store for a row that came from the server. */
-export function merged(replica: Replica, pulled: Located): Change[] {
+export function planMerge(replica: Replica, pulled: RowChange): Change[] {
   const {collection, id, row: theirs} = pulled;
   const ours = replica.row(collection, id);
   if (ours && dequal(ours.record, theirs.record))
     return ours.syncState === 'synced'
       ? []
-      : [confirmed(located(collection, ours))];
-  const spared = sparedFromUndo(replica, pulled);
-  if (spared) return [edited(replica, collection, spared)];
-  if (!ours || ours.syncState === 'synced') return [confirmed(pulled)];
+      : [markSynced(toChange(collection, ours))];
+  const spared = findSparedByUndo(replica, pulled);
+  if (spared) return [planEdit(replica, collection, spared)];
+  if (!ours || ours.syncState === 'synced') return [markSynced(pulled)];
 
   const won = oursWins(collection, ours, theirs);
   const [winner, loser] = won ? [ours, theirs] : [theirs, ours];
@@ -46,10 +52,10 @@ export function merged(replica: Replica, pulled: Located): Change[] {
   const lost = wasTyped && entryIn(collection, loser);
   const record = withAutomatic(collection, winner.record, loser.record);
   return [
-    ...(lost ? keptIfLost(replica, lost, winner) : []),
+    ...(lost ? keepLoser(replica, lost, winner) : []),
     record === theirs.record
-      ? confirmed(pulled)
-      : located(collection, {
+      ? markSynced(pulled)
+      : toChange(collection, {
           origin: 'automatic',
           ...winner,
           record,

@@ -1,6 +1,6 @@
 import {DAY_MS} from '../dates';
 import {LIMITS} from '../limits';
-import type {Attachment, Version} from '../records';
+import type {Attachment, Version} from '../records/schemas';
 
 const KEPT_MS = LIMITS.recentlyDeletedDays * DAY_MS;
 

@@ -1,17 +1,22 @@
-import type {Attachment, Entry} from '../records';
-import {liveRecord, type Change} from '../rows';
-import {edited, kept, type Replica} from './changes';
-import {filesWait} from './undo';
-import {sameWords} from './words';
+import {planEdit, keepAsVersion, type Replica} from './changes';
+import {hasSameContent} from './revisions';
+import {serverRetainsFiles} from './undo';
+import {liveRecord, type Change} from '../records/rows';
+import type {Attachment, Entry} from '../records/schemas';
 
-/** Dates an entry after its delete, by the versions: the tombstone may be gone. */
-const revived = (replica: Replica, entry: Entry): Entry => ({
-  ...entry,
-  updatedAt: replica
-    .records('versions')
-    .filter(version => version.entry.id === entry.id)
-    .reduce((last, {updatedAt}) => Math.max(last, updatedAt), entry.updatedAt),
-});
+/** Dates entries after their deletes, by the versions: the tombstones may be gone. */
+function dateAfterDelete(replica: Replica, entries: Entry[]) {
+  const dated = new Map(entries.map(entry => [entry.id, entry]));
+  for (const {
+    entry: {id},
+    updatedAt,
+  } of replica.records('versions')) {
+    const entry = dated.get(id);
+    if (entry && updatedAt > entry.updatedAt)
+      dated.set(id, {...entry, updatedAt});
+  }
+  return [...dated.values()];
+}
 
 /** One that was saved before and is now gone has lost its file too. */
 function stillExists(
@@ -20,12 +25,12 @@ function stillExists(
 ) {
   const row = replica.row('attachments', id);
   return row
-    ? !row.record.deleted || filesWait(row)
+    ? !row.record.deleted || serverRetainsFiles(row)
     : !remotePath && removedAt === null;
 }
 
 /** What to store when an editor saves. */
-export function saved(
+export function planSave(
   replica: Replica,
   entry: Entry,
   opened: Entry | null,
@@ -33,28 +38,34 @@ export function saved(
 ): Change[] {
   const media = attachments
     .filter(attachment => stillExists(replica, attachment))
-    .map(attachment => edited(replica, 'attachments', attachment));
-  const writing = (next: Entry) => [...media, edited(replica, 'entries', next)];
+    .map(attachment => planEdit(replica, 'attachments', attachment));
+  const planWrite = (next: Entry) => [
+    ...media,
+    planEdit(replica, 'entries', next),
+  ];
 
   const stored = liveRecord(replica.row('entries', entry.id));
-  if (!stored) return writing(opened ? revived(replica, entry) : entry);
+  if (!stored)
+    return planWrite(opened ? dateAfterDelete(replica, [entry])[0] : entry);
   // An editor in which no word changed has none to set against another device's.
-  if (sameWords(entry, opened)) return media.length ? writing(stored) : [];
+  if (hasSameContent(entry, opened))
+    return media.length ? planWrite(stored) : [];
 
   const changedUnderEditor =
-    !sameWords(stored, opened) && !sameWords(stored, entry);
+    !hasSameContent(stored, opened) && !hasSameContent(stored, entry);
   return [
-    ...(changedUnderEditor ? kept(replica, stored, 'conflict') : []),
-    ...writing({...stored, ...entry}),
+    ...(changedUnderEditor ? keepAsVersion(replica, stored, 'conflict') : []),
+    ...planWrite({...stored, ...entry}),
   ];
 }
 
-/** Brings a version's entry back. What it replaces becomes a version in turn. */
-export function restored(replica: Replica, entry: Entry): Change[] {
-  const current = liveRecord(replica.row('entries', entry.id));
-  const replaces = current && !sameWords(current, entry);
-  return [
-    ...(replaces ? kept(replica, current, 'replaced') : []),
-    edited(replica, 'entries', revived(replica, entry)),
-  ];
-}
+/** Brings versions' entries back. What each replaces becomes a version in turn. */
+export const planRestore = (replica: Replica, entries: Entry[]): Change[] =>
+  dateAfterDelete(replica, entries).flatMap(entry => {
+    const current = liveRecord(replica.row('entries', entry.id));
+    const replaces = current && !hasSameContent(current, entry);
+    return [
+      ...(replaces ? keepAsVersion(replica, current, 'replaced') : []),
+      planEdit(replica, 'entries', entry),
+    ];
+  });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {AttachmentSchema, EntrySchema, GroupSchema} from '../records';
+import {AttachmentSchema, EntrySchema, GroupSchema} from '../records/schemas';
 
 export const ARCHIVE = {format: 'inkmile', version: 1} as const;
 

@@ -10,8 +10,8 @@ import {Deflate} from 'fflate';
 
 import {TRANSFER_LIMITS} from './limits';
 import type {Bytes, Member} from './member';
-import {unpack, type Packed} from './unpack';
 import {checkLimit, Unreadable} from './unreadable';
+import {unpack, type Packed} from '../import/unpack';
 
 type Texts = AsyncIterator<string> | Iterator<string>;
 

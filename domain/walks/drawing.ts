@@ -1,5 +1,3 @@
-import {movedTo} from '../places/naming';
-import type {Entry, Point} from '../records';
 import {
   decodeRoute,
   encodeRoute,
@@ -7,6 +5,8 @@ import {
   type RouteFields,
   type Segments,
 } from './route';
+import {movePin} from '../places/naming';
+import type {Entry, Point} from '../records/schemas';
 
 /** Makes the entry this walk, with its pin at the start. */
 export const asWalk = (
@@ -18,7 +18,7 @@ export const asWalk = (
   lastDate: null,
   ...encodeRoute(segments),
   riddenM,
-  ...movedTo(entry, segments[0][0]),
+  ...movePin(entry, segments[0][0]),
 });
 
 /** The length moves by the difference, so a simplified walk keeps its true one. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import {MINUTE_MS} from '../dates';
 import {metresBetween} from '../geo';
-import {PointSchema} from '../records';
+import {PointSchema} from '../records/schemas';
 
 const WORST_ACCURACY_M = 50;
 const SHORTEST_STEP_M = 5;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import {metresBetween} from '../geo';
-import {PointSchema} from '../records';
+import {PointSchema} from '../records/schemas';
 
 /** Long enough that no wobble of the fixes looks like speed. */
 const STRETCH_M = 500;
@@ -41,7 +41,11 @@ export const metresRidden = ({riddenM, stretch}: Pace) =>
     ? riddenM + stretch.metres
     : riddenM;
 
-export function paced(pace: Pace, to: Timed, startsSegment: boolean): Pace {
+export function updatePace(
+  pace: Pace,
+  to: Timed,
+  startsSegment: boolean,
+): Pace {
   const anew = {from: to, to, metres: 0};
   if (startsSegment || !pace.stretch)
     return {riddenM: metresRidden(pace), stretch: anew};

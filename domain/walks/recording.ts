@@ -2,10 +2,10 @@ import {dequal} from 'dequal';
 import * as v from 'valibot';
 
 import {MINUTE_MS, type When} from '../dates';
-import {EntrySchema, PointSchema, type Point} from '../records';
 import {EMPTY_SIEVE, SieveSchema, sift, type Fix} from './fixes';
-import {metresRidden, NO_PACE, paced, PaceSchema} from './pace';
+import {metresRidden, NO_PACE, updatePace, PaceSchema} from './pace';
 import {metresAlong} from './route';
+import {EntrySchema, PointSchema, type Point} from '../records/schemas';
 
 /** A piece of the track. Each but the first opens with the point before it. */
 export const LegSchema = v.array(v.array(PointSchema));
@@ -52,13 +52,13 @@ export const lengthsOf = ({distanceM, pace}: Recording) => ({
   riddenM: Math.round(metresRidden(pace)),
 });
 
-export const running = (recording: Recording, now: number): Recording => ({
+export const markRunning = (recording: Recording, now: number): Recording => ({
   ...recording,
   runningSince: recording.runningSince ?? now,
 });
 
 /** Forgets the last fix, so that nothing can join on to it. */
-export const paused = (recording: Recording, now: number): Recording => ({
+export const markPaused = (recording: Recording, now: number): Recording => ({
   ...recording,
   runningSince: null,
   earlierMs: elapsedMs(recording, now),
@@ -71,7 +71,7 @@ export function afterRelaunch(recording: Recording, now: number) {
   const heardAt =
     [...trusted, ...doubted].at(-1)?.at ?? recording.runningSince ?? now;
   return now - heardAt > ABANDONED_AFTER_MS
-    ? paused(recording, heardAt)
+    ? markPaused(recording, heardAt)
     : recording;
 }
 
@@ -89,7 +89,7 @@ export function withFix(recording: Recording, fix: Fix): Recording {
     ...recording,
     sieve,
     pace: kept.reduce(
-      (pace, each, index) => paced(pace, each, !index && !line.length),
+      (pace, each, index) => updatePace(pace, each, !index && !line.length),
       recording.pace,
     ),
     distanceM:
@@ -105,6 +105,17 @@ export const onNextLeg = (recording: Recording): Recording => ({
   ...recording,
   fullLegs: recording.fullLegs + 1,
   leg: [recording.leg.flat().slice(-1)],
+});
+
+/** Stands in for a recording whose head cannot be read. It is paused. */
+export const recoverRecording = (
+  id: string,
+  started: When,
+  legs: Leg[],
+): Recording => ({
+  ...newRecording(id, started),
+  distanceM: metresAlong(joinLegs(legs)),
+  fullLegs: legs.length,
 });
 
 export function joinLegs(legs: Leg[]) {

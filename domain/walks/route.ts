@@ -2,8 +2,8 @@ import {decode, encode} from '@googlemaps/polyline-codec';
 
 import {metresBetween} from '../geo';
 import {LIMITS} from '../limits';
-import type {Entry, Point} from '../records';
 import {thinLine} from './thinning';
+import type {Entry, Point} from '../records/schemas';
 
 /** The unbroken stretches of a walk. Nothing is drawn or counted between two. */
 export type Segments = readonly (readonly Point[])[];

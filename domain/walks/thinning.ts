@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 
 import {wrapLongitude} from '../geo';
-import type {Point} from '../records';
+import type {Point} from '../records/schemas';
 
 const METRES_PER_DEGREE = 111_195;
 

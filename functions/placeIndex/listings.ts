@@ -1,4 +1,4 @@
-import {wordsOf} from '@/domain/places/words';
+import {splitName} from '@/domain/places/words';
 
 import {readOurAirports, readRegions, readSettlements} from './sources';
 import {createCityFinder, radiusOf} from './towns';
@@ -8,7 +8,7 @@ import type {Site} from '../src/places/indexFiles';
 /** A site, and what else it may be searched for as. */
 export type Listing = Site & {otherNames: string[]};
 
-const plain = (name: string) => wordsOf(name).join(' ');
+const plain = (name: string) => splitName(name).join(' ');
 
 function regionsByCode() {
   const shortForms = new Map(
@@ -67,7 +67,7 @@ const AIRPORT_KM = {large: 2, other: 0.9};
 
 /** So that "Heathrow" finds London Heathrow Airport. */
 const endingsOf = (name: string) =>
-  wordsOf(name)
+  splitName(name)
     .filter(word => word !== 'international' && word !== 'airport')
     .map((_, start, words) => words.slice(start).join(' '))
     .slice(1);

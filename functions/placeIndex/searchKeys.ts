@@ -1,4 +1,4 @@
-import {spellingsOf, wordsOf} from '@/domain/places/words';
+import {spellingsOf, splitName} from '@/domain/places/words';
 
 import type {Listing} from './listings';
 import {packStrings} from '../src/places/indexFiles';
@@ -20,7 +20,7 @@ export function packSearchKeys(listings: Listing[]) {
   const keys = listings.flatMap((listing, site) => {
     const weights = new Map<string, number>();
     const add = (name: string, share: number) => {
-      for (const key of spellingsOf(wordsOf(name)))
+      for (const key of spellingsOf(splitName(name)))
         if (key) weights.set(key, share * SCALE * prominence(listing));
     };
     for (const name of listing.otherNames) add(name, OTHER_NAME);

@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import path from 'node:path';
 
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 const packages = createRequire(__filename);
 

@@ -1,7 +1,7 @@
 import {around} from 'geokdbush';
 import KDBush from 'kdbush';
 
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 const NODE_SIZE = 16;
 

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import {KIND_LOOKS, MOOD_LOOKS} from '@/constants/looks';
 import {INK_ON_COLOR, PALETTES} from '@/constants/theme';
-import {KINDS, MOODS} from '@/domain/records';
+import {KINDS, MOODS} from '@/domain/records/schemas';
 import {ROOT} from '@/scripts/lib/processes';
 import {MARKERS, tintOf} from '@/services/map/markers';
 

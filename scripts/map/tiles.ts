@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import {TILE_SETS, type TileId, type TileSet} from '@/dev/map/tileSets';
 import {mercatorY} from '@/domain/map/camera';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 import {readLand} from './landFeatures';
 

@@ -1,13 +1,8 @@
 import {atOffset} from '@/domain/dates';
 import {createEntry} from '@/domain/entry';
-import {GROUP_COLORS, type Entry} from '@/domain/records';
+import {GROUP_COLORS, type Entry} from '@/domain/records/schemas';
 import {sourceId} from '@/domain/sourceId';
 import type {Diary} from '@/services/diary/diary';
-import {
-  deleteForGood,
-  listDeleted,
-  restoreVersion,
-} from '@/services/diary/restore';
 
 import type {Device} from './device';
 import type {Ledger} from './ledger';
@@ -63,7 +58,7 @@ const edit: Act = scene => {
 const remove: Act = async ({world, ledger, diary}) => {
   const entry = world.pick(diary.store.records('entries'));
   if (!entry) return;
-  await diary.deleteEntry(entry.id);
+  await diary.deleteEntries([entry.id]);
   // An undo may have come first, which leaves the way open for the next import.
   if (entry.id !== IMPORTED_ID) ledger.deleted(entry);
 };
@@ -73,14 +68,14 @@ const restore: Act = ({world, ledger, diary}) => {
   if (!version) return;
   ledger.restoring(version.entry.id);
   // It is refused if a pull takes the version away first.
-  return restoreVersion(diary, version.id).catch(() => {});
+  return diary.restoreVersions([version.id]).catch(() => {});
 };
 
 const erase: Act = ({world, ledger, diary}) => {
-  const item = world.pick(listDeleted(diary));
+  const item = world.pick(diary.listDeleted());
   if (!item || item.attachment) return;
   ledger.deletingForGood(item.versions.map(({entry}) => entry));
-  return deleteForGood(diary, [item]);
+  return diary.deleteForGood([item]);
 };
 
 const lookUpPlaces: Act = ({diary}) =>

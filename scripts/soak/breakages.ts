@@ -15,12 +15,12 @@ export const BREAKAGES = {
   },
   'keep-loser': {
     file: 'domain/sync/merge.ts',
-    safeguard: 'keptIfLost(replica, lost, winner)',
+    safeguard: 'keepLoser(replica, lost, winner)',
     instead: '[]',
   },
   'keep-under-editor': {
     file: 'domain/sync/save.ts',
-    safeguard: "kept(replica, stored, 'conflict')",
+    safeguard: "keepAsVersion(replica, stored, 'conflict')",
     instead: '[]',
   },
   'unchanged-only': {

@@ -1,10 +1,10 @@
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 import {anEngine} from '@/__tests__/support/sync/engine';
-import type {Entry} from '@/domain/records';
+import type {Entry} from '@/domain/records/schemas';
 import {TimeoutError} from '@/services/backend/timeout';
-import {Diary} from '@/services/diary/diary';
+import {loadDiary, type Diary} from '@/services/diary/diary';
 import type {SyncEngine} from '@/services/sync/engine';
-import {relayed} from '@/services/sync/server';
+import {interceptRequests} from '@/services/sync/server';
 
 import {UID, type World} from './world';
 
@@ -46,10 +46,10 @@ export class Device {
       setItem: (key, value) => write(() => disk.setItem(key, value)),
       multiRemove: keys => write(() => disk.multiRemove(keys)),
     };
-    const server = relayed(world.server, send =>
+    const server = interceptRequests(world.server, send =>
       this.carry(send).finally(turn),
     );
-    void Diary.open(UID, {storage, now: this.now}).then(diary =>
+    void loadDiary(UID, {storage, now: this.now}).then(diary =>
       Object.assign(app, {diary, engine: anEngine(diary, server)}),
     );
   }

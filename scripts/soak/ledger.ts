@@ -1,6 +1,6 @@
 import {dequal} from 'dequal';
 
-import {COLLECTIONS, type Entry} from '@/domain/records';
+import {COLLECTIONS, type Entry} from '@/domain/records/schemas';
 import type {LocalStore} from '@/services/diary/localStore';
 
 export const FAULTS = [

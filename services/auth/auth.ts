@@ -7,18 +7,18 @@ import {
   type User,
 } from 'firebase/auth';
 
-export type Account = {uid: string; email: string};
+export type Identity = {uid: string; email: string};
 
 export type AuthService = {
   /**
    * Rejects if sign-in fails, is cancelled or is refused. `admit` runs before
    * any request can go out as the account, and turns it away by rejecting.
    */
-  signIn(admit?: (account: Account) => Promise<void>): Promise<Account>;
+  signIn(admit?: (account: Identity) => Promise<void>): Promise<Identity>;
   signOut(): Promise<void>;
 };
 
-const accountOf = ({uid, email}: User) => ({uid, email: email ?? ''});
+const identityOf = ({uid, email}: User) => ({uid, email: email ?? ''});
 
 export const createAuthService = (
   auth: Auth,
@@ -31,12 +31,12 @@ export const createAuthService = (
     // Or `admit` would hear of the stored user too.
     await auth.authStateReady();
     const stopAdmitting = beforeAuthStateChanged(auth, async user => {
-      if (user) await admit?.(accountOf(user));
+      if (user) await admit?.(identityOf(user));
     });
     const {user} = await signInWithCredential(auth, credential).finally(
       stopAdmitting,
     );
-    return accountOf(user);
+    return identityOf(user);
   },
   signOut: () => signOut(auth),
 });

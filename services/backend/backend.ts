@@ -1,10 +1,19 @@
 import type {Auth} from 'firebase/auth';
-import {getFunctions} from 'firebase/functions';
+import {getFunctions, httpsCallable, type Functions} from 'firebase/functions';
 
 import {createAuthService} from '@/services/auth/auth';
 import {createFirestoreServer} from '@/services/sync/firestoreServer';
 
-import {createCall} from './call';
+import {createFunctionsApi, type SendCall} from './functionsApi';
+import {withTimeout} from './timeout';
+
+export const createCallSender =
+  (functions: Functions): SendCall =>
+  async (name, request, timeout = 30_000) => {
+    const callable = httpsCallable(functions, name, {timeout});
+    // The SDK's timeout starts only once it has a token, which can take a minute.
+    return (await withTimeout(callable(request), timeout)).data;
+  };
 
 /** The services that speak to the Firebase project that `auth` belongs to. */
 export const createBackend = (
@@ -13,5 +22,5 @@ export const createBackend = (
 ) => ({
   auth: createAuthService(auth, askGoogleForIdToken),
   syncServer: (uid: string) => createFirestoreServer(auth, uid),
-  call: createCall(getFunctions(auth.app)),
+  api: createFunctionsApi(createCallSender(getFunctions(auth.app))),
 });

@@ -1,78 +1,98 @@
-import {COLLECTIONS, type Collection, type Records} from '@/domain/records';
-import {liveRecord, type Change, type Row} from '@/domain/rows';
-import {resumeCheckpoint, type Checkpoint} from '@/domain/sync/checkpoint';
+import pLimit from 'p-limit';
+
+import {salvageRow} from '@/domain/records/damage';
+import {
+  liveRecord,
+  type Change,
+  type Row,
+  type RowChange,
+} from '@/domain/records/rows';
+import {
+  COLLECTIONS,
+  type Collection,
+  type Records,
+} from '@/domain/records/schemas';
+import {
+  parseCheckpoint,
+  rewindForDamage,
+  type Checkpoint,
+} from '@/domain/sync/checkpoint';
 import type {ServerDocument} from '@/domain/sync/documents';
-import {keptIfLost} from '@/domain/sync/merge';
+import {keepLoser} from '@/domain/sync/merge';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {PagedTable, type Stored} from '@/services/storage/pagedTable';
 import type {Packing} from '@/services/storage/pages';
-import {createTurns} from '@/services/turns';
 
-import {ENTRY_PACKING} from './entryPacking';
+import {packingOf} from './rowPacking';
 import {byCollection, UnsyncedIndex} from './unsyncedIndex';
 
 export type Committed = Stored<Row> & {collection: Collection};
 
+export type StoreOptions = {
+  storage: KeyValueStore;
+  now(): number;
+  onListenerError?(error: unknown): void;
+};
+
 type Address = {collection: Collection; id: string};
+type DamagedRow = {key: string; row: unknown};
 
 const pathOf = ({collection, id}: Address) => `${collection}/${id}`;
 const checkpointKey = (uid: string) => accountKey(uid, 'checkpoint');
 
-/** One account's records on this device, and how far they follow the server's. */
+/**
+ * One account's records on this device, and how far they follow the server's.
+ * Until it has loaded it reads as empty, and writes wait.
+ */
 export class LocalStore {
+  readonly loaded: Promise<void>;
+  readonly now: () => number;
   readonly unsynced = new UnsyncedIndex();
-  checkpoint = resumeCheckpoint(null, []);
+  checkpoint = parseCheckpoint(null);
 
   private tables: Record<Collection, PagedTable<Row>>;
-  private setAsideTable: PagedTable<ServerDocument>;
+  private quarantined: PagedTable<ServerDocument>;
+  /** As they were found, for recovery by hand. */
+  private damagedRows: PagedTable<DamagedRow>;
   private listeners = new Set<(changes: Committed[]) => void>();
-  private inTurn = createTurns();
+  private queue = pLimit(1);
   private needsRepair = false;
   private closed = false;
 
-  private constructor(
-    private storage: KeyValueStore,
+  constructor(
     readonly uid: string,
-    readonly now: () => number,
+    private options: StoreOptions,
   ) {
-    const table = <T>(
+    const createTable = <T>(
       name: string,
       idOf: (row: T) => string,
       packing?: Packing<T>,
-    ) => new PagedTable(storage, accountKey(uid, `${name}/`), idOf, packing);
+    ) =>
+      new PagedTable(
+        options.storage,
+        accountKey(uid, `${name}/`),
+        idOf,
+        packing,
+      );
     this.tables = byCollection(name =>
-      table<Row>(
-        name,
-        row => row.record.id,
-        name === 'entries' ? ENTRY_PACKING : undefined,
-      ),
+      createTable<Row>(name, row => row.record.id, packingOf(name)),
     );
-    this.setAsideTable = table<ServerDocument>('unreadable', pathOf);
-  }
-
-  static async open(storage: KeyValueStore, uid: string, now = Date.now) {
-    const store = new LocalStore(storage, uid, now);
-    const keys = await storage.getAllKeys();
-    for (const collection of COLLECTIONS)
-      for (const row of (await store.tables[collection].load(keys)).all())
-        if (row.syncState !== 'synced')
-          store.unsynced.note(collection, row.record.id, row);
-    await store.setAsideTable.load(keys);
-
-    const {damagedPages} = store;
-    const json = await storage.getItem(checkpointKey(uid));
-    store.checkpoint = resumeCheckpoint(json, damagedPages);
-    const rewound = store.checkpoint.damaged === damagedPages;
-    store.needsRepair = rewound || store.tables.entries.shadowed.length > 0;
-    // A full disk must not keep the diary shut. The next write tries again.
-    await store.repair().catch(() => {});
-    return store;
+    this.quarantined = createTable<ServerDocument>('unreadable', pathOf);
+    this.damagedRows = createTable<DamagedRow>('damagedRows', ({key}) => key);
+    this.now = options.now;
+    this.loaded = this.load();
   }
 
   get damagedPages() {
-    return [...Object.values(this.tables), this.setAsideTable].flatMap(
-      table => table.damaged,
-    );
+    return this.allTables.flatMap(table => table.damaged);
+  }
+
+  /** Names each page and row that could not be read. */
+  get damage() {
+    return [
+      ...this.damagedPages,
+      ...this.damagedRows.all().map(({key}) => key),
+    ];
   }
 
   row<C extends Collection>(collection: C, id: string) {
@@ -81,6 +101,11 @@ export class LocalStore {
 
   rows<C extends Collection>(collection: C) {
     return this.tables[collection].all() as Row<C>[];
+  }
+
+  /** Undefined for a tombstone too. */
+  record<C extends Collection>(collection: C, id: string) {
+    return liveRecord(this.row(collection, id));
   }
 
   /** Every record but the tombstones. */
@@ -92,11 +117,11 @@ export class LocalStore {
 
   /** What came from the server and did not parse. A later app may read it. */
   unreadable() {
-    return this.setAsideTable.all();
+    return this.quarantined.all();
   }
 
   isUnreadable(address: Address) {
-    return this.setAsideTable.get(pathOf(address)) !== undefined;
+    return this.quarantined.get(pathOf(address)) !== undefined;
   }
 
   /**
@@ -104,19 +129,36 @@ export class LocalStore {
    * decides on the rows as they then are. Collections are written in order.
    */
   commit(plan: () => Change[]) {
-    return this.writing(() => this.write(plan()));
+    return this.enqueueWrite(() => this.write(plan()));
   }
 
   saveCheckpoint(fields: Partial<Checkpoint>) {
-    return this.writing(() => this.writeCheckpoint(fields));
+    return this.enqueueWrite(() => this.writeCheckpoint(fields));
   }
 
-  setAside(unreadable: ServerDocument[], readable: Address[]) {
+  quarantine(unreadable: ServerDocument[], readable: Address[]) {
     const changes = new Map<string, ServerDocument | null>();
     for (const address of readable)
       if (this.isUnreadable(address)) changes.set(pathOf(address), null);
     for (const document of unreadable) changes.set(pathOf(document), document);
-    return this.writing(() => this.setAsideTable.write(changes));
+    return this.enqueueWrite(() => this.quarantined.write(changes));
+  }
+
+  /** They join `damage` before they go, so the next sync fetches them again. */
+  removeDamagedRows(found: RowChange[]) {
+    return this.enqueueWrite(async () => {
+      const owner = {userId: this.uid, now: this.now()};
+      const copies = new Map<string, DamagedRow>();
+      const changes: Change[] = [];
+      for (const {collection, id, row} of found) {
+        if (this.row(collection, id)?.record !== row.record) continue;
+        const key = `${pathOf({collection, id})}@${owner.now}`;
+        copies.set(key, {key, row});
+        changes.push({collection, id, row: salvageRow(collection, row, owner)});
+      }
+      await this.damagedRows.write(copies);
+      await this.write(changes);
+    });
   }
 
   subscribe(listener: (changes: Committed[]) => void) {
@@ -125,14 +167,49 @@ export class LocalStore {
   }
 
   /** Resolves once nothing more will be written. */
-  close() {
+  async close() {
     this.closed = true;
     this.listeners.clear();
-    return this.inTurn(() => {});
+    await this.queue(() => this.loaded).catch(() => {});
   }
 
-  private writing(task: () => Promise<void>) {
-    return this.inTurn(async () => {
+  private get allTables() {
+    return [...Object.values(this.tables), this.quarantined, this.damagedRows];
+  }
+
+  private get pageNames() {
+    const prefixLength = accountKey(this.uid).length;
+    return this.allTables.flatMap(({pageKeys}) =>
+      [...pageKeys].map(key => key.slice(prefixLength)),
+    );
+  }
+
+  private async load() {
+    const {storage} = this.options;
+    const [present, json] = await Promise.all([
+      storage.getAllKeys(),
+      storage.getItem(checkpointKey(this.uid)),
+    ]);
+    const stored = parseCheckpoint(json);
+    // A page that is listed and gone is read all the same, and so counts as damaged.
+    const listed = stored.pages.map(name => accountKey(this.uid, name));
+    const keys = [...new Set([...present, ...listed])];
+    for (const table of this.allTables) await table.load(keys);
+    for (const collection of COLLECTIONS)
+      for (const row of this.rows(collection))
+        if (row.syncState !== 'synced')
+          this.unsynced.note(collection, row.record.id, row);
+
+    const rewound = rewindForDamage(stored, this.damage);
+    this.checkpoint = {...stored, ...rewound};
+    this.needsRepair = !!rewound || this.tables.entries.shadowed.length > 0;
+    // A full disk must not keep the diary shut. The next write tries again.
+    await this.repair().catch(() => {});
+  }
+
+  private enqueueWrite(task: () => Promise<void>) {
+    return this.queue(async () => {
+      await this.loaded;
       if (this.closed) throw new Error('The diary is closed.');
       await this.repair();
       await task();
@@ -151,7 +228,7 @@ export class LocalStore {
       entries.shadowed.flatMap(row => {
         const entry =
           row.origin === 'edit' && liveRecord(row as Row<'entries'>);
-        return entry ? keptIfLost(this, entry, entries.get(entry.id)) : [];
+        return entry ? keepLoser(this, entry, entries.get(entry.id)) : [];
       }),
     );
     await entries.write(new Map());
@@ -159,28 +236,47 @@ export class LocalStore {
   }
 
   private async writeCheckpoint(fields: Partial<Checkpoint>) {
-    const next = {...this.checkpoint, ...fields};
-    await this.storage.setItem(checkpointKey(this.uid), JSON.stringify(next));
+    const next = {...this.checkpoint, ...fields, pages: this.pageNames};
+    await this.options.storage.setItem(
+      checkpointKey(this.uid),
+      JSON.stringify(next),
+    );
     this.checkpoint = next;
   }
 
   private async write(changes: Change[]) {
     const committed: Committed[] = [];
+    let newPages = 0;
     try {
       for (const collection of COLLECTIONS) {
         const rows = changes.filter(change => change.collection === collection);
         if (!rows.length) continue;
-        await this.tables[collection].write(
+        const table = this.tables[collection];
+        const pagesBefore = table.pageKeys.size;
+        await table.write(
           new Map(rows.map(({id, row}) => [id, row])),
           stored => {
             this.unsynced.note(collection, stored.id, stored.after);
             committed.push({collection, ...stored});
           },
         );
+        newPages += table.pageKeys.size - pagesBefore;
       }
     } finally {
-      if (committed.length)
-        this.listeners.forEach(listener => listener(committed));
+      if (committed.length) this.publish(committed);
+    }
+    // The rows are stored whatever becomes of this, and any later checkpoint lists them.
+    if (newPages) await this.writeCheckpoint({}).catch(() => {});
+  }
+
+  /** The rows are on the disk, so a listener's fault is no failure to save. */
+  private publish(committed: Committed[]) {
+    for (const listener of this.listeners) {
+      try {
+        listener(committed);
+      } catch (error) {
+        this.options.onListenerError?.(error);
+      }
     }
   }
 }

@@ -1,5 +1,5 @@
-import {COLLECTIONS, type Collection} from '@/domain/records';
-import type {Row} from '@/domain/rows';
+import type {Row} from '@/domain/records/rows';
+import {COLLECTIONS, type Collection} from '@/domain/records/schemas';
 
 export const byCollection = <T>(make: (collection: Collection) => T) =>
   Object.fromEntries(
@@ -14,7 +14,7 @@ export class UnsyncedIndex {
   note(collection: Collection, id: string, row?: Row) {
     this.pending[collection].delete(id);
     this.error[collection].delete(id);
-    if (row && row.syncState !== 'synced')
+    if (row?.syncState === 'pending' || row?.syncState === 'error')
       this[row.syncState][collection].set(id, row);
   }
 

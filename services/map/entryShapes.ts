@@ -1,6 +1,6 @@
 import {hasPlace} from '@/domain/entry';
 import {collectionOf, lineFeature, pinFeature} from '@/domain/map/features';
-import type {Entry, Point} from '@/domain/records';
+import type {Entry, Point} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
 import {decodeRoute} from '@/domain/walks/route';
 import {inSlices, pause} from '@/services/slices';

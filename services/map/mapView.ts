@@ -8,7 +8,7 @@ import type {ComponentType} from 'react';
 
 import type {Scheme} from '@/constants/theme';
 import type {Region} from '@/domain/map/camera';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 export type MapLayer =
   | Omit<CircleLayerSpecification, 'source'>

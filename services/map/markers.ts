@@ -1,6 +1,6 @@
 import {MOOD_LOOKS} from '@/constants/looks';
 import {PALETTES, type Scheme} from '@/constants/theme';
-import type {Mood} from '@/domain/records';
+import type {Mood} from '@/domain/records/schemas';
 
 /** In points. The layers and the script that draws their images share these. */
 export const MARKERS = {

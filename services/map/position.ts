@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
 
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 import {withTimeout} from '@/services/backend/timeout';
 import {askIfOpen} from '@/services/permission';
 

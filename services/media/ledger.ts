@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
+
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {PagedTable} from '@/services/storage/pagedTable';
-import {createTurns} from '@/services/turns';
 
 /** Stores the rows, and drops those that are null. */
 type Write<Row> = (rows: [id: string, row: Row | null][]) => Promise<void>;
@@ -16,7 +17,7 @@ export async function openLedger<Row extends {id: string}>(
     accountKey(uid, `media/${name}/`),
     row => row.id,
   ).load(await storage.getAllKeys());
-  const inTurn = createTurns();
+  const queue = pLimit(1);
   let closed = false;
 
   return {
@@ -25,14 +26,14 @@ export async function openLedger<Row extends {id: string}>(
     all: () => table.all(),
     /** Changes run one at a time, so a row and its files move together. */
     change: (work: (write: Write<Row>) => Promise<void>) =>
-      inTurn(() => {
+      queue(() => {
         if (closed) throw new Error('The diary is closed.');
         return work(rows => table.write(new Map(rows)));
       }),
     /** Resolves once nothing more will be written. */
     close() {
       closed = true;
-      return inTurn(() => {});
+      return queue(() => {});
     },
   };
 }

@@ -2,12 +2,10 @@ import {isDiskFull} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
 import type {MediaKind, Variant} from '@/domain/media/names';
 import {checkDuration, checkSize, unreadable} from '@/domain/media/refusal';
-import type {Attachment} from '@/domain/records';
-import {isFilePath, type FileRef} from '@/services/files/files';
+import type {Attachment} from '@/domain/records/schemas';
+import {isFilePath, type FileRef, type Files} from '@/services/files/files';
 import {readPart} from '@/services/files/readPart';
-import {services} from '@/services/services';
-
-import {encodeJpeg} from './jpeg';
+import type {Services} from '@/services/services';
 
 export type Source = {
   file: FileRef;
@@ -21,15 +19,20 @@ type Measures = Pick<Attachment, 'width' | 'height' | 'durationSec' | 'bytes'>;
 const JPEG_START = 0xd8;
 const JPEG_END = 0xd9;
 
-async function hasMarker(file: FileRef, offset: number, marker: number) {
-  const bytes = await readPart(services().files, file, Math.max(0, offset), 2);
+async function hasMarker(
+  files: Files,
+  file: FileRef,
+  offset: number,
+  marker: number,
+) {
+  const bytes = await readPart(files, file, Math.max(0, offset), 2);
   return bytes[0] === 0xff && bytes[1] === marker;
 }
 
 /** On a full disk, Android's encoder stops writing and reports nothing. */
-async function checkWritten(jpeg: FileRef) {
-  const bytes = (await services().files.size(jpeg)) ?? 0;
-  if (!(await hasMarker(jpeg, bytes - 2, JPEG_END)))
+async function checkWritten(files: Files, jpeg: FileRef) {
+  const bytes = (await files.size(jpeg)) ?? 0;
+  if (!(await hasMarker(files, jpeg, bytes - 2, JPEG_END)))
     throw new Error('The disk is full.');
   return bytes;
 }
@@ -43,10 +46,10 @@ function blameTheFile(error: unknown): never {
  * which may be the source. Throws a MediaRefusal for a bad file.
  */
 export async function prepareMedia(
+  {files, encodeJpeg, inspectVideo}: Services,
   {file, kind, keepBytes}: Source,
   keep: (made: Record<Variant, FileRef>) => Promise<void>,
 ): Promise<Measures> {
-  const {files, inspectVideo} = services();
   const bytes = checkSize(await files.size(file));
   const uri = isFilePath(file) ? await files.uri(file) : file;
 
@@ -54,20 +57,23 @@ export async function prepareMedia(
   async function encode(source: string, longEdge: number) {
     const jpeg = await encodeJpeg(source, longEdge).catch(blameTheFile);
     leftovers.push(jpeg.uri);
-    return {...jpeg, bytes: await checkWritten(jpeg.uri)};
+    return {...jpeg, bytes: await checkWritten(files, jpeg.uri)};
   }
 
   async function video() {
     const {seconds, thumbnail} = await inspectVideo(uri).catch(blameTheFile);
     leftovers.push(thumbnail.uri);
     const durationSec = checkDuration(seconds);
-    await checkWritten(thumbnail.uri);
+    await checkWritten(files, thumbnail.uri);
     await keep({full: file, thumbnail: thumbnail.uri});
     return {...thumbnail.original, durationSec, bytes};
   }
 
   async function photoAsItIs() {
-    if (bytes > LIMITS.photoBytes || !(await hasMarker(file, 0, JPEG_START)))
+    if (
+      bytes > LIMITS.photoBytes ||
+      !(await hasMarker(files, file, 0, JPEG_START))
+    )
       return null;
     const thumbnail = await encode(uri, LIMITS.thumbnailEdge);
     const {width, height} = thumbnail.original;

@@ -1,5 +1,5 @@
 import {fileType} from '@/domain/media/names';
-import type {CallFunction} from '@/services/backend/call';
+import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {Files} from '@/services/files/files';
 
 import {OutOfReach, type MediaStore} from './mediaStore';
@@ -8,23 +8,22 @@ import {OutOfReach, type MediaStore} from './mediaStore';
 const REFUSALS =
   /^functions\/(failed-precondition|permission-denied|invalid-argument|not-found)$/;
 
+function explainRefusal(error: Error & {code?: string}): never {
+  if (!REFUSALS.test(error.code ?? '')) throw new OutOfReach();
+  // The SDK appends the HTTP status to the function's sentence.
+  throw new Error(error.message.replace(/ \[\d+\]$/, ''));
+}
+
 /** Plain HTTPS to URLs that our Cloud Functions sign for an S3-compatible server. */
 export function createSignedMediaStore(
-  call: CallFunction,
+  api: FunctionsApi,
   files: Files,
 ): MediaStore {
-  const ask = <Result>(name: string, data: object) =>
-    call<Result>(name, data).catch((error: Error & {code?: string}) => {
-      if (!REFUSALS.test(error.code ?? '')) throw new OutOfReach();
-      // The SDK appends the HTTP status to the function's sentence.
-      throw new Error(error.message.replace(/ \[\d+\]$/, ''));
-    });
-
   return {
     async upload(localUri, path, onProgress, signal) {
       const bytes = await files.size(localUri);
       if (!bytes) throw new Error('The file is no longer on this device.');
-      const url = await ask<string>('signMediaUpload', {path, bytes});
+      const url = await api.signMediaUpload(path, bytes).catch(explainRefusal);
       const status = await files
         .send(localUri, url, {type: fileType(path).type, onProgress, signal})
         .catch(() => {
@@ -33,7 +32,8 @@ export function createSignedMediaStore(
       if (status < 200 || status >= 300)
         throw new Error(`The media server refused the file (HTTP ${status}).`);
     },
-    getUrl: path => ask('signMediaDownload', {path}),
-    remove: async path => void (await ask('removeMedia', {path})),
+    getUrl: path => api.signMediaDownload(path).catch(explainRefusal),
+    remove: async path =>
+      void (await api.removeMedia(path).catch(explainRefusal)),
   };
 }

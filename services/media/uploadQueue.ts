@@ -3,20 +3,20 @@ import pLimit from 'p-limit';
 import {causeOf} from '@/domain/failure';
 import {remotePathOf, VARIANTS} from '@/domain/media/names';
 import {
-  afterFailure,
+  countFailure,
   hasFailed,
   timeToRetry,
-  withoutTrouble,
+  clearFailure,
   type OwnFile,
 } from '@/domain/media/uploads';
-import {liveRecord} from '@/domain/rows';
+import {liveRecord} from '@/domain/records/rows';
 import type {Diary} from '@/services/diary/diary';
 
 import {OutOfReach, type MediaStore} from './mediaStore';
 import {ownPath, type OwnFiles} from './ownFiles';
 
 const AT_ONCE = 2;
-const REST_MS = 30_000;
+const BACKOFF_MS = 30_000;
 
 type Parts = {
   diary: Diary;
@@ -30,8 +30,8 @@ type Parts = {
   onFile(id: string, file?: OwnFile): void;
   /** `fraction` is undefined when the try has ended. */
   onProgress(id: string, fraction?: number): void;
-  /** Why the whole queue rests, or undefined when it goes on. */
-  onRest(cause?: string): void;
+  /** Why the whole queue backs off, or undefined when it goes on. */
+  onBackoff(cause?: string): void;
 };
 
 /**
@@ -40,13 +40,13 @@ type Parts = {
  * relaunch.
  */
 export class UploadQueue {
-  private inTurn = pLimit(AT_ONCE);
+  private limit = pLimit(AT_ONCE);
   private busy = new Map<string, Promise<void>>();
   private sending = new Map<string, AbortController>();
   private timers = new Map<string, ReturnType<typeof setTimeout>>();
   /** Waiting for a connection, or for Wi-Fi. */
   private held = new Set<string>();
-  private rest?: ReturnType<typeof setTimeout>;
+  private backoff?: ReturnType<typeof setTimeout>;
   private stopped = false;
 
   constructor(private parts: Parts) {}
@@ -60,11 +60,11 @@ export class UploadQueue {
     if (this.busy.has(id) || !this.nextStep(id)) return;
 
     // Decided again when its turn comes, which may be hours later.
-    const turn = this.inTurn(async () => {
+    const turn = this.limit(async () => {
       try {
         return await this.nextStep(id)?.();
       } catch (error) {
-        this.restAfter(error);
+        this.backOff(error);
       }
     }).then(outcome => {
       this.busy.delete(id);
@@ -77,9 +77,9 @@ export class UploadQueue {
   /** Call it when the connection or the Wi-Fi setting has changed. */
   wake() {
     if (this.stopped) return;
-    clearTimeout(this.rest);
-    this.rest = undefined;
-    this.parts.onRest();
+    clearTimeout(this.backoff);
+    this.backoff = undefined;
+    this.parts.onBackoff();
     if (!this.parts.mayUpload()) this.sending.forEach(each => each.abort());
     const ids = [...this.held];
     this.held.clear();
@@ -89,13 +89,13 @@ export class UploadQueue {
   /** Gives the files their retries back, and sends them now. */
   async retry(ids: string[]) {
     const {own} = this.parts;
-    const troubled = ids.flatMap(id => {
+    const failing = ids.flatMap(id => {
       const file = own.get(id);
-      return file?.trouble ? file : [];
+      return file?.lastFailure ? file : [];
     });
-    await own.replace(troubled.map(file => [file, withoutTrouble(file)]));
+    await own.replace(failing.map(file => [file, clearFailure(file)]));
     this.wake();
-    troubled.forEach(({id}) => this.review(id));
+    failing.forEach(({id}) => this.review(id));
   }
 
   async settled() {
@@ -104,7 +104,7 @@ export class UploadQueue {
 
   stop() {
     this.stopped = true;
-    clearTimeout(this.rest);
+    clearTimeout(this.backoff);
     this.timers.forEach(timer => clearTimeout(timer));
     this.sending.forEach(each => each.abort());
   }
@@ -123,12 +123,12 @@ export class UploadQueue {
     this.timers.delete(id);
     if (!file || this.stopped) return;
     if (file.discarded)
-      return this.rest ? void this.held.add(id) : () => this.withdraw(file);
+      return this.backoff ? void this.held.add(id) : () => this.withdraw(file);
 
     if (!this.unsent(id) || hasFailed(file)) return;
     // The record goes first, so the server holds no file that nothing names.
     if (diary.store.row('attachments', id)?.syncState !== 'synced') return;
-    if (this.rest || !mayUpload()) return void this.held.add(id);
+    if (this.backoff || !mayUpload()) return void this.held.add(id);
     const wait = timeToRetry(file, Date.now());
     if (wait <= 0) return () => this.upload(file);
     this.timers.set(
@@ -163,13 +163,13 @@ export class UploadQueue {
       await diary.amend('attachments', [id], () => ({
         remotePath: remotePathOf(uid, file, 'full'),
       }));
-      if (file.trouble) await own.replace([[file, withoutTrouble(file)]]);
+      if (file.lastFailure) await own.replace([[file, clearFailure(file)]]);
     } catch (error) {
       if (signal.aborted) return;
       if (!seemsOnline()) throw new OutOfReach();
       if (error instanceof OutOfReach || own.get(id) !== file) throw error;
       await own.replace([
-        [file, afterFailure(file, causeOf(error), Date.now())],
+        [file, countFailure(file, causeOf(error), Date.now())],
       ]);
     } finally {
       this.sending.delete(id);
@@ -192,9 +192,9 @@ export class UploadQueue {
   }
 
   /** For a fault that is no one file's, so it uses up nobody's retries. */
-  private restAfter(error: unknown) {
-    if (this.stopped || this.rest) return;
-    this.rest = setTimeout(() => this.wake(), REST_MS);
-    this.parts.onRest(causeOf(error));
+  private backOff(error: unknown) {
+    if (this.stopped || this.backoff) return;
+    this.backoff = setTimeout(() => this.wake(), BACKOFF_MS);
+    this.parts.onBackoff(causeOf(error));
   }
 }

@@ -3,6 +3,7 @@ import * as Linking from 'expo-linking';
 import {Appearance} from 'react-native';
 
 import type {Services} from '@/services/services';
+import {createRecorder} from '@/services/walks/recorder';
 
 import DateTimeInput from './DateTimeInput';
 import {deviceLock} from './deviceLock';
@@ -18,7 +19,7 @@ export const createDeviceServices = ({mapboxToken}: {mapboxToken: string}) =>
   ({
     storage: AsyncStorage,
     reminder,
-    tracker,
+    recorder: createRecorder(AsyncStorage, tracker),
     deviceLock,
     map: createMapbox(mapboxToken),
     files,

@@ -2,7 +2,7 @@ import {getDocumentAsync} from 'expo-document-picker';
 import {printToFileAsync} from 'expo-print';
 import {shareAsync} from 'expo-sharing';
 
-import type {Documents} from '@/services/transfer/documents';
+import type {Documents} from '@/services/files/documents';
 
 const TYPES = {
   zip: {mimeType: 'application/zip', UTI: 'public.zip-archive'},

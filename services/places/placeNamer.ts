@@ -1,16 +1,15 @@
+import {backoffMs} from '@/domain/backoff';
 import type {PlacedEntry} from '@/domain/entry';
-import {answered, awaitsLookup} from '@/domain/places/naming';
+import {applyLookup, awaitsLookup} from '@/domain/places/naming';
 import type {Place} from '@/domain/places/place';
 import {LOOKUP_BATCH} from '@/domain/places/requests';
-import type {Point} from '@/domain/records';
-import {liveRecord} from '@/domain/rows';
+import type {Point} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
 import {inSlices} from '@/services/slices';
 
 /** Lets a launch or a save finish first, and a burst of entries gather. */
 const SETTLE_MS = 1000;
-const FIRST_RETRY_MS = 5000;
-const LAST_RETRY_MS = 300_000;
+const RETRY = {firstMs: 5000, mostMs: 300_000};
 
 type Options = {
   lookUp(points: Point[]): Promise<(Place | null)[]>;
@@ -28,11 +27,11 @@ export function startNaming(
   let scan: Promise<unknown> | undefined;
   let running = false;
   let stopped = false;
-  let retryMs = FIRST_RETRY_MS;
+  let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function track(id: string) {
-    const entry = liveRecord(diary.store.row('entries', id));
+    const entry = diary.store.record('entries', id);
     if (entry && awaitsLookup(entry)) waiting.set(id, entry);
     else waiting.delete(id);
   }
@@ -55,7 +54,7 @@ export function startNaming(
     await diary
       .amend('entries', [...positions.keys()], entry => {
         const position = positions.get(entry.id)!;
-        return answered(entry, batch[position], places[position]);
+        return applyLookup(entry, batch[position], places[position]);
       })
       .catch(error => {
         if (!stopped) onUnsaved(error);
@@ -70,12 +69,11 @@ export function startNaming(
     try {
       while (waiting.size && !stopped) await nameBatch();
       running = false;
-      retryMs = FIRST_RETRY_MS;
+      failures = 0;
     } catch {
       // Being offline is no fault: an entry shows its coordinates meanwhile.
       running = false;
-      runIn(retryMs);
-      retryMs = Math.min(2 * retryMs, LAST_RETRY_MS);
+      runIn(backoffMs(++failures, RETRY));
     }
   }
 
@@ -95,7 +93,7 @@ export function startNaming(
   return {
     /** The network may be back. */
     wake() {
-      retryMs = FIRST_RETRY_MS;
+      failures = 0;
       runIn(SETTLE_MS);
     },
     stop() {

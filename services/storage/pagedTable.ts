@@ -21,6 +21,8 @@ export type Stored<T> = {id: string; before?: T; after?: T};
 export class PagedTable<T> {
   /** Keys of the pages that could not be read. They are never written. */
   readonly damaged: string[] = [];
+  /** Keys of all the pages. One that is emptied stays, so that none is ever missing by design. */
+  readonly pageKeys = new Set<string>();
   /** Rows that a copy in a higher page hid when the table was loaded. */
   readonly shadowed: T[] = [];
 
@@ -45,11 +47,12 @@ export class PagedTable<T> {
       stored => this.readRow(stored),
       (number, content) => {
         this.nextNumber = number + 1;
+        this.pageKeys.add(this.prefix + number);
         this.last = content && {number, ...content};
         if (!this.last) this.damaged.push(this.prefix + number);
         else
           for (const row of this.last.rows) {
-            const hidden = this.seat(row, this.last);
+            const hidden = this.indexRow(row, this.last);
             if (hidden) this.shadowed.push(hidden);
           }
       },
@@ -98,12 +101,12 @@ export class PagedTable<T> {
 
   /** The pages to write, highest first. */
   private layOut(changes: ReadonlyMap<string, T | null>, touched: Page<T>[]) {
-    const homeless: Line<T>[] = [];
+    const unplaced: Line<T>[] = [];
     for (const [id, row] of changes)
-      if (row && !this.slots.has(id)) homeless.push(this.toLine(row));
+      if (row && !this.slots.has(id)) unplaced.push(this.toLine(row));
 
     const pages = new Set(touched);
-    if (homeless.length && this.last && this.last.size < FILL_TO)
+    if (unplaced.length && this.last && this.last.size < FILL_TO)
       pages.add(this.last);
 
     const sheets = [...pages].map(page => {
@@ -113,13 +116,13 @@ export class PagedTable<T> {
         const row = changes.has(id) ? changes.get(id) : old;
         if (!row || this.slots.get(id)?.page !== page) continue;
         const line = this.toLine(row);
-        if (!addLine(sheet, line, SPILL_AT)) homeless.push(line);
+        if (!addLine(sheet, line, SPILL_AT)) unplaced.push(line);
       }
       return sheet;
     });
 
     let open = sheets.find(sheet => sheet.page === this.last);
-    for (const line of homeless) {
+    for (const line of unplaced) {
       if (open && addLine(open, line, FILL_TO)) continue;
       this.last = {number: this.nextNumber++, rows: [], size: 0};
       open = {page: this.last, lines: [line], size: line.json.length};
@@ -133,9 +136,8 @@ export class PagedTable<T> {
     onStored: (stored: Stored<T>) => void,
   ) {
     const key = this.prefix + page.number;
-    if (lines.length)
-      await this.storage.setItem(key, encodePage(lines.map(line => line.json)));
-    else await this.storage.multiRemove([key]);
+    await this.storage.setItem(key, encodePage(lines.map(line => line.json)));
+    this.pageKeys.add(key);
 
     const dropped = new Set(page.rows.map(this.idOf));
     page.rows = lines.map(line => line.row);
@@ -143,7 +145,7 @@ export class PagedTable<T> {
     for (const after of page.rows) {
       const id = this.idOf(after);
       dropped.delete(id);
-      const before = this.seat(after, page);
+      const before = this.indexRow(after, page);
       if (before !== after) onStored({id, before, after});
     }
     for (const id of dropped) {
@@ -156,7 +158,7 @@ export class PagedTable<T> {
   }
 
   /** Returns the row that this one replaces. */
-  private seat(row: T, page: Page<T>) {
+  private indexRow(row: T, page: Page<T>) {
     const id = this.idOf(row);
     const previous = this.slots.get(id);
     if (previous && previous.page !== page) this.untidy.add(previous.page);

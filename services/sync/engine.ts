@@ -1,15 +1,16 @@
+import pLimit from 'p-limit';
+
 import type {Preferences} from '@/domain/preferences';
-import {COLLECTIONS} from '@/domain/records';
-import {REWOUND} from '@/domain/sync/checkpoint';
+import {COLLECTIONS} from '@/domain/records/schemas';
+import {rewindForDamage, REWOUND} from '@/domain/sync/checkpoint';
 import {TimeoutError} from '@/services/backend/timeout';
-import {createTurns} from '@/services/turns';
 
 import {HaltError} from './failure';
 import {pull} from './pull';
 import {push} from './push';
 import {requeueAll, requeueStuck} from './requeue';
 import type {Round} from './round';
-import {relayed} from './server';
+import {interceptRequests} from './server';
 
 const MOST_LOST_RACES = 8;
 const SLOWEST_PACE = 1 / 32;
@@ -30,24 +31,24 @@ type Options = Omit<Round, 'pace'> & {
 /** Pulls, merges and pushes on top, as docs/sync.md describes. */
 export class SyncEngine {
   private round: Round;
-  private inTurn = createTurns();
+  private queue = pLimit(1);
   private waiting?: Promise<void>;
   private stopped = false;
 
   constructor(private options: Options) {
-    const goOn = () => {
+    const failIfStopped = () => {
       if (this.stopped) throw new Error('Sync has stopped.');
     };
-    const server = relayed(options.server, async send => {
-      goOn();
-      return send().finally(goOn);
+    const server = interceptRequests(options.server, async send => {
+      failIfStopped();
+      return send().finally(failIfStopped);
     });
     this.round = {...options, server, pace: 1};
   }
 
   /** Ends when a sync that began after this call has. One runs at a time. */
   sync() {
-    return (this.waiting ??= this.inTurn(async () => {
+    return (this.waiting ??= this.queue(async () => {
       this.waiting = undefined;
       try {
         await this.run();
@@ -74,13 +75,15 @@ export class SyncEngine {
   }
 
   private async syncAfter(prepare: typeof requeueAll) {
-    await this.inTurn(() => prepare(this.round.store));
+    await this.queue(() => prepare(this.round.store));
     await this.sync();
   }
 
   private async run() {
     const {store, server} = this.round;
     const {preferences} = this.options;
+    const rewound = rewindForDamage(store.checkpoint, store.damage);
+    if (rewound) await store.saveCheckpoint(rewound);
     const head = await this.exchangeRecords();
 
     const unsent = preferences.unsent();
@@ -97,8 +100,8 @@ export class SyncEngine {
     for (let lostRaces = 0; lostRaces < MOST_LOST_RACES;) {
       const head = await this.readHead();
       await this.options.preferences.follow(head);
-      const {cursor, filled} = this.round.store.checkpoint;
-      const behind = cursor < head.seq || filled !== null;
+      const {cursor, firstPullCount} = this.round.store.checkpoint;
+      const behind = cursor < head.seq || firstPullCount !== null;
       if (behind) await pull(this.round, head.seq);
 
       if (!(await push(this.round))) await this.options.pause(++lostRaces);
@@ -126,7 +129,7 @@ export class SyncEngine {
     await store.saveCheckpoint({
       ...REWOUND,
       diaryId: head.diaryId,
-      filled: head.seq ? 0 : null,
+      firstPullCount: head.seq ? 0 : null,
     });
     return head;
   }

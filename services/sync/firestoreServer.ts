@@ -19,8 +19,8 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 
-import type {Collection} from '@/domain/records';
-import type {UserRecord} from '@/domain/userRecord';
+import type {Collection} from '@/domain/records/schemas';
+import type {UserRecord} from '@/domain/records/userRecord';
 import {withTimeout} from '@/services/backend/timeout';
 
 import {HaltError} from './failure';

@@ -1,8 +1,8 @@
-import {COLLECTIONS, type Collection} from '@/domain/records';
-import {liveRecord, type Located, type Row} from '@/domain/rows';
+import {liveRecord, type RowChange, type Row} from '@/domain/records/rows';
+import {COLLECTIONS, type Collection} from '@/domain/records/schemas';
 import type {Position} from '@/domain/sync/checkpoint';
 import {readDocument, type ServerDocument} from '@/domain/sync/documents';
-import {merged} from '@/domain/sync/merge';
+import {planMerge} from '@/domain/sync/merge';
 import type {LocalStore} from '@/services/diary/localStore';
 
 import type {Round} from './round';
@@ -14,19 +14,22 @@ const PAGE_SIZE = 500;
 const COMMIT_GROWTH = 1 / 8;
 
 /** A conflict that another device settled is news here too. */
-function flagged(store: LocalStore, pulled: Located): Located {
+function flagNewConflict(store: LocalStore, pulled: RowChange): RowChange {
   const {collection, id, row} = pulled;
   const isNews =
     collection === 'versions' &&
-    store.checkpoint.filled === null &&
+    store.checkpoint.firstPullCount === null &&
     liveRecord(row as Row<'versions'>)?.reason === 'conflict' &&
     (store.row(collection, id)?.unread ?? !store.row(collection, id));
   return isNews ? {...pulled, row: {...row, unread: true}} : pulled;
 }
 
 /** Merges the documents that parse, and sets the others aside. */
-export async function takeIn(store: LocalStore, documents: ServerDocument[]) {
-  const rows: Located[] = [];
+export async function applyPulled(
+  store: LocalStore,
+  documents: ServerDocument[],
+) {
+  const rows: RowChange[] = [];
   const unreadable: ServerDocument[] = [];
   for (const document of documents) {
     const row = readDocument(document);
@@ -34,20 +37,20 @@ export async function takeIn(store: LocalStore, documents: ServerDocument[]) {
     else unreadable.push(document);
   }
   await store.commit(() =>
-    rows.flatMap(row => merged(store, flagged(store, row))),
+    rows.flatMap(row => planMerge(store, flagNewConflict(store, row))),
   );
-  await store.setAside(unreadable, rows);
+  await store.quarantine(unreadable, rows);
 }
 
 async function pullCollection(
   {store, server, pace}: Round,
   collection: Collection,
   head: number,
-  onFilled: (count: number) => void,
+  onCounted: (count: number) => void,
 ) {
   const {cursor, reached} = store.checkpoint;
   const size = Math.ceil(PAGE_SIZE * pace);
-  let {filled} = store.checkpoint;
+  let {firstPullCount} = store.checkpoint;
   let after = reached[collection];
   let held: (ServerDocument & Position)[] = [];
   let stored = 0;
@@ -56,10 +59,10 @@ async function pullCollection(
     const documents = held;
     held = [];
     if (!documents.length) return;
-    await takeIn(store, documents);
+    await applyPulled(store, documents);
     await store.saveCheckpoint({
       reached: {...reached, [collection]: after},
-      filled,
+      firstPullCount,
     });
     stored += documents.length;
   }
@@ -76,9 +79,9 @@ async function pullCollection(
       const last = page.at(-1);
       if (last) after = {seq: last.seq, id: last.id};
       held.push(...page);
-      if (filled !== null && collection === 'entries') {
-        filled += page.filter(({data}) => !data.deleted).length;
-        onFilled(filled);
+      if (firstPullCount !== null && collection === 'entries') {
+        firstPullCount += page.filter(({data}) => !data.deleted).length;
+        onCounted(firstPullCount);
       }
       if (page.length < size) return;
       if (held.length >= stored * COMMIT_GROWTH) await storeHeld();
@@ -90,15 +93,15 @@ async function pullCollection(
 
 /** Brings the device up to `head`: rows first, and the cursor last. */
 export async function pull(round: Round, head: number) {
-  const {store, server, onFilling} = round;
-  const {filled} = store.checkpoint;
-  const total = filled === null ? 0 : await server.countEntries();
+  const {store, server, onFirstPullProgress} = round;
+  const {firstPullCount} = store.checkpoint;
+  const total = firstPullCount === null ? 0 : await server.countEntries();
   const report = (done: number) =>
-    onFilling({done: Math.min(done, total), total});
+    onFirstPullProgress({done: Math.min(done, total), total});
 
-  if (filled !== null) report(filled);
+  if (firstPullCount !== null) report(firstPullCount);
   for (const collection of COLLECTIONS)
     await pullCollection(round, collection, head, report);
-  await store.saveCheckpoint({cursor: head, reached: {}, filled: null});
-  if (filled !== null) onFilling(null);
+  await store.saveCheckpoint({cursor: head, reached: {}, firstPullCount: null});
+  if (firstPullCount !== null) onFirstPullProgress(null);
 }

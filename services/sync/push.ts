@@ -1,19 +1,24 @@
-import {COLLECTIONS} from '@/domain/records';
-import {located, type Change, type Located, type Row} from '@/domain/rows';
+import {
+  toChange,
+  type Change,
+  type RowChange,
+  type Row,
+} from '@/domain/records/rows';
+import {COLLECTIONS} from '@/domain/records/schemas';
 import {isSourceId} from '@/domain/sourceId';
-import {confirmed} from '@/domain/sync/changes';
+import {markSynced} from '@/domain/sync/changes';
 import {documentText, type ServerDocument} from '@/domain/sync/documents';
 import {isUndone} from '@/domain/sync/undo';
 import type {LocalStore} from '@/services/diary/localStore';
 
-import {takeIn} from './pull';
+import {applyPulled} from './pull';
 import type {Round} from './round';
 
 const BATCH_RECORDS = 200;
 // In UTF-16 units of at most 3 bytes each. A request may be 10 MiB.
 const BATCH_LENGTH = 1_000_000;
 
-type Outgoing = Located & ServerDocument;
+type Outgoing = RowChange & ServerDocument;
 
 /** A version goes up before what replaces it, and goes away after its restore. */
 function* pendingRows({unsynced: {pending}}: LocalStore) {
@@ -21,9 +26,9 @@ function* pendingRows({unsynced: {pending}}: LocalStore) {
   for (const collection of COLLECTIONS)
     for (const row of pending[collection].values()) {
       if (collection === 'versions' && row.record.deleted) last.push(row);
-      else yield located(collection, row);
+      else yield toChange(collection, row);
     }
-  for (const row of last) yield located('versions', row);
+  for (const row of last) yield toChange('versions', row);
 }
 
 function nextBatch({store, pace}: Round) {
@@ -39,7 +44,7 @@ function nextBatch({store, pace}: Round) {
   return batch;
 }
 
-function unchanged(store: LocalStore, sent: Located) {
+function findUnchanged(store: LocalStore, sent: RowChange) {
   const row = store.row(sent.collection, sent.id);
   return row?.record === sent.row.record ? row : undefined;
 }
@@ -48,17 +53,17 @@ function unchanged(store: LocalStore, sent: Located) {
 const settle = (
   store: LocalStore,
   batch: Outgoing[],
-  outcome: (row: Located) => Change,
+  outcome: (row: RowChange) => Change,
 ) =>
   store.commit(() =>
     batch.flatMap(sent => {
-      const row = unchanged(store, sent);
-      return row ? outcome(located(sent.collection, row)) : [];
+      const row = findUnchanged(store, sent);
+      return row ? outcome(toChange(sent.collection, row)) : [];
     }),
   );
 
-const stuck = ({collection, row}: Located) =>
-  located(collection, {...row, syncState: 'error'});
+const markRefused = ({collection, row}: RowChange) =>
+  toChange(collection, {...row, syncState: 'error'});
 
 /** Halves a refused batch until the bad record is alone and refused again. */
 async function send(
@@ -70,7 +75,7 @@ async function send(
   const {store, server} = round;
   const {diaryId, cursor} = store.checkpoint;
   if (await server.push({diaryId, seq: cursor + 1}, batch)) {
-    await settle(store, batch, confirmed);
+    await settle(store, batch, markSynced);
     await store.saveCheckpoint({cursor: cursor + 1});
     return true;
   }
@@ -79,7 +84,7 @@ async function send(
   if (head?.seq !== cursor || head.diaryId !== diaryId || head.pendingDelete)
     return false;
   if (batch.length === 1 && refusedBefore) {
-    await settle(store, batch, stuck);
+    await settle(store, batch, markRefused);
     return true;
   }
   const half = Math.ceil(batch.length / 2);
@@ -102,9 +107,9 @@ async function withoutDeleted({store, server}: Round, batch: Outgoing[]) {
     const ids = doubtful.flatMap(each =>
       each.collection === name ? each.id : [],
     );
-    await takeIn(store, await server.readDocuments(name, ids));
+    await applyPulled(store, await server.readDocuments(name, ids));
   }
-  return batch.filter(sent => unchanged(store, sent));
+  return batch.filter(sent => findUnchanged(store, sent));
 }
 
 /** Sends all that is pending. False if the head moved, so that a pull is due. */
@@ -113,7 +118,7 @@ export async function push(round: Round) {
   for (let batch; (batch = nextBatch(round)).length;) {
     // Words that this app cannot read could not be kept as a version.
     const blind = batch.filter(row => store.isUnreadable(row));
-    if (blind.length) await settle(store, blind, stuck);
+    if (blind.length) await settle(store, blind, markRefused);
     else if (!(await send(round, await withoutDeleted(round, batch))))
       return false;
   }

@@ -1,26 +1,26 @@
-import {COLLECTIONS, type Collection} from '@/domain/records';
-import {located, tombstoneOf, type Row} from '@/domain/rows';
+import {toChange, tombstoneOf, type Row} from '@/domain/records/rows';
+import {COLLECTIONS, type Collection} from '@/domain/records/schemas';
 import {REWOUND} from '@/domain/sync/checkpoint';
 import {readDocument} from '@/domain/sync/documents';
 import type {LocalStore} from '@/services/diary/localStore';
 
-import {takeIn} from './pull';
+import {applyPulled} from './pull';
 
 /** Gives what is stuck another chance: the app or the rules may be newer now. */
 export async function requeueStuck(store: LocalStore) {
-  await takeIn(store, store.unreadable().filter(readDocument));
+  await applyPulled(store, store.unreadable().filter(readDocument));
   await store.commit(() =>
     COLLECTIONS.flatMap(collection =>
       [...store.unsynced.error[collection].values()].map(row =>
-        located(collection, {...row, syncState: 'pending'}),
+        toChange(collection, {...row, syncState: 'pending'}),
       ),
     ),
   );
 }
 
-function requeued(collection: Collection, row: Row) {
+function markPending(collection: Collection, row: Row) {
   const {record} = row;
-  return located(collection, {
+  return toChange(collection, {
     ...row,
     record: 'remotePath' in record ? {...record, remotePath: null} : record,
     syncState: 'pending',
@@ -34,7 +34,7 @@ const droppedTombstones = (store: LocalStore) =>
     .records('versions')
     .filter(({entry}) => !store.row('entries', entry.id))
     .map(({entry}) =>
-      located('entries', {
+      toChange('entries', {
         record: tombstoneOf(entry),
         syncState: 'pending',
         origin: 'automatic',
@@ -45,11 +45,11 @@ const droppedTombstones = (store: LocalStore) =>
 export async function requeueAll(store: LocalStore) {
   await store.commit(() => [
     ...COLLECTIONS.flatMap(collection =>
-      store.rows(collection).map(row => requeued(collection, row)),
+      store.rows(collection).map(row => markPending(collection, row)),
     ),
     ...droppedTombstones(store),
   ]);
-  await store.setAside([], store.unreadable());
+  await store.quarantine([], store.unreadable());
   // Last, so that after a crash the diarist is simply asked again.
   await store.saveCheckpoint({...REWOUND, diaryId: null});
 }

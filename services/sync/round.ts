@@ -3,7 +3,7 @@ import type {LocalStore} from '@/services/diary/localStore';
 import type {SyncServer} from './server';
 
 /** In entries. */
-export type Filling = {done: number; total: number};
+export type PullProgress = {done: number; total: number};
 
 /** What one sync works with. */
 export type Round = {
@@ -12,5 +12,5 @@ export type Round = {
   /** The share of a full page or batch to ask of a slow link, up to 1. */
   pace: number;
   /** Hears how the fetching of the whole diary goes, and null at its end. */
-  onFilling(filling: Filling | null): void;
+  onFirstPullProgress(progress: PullProgress | null): void;
 };

@@ -1,8 +1,8 @@
 import type {Preferences} from '@/domain/preferences';
-import type {Collection} from '@/domain/records';
+import type {Collection} from '@/domain/records/schemas';
+import type {UserRecord} from '@/domain/records/userRecord';
 import type {Position} from '@/domain/sync/checkpoint';
 import type {ServerDocument} from '@/domain/sync/documents';
-import type {UserRecord} from '@/domain/userRecord';
 
 type PageRequest = {
   collection: Collection;
@@ -36,7 +36,7 @@ export type SyncServer = {
 };
 
 /** The same server, with each request passing through `relay`. */
-export const relayed = (
+export const interceptRequests = (
   server: SyncServer,
   relay: <T>(send: () => Promise<T>, name: keyof SyncServer) => Promise<T>,
 ): SyncServer => ({

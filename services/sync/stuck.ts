@@ -1,4 +1,4 @@
-import {COLLECTIONS} from '@/domain/records';
+import {COLLECTIONS} from '@/domain/records/schemas';
 import {faultyField, type ServerDocument} from '@/domain/sync/documents';
 import type {LocalStore} from '@/services/diary/localStore';
 

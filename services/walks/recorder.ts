@@ -1,24 +1,19 @@
+import pLimit from 'p-limit';
+import * as v from 'valibot';
+
 import type {Fix} from '@/domain/walks/fixes';
 import {
   afterRelaunch,
-  paused,
-  running,
+  markPaused,
+  markRunning,
   withFix,
   type Recording,
 } from '@/domain/walks/recording';
-import {services} from '@/services/services';
+import type {KeyValueStore} from '@/services/storage/keys';
+import {createStoredValue} from '@/services/storage/storedValue';
 
-import {
-  readRecording,
-  readWalker,
-  removeRecording,
-  shelveFullLeg,
-  writeRecording,
-  writeWalker,
-} from './recordingStorage';
-
-// Each step reads the recording from storage and writes it back. Nothing lives
-// in memory, so a task that the system wakes after a kill just carries on.
+import {createRecordingStorage} from './recordingStorage';
+import type {Tracker} from './tracker';
 
 type Watcher = {
   onChange(recording: Recording | null): void;
@@ -26,97 +21,114 @@ type Watcher = {
   onFailure(error: unknown): void;
 };
 
-const watchers = new Map<string | undefined, Watcher>();
-let queue: Promise<unknown> = Promise.resolve();
+/**
+ * It is the device's and no account's, since the system may wake it with none
+ * open. Each step reads the recording from storage and writes it back, so after
+ * a kill it just carries on.
+ */
+export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
+  /** The account whose walk the device is following. */
+  const walker = createStoredValue(storage, 'walker', v.string());
+  const watchers = new Map<string | undefined, Watcher>();
+  const queue = pLimit(1);
+  const storageOf = (uid: string) => createRecordingStorage(storage, uid);
 
-function inTurn<T>(step: () => Promise<T>) {
-  const turn = queue.then(step);
-  queue = turn.catch(() => {});
-  return turn;
+  async function store(uid: string, recording: Recording) {
+    await storageOf(uid).write(recording);
+    watchers.get(uid)?.onChange(recording);
+    return recording;
+  }
+
+  async function startTracking(uid: string) {
+    await walker.write(uid);
+    await tracker.start();
+  }
+
+  async function stopTracking() {
+    await tracker.stop();
+    await walker.remove();
+  }
+
+  return {
+    prepare: () => tracker.prepare(),
+
+    read: (uid: string) => queue(storageOf(uid).read),
+
+    watch(uid: string, watcher: Watcher) {
+      watchers.set(uid, watcher);
+      return () => void watchers.delete(uid);
+    },
+
+    /** Resumes the account's recording, or else starts this fresh one. */
+    run: (uid: string, fresh: Recording) =>
+      queue(async () => {
+        const recording = markRunning(
+          (await storageOf(uid).read()) ?? fresh,
+          Date.now(),
+        );
+        try {
+          await startTracking(uid);
+          await store(uid, recording);
+        } catch (error) {
+          await stopTracking();
+          throw error;
+        }
+      }),
+
+    pause: (uid: string) =>
+      queue(async () => {
+        await stopTracking();
+        const recording = await storageOf(uid).read();
+        return recording && store(uid, markPaused(recording, Date.now()));
+      }),
+
+    /** At launch: carries on where a kill broke off, or else leaves it paused. */
+    restore: (uid: string) =>
+      queue(async () => {
+        const [tracked, stored] = await Promise.all([
+          walker.read(),
+          storageOf(uid).read(),
+        ]);
+        const recording = stored && afterRelaunch(stored, Date.now());
+        if (tracked === uid && recording?.runningSince) {
+          try {
+            await startTracking(uid);
+            return watchers.get(uid)?.onChange(recording);
+          } catch (error) {
+            watchers.get(uid)?.onFailure(error);
+          }
+        }
+        if (tracked) await stopTracking();
+        if (recording) await store(uid, markPaused(recording, Date.now()));
+      }),
+
+    clear: (uid: string) =>
+      queue(async () => {
+        await stopTracking();
+        await storageOf(uid).remove();
+        watchers.get(uid)?.onChange(null);
+      }),
+
+    /** For sign-out. Resolves once no fix can be written any more. */
+    stopTracking: () => queue(stopTracking),
+
+    addFixes: (fixes: Fix[]) =>
+      queue(async () => {
+        const uid = await walker.read();
+        try {
+          let recording = uid ? await storageOf(uid).read() : undefined;
+          // The system restores a task that a crash left registered.
+          if (!uid || !recording?.runningSince) return await stopTracking();
+          for (const fix of fixes)
+            recording = await storageOf(uid).storeFullLeg(
+              withFix(recording, fix),
+            );
+          await store(uid, recording);
+        } catch (error) {
+          watchers.get(uid)?.onFailure(error);
+        }
+      }),
+  };
 }
 
-async function keep(uid: string, recording: Recording) {
-  await writeRecording(uid, recording);
-  watchers.get(uid)?.onChange(recording);
-  return recording;
-}
-
-async function follow(uid: string) {
-  await writeWalker(uid);
-  await services().tracker.start();
-}
-
-async function unfollow() {
-  await services().tracker.stop();
-  await writeWalker(null);
-}
-
-export function watchRecording(uid: string, watcher: Watcher) {
-  watchers.set(uid, watcher);
-  return () => void watchers.delete(uid);
-}
-
-/** Resumes the account's recording, or else starts this fresh one. */
-export const runRecording = (uid: string, fresh: Recording) =>
-  inTurn(async () => {
-    const recording = running((await readRecording(uid)) ?? fresh, Date.now());
-    try {
-      await follow(uid);
-      await keep(uid, recording);
-    } catch (error) {
-      await unfollow();
-      throw error;
-    }
-  });
-
-export const pauseRecording = (uid: string) =>
-  inTurn(async () => {
-    await unfollow();
-    const recording = await readRecording(uid);
-    return recording && keep(uid, paused(recording, Date.now()));
-  });
-
-/** At launch: carries on where a kill broke off, or else leaves it paused. */
-export const restoreRecording = (uid: string) =>
-  inTurn(async () => {
-    const [walker, stored] = await Promise.all([
-      readWalker(),
-      readRecording(uid),
-    ]);
-    const recording = stored && afterRelaunch(stored, Date.now());
-    if (walker === uid && recording?.runningSince) {
-      try {
-        await follow(uid);
-        return watchers.get(uid)?.onChange(recording);
-      } catch (error) {
-        watchers.get(uid)?.onFailure(error);
-      }
-    }
-    if (walker) await unfollow();
-    if (recording) await keep(uid, paused(recording, Date.now()));
-  });
-
-export const clearRecording = (uid: string) =>
-  inTurn(async () => {
-    await unfollow();
-    await removeRecording(uid);
-    watchers.get(uid)?.onChange(null);
-  });
-
-/** For sign-out. Resolves once no fix can be written any more. */
-export const stopFollowing = () => inTurn(unfollow);
-
-export const addFixes = (fixes: Fix[]) =>
-  inTurn(async () => {
-    const uid = await readWalker();
-    try {
-      let recording = uid ? await readRecording(uid) : undefined;
-      // The system restores a task that a crash left registered.
-      if (!uid || !recording?.runningSince) return await unfollow();
-      for (const fix of fixes)
-        recording = await shelveFullLeg(uid, withFix(recording, fix));
-      await keep(uid, recording);
-    } catch (error) {
-      watchers.get(uid)?.onFailure(error);
-    }
-  });
+export type Recorder = ReturnType<typeof createRecorder>;

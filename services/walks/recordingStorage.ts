@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import {
   legIsFull,
   LegSchema,
@@ -7,52 +5,57 @@ import {
   RecordingSchema,
   type Recording,
 } from '@/domain/walks/recording';
-import {services} from '@/services/services';
-import {accountKey} from '@/services/storage/keys';
-import {readValue, writeValue} from '@/services/storage/storedValue';
+import {accountKey, type KeyValueStore} from '@/services/storage/keys';
+import {createStoredValue} from '@/services/storage/storedValue';
 
-// Not under an account's prefix: the background task wakes with no session.
-const WALKER_KEY = 'walker';
+/** One account's recording: a head that each fix rewrites, and the full legs. */
+export function createRecordingStorage(storage: KeyValueStore, uid: string) {
+  const prefix = accountKey(uid, 'recording/');
+  const headKey = `${prefix}head`;
+  const head = createStoredValue(storage, headKey, RecordingSchema);
+  const legAt = (index: number) =>
+    createStoredValue(storage, prefix + index, LegSchema);
 
-const key = (uid: string, name: string | number) =>
-  accountKey(uid, `recording/${name}`);
+  const listKeys = async () =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
-/** The account whose walk the device is following. */
-export const readWalker = () => readValue(WALKER_KEY, v.string());
+  const readFullLegs = (count: number, from = 0) =>
+    Promise.all(
+      Array.from(
+        {length: count - from},
+        async (_, index) => (await legAt(from + index).read()) ?? [],
+      ),
+    );
 
-export const writeWalker = (uid: string | null) =>
-  uid
-    ? writeValue(WALKER_KEY, uid)
-    : services().storage.multiRemove([WALKER_KEY]);
+  return {
+    read: head.read,
+    write: head.write,
+    readFullLegs,
 
-export const readRecording = (uid: string) =>
-  readValue(key(uid, 'head'), RecordingSchema);
+    /** The leg counts only once the recording that is returned has been written. */
+    async storeFullLeg(recording: Recording) {
+      if (!legIsFull(recording)) return recording;
+      await legAt(recording.fullLegs).write(recording.leg);
+      return onNextLeg(recording);
+    },
 
-export const writeRecording = (uid: string, recording: Recording) =>
-  writeValue(key(uid, 'head'), recording);
+    /** Null unless the head is there and damaged. With no head, the walk was discarded. */
+    async readLegsOfDamagedHead() {
+      if ((await storage.getItem(headKey)) === null || (await head.read()))
+        return null;
+      const numbers = (await listKeys()).map(key =>
+        Number(key.slice(prefix.length)),
+      );
+      return readFullLegs(
+        Math.max(-1, ...numbers.filter(Number.isInteger)) + 1,
+      );
+    },
 
-/** The leg counts only once the recording that is returned has been written. */
-export async function shelveFullLeg(uid: string, recording: Recording) {
-  if (!legIsFull(recording)) return recording;
-  await writeValue(key(uid, recording.fullLegs), recording.leg);
-  return onNextLeg(recording);
-}
-
-export const readFullLegs = (uid: string, count: number, from = 0) =>
-  Promise.all(
-    Array.from(
-      {length: count - from},
-      async (_, index) =>
-        (await readValue(key(uid, from + index), LegSchema)) ?? [],
-    ),
-  );
-
-export async function removeRecording(uid: string) {
-  const {storage} = services();
-  // The head goes first, so that a kill never leaves half a walk.
-  await storage.multiRemove([key(uid, 'head')]);
-  const legs = (await storage.getAllKeys()).filter(stored =>
-    stored.startsWith(key(uid, '')),
-  );
-  if (legs.length) await storage.multiRemove(legs);
+    async remove() {
+      // The head goes first, so that a kill never leaves half a walk.
+      await head.remove();
+      const legs = await listKeys();
+      if (legs.length) await storage.multiRemove(legs);
+    },
+  };
 }

@@ -25,13 +25,13 @@ afterAll(() =>
   Promise.all([deleteApp(admin), ...clients.map(each => each.close())]),
 );
 
-const signed = call => createSignedMediaStore(call, files);
+const signed = api => createSignedMediaStore(api, files);
 
 async function aDiarist(createStore = signed) {
   const client = await signedInClient();
   clients.push(client);
   await client.call('openAccount');
-  const store = createStore(client.call);
+  const store = createStore(client.api);
   const user = getFirestore(admin).doc(`users/${client.uid}`);
 
   return {

@@ -3,7 +3,7 @@ import {aDevice, syncInTurn} from '@/__tests__/support/sync/devices';
 import {createEmulatorServer} from '@/__tests__/support/sync/emulatorServer';
 import {createMemoryServer} from '@/__tests__/support/sync/memoryServer';
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
-import {tombstoneOf} from '@/domain/rows';
+import {tombstoneOf} from '@/domain/records/rows';
 
 describe.each([
   ["the soak's server", () => ({...createMemoryServer(UID), uid: UID})],

@@ -15,10 +15,9 @@ import {
 } from '@/__tests__/support/sync/devices';
 import {createEmulatorServer} from '@/__tests__/support/sync/emulatorServer';
 import {DAY_MS} from '@/domain/dates';
-import {COLLECTIONS} from '@/domain/records';
+import {COLLECTIONS} from '@/domain/records/schemas';
 import {sourceId} from '@/domain/sourceId';
 import {expireDeleted} from '@/functions/src/sync/expireDeleted';
-import {listDeleted} from '@/services/diary/restore';
 
 const daysAgo = (days: number) => Date.now() - days * DAY_MS;
 
@@ -42,11 +41,11 @@ test('after 30 days, and no sooner, nothing of a deleted entry or photo remains'
     photo('removed-29', 'living', daysAgo(29)),
   ]);
   a.clock = daysAgo(31);
-  await a.diary.deleteEntry('expired');
+  await a.diary.deleteEntries(['expired']);
   a.clock = daysAgo(29);
-  await a.diary.deleteEntry('recent');
+  await a.diary.deleteEntries(['recent']);
   await syncInTurn(a, b);
-  expect(listDeleted(b.diary)).toHaveLength(4);
+  expect(b.diary.listDeleted()).toHaveLength(4);
 
   await expireDeleted.run({});
   await syncInTurn(a, b);

@@ -1,6 +1,6 @@
 import {aRecord, diarySeenBy, isAllowed} from '@/__tests__/support/sync/rules';
-import {COLLECTIONS} from '@/domain/records';
-import {tombstoneOf} from '@/domain/rows';
+import {tombstoneOf} from '@/domain/records/rows';
+import {COLLECTIONS} from '@/domain/records/schemas';
 
 describe.each([
   ['the owner', true],

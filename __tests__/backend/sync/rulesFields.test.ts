@@ -7,8 +7,8 @@ import {
   RULES,
 } from '@/__tests__/support/sync/rules';
 import {PreferencesSchema} from '@/domain/preferences';
-import {COLLECTIONS, SCHEMAS, TombstoneSchema} from '@/domain/records';
-import {tombstoneOf} from '@/domain/rows';
+import {tombstoneOf} from '@/domain/records/rows';
+import {COLLECTIONS, SCHEMAS, TombstoneSchema} from '@/domain/records/schemas';
 
 const OF_EVERY_TYPE = [
   undefined,

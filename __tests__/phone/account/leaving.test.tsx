@@ -1,17 +1,19 @@
 import {router} from 'expo-router';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
-import {currentDiary, useDiaryStore} from '@/store/diaryStore';
+import {currentAccount} from '@/store/accountStore';
+import {useDiaryStore} from '@/store/diaryStore';
 import {changeEntry, draftNewEntry} from '@/store/draftStore';
-import {currentMedia} from '@/store/media/mediaSession';
-import {syncNow} from '@/store/sync';
-import {newFolder} from '@/store/transfer/runner';
 
 import {createWorld, STRANGER} from '../../support/accountWorld';
 import {anEntry} from '../../support/entries';
-import {anAttachment, jpegOf} from '../../support/fakeMedia';
+import {jpegOf} from '../../support/fakeMedia';
+import {ACCOUNT} from '../../support/fakeServices';
 import {press, settle} from '../../support/renderApp';
-import {ACCOUNT} from '../../support/testServices';
+
+jest.mock('expo-image-manipulator', () =>
+  require('../../support/fakeManipulator'),
+);
 
 const WORDS = 'Only I know this';
 
@@ -25,12 +27,16 @@ async function run(step) {
 
 const addPhoto = (world, entry) =>
   run(async () => {
-    const attachment = anAttachment({entryId: entry.id});
-    const made = {full: 'cache/full.jpg', thumbnail: 'cache/small.jpg'};
-    for (const file of Object.values(made))
-      world.files.contents.set(file, jpegOf());
-    await (await currentMedia()).own.add(attachment, made);
-    await (await currentDiary()).put('attachments', [attachment]);
+    const file = 'cache/full.jpg';
+    world.files.contents.set(file, jpegOf());
+    const attachment = await currentAccount().media.createAttachment({
+      id: 'photo',
+      entryId: entry.id,
+      order: 0,
+      kind: 'photo',
+      file,
+    });
+    await currentAccount().diary.put('attachments', [attachment]);
   });
 
 async function askToDelete() {
@@ -52,7 +58,10 @@ describe('signing out', () => {
       jest.spyOn(tracker, 'stop'),
     ].map(spy => spy.mockClear());
     world.online = true;
-    world.files.contents.set(`${newFolder()}/export.zip`, Buffer.from(WORDS));
+    world.files.contents.set(
+      `${currentAccount().transfers.export.createFolder()}/export.zip`,
+      Buffer.from(WORDS),
+    );
 
     await press('Sign out');
     expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
@@ -74,7 +83,7 @@ describe('signing out', () => {
     await addPhoto(world, synced);
     await settle(180_000);
     world.online = false;
-    await run(async () => (await currentDiary()).put('entries', [pending]));
+    await run(async () => currentAccount().diary.put('entries', [pending]));
     await run(() => changeEntry(draftNewEntry({}), {body: WORDS}));
 
     await press('Sign out');
@@ -131,7 +140,7 @@ describe('signing out', () => {
           await new Promise(resolve => setTimeout(resolve, 5000));
         return readPage(query);
       });
-    await run(syncNow);
+    await run(currentAccount().sync.syncNow);
     expect(slow).toHaveBeenCalled();
 
     await press('Sign out');
@@ -184,7 +193,7 @@ describe('with three pending entries and a session that has become invalid', () 
     await press('Sign in again');
     await press('Switch account');
     const own = anEntry({userId: STRANGER.uid});
-    await run(async () => (await currentDiary()).put('entries', [own]));
+    await run(async () => currentAccount().diary.put('entries', [own]));
     expect(world.stored()).toContain(WORDS);
     expect(world.files.contents.size).toBe(2);
 
@@ -240,7 +249,7 @@ describe('deleting the account', () => {
     expect(world.stored()).toContain(WORDS);
 
     world.deletion = 'finished';
-    await run(syncNow);
+    await run(currentAccount().sync.syncNow);
     expect(signInButton()).toBeOnTheScreen();
     expect(world.stored()).toBe('');
   });

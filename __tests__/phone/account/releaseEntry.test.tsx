@@ -50,8 +50,9 @@ test('a build that lacks settings names them on screen', () => {
 
 test('the settings of .env.example are enough to build every service', () => {
   jest.isolateModules(() => require('@/index'));
+  const {call, tracker, ...services} = createTestServices();
   expect(Object.keys(registered()).sort()).toEqual(
-    Object.keys(createTestServices()).sort(),
+    Object.keys(services).sort(),
   );
 });
 

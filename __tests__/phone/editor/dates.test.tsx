@@ -43,10 +43,11 @@ test('an entry saved in Auckland keeps its day and time when a typo is fixed in 
   flyTo('Pacific/Auckland');
   const {storage, unmount} = await startEntry('2019-06-13T20:00Z');
   await press('Save');
+  const {id} = stored();
   unmount();
 
   flyTo('Europe/Berlin');
-  await renderApp({storage, url: `/entry/${stored().id}`});
+  await renderApp({storage, url: `/entry/${id}`});
   await press('Edit');
   fireEvent.changeText(screen.getByLabelText('Body'), 'The harbour');
   await press('Save');

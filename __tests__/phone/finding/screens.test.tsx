@@ -1,7 +1,7 @@
 import {getCalendars} from 'expo-localization';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
-import {currentDiary} from '@/store/diaryStore';
+import {currentAccount} from '@/store/accountStore';
 
 import {changeAppState} from '../../support/appState';
 import {anEntry} from '../../support/entries';
@@ -39,7 +39,7 @@ test('a long timeline is counted whole but drawn in part, and results follow an 
   expect(screen.getByText('2 entries')).toBeOnTheScreen();
 
   await act(async () =>
-    (await currentDiary()).put('entries', [{...entries[0], body: 'Room 499.'}]),
+    currentAccount().diary.put('entries', [{...entries[0], body: 'Room 499.'}]),
   );
   await settle();
   expect(screen.getAllByTestId('entry-card')).toHaveLength(3);

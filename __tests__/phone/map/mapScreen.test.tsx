@@ -4,7 +4,7 @@ import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {anEntry} from '@/__tests__/support/entries';
 import {renderApp, settle} from '@/__tests__/support/renderApp';
 import {WORLD, ZOOM} from '@/domain/map/camera';
-import {currentDiary} from '@/store/diaryStore';
+import {currentAccount} from '@/store/accountStore';
 import {useSyncStore} from '@/store/syncStore';
 
 // Metro takes the source. In the CommonJS build, worklets capture all of React Native.
@@ -110,13 +110,13 @@ test('a cancelled draft takes its pin with it', async () => {
   expect(drawn('raised')).toEqual([]);
 });
 
-test('a diary that is still filling, or has a damaged page, is not called empty', async () => {
+test('a diary that is still being fetched, or has a damaged page, is not called empty', async () => {
   const {storage, unmount} = await renderApp();
   expect(screen.getByText(EMPTY)).toBeOnTheScreen();
-  act(() => useSyncStore.setState({holds: 'part'}));
+  act(() => useSyncStore.setState({firstPull: 'running'}));
   expect(screen.queryByText(EMPTY)).toBeNull();
 
-  await act(async () => (await currentDiary()).put('entries', [anEntry()]));
+  await act(async () => currentAccount().diary.put('entries', [anEntry()]));
   unmount();
   for (const key of storage.values.keys())
     if (key.includes('/entries/')) storage.values.set(key, '{"cut');
@@ -139,7 +139,7 @@ test('a tap previews the nearest pin, and the preview goes when its entry is del
   });
   expect(screen.getByRole('button', {name: /^Near/})).toBeOnTheScreen();
 
-  await act(async () => (await currentDiary()).deleteEntry('b'));
+  await act(async () => currentAccount().diary.deleteEntries(['b']));
   await settle(500);
   expect(screen.queryByTestId('entry-card')).toBeNull();
   expect(drawn('entries')).toHaveLength(1);

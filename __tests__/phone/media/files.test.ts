@@ -3,13 +3,15 @@ import {Image} from 'expo-image';
 import {createVideoPlayer} from 'expo-video';
 
 import {LIMITS} from '@/domain/limits';
+import {createFunctionsApi} from '@/services/backend/functionsApi';
 import {readPart} from '@/services/files/readPart';
+import {encodeJpeg} from '@/services/media/jpeg';
 import {OutOfReach} from '@/services/media/mediaStore';
 import {prepareMedia} from '@/services/media/prepare';
 import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 import {files} from '@/services/phone/files';
 import {inspectVideo} from '@/services/phone/inspectVideo';
-import {provideServices} from '@/services/services';
+import {services, provideServices} from '@/services/services';
 
 import {unreleased} from '../../support/fakeManipulator';
 
@@ -20,7 +22,10 @@ jest.mock('expo-image-manipulator', () =>
 jest.mock('expo-application', () => ({applicationId: 'app.inkmile.diary'}));
 
 const SIGNED = 'https://media.invalid/signed';
-const store = createSignedMediaStore(async () => SIGNED, files);
+const store = createSignedMediaStore(
+  createFunctionsApi(async () => SIGNED),
+  files,
+);
 
 async function write(path, ...chunks: string[]) {
   const writer = await files.write(path);
@@ -50,7 +55,7 @@ function aPlayer(event, payload) {
 
 beforeEach(() => {
   jest.restoreAllMocks();
-  provideServices({files, inspectVideo});
+  provideServices({files, encodeJpeg, inspectVideo});
 });
 
 test('a file is written in pieces, read from any offset and replaced whole', async () => {
@@ -110,7 +115,7 @@ test('an unset server, a server that is down and no connection are told apart', 
   await write('documents/a.jpg', 'pixels');
   jest.spyOn(File.prototype, 'upload').mockRejectedValue(new Error(SIGNED));
   const uploadBy = call =>
-    createSignedMediaStore(call, files).upload(
+    createSignedMediaStore(createFunctionsApi(call), files).upload(
       'documents/a.jpg',
       'a.jpg',
       () => {},
@@ -153,6 +158,7 @@ test('a 100 MB video is taken in, sent and fetched without a byte of it being re
   aPlayer('sourceLoad', {duration: 60.004});
 
   const measures = await prepareMedia(
+    services(),
     {file: await files.uri('cache/ImagePicker/film.mov'), kind: 'video'},
     ({full}) => files.move(full, 'documents/media/film.mp4'),
   );
@@ -189,7 +195,11 @@ test('a video that the player cannot open is refused as damaged', async () => {
   await write('cache/torn.mp4', 'noise');
   const player = aPlayer('statusChange', {status: 'error'});
   await expect(
-    prepareMedia({file: 'cache/torn.mp4', kind: 'video'}, jest.fn()),
+    prepareMedia(
+      services(),
+      {file: 'cache/torn.mp4', kind: 'video'},
+      jest.fn(),
+    ),
   ).rejects.toMatchObject({reason: 'unreadable'});
   expect(player.release).toHaveBeenCalled();
 });

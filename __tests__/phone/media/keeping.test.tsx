@@ -1,26 +1,11 @@
 import {router} from 'expo-router';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
-import {tombstoneOf} from '@/domain/rows';
+import {tombstoneOf} from '@/domain/records/rows';
 import {sourceId} from '@/domain/sourceId';
-import {
-  deleteForGood,
-  listDeleted,
-  restoreVersion,
-} from '@/services/diary/restore';
 import {showEntry} from '@/services/navigation';
-import {useDiaryStore} from '@/store/diaryStore';
-import {
-  attachmentFile,
-  createAttachment,
-  whileAddingMedia,
-} from '@/store/media/attachmentFiles';
-import {
-  countMediaOnlyHere,
-  uploadAllMediaAgain,
-} from '@/store/media/mediaSession';
+import {currentAccount} from '@/store/accountStore';
 import {usePresenceStore} from '@/store/presenceStore';
-import {backUpAgain, syncNow} from '@/store/sync';
 
 import {
   anAsset,
@@ -42,7 +27,8 @@ jest.mock('expo-image-manipulator', () =>
 
 const SYNCED_MS = 3000;
 const FAKE_SERVER = `documents/fake-media-server/users/${UID}`;
-const diary = () => useDiaryStore.getState().diary;
+const diary = () => currentAccount().diary;
+const media = () => currentAccount().media;
 
 const online = (server = createMemoryServer(UID)) => ({
   syncServer: () => server,
@@ -61,7 +47,7 @@ async function savePhoto(options = online()) {
 }
 
 const importFile = (id = sourceId('photo')) =>
-  createAttachment({
+  media().createAttachment({
     id,
     entryId: 'entry',
     order: 0,
@@ -76,21 +62,21 @@ test('a saved photo leaves on Save, by way of Recently deleted, and then from ev
   fireEvent.press(tiles()[0]);
   await press('Remove');
   fireEvent.changeText(screen.getByLabelText('Body'), 'Only words');
-  expect(listDeleted(diary())).toEqual([]);
+  expect(diary().listDeleted()).toEqual([]);
 
   await press('Save');
-  expect(listDeleted(diary())).toHaveLength(1);
+  expect(diary().listDeleted()).toHaveLength(1);
   expect(onDevice()).toHaveLength(2);
   expect(await files.list(FAKE_SERVER)).toHaveLength(2);
 
-  await act(() => deleteForGood(diary(), listDeleted(diary())));
+  await act(() => diary().deleteForGood(diary().listDeleted()));
   await settle(SYNCED_MS);
   expect([...files.contents.keys()]).toEqual([]);
 });
 
 test('a deleted entry comes back with its media', async () => {
   const {id} = await savePhoto();
-  await act(() => diary().deleteEntry(id));
+  await act(() => diary().deleteEntries([id]));
   await settle(SYNCED_MS);
   act(() => router.push('/settings/recently-deleted'));
   await settle();
@@ -104,14 +90,14 @@ test('a deleted entry comes back with its media', async () => {
 test('an entry restored offline as its 30 days end sends its photo up again', async () => {
   const server = createMemoryServer(UID);
   const {id, files} = await savePhoto(online(server));
-  await act(() => diary().deleteEntry(id));
+  await act(() => diary().deleteEntries([id]));
   await settle(SYNCED_MS);
 
   const data = tombstoneOf(diary().store.records('attachments')[0]);
   server.write([{collection: 'attachments', id: data.id, data}]);
   await files.remove(FAKE_SERVER);
   await act(() =>
-    restoreVersion(diary(), listDeleted(diary())[0].versions[0].id),
+    diary().restoreVersions([diary().listDeleted()[0].versions[0].id]),
   );
   await settle(SYNCED_MS);
   expect(onDevice()).toHaveLength(2);
@@ -171,7 +157,7 @@ test('an entry syncs while its photo cannot, and a damaged queue still counts th
 
   await app.storage.setItem(`account/${UID}/media/own/0`, '{');
   await relaunch(app);
-  expect(await countMediaOnlyHere()).toBe(1);
+  expect(await media().countUnsent()).toBe(1);
 });
 
 test("a draft's files outlast a relaunch", async () => {
@@ -196,7 +182,7 @@ test.each([
 test('an import that is undone and at once run again keeps its files', async () => {
   const {files} = await renderApp({url: '/settings', ...online()});
   const runImport = () =>
-    whileAddingMedia(async () => {
+    media().whileAdding(async () => {
       const record = {...(await importFile()), updatedAt: 1};
       await diary().addImported('attachments', [record]);
     });
@@ -228,7 +214,7 @@ test('with Wi-Fi only, media waits on mobile data and the Sync screen says so', 
 
   act(() => usePresenceStore.setState({cellular: false}));
   await settle();
-  expect(await countMediaOnlyHere()).toBe(0);
+  expect(await media().countUnsent()).toBe(0);
 });
 
 test('after a dormant diary was removed, even a fetched copy goes up again', async () => {
@@ -239,11 +225,14 @@ test('after a dormant diary was removed, even a fetched copy goes up again', asy
   const {files, mediaStore} = first;
   await renderApp({url: '/settings', files, mediaStore, ...online(server)});
   await settle(SYNCED_MS);
-  await attachmentFile(diary().store.records('attachments')[0], 'full');
+  await media().findFile(diary().store.records('attachments')[0], 'full');
 
   server.removeDiary();
   await files.remove(FAKE_SERVER);
-  void syncNow().then(backUpAgain).then(uploadAllMediaAgain);
+  void currentAccount()
+    .sync.syncNow()
+    .then(currentAccount().sync.backUpAgain)
+    .then(media().uploadAllAgain);
   await settle(SYNCED_MS);
   expect(await files.list(FAKE_SERVER)).toHaveLength(2);
 });

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
-import {movedTo} from '@/domain/places/naming';
+import {movePin} from '@/domain/places/naming';
 import {withTimeout} from '@/services/backend/timeout';
 import {pause} from '@/services/slices';
 import {changeEntry, useDraftStore} from '@/store/draftStore';
@@ -61,7 +61,7 @@ test('after 4 s the editor settles for the coordinates', async () => {
 test('a moved pin is looked up again', async () => {
   await openEditor(100);
   const [{entry}] = Object.values(useDraftStore.getState().drafts);
-  act(() => changeEntry(entry.id, movedTo(entry, {lat: 52.52, lng: 13.405})));
+  act(() => changeEntry(entry.id, movePin(entry, {lat: 52.52, lng: 13.405})));
   expect(nameField()).toHaveDisplayValue('');
 
   await settle(200);

@@ -6,7 +6,7 @@ import {anEntry, UID} from '@/__tests__/support/entries';
 import {press, renderApp, settle} from '@/__tests__/support/renderApp';
 import {twoDevices} from '@/__tests__/support/sync/devices';
 import {accountKey} from '@/services/storage/keys';
-import {relayed} from '@/services/sync/server';
+import {interceptRequests} from '@/services/sync/server';
 import {setPreferences, usePreferencesStore} from '@/store/preferencesStore';
 
 const setConnected = isConnected =>
@@ -22,7 +22,7 @@ async function launch({fails = _request => false, ...options} = {}) {
   const {server} = await twoDevices({lookedUp: true});
   const link = {server, fails, requests: []};
   const syncServer = () =>
-    relayed(server, async (send, request) => {
+    interceptRequests(server, async (send, request) => {
       link.requests.push(request);
       if (link.fails(request)) throw new Error('No route to the server');
       return send();

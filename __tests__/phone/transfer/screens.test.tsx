@@ -5,9 +5,10 @@ import {shareAsync} from 'expo-sharing';
 import {unzipSync} from 'fflate';
 
 import {documents} from '@/services/phone/documents';
+import {currentAccount} from '@/store/accountStore';
 import {useDiaryStore} from '@/store/diaryStore';
 import {changeEntry, draftNewEntry} from '@/store/draftStore';
-import {signOut} from '@/store/session';
+import {currentSession} from '@/store/sessionStore';
 
 import {anEntry, UID} from '../../support/entries';
 import {anAttachment, jpegOf} from '../../support/fakeMedia';
@@ -110,9 +111,9 @@ test('an archive says that it lacks a draft and a removed photo', async () => {
   await renderApp({documents, url: '/settings/transfer', entries: [anEntry()]});
   act(() => changeEntry(draftNewEntry({}), {body: 'Unfinished'}));
   await act(() =>
-    useDiaryStore
-      .getState()
-      .diary.put('attachments', [anAttachment({removedAt: Date.now()})]),
+    currentAccount().diary.put('attachments', [
+      anAttachment({removedAt: Date.now()}),
+    ]),
   );
   await press(/Export an archive/);
   await press('Make the archive');
@@ -175,7 +176,7 @@ test.each([
     await screen.findByText(/is ready|1 entry · 2019/);
     expect(leftovers(app)).toHaveLength(1);
 
-    act(() => void signOut(UID));
+    act(() => void currentSession().signOut(UID));
     await settle(1000);
     expect([...app.files.contents.keys()]).toEqual([]);
     expect([...app.storage.values.values()].join()).not.toContain('MARKER');

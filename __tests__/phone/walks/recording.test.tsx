@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
-import {addFixes} from '@/services/walks/recorder';
+import {services} from '@/services/services';
 import {useDiaryStore} from '@/store/diaryStore';
 
 import {press, renderApp, settle} from '../../support/renderApp';
@@ -12,7 +12,7 @@ async function pressEach(...names) {
 
 const walk40Metres = () =>
   act(() =>
-    addFixes(
+    services().recorder.addFixes(
       [0, 20, 40].map(north => ({
         ...spot(north),
         accuracyM: 5,
@@ -77,7 +77,7 @@ test('a tram ride is part of the route, but not of what was walked', async () =>
     accuracyM: 5,
     at: (at += step > 5 ? 10_000 : 80_000),
   }));
-  await act(() => addFixes(fixes));
+  await act(() => services().recorder.addFixes(fixes));
   await press('Stop');
   expect(screen.getByText('You walked 550 m')).toBeOnTheScreen();
   await press('Keep walk');

@@ -29,8 +29,11 @@ function launch(storage = createMemoryStorage()) {
   jest.resetModules();
   require('@/tasks/walkTask');
   const {tracker} = require('@/services/phone/tracker');
-  require('@/services/services').provideServices({storage, tracker});
-  const recorder = require('@/services/walks/recorder');
+  const recorder = require('@/services/walks/recorder').createRecorder(
+    storage,
+    tracker,
+  );
+  require('@/services/services').provideServices({recorder});
   const [[name, task]] = require('expo-task-manager').defineTask.mock.calls;
   return {
     name,
@@ -38,8 +41,8 @@ function launch(storage = createMemoryStorage()) {
     storage,
     tracker,
     start: () =>
-      recorder.runRecording(UID, newRecording('walk', atOffset(Date.now(), 0))),
-    pause: () => recorder.pauseRecording(UID),
+      recorder.run(UID, newRecording('walk', atOffset(Date.now(), 0))),
+    pause: () => recorder.pause(UID),
     deliver: (...metres) =>
       task({
         error: null,

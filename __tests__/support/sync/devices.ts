@@ -1,5 +1,5 @@
-import {liveRecord} from '@/domain/rows';
-import {relayed} from '@/services/sync/server';
+import {liveRecord} from '@/domain/records/rows';
+import {interceptRequests} from '@/services/sync/server';
 
 import {aDiary, anEntry, UID} from '../entries';
 import {createMemoryStorage} from '../memoryStorage';
@@ -20,17 +20,17 @@ export async function aDevice(
     clock: at('09:00'),
     relay: send => send(),
     requests: [],
-    fillings: [],
+    pullProgress: [],
   };
   const diary = await aDiary({storage, uid, now: () => device.clock});
   const {store} = diary;
-  const link = relayed(server, async (send, name) => {
+  const link = interceptRequests(server, async (send, name) => {
     device.requests.push(name);
     return device.relay(send, name);
   });
   const engine = anEngine(diary, link, {
     openAccount: server.openAccount,
-    onFilling: filling => device.fillings.push(filling),
+    onFirstPullProgress: progress => device.pullProgress.push(progress),
   });
   const entry = id => liveRecord(store.row('entries', id));
 

@@ -15,7 +15,7 @@ export const anEngine = (
     server,
     openAccount: async () => {},
     pause: async () => {},
-    onFilling() {},
+    onFirstPullProgress() {},
     preferences: {unsent: () => ({}), follow: async () => {}},
     ...options,
   });

@@ -1,10 +1,10 @@
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
-import type {Collection} from '@/domain/records';
+import type {Collection} from '@/domain/records/schemas';
+import type {UserRecord} from '@/domain/records/userRecord';
 import type {Position} from '@/domain/sync/checkpoint';
 import {readDocument, type ServerDocument} from '@/domain/sync/documents';
-import type {UserRecord} from '@/domain/userRecord';
 import {byCollection} from '@/services/diary/unsyncedIndex';
-import {relayed, type SyncServer} from '@/services/sync/server';
+import {interceptRequests, type SyncServer} from '@/services/sync/server';
 
 type Stored = Position & {json: string};
 
@@ -89,6 +89,6 @@ export function createMemoryServer(uid: string) {
 }
 
 export const createOfflineServer = (uid: string) =>
-  relayed(createMemoryServer(uid), () =>
+  interceptRequests(createMemoryServer(uid), () =>
     Promise.reject(new Error('Network request failed')),
   );

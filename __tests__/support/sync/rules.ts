@@ -5,7 +5,7 @@ import {readFileSync} from 'node:fs';
 
 import {PORTS} from '@/dev/addresses';
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
-import {GROUP_COLORS} from '@/domain/records';
+import {GROUP_COLORS} from '@/domain/records/schemas';
 
 import {anEntry} from '../entries';
 import {anAttachment} from '../fakeMedia';

@@ -1,4 +1,4 @@
-import {changedAttachments, checkDraft, finishedEntry} from '@/domain/draft';
+import {changedAttachments, checkDraft, finishEntry} from '@/domain/draft';
 
 import {anEntry} from '../../support/entries';
 
@@ -53,7 +53,7 @@ test.each([
 
 test('blank names become null, and half an emoji is mended', () => {
   const draft = aDraft({title: '  ', placeName: ' Home ', body: ' 🌊 \ud83c'});
-  expect(finishedEntry(draft)).toMatchObject({
+  expect(finishEntry(draft)).toMatchObject({
     title: null,
     placeName: 'Home',
     body: ' 🌊 \ufffd',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import {freshColor, groupNameError, movedGroups} from '@/domain/groups';
-import {GROUP_COLORS} from '@/domain/records';
+import {freshColor, groupNameError, planGroupMove} from '@/domain/groups';
+import {GROUP_COLORS} from '@/domain/records/schemas';
 
 import {groupsNamed} from '../../support/groups';
 
@@ -29,9 +29,11 @@ test('a new group is offered a colour that is not in use', () => {
 });
 
 test('a move writes only the group that moved, and no move writes nothing', () => {
-  expect(movedGroups(groups, 'work', 1)).toEqual([{...groups[2], order: 0.5}]);
-  expect(movedGroups(groups, 'work', 2)).toEqual([]);
-  expect(movedGroups(groups, 'work', 3)).toEqual([]);
+  expect(planGroupMove(groups, 'work', 1)).toEqual([
+    {...groups[2], order: 0.5},
+  ]);
+  expect(planGroupMove(groups, 'work', 2)).toEqual([]);
+  expect(planGroupMove(groups, 'work', 3)).toEqual([]);
 });
 
 test('a moved group lands where it was put, even among equal orders', () => {
@@ -50,7 +52,7 @@ test('a moved group lands where it was put, even among equal orders', () => {
         const [id] = ids.splice(from % before.length, 1);
         ids.splice(to % before.length, 0, id);
 
-        const written = movedGroups(before, id, to % before.length);
+        const written = planGroupMove(before, id, to % before.length);
         const after = before.map(
           old => written.find(group => group.id === old.id) ?? old,
         );

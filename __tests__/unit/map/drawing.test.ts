@@ -13,7 +13,7 @@ import {
   pinFeature,
   TINTS,
 } from '@/domain/map/features';
-import {KINDS} from '@/domain/records';
+import {KINDS} from '@/domain/records/schemas';
 import {sourcesFor} from '@/services/map/sources';
 
 const source = (id, scheme = 'light') =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {readFileSync} from 'node:fs';
 
-import {accepted, offerFrom} from '@/domain/media/offer';
+import {applyOffer, offerFrom} from '@/domain/media/offer';
 import {readPhotoFacts} from '@/domain/media/photoFacts';
 
 import {anEntry} from '../../support/entries';
@@ -47,7 +47,7 @@ test.each([null, {lat: 0, lng: 0}, {lat: 95, lng: 10}])(
   async point => {
     const entry = anEntry();
     const offer = await offerFor({date: '2008:05:30 15:56:01', point}, entry);
-    expect({...entry, ...accepted(entry, offer)}).toMatchObject({
+    expect({...entry, ...applyOffer(entry, offer)}).toMatchObject({
       localDate: '2008-05-30',
       lat: entry.lat,
       lng: entry.lng,
@@ -66,15 +66,15 @@ test.each([
 
 test("taking a photo's place makes the entry ask for its name again", async () => {
   const entry = anEntry({lookedUp: true, city: 'Porto', countryCode: 'PT'});
-  expect(accepted(entry, await offerFor({point: NAKURU}, entry))).toMatchObject(
-    {lookedUp: false, city: null, countryCode: null},
-  );
+  expect(
+    applyOffer(entry, await offerFor({point: NAKURU}, entry)),
+  ).toMatchObject({lookedUp: false, city: null, countryCode: null});
 });
 
 test('a stay keeps its nights, and a walk its pin', async () => {
   const notes = {date: '2019:12:30 18:00:00', point: NAKURU};
   const stay = anEntry({kind: 'stay', lastDate: '2024-05-07'});
-  expect(accepted(stay, await offerFor(notes, stay)).lastDate).toBe(
+  expect(applyOffer(stay, await offerFor(notes, stay)).lastDate).toBe(
     '2020-01-02',
   );
   const walk = anEntry({kind: 'walk', route: '_p~iF~ps|U_ulLnnqC'});

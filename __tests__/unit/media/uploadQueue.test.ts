@@ -31,7 +31,7 @@ async function launch({
     mayUpload: () => world.mayUpload,
     onFile() {},
     onProgress() {},
-    onRest() {},
+    onBackoff() {},
   });
   diary.store.subscribe(changes => changes.forEach(({id}) => queue.review(id)));
   own.all().forEach(({id}) => queue.review(id));
@@ -100,7 +100,7 @@ test('an upload is retried after 5 s, 30 s and 2 min, fails, and can be retried'
   await pass(HOUR);
   expect(upload).toHaveBeenCalledTimes(4);
   expect(hasFailed(own.get('a'))).toBe(true);
-  expect(own.get('a').trouble.cause).toBe('The server is down.');
+  expect(own.get('a').lastFailure.cause).toBe('The server is down.');
   expect(remotePath('a')).toBeNull();
 
   world.failure = undefined;
@@ -117,7 +117,7 @@ test.each([
   Object.assign(world, conditions);
   await attach();
   await pass(HOUR);
-  expect(own.get('a').trouble).toBeUndefined();
+  expect(own.get('a').lastFailure).toBeUndefined();
 
   Object.assign(world, {online: true, failure: undefined});
   queue.wake();
@@ -156,7 +156,7 @@ test('leaving Wi-Fi stops an upload without counting it, until Wi-Fi is back', a
   queue.wake();
   await pass(HOUR);
   expect(upload).toHaveBeenCalledTimes(1);
-  expect(own.get('a').trouble).toBeUndefined();
+  expect(own.get('a').lastFailure).toBeUndefined();
 
   world.mayUpload = true;
   queue.wake();

@@ -3,8 +3,8 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
-import {answered} from '@/domain/places/naming';
-import {EntrySchema} from '@/domain/records';
+import {applyLookup} from '@/domain/places/naming';
+import {EntrySchema} from '@/domain/records/schemas';
 import {ensurePlaceIndex} from '@/functions/placeIndex/ensure';
 import {openGazetteer} from '@/functions/src/places/gazetteer';
 
@@ -95,7 +95,7 @@ describe('lookup', () => {
     fc.assert(
       fc.property(fc.record({lat: degrees(90), lng: degrees(180)}), point => {
         const entry = anEntry(point);
-        const fields = answered(entry, point, gazetteer.lookUp(point));
+        const fields = applyLookup(entry, point, gazetteer.lookUp(point));
         expect(v.is(EntrySchema, {...entry, ...fields})).toBe(true);
       }),
       {seed: 5, numRuns: 1000},

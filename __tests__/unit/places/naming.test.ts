@@ -1,8 +1,8 @@
 import {isChanged} from '@/domain/draft';
 import {
-  answered,
-  answeredDraft,
-  movedTo,
+  applyLookup,
+  applyLookupToDraft,
+  movePin,
   nameToOffer,
 } from '@/domain/places/naming';
 import {countPlace, findOwnPlaces} from '@/domain/places/ownPlaces';
@@ -13,13 +13,16 @@ const PORTO = {name: 'Ribeira, Porto', city: 'Porto', countryCode: 'PT'};
 const BERLIN = {name: 'Mitte, Berlin', city: 'Berlin', countryCode: 'DE'};
 const IN_BERLIN = {lat: 52.52, lng: 13.405};
 
-const named = (entry, place) => ({...entry, ...answered(entry, entry, place)});
-const moved = entry => ({...entry, ...movedTo(entry, IN_BERLIN)});
+const named = (entry, place) => ({
+  ...entry,
+  ...applyLookup(entry, entry, place),
+});
+const moved = entry => ({...entry, ...movePin(entry, IN_BERLIN)});
 
 test('a name that arrives leaves an untouched draft unchanged', () => {
   const opened = {entry: anEntry(), attachments: []};
   const draft = {...opened, opened, isNew: true};
-  const after = {...draft, ...answeredDraft(draft, draft.entry, PORTO)};
+  const after = {...draft, ...applyLookupToDraft(draft, draft.entry, PORTO)};
 
   expect(after.entry.placeName).toBe('Ribeira, Porto');
   expect(isChanged(after)).toBe(false);
@@ -41,7 +44,7 @@ test("the diarist's own name outlasts lookups and moves", () => {
 
 test('the answer for where the pin used to be is ignored', () => {
   const entry = anEntry();
-  expect(answered(moved(entry), entry, PORTO)).toBeNull();
+  expect(applyLookup(moved(entry), entry, PORTO)).toBeNull();
 });
 
 test("the name on offer is the last that was the diarist's own", () => {

@@ -1,4 +1,4 @@
-import {movedTo} from '@/domain/places/naming';
+import {movePin} from '@/domain/places/naming';
 import {startNaming} from '@/services/places/placeNamer';
 
 import {aDiary, anEntry} from '../../support/entries';
@@ -81,10 +81,10 @@ test('what is moved, renamed or deleted during a lookup stays so', async () => {
   const {diary, stored, lookUp} = await begin([a, b, c]);
   lookUp.mockImplementationOnce(async points => {
     await diary.put('entries', [
-      {...a, ...movedTo(a, {lat: 9, lng: 9})},
+      {...a, ...movePin(a, {lat: 9, lng: 9})},
       {...b, placeName: 'Home'},
     ]);
-    await diary.deleteEntry(c.id);
+    await diary.deleteEntries([c.id]);
     return points.map(placeAt);
   });
   await wait();

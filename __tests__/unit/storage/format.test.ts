@@ -31,11 +31,13 @@ test('a page of format 1 opens whole', async () => {
   expect((await aDiary({storage})).store.records('entries')).toEqual([ENTRY]);
 });
 
-test('an entry is written in format 1', async () => {
+test('an entry is written in format 1, with the fields added since at its end', async () => {
   const storage = createMemoryStorage();
   const diary = await aDiary({storage, now: () => ENTRY.updatedAt});
   await diary.saveEntry({...ENTRY, updatedAt: 0}, null);
-  expect(storage.values.get(KEY)).toBe(FORMAT_1);
+  expect(storage.values.get(KEY)).toBe(
+    FORMAT_1.replace('1714815001000]', '1714815001000,false]'),
+  );
 });
 
 test('a field that a later app has added is kept', async () => {

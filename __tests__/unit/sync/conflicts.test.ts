@@ -6,7 +6,6 @@ import {
   syncInTurn,
   twoDevices,
 } from '@/__tests__/support/sync/devices';
-import {listDeleted, markRead, restoreVersion} from '@/services/diary/restore';
 
 const NAMED = {
   placeName: 'Ribeira',
@@ -42,19 +41,19 @@ describe.each(BOTH_ORDERS)('when %s', (_, syncBoth) => {
     const {a, b} = await twoDevices();
     await a.edit('entry', {body: 'Last words'});
     b.clock = at('10:05');
-    await b.diary.deleteEntry('entry');
+    await b.diary.deleteEntries(['entry']);
     await syncBoth(a, b);
 
     for (const device of [a, b]) {
       expect(device.store.rows('entries')).toEqual([]);
-      expect(listDeleted(device.diary)).toHaveLength(1);
+      expect(device.diary.listDeleted()).toHaveLength(1);
       expect(device.versions().sort()).toEqual(['Last words', 'Start']);
     }
   });
 
   test('an edit made after a delete brings the entry back', async () => {
     const {a, b} = await twoDevices();
-    await a.diary.deleteEntry('entry');
+    await a.diary.deleteEntries(['entry']);
     b.clock = at('10:05');
     await b.edit('entry', {body: 'Still wanted'});
     await syncBoth(a, b);
@@ -63,9 +62,9 @@ describe.each(BOTH_ORDERS)('when %s', (_, syncBoth) => {
 
   test('a delete made on both devices is listed once', async () => {
     const {a, b} = await twoDevices();
-    await a.diary.deleteEntry('entry');
+    await a.diary.deleteEntries(['entry']);
     b.clock = at('10:05');
-    await b.diary.deleteEntry('entry');
+    await b.diary.deleteEntries(['entry']);
     await syncBoth(a, b);
     expect([a.versions(), b.versions()]).toEqual([['Start'], ['Start']]);
   });
@@ -85,7 +84,7 @@ describe.each(BOTH_ORDERS)('when %s', (_, syncBoth) => {
 
   test('a late place name does not revive a deleted entry', async () => {
     const {a, b} = await twoDevices();
-    await b.diary.deleteEntry('entry');
+    await b.diary.deleteEntries(['entry']);
     await name(a);
     await syncBoth(a, b);
     expect(a.entry('entry')).toBeUndefined();
@@ -181,14 +180,14 @@ test('a restored version trades places with the entry, and old news stays quiet'
   await syncInTurn(a, b, a);
   const [{id}] = b.store.records('versions');
 
-  await markRead(a.diary, [id]);
+  await a.diary.dismissConflicts(['entry']);
   const newcomer = await aDevice(server);
   await newcomer.sync();
   expect(
     [await a.relaunch(), await b.relaunch(), newcomer].map(isTold),
   ).toEqual([false, true, false]);
 
-  await restoreVersion(b.diary, id);
+  await b.diary.restoreVersions([id]);
   await syncInTurn(b, a);
   expect(a.entry('entry').body).toBe('Loser');
   expect(a.versions()).toEqual(['Winner']);

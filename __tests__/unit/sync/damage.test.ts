@@ -35,7 +35,7 @@ test('a page that reads again revives nothing deleted, and its new entry goes up
   const {a, b} = await twoDevices();
   await a.diary.saveEntry(anEntry({id: 'unsent'}), null);
   const {damaged, heal} = await damage(a);
-  await b.diary.deleteEntry('entry');
+  await b.diary.deleteEntries(['entry']);
   await syncInTurn(b, damaged);
 
   const healed = await heal();

@@ -40,14 +40,14 @@ test('a first pull of 1,200 that is cut after 500 goes on from there', async () 
   await expect(device.sync()).rejects.toThrow('Cut');
   expect(device.store.checkpoint).toMatchObject({
     cursor: 0,
-    filled: 500,
+    firstPullCount: 500,
     syncedAt: null,
   });
 
   const resumed = await device.relaunch();
   await resumed.sync();
   expect(resumed.store.records('entries')).toHaveLength(1200);
-  expect(resumed.fillings).toEqual([
+  expect(resumed.pullProgress).toEqual([
     ...[500, 1000, 1200].map(done => ({done, total: 1200})),
     null,
   ]);
@@ -164,7 +164,7 @@ test('a diary that the server removed is kept, and goes up only when asked', asy
   const {server, a, b} = await twoDevices({}, [anAttachment({id: 'photo'})]);
   await a.diary.amend('attachments', ['photo'], () => ({remotePath: 'up'}));
   await a.diary.put('entries', [anEntry({id: 'gone', body: 'Deleted'})]);
-  await a.diary.deleteEntry('gone');
+  await a.diary.deleteEntries(['gone']);
   await a.sync();
   server.removeDiary();
   await expect(a.sync()).rejects.toMatchObject({halt: 'diary-removed'});

@@ -32,7 +32,7 @@ describe.each(BOTH_ORDERS)('when %s', (_, syncBoth) => {
   test('a later import on a second device revives nothing deleted', async () => {
     const {a, b} = await twoDevices();
     await importAt(a, '09:00');
-    await a.diary.deleteEntry(ID);
+    await a.diary.deleteEntries([ID]);
     await importAt(b, '12:00');
     await syncBoth(a, b);
     for (const device of [a, await b.relaunch()]) {
@@ -74,7 +74,7 @@ test.each([false, true])(
   'our own archive does not revive an entry whose tombstone was dropped (undone first: %s)',
   async undoneFirst => {
     const {a, b} = await twoDevices();
-    await a.diary.deleteEntry('entry');
+    await a.diary.deleteEntries(['entry']);
     await a.sync();
     if (undoneFirst) {
       await importAt(a, '11:00', 'entry');

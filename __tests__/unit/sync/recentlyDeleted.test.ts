@@ -7,34 +7,28 @@ import {
 } from '@/__tests__/support/sync/devices';
 import {DAY_MS} from '@/domain/dates';
 import {daysLeft} from '@/domain/sync/recentlyDeleted';
-import {
-  deleteForGood,
-  listDeleted,
-  restoreAttachment,
-  restoreVersion,
-} from '@/services/diary/restore';
 
 async function withDeletedEntry() {
   const devices = await twoDevices({body: 'Secret', lat: 12.3456}, [
     anAttachment({id: 'photo'}),
   ]);
-  await devices.a.diary.deleteEntry('entry');
+  await devices.a.diary.deleteEntries(['entry']);
   await syncInTurn(devices.a, devices.b);
-  return {...devices, items: listDeleted(devices.b.diary)};
+  return {...devices, items: devices.b.diary.listDeleted()};
 }
 
 test('a deleted entry comes back on both devices, with its photo', async () => {
   const {a, b, items} = await withDeletedEntry();
-  await restoreVersion(b.diary, items[0].versions[0].id);
+  await b.diary.restoreVersions([items[0].versions[0].id]);
   await syncInTurn(b, a);
   expect(a.entry('entry').body).toBe('Secret');
   expect(a.store.records('attachments')).toHaveLength(1);
-  expect(listDeleted(a.diary)).toEqual([]);
+  expect(a.diary.listDeleted()).toEqual([]);
 });
 
 test('deleting for good leaves no word, coordinate or attachment anywhere', async () => {
   const {server, a, b, items} = await withDeletedEntry();
-  await deleteForGood(b.diary, items);
+  await b.diary.deleteForGood(items);
   await syncInTurn(b, a);
   for (const text of [server.text(), storedText(a), storedText(b)])
     expect(text).not.toMatch(/Secret|12\.3456|entryId/);
@@ -42,17 +36,17 @@ test('deleting for good leaves no word, coordinate or attachment anywhere', asyn
 
 test('deleting for good spares an entry that was restored meanwhile', async () => {
   const {a, b, items} = await withDeletedEntry();
-  await restoreVersion(a.diary, items[0].versions[0].id);
+  await a.diary.restoreVersions([items[0].versions[0].id]);
   await syncInTurn(a, b);
-  await deleteForGood(b.diary, items);
+  await b.diary.deleteForGood(items);
   expect(b.store.records('attachments')).toHaveLength(1);
 });
 
 test('deleting for good offline spares the photo of an entry that another device has restored', async () => {
   const {a, b, items} = await withDeletedEntry();
-  await restoreVersion(a.diary, items[0].versions[0].id);
+  await a.diary.restoreVersions([items[0].versions[0].id]);
   b.clock = at('12:00');
-  await deleteForGood(b.diary, items);
+  await b.diary.deleteForGood(items);
   await syncInTurn(a, b, a);
   for (const {store} of [a, b])
     expect(store.records('attachments')).toHaveLength(1);
@@ -68,8 +62,8 @@ test.each(['08:00', '12:00'])(
       anAttachment({id: 'new'}),
     ]);
     a.clock = at('10:00');
-    await a.diary.deleteEntry('entry');
-    await deleteForGood(a.diary, listDeleted(a.diary));
+    await a.diary.deleteEntries(['entry']);
+    await a.diary.deleteForGood(a.diary.listDeleted());
     await syncInTurn(a, b, a);
     expect([a.entry('entry')?.body, ...a.versions()]).toContain('New');
     expect(a.store.records('attachments')).toMatchObject([{id: 'new'}]);
@@ -95,13 +89,13 @@ test('a removed photo returns to the end of its entry, if there is room', async 
     ...ten,
     anAttachment({id: 'removed', removedAt: at('08:00')}),
   ]);
-  expect(listDeleted(a.diary)).toMatchObject([{id: 'removed'}]);
-  await expect(restoreAttachment(a.diary, 'removed')).rejects.toThrow(
+  expect(a.diary.listDeleted()).toMatchObject([{id: 'removed'}]);
+  await expect(a.diary.restoreAttachment('removed')).rejects.toThrow(
     'already has 10',
   );
 
   await a.diary.remove('attachments', [ten[0].id]);
-  await restoreAttachment(a.diary, 'removed');
+  await a.diary.restoreAttachment('removed');
   expect(a.store.row('attachments', 'removed').record).toMatchObject({
     removedAt: null,
     order: 10,
@@ -112,8 +106,8 @@ test('a removed photo waits for its deleted entry to be restored', async () => {
   const {a} = await twoDevices({}, [
     anAttachment({id: 'removed', removedAt: at('08:00')}),
   ]);
-  await a.diary.deleteEntry('entry');
-  await expect(restoreAttachment(a.diary, 'removed')).rejects.toThrow(
+  await a.diary.deleteEntries(['entry']);
+  await expect(a.diary.restoreAttachment('removed')).rejects.toThrow(
     'Restore that first',
   );
 });

@@ -2,9 +2,10 @@ import {strFromU8, unzipSync} from 'fflate';
 import {marked} from 'marked';
 import {createHash} from 'node:crypto';
 
-import {Cancelled, createJob} from '@/domain/transfer/job';
+import {Cancelled} from '@/domain/transfer/job';
 import {encodeRoute} from '@/domain/walks/route';
-import {deletedElsewhere} from '@/services/transfer/deletedElsewhere';
+import {deletedElsewhere} from '@/services/import/deletedElsewhere';
+import {createJob} from '@/services/slices';
 
 import {aDiary, anEntry} from '../../support/entries';
 import {anAttachment} from '../../support/fakeMedia';

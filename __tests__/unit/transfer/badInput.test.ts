@@ -5,7 +5,7 @@ import {
 } from '@zip.js/zip.js/index-native.js';
 import fc from 'fast-check';
 
-import {readJson} from '@/domain/transfer/json';
+import {readJson} from '@/domain/import/json';
 import {MB} from '@/domain/transfer/limits';
 
 import {importFile, planOf} from '../../support/transfer';

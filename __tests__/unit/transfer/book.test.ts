@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import {DomUtils, parseDocument} from 'htmlparser2';
 
+import {composeBook} from '@/domain/export/book/composeBook';
 import {createFormats} from '@/domain/formats';
-import {createJob} from '@/domain/transfer/job';
 import {encodeRoute} from '@/domain/walks/route';
-import {composeBook} from '@/services/transfer/book/composeBook';
+import {createJob} from '@/services/slices';
 
 import {anEntry} from '../../support/entries';
 import {anAttachment} from '../../support/fakeMedia';

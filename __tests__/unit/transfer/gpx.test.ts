@@ -1,7 +1,7 @@
-import {kindLabel} from '@/constants/looks';
 import {Atlas} from '@/domain/atlas/atlas';
 import {ALL_TIME} from '@/domain/atlas/period';
 import {createFormats} from '@/domain/formats';
+import {kindLabel} from '@/domain/kindLabel';
 import {describeLength} from '@/domain/walks/describeLength';
 import {decodeRoute} from '@/domain/walks/route';
 

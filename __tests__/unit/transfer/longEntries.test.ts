@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import {splitText} from '@/domain/import/splitText';
 import {LIMITS} from '@/domain/limits';
-import {splitText} from '@/domain/transfer/splitText';
 
 import {importFile} from '../../support/transfer';
 import {aDayOneEntry, journalOf, zipOf} from '../../support/transferFiles';

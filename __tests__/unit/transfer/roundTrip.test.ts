@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import {atOffset, shiftDate} from '@/domain/dates';
 import {LIMITS} from '@/domain/limits';
-import {GROUP_COLORS, MOODS, WEATHERS} from '@/domain/records';
+import {GROUP_COLORS, MOODS, WEATHERS} from '@/domain/records/schemas';
 import {encodeRoute} from '@/domain/walks/route';
 
 import {aDiary, anEntry, UID} from '../../support/entries';

@@ -1,5 +1,5 @@
-import {createJob} from '@/domain/transfer/job';
-import {undoImport} from '@/services/transfer/undoImport';
+import {undoImport} from '@/services/import/undoImport';
+import {createJob} from '@/services/slices';
 
 import {aDiary, anEntry, UID} from '../../support/entries';
 import {createMemoryStorage} from '../../support/memoryStorage';
@@ -45,7 +45,7 @@ describe('importing again', () => {
   test('makes no duplicate, keeps an edit and revives nothing', async () => {
     const {diary, entries} = await importFile(THREE);
     await edit(diary, entries[0], 'Mine now');
-    await diary.deleteEntry(entries[1].id);
+    await diary.deleteEntries([entries[1].id]);
 
     const {receipt} = await importFile(THREE, {diary});
     expect(receipt).toMatchObject({found: 3, imported: 0, alreadyHere: 3});
@@ -80,7 +80,7 @@ describe('importing again', () => {
     const [a, b] = [await aDevice(server), await aDevice(server)];
     const {entries} = await importFile(THREE, {diary: a.diary});
     await a.edit(entries[0].id, {body: 'Mine now'});
-    await a.diary.deleteEntry(entries[1].id);
+    await a.diary.deleteEntries([entries[1].id]);
     await a.sync();
 
     await importFile(THREE, {diary: b.diary, importedAt: a.clock + 1000});

@@ -1,39 +1,33 @@
 import {atOffset, MINUTE_MS} from '@/domain/dates';
 import {elapsedMs, joinLegs, newRecording} from '@/domain/walks/recording';
 import {metresAlong} from '@/domain/walks/route';
-import {provideServices} from '@/services/services';
-import {
-  addFixes,
-  clearRecording,
-  pauseRecording,
-  restoreRecording,
-  runRecording,
-  stopFollowing,
-  watchRecording,
-} from '@/services/walks/recorder';
-import {readFullLegs, readRecording} from '@/services/walks/recordingStorage';
+import {createRecorder} from '@/services/walks/recorder';
+import {createRecordingStorage} from '@/services/walks/recordingStorage';
 
 import {UID} from '../../support/entries';
 import {createFakeTracker} from '../../support/fakeTracker';
 import {createMemoryStorage} from '../../support/memoryStorage';
 import {ramble, spot} from '../../support/walks';
 
-let storage, tracker, onFailure;
+let storage, tracker, recorder, onFailure;
 
 const run = () =>
-  runRecording(UID, newRecording('walk', atOffset(Date.now(), 0)));
+  recorder.run(UID, newRecording('walk', atOffset(Date.now(), 0)));
 const northwards = (...metres) => metres.map(north => spot(north));
 
 async function pass(points, accuracyM = 5) {
   for (const point of points) {
     jest.advanceTimersByTime(3000);
-    await addFixes([{...point, accuracyM, at: Date.now()}]);
+    await recorder.addFixes([{...point, accuracyM, at: Date.now()}]);
   }
 }
 
 async function recorded() {
-  const {fullLegs, leg} = await readRecording(UID);
-  return joinLegs([...(await readFullLegs(UID, fullLegs)), leg]);
+  const {fullLegs, leg} = await recorder.read(UID);
+  return joinLegs([
+    ...(await createRecordingStorage(storage, UID).readFullLegs(fullLegs)),
+    leg,
+  ]);
 }
 
 beforeEach(async () => {
@@ -43,8 +37,8 @@ beforeEach(async () => {
     createFakeTracker(),
     jest.fn(),
   ];
-  provideServices({storage, tracker});
-  watchRecording(UID, {onChange() {}, onFailure});
+  recorder = createRecorder(storage, tracker);
+  recorder.watch(UID, {onChange() {}, onFailure});
   await run();
 });
 
@@ -68,9 +62,9 @@ describe.each([90, 150, 4000])('a fix that is %i m wide of the way', east => {
 });
 
 test('vague, invalid, stale and repeated fixes are dropped', async () => {
-  await addFixes([{...spot(-10), accuracyM: 5, at: Date.now() - 1}]);
+  await recorder.addFixes([{...spot(-10), accuracyM: 5, at: Date.now() - 1}]);
   await pass(northwards(0, 10, 20));
-  await addFixes([{...spot(30), accuracyM: 5, at: Date.now()}]);
+  await recorder.addFixes([{...spot(30), accuracyM: 5, at: Date.now()}]);
   await pass(northwards(100), 65);
   await pass(northwards(30), -1);
   await pass([{lat: NaN, lng: 0}]);
@@ -97,13 +91,13 @@ test('a tram that gathers pace is followed', async () => {
 
 test('nothing is recorded during a pause, or joined across it', async () => {
   await pass(northwards(0, 10, 20));
-  await pauseRecording(UID);
+  await recorder.pause(UID);
   expect(tracker.stop).toHaveBeenCalled();
   await pass(northwards(30));
   await run();
   await pass(northwards(40, 50, 60));
 
-  const recording = await readRecording(UID);
+  const recording = await recorder.read(UID);
   expect(await recorded()).toEqual([
     northwards(0, 10, 20),
     northwards(40, 50, 60),
@@ -135,23 +129,23 @@ test('a long walk keeps every point, and its last fixes write no more than its f
   await pass(points.slice(200, 800));
   expect(await written(points.slice(800))).toBeLessThan(early * 1.1);
   expect(await recorded()).toEqual([points]);
-  expect((await readRecording(UID)).distanceM).toBeCloseTo(
+  expect((await recorder.read(UID)).distanceM).toBeCloseTo(
     metresAlong([points]),
   );
 
-  await clearRecording(UID);
+  await recorder.clear(UID);
   expect(storage.values.size).toBe(0);
 });
 
 test('a relaunch carries on soon after a kill, and stays paused a day later', async () => {
   await pass(northwards(0, 10, 20));
-  await restoreRecording(UID);
+  await recorder.restore(UID);
   expect(tracker.start).toHaveBeenCalledTimes(2);
 
   jest.advanceTimersByTime(24 * 60 * MINUTE_MS);
-  await restoreRecording(UID);
+  await recorder.restore(UID);
   expect(tracker.start).toHaveBeenCalledTimes(2);
-  expect(await readRecording(UID)).toMatchObject({
+  expect(await recorder.read(UID)).toMatchObject({
     runningSince: null,
     earlierMs: 9000,
   });
@@ -160,8 +154,8 @@ test('a relaunch carries on soon after a kill, and stays paused a day later', as
 
 test("another account's launch stops the tracker, and sees nothing of the walk", async () => {
   const onChange = jest.fn();
-  watchRecording('other', {onChange, onFailure});
-  await restoreRecording('other');
+  recorder.watch('other', {onChange, onFailure});
+  await recorder.restore('other');
   expect(tracker.stop).toHaveBeenCalled();
   await pass(northwards(0, 10, 20));
   expect(onChange).not.toHaveBeenCalled();
@@ -169,7 +163,7 @@ test("another account's launch stops the tracker, and sees nothing of the walk",
 });
 
 test('a fix that comes after sign-out writes nothing', async () => {
-  await stopFollowing();
+  await recorder.stopTracking();
   storage.values.clear();
   await pass(northwards(0, 10, 20));
   expect(storage.values.size).toBe(0);
@@ -184,7 +178,7 @@ test('a full disk is reported, and the walk goes on once there is room', async (
 });
 
 test('a tracker that will not start leaves no recording', async () => {
-  await clearRecording(UID);
+  await recorder.clear(UID);
   tracker.start.mockRejectedValueOnce(new Error('Not allowed'));
   await expect(run()).rejects.toThrow('Not allowed');
   expect(storage.values.size).toBe(0);

@@ -5,9 +5,9 @@ import EntriesMap from '@/components/map/EntriesMap';
 import LocateButton from '@/components/map/LocateButton';
 import MapControls from '@/components/map/MapControls';
 import MapNotices from '@/components/map/MapNotices';
-import {useDraftPin} from '@/hooks/useDraftPin';
-import {useLiveRoute} from '@/hooks/useLiveRoute';
-import {useMapCamera} from '@/hooks/useMapCamera';
+import {useDraftPin} from '@/hooks/map/useDraftPin';
+import {useMapCamera} from '@/hooks/map/useMapCamera';
+import {useLiveRoute} from '@/hooks/walks/useLiveRoute';
 import {rememberRegion} from '@/store/mapStore';
 
 export default function MapRoute() {

@@ -2,7 +2,7 @@ import {StepButtons} from '@/components/calendar/Paging';
 import TabScreen from '@/components/common/TabScreen';
 import Memories from '@/components/onThisDay/Memories';
 import WeekStrip from '@/components/onThisDay/WeekStrip';
-import {useOnThisDay} from '@/hooks/useOnThisDay';
+import {useOnThisDay} from '@/hooks/onThisDay/useOnThisDay';
 
 export default function OnThisDayRoute() {
   const day = useOnThisDay();

@@ -7,8 +7,8 @@ import Results from '@/components/search/Results';
 import SearchControls from '@/components/search/SearchControls';
 import ExportResultsButton from '@/components/transfer/ExportResultsButton';
 import {isFiltering} from '@/domain/search/filter';
-import {useSearchResults} from '@/hooks/useSearchResults';
-import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {useSearchResults} from '@/hooks/search/useSearchResults';
+import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {useSearchStore} from '@/store/searchStore';
 
 export default function SearchRoute() {

@@ -2,7 +2,7 @@ import {describeSelection} from '@/components/atlas/describeAtlas';
 import SelectedEntries from '@/components/atlas/SelectedEntries';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
-import {useAtlas, useSelection} from '@/hooks/useAtlas';
+import {useAtlas, useSelection} from '@/hooks/atlas/useAtlas';
 
 export default function AtlasEntriesRoute() {
   const atlas = useAtlas();

@@ -8,7 +8,7 @@ import Loading from '@/components/common/Loading';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import {ALL_TIME} from '@/domain/atlas/period';
-import {useAtlas} from '@/hooks/useAtlas';
+import {useAtlas} from '@/hooks/atlas/useAtlas';
 
 export default function AtlasRoute() {
   const atlas = useAtlas();

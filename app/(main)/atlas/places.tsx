@@ -3,7 +3,7 @@ import PlaceList from '@/components/atlas/PlaceList';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import {visitedPlaces} from '@/domain/atlas/places';
-import {useAtlas, useSelection} from '@/hooks/useAtlas';
+import {useAtlas, useSelection} from '@/hooks/atlas/useAtlas';
 
 export default function AtlasPlacesRoute() {
   const atlas = useAtlas();

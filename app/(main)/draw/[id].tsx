@@ -1,7 +1,7 @@
 import {Redirect} from 'expo-router';
 
 import WalkDrawing from '@/components/walks/WalkDrawing';
-import {useDraftEntry} from '@/hooks/useDraftEntry';
+import {useDraftEntry} from '@/hooks/editor/useDraftEntry';
 
 export default function DrawRoute() {
   const entry = useDraftEntry();

@@ -7,8 +7,8 @@ import ScrollBody from '@/components/common/ScrollBody';
 import EditorHeader from '@/components/editor/EditorHeader';
 import EntryForm from '@/components/editor/EntryForm';
 import AttachmentBar from '@/components/media/AttachmentBar';
-import {useEditor} from '@/hooks/useEditor';
-import {useFaultScroll} from '@/hooks/useFaultScroll';
+import {useEditor} from '@/hooks/editor/useEditor';
+import {useFaultScroll} from '@/hooks/editor/useFaultScroll';
 
 export default function EditorRoute() {
   const {id} = useLocalSearchParams<{id: string}>();

@@ -6,7 +6,8 @@ import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import EntryPage from '@/components/entry/EntryPage';
 import EntrySteps from '@/components/timeline/EntrySteps';
-import {useEntryDetail} from '@/hooks/useEntryDetail';
+import {useEntryDetail} from '@/hooks/entry/useEntryDetail';
+import {toggleEntryFlag} from '@/store/diaryStore';
 
 export default function EntryRoute() {
   const {id} = useLocalSearchParams<{id: string}>();
@@ -33,6 +34,12 @@ export default function EntryRoute() {
         icon="trash-can-outline"
         label="Delete entry"
         onPress={remove}
+      />
+      <IconButton
+        icon={entry.starred ? 'star' : 'star-outline'}
+        tone={entry.starred ? 'accent' : 'ink'}
+        label={entry.starred ? 'Remove star' : 'Star'}
+        onPress={() => toggleEntryFlag(id, 'starred')}
       />
       <IconButton icon="pencil-outline" label="Edit" onPress={edit} />
     </>

@@ -6,7 +6,7 @@ import StackScreen from '@/components/common/StackScreen';
 import EntryList from '@/components/timeline/EntryList';
 import {placeLabel} from '@/domain/entry';
 import {otherVisits, SAME_SPOT_M} from '@/domain/nearby';
-import {useTimeline} from '@/hooks/useTimeline';
+import {useTimeline} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
 import {useDraftStore} from '@/store/draftStore';

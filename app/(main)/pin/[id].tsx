@@ -1,7 +1,7 @@
 import {Redirect} from 'expo-router';
 
 import PinMover from '@/components/walks/PinMover';
-import {useDraftEntry} from '@/hooks/useDraftEntry';
+import {useDraftEntry} from '@/hooks/editor/useDraftEntry';
 
 export default function PinRoute() {
   const entry = useDraftEntry();

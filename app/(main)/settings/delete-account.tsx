@@ -1,6 +1,7 @@
 import {Text} from 'react-native';
 
 import AccountBanner from '@/components/account/AccountBanner';
+import {DELETION_GUIDANCE} from '@/components/account/accountTexts';
 import Explanation from '@/components/account/Explanation';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
@@ -8,13 +9,12 @@ import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import TextField from '@/components/common/TextField';
 import ExportFirstButton from '@/components/transfer/ExportFirstButton';
-import {DELETION_GUIDANCE} from '@/constants/accountTexts';
 import {DELETE_WORD} from '@/domain/account/deletion';
-import {useDeleteAccount} from '@/hooks/useDeleteAccount';
-import {useSessionStore} from '@/store/sessionStore';
+import {useDeleteAccount} from '@/hooks/account/useDeleteAccount';
+import {useAccountStore} from '@/store/accountStore';
 
 export default function DeleteAccountRoute() {
-  const email = useSessionStore(state => state.account?.email);
+  const email = useAccountStore(state => state.account?.email);
   const {typed, setTyped, confirmed, busy, failure, start} = useDeleteAccount();
   return (
     <StackScreen title="Delete account">

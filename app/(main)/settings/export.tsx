@@ -6,9 +6,8 @@ import ExportForm from '@/components/transfer/ExportForm';
 import {EXPORT_LOOKS} from '@/components/transfer/exportLooks';
 import ExportReady from '@/components/transfer/ExportReady';
 import Working from '@/components/transfer/Working';
-import {useExportChoice, useExportStage} from '@/hooks/useExport';
-import {closeExport} from '@/store/transfer/exporting';
-import {useExportStore} from '@/store/transfer/exportStore';
+import {useExportChoice, useExportStage} from '@/hooks/transfer/useExport';
+import {closeExport, useExportStore} from '@/store/exportStore';
 
 export default function ExportRoute() {
   const {as, of} = useLocalSearchParams();

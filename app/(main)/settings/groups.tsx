@@ -9,7 +9,7 @@ import StackScreen from '@/components/common/StackScreen';
 import GroupList from '@/components/groups/GroupList';
 import {GROUP_ICON} from '@/components/groups/groupLook';
 import GroupSheet from '@/components/groups/GroupSheet';
-import {useDiaryIsLoading} from '@/hooks/useTimeline';
+import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
 export default function GroupsRoute() {

@@ -1,8 +1,8 @@
+import {PRIVACY_FACTS} from '@/components/account/accountTexts';
 import Explanation from '@/components/account/Explanation';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import LockSection from '@/components/lock/LockSection';
-import {PRIVACY_FACTS} from '@/constants/accountTexts';
 
 export default function PrivacyRoute() {
   return (

@@ -6,7 +6,7 @@ import Button from '@/components/common/Button';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import ExportFirstButton from '@/components/transfer/ExportFirstButton';
-import {useSignOut} from '@/hooks/useSignOut';
+import {useSignOut} from '@/hooks/account/useSignOut';
 import {goBack} from '@/services/navigation';
 
 export default function SignOutRoute() {

@@ -1,7 +1,7 @@
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import ImportFlow from '@/components/transfer/ImportFlow';
-import {useImport} from '@/hooks/useImport';
+import {useImport} from '@/hooks/transfer/useImport';
 
 export default function TransferRoute() {
   const flow = useImport();

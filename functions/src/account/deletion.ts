@@ -1,12 +1,11 @@
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
-import {HttpsError, onCall} from 'firebase-functions/https';
 import {error as logError} from 'firebase-functions/logger';
 import {onSchedule} from 'firebase-functions/scheduler';
-import * as v from 'valibot';
 
 import type {DeletionStatus} from '@/domain/account/deletion';
 
+import {defineCall} from '../defineCall';
 import {deletions, dormancies, users} from './documents';
 import {forEachAccount} from './forEachAccount';
 import {removeDiary, REMOVING} from './removeDiary';
@@ -50,33 +49,31 @@ async function statusOf(uid: string): Promise<DeletionStatus> {
   return marker.finished ? 'finished' : 'pending';
 }
 
-const AboutAccount = v.object({
-  uid: v.pipe(v.string(), v.regex(/^[a-z\d]{1,128}$/i)),
-});
-
-function uidIn(data: unknown) {
-  if (v.is(AboutAccount, data)) return data.uid;
-  throw new HttpsError('invalid-argument', 'Send the uid of an account.');
-}
-
 /** The device names the account that it shows, lest its token be another's. */
-export const deleteAccount = onCall(REMOVING, async ({auth, data}) => {
-  const {uid} = await requireUser(
-    auth?.uid === uidIn(data) ? auth.uid : undefined,
-  );
-  await mark(uid);
-  return tryToRemove(uid);
-});
+export const deleteAccount = defineCall(
+  'deleteAccount',
+  REMOVING,
+  async ({uid}, caller) => {
+    await requireUser(caller === uid ? uid : undefined);
+    await mark(uid);
+    return tryToRemove(uid);
+  },
+);
 
 /** Needs no session, since a deleted account's devices have none. */
-export const deletionStatus = onCall(({data}) => statusOf(uidIn(data)));
+export const deletionStatus = defineCall('deletionStatus', {}, ({uid}) =>
+  statusOf(uid),
+);
 
 /** Needs no session either: it only finishes what the owner asked for. */
-export const resumeDeletion = onCall(REMOVING, async ({data}) => {
-  const uid = uidIn(data);
-  const status = await statusOf(uid);
-  return status === 'pending' ? tryToRemove(uid) : status;
-});
+export const resumeDeletion = defineCall(
+  'resumeDeletion',
+  REMOVING,
+  async ({uid}) => {
+    const status = await statusOf(uid);
+    return status === 'pending' ? tryToRemove(uid) : status;
+  },
+);
 
 /** Finishes what was cut short, and removes media that arrived late. */
 export const sweepDeletions = onSchedule(

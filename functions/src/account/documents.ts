@@ -1,6 +1,6 @@
 import {getFirestore, type CollectionReference} from 'firebase-admin/firestore';
 
-import type {UserRecord} from '@/domain/userRecord';
+import type {UserRecord} from '@/domain/records/userRecord';
 
 /** Kept for good, since another device may not ask for years. */
 type Deletion = {

@@ -1,10 +1,11 @@
 import {getFirestore} from 'firebase-admin/firestore';
-import {HttpsError, onCall} from 'firebase-functions/https';
+import {HttpsError} from 'firebase-functions/https';
 import {randomUUID} from 'node:crypto';
 
 import {dormancyCutoff, type Absence} from '@/domain/account/dormancy';
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
 
+import {defineCall} from '../defineCall';
 import {deletions, dormancies, users} from './documents';
 import {removeIfDormant} from './dormancy';
 import {REMOVING} from './removeDiary';
@@ -50,11 +51,15 @@ const stamp = (uid: string, email: string) =>
   );
 
 /** Creates the user record, or notes that its owner has opened the app. */
-export const openAccount = onCall(REMOVING, async request => {
-  const {uid, email = ''} = await requireUser(request.auth?.uid);
-  const answer =
-    (await stamp(uid, email)) ??
-    (await removeIfDormant(uid).then(() => stamp(uid, email)));
-  if (answer) return answer;
-  throw new HttpsError('unavailable', 'The old backup is being removed.');
-});
+export const openAccount = defineCall(
+  'openAccount',
+  REMOVING,
+  async (_request, caller) => {
+    const {uid, email = ''} = await requireUser(caller);
+    const answer =
+      (await stamp(uid, email)) ??
+      (await removeIfDormant(uid).then(() => stamp(uid, email)));
+    if (answer) return answer;
+    throw new HttpsError('unavailable', 'The old backup is being removed.');
+  },
+);

@@ -1,12 +1,8 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 import {onDocumentUpdated} from 'firebase-functions/firestore';
-import {
-  HttpsError,
-  onCall,
-  type CallableRequest,
-} from 'firebase-functions/https';
+import {HttpsError} from 'firebase-functions/https';
 
-import {LIMITS} from '@/domain/limits';
+import {BAD_SIZE_MESSAGE} from '@/domain/calls';
 import {
   fileType,
   idOfFile,
@@ -15,23 +11,21 @@ import {
   VARIANTS,
 } from '@/domain/media/names';
 
+import {defineCall, requireSignIn} from '../defineCall';
 import {MEDIA_SECRETS, removeKeys, signUrl} from './bucket';
 import {users} from '../account/documents';
 
 const OPTIONS = {secrets: MEDIA_SECRETS};
 
 /** Only a plain name is taken from the caller: `a/../b` would be signed as `b`. */
-function callersFile({auth, data}: CallableRequest) {
-  if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-  const path: unknown = data?.path;
-  if (typeof path !== 'string' || path.length > LIMITS.remotePath)
-    throw new HttpsError('invalid-argument', 'A media path is needed.');
-  const folder = remoteFolder(auth.uid);
+function callersFile(path: string, caller: string | undefined) {
+  const uid = requireSignIn(caller);
+  const folder = remoteFolder(uid);
   const name = path.slice(folder.length);
   const id = idOfFile(name);
   if (!path.startsWith(folder) || !id)
     throw new HttpsError('permission-denied', 'This is not one of your files.');
-  return {uid: auth.uid, id, key: folder + name};
+  return {uid, id, key: folder + name};
 }
 
 const readAttachment = (uid: string, id: string) =>
@@ -41,31 +35,39 @@ const readAttachment = (uid: string, id: string) =>
 const holdsFiles = (attachment: DocumentSnapshot) =>
   attachment.get('deleted') === false || Boolean(attachment.get('removedAt'));
 
-export const signMediaUpload = onCall(OPTIONS, async request => {
-  const {uid, id, key} = callersFile(request);
-  const {type, maxBytes} = fileType(key);
-  const {bytes} = request.data;
-  if (!Number.isInteger(bytes) || bytes < 1 || bytes > maxBytes)
-    throw new HttpsError('invalid-argument', 'The file is empty or too large.');
+export const signMediaUpload = defineCall(
+  'signMediaUpload',
+  OPTIONS,
+  async ({path, bytes}, caller) => {
+    const {uid, id, key} = callersFile(path, caller);
+    const {type, maxBytes} = fileType(key);
+    if (!Number.isInteger(bytes) || bytes < 1 || bytes > maxBytes)
+      throw new HttpsError('invalid-argument', BAD_SIZE_MESSAGE);
 
-  // A deleted user's token stays valid for up to an hour.
-  const [user, attachment] = await Promise.all([
-    users().doc(uid).get(),
-    readAttachment(uid, id),
-  ]);
-  if (user.get('pendingDelete') !== false || !user.get('diaryId'))
-    throw new HttpsError('permission-denied', 'This account takes no uploads.');
-  if (attachment.get('deleted') !== false)
-    throw new HttpsError('not-found', 'The file belongs to no synced entry.');
+    // A deleted user's token stays valid for up to an hour.
+    const [user, attachment] = await Promise.all([
+      users().doc(uid).get(),
+      readAttachment(uid, id),
+    ]);
+    if (user.get('pendingDelete') !== false || !user.get('diaryId'))
+      throw new HttpsError(
+        'permission-denied',
+        'This account takes no uploads.',
+      );
+    if (attachment.get('deleted') !== false)
+      throw new HttpsError('not-found', 'The file belongs to no synced entry.');
 
-  return signUrl('PUT', key, {
-    'Content-Type': type,
-    'Content-Length': String(bytes),
-  });
-});
+    return signUrl('PUT', key, {
+      'Content-Type': type,
+      'Content-Length': String(bytes),
+    });
+  },
+);
 
-export const signMediaDownload = onCall(OPTIONS, request =>
-  signUrl('GET', callersFile(request).key),
+export const signMediaDownload = defineCall(
+  'signMediaDownload',
+  OPTIONS,
+  async ({path}, caller) => signUrl('GET', callersFile(path, caller).key),
 );
 
 /**
@@ -76,10 +78,14 @@ async function removeUnlessHeld(uid: string, id: string, keys: string[]) {
   if (!holdsFiles(await readAttachment(uid, id))) await removeKeys(keys);
 }
 
-export const removeMedia = onCall(OPTIONS, request => {
-  const {uid, id, key} = callersFile(request);
-  return removeUnlessHeld(uid, id, [key]);
-});
+export const removeMedia = defineCall(
+  'removeMedia',
+  OPTIONS,
+  async ({path}, caller) => {
+    const {uid, id, key} = callersFile(path, caller);
+    return removeUnlessHeld(uid, id, [key]);
+  },
+);
 
 /** Whichever device or function made the tombstone, its files follow it. */
 export const removeDeletedMedia = onDocumentUpdated(

@@ -1,6 +1,6 @@
 import {feature, featuresContaining} from '@rapideditor/country-coder';
 
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 import type {Neighbour} from './naming';
 

@@ -1,7 +1,7 @@
 import {formatPoint} from '@/domain/geo';
 import {foundPoint, parseCoordinates} from '@/domain/places/coordinates';
 import type {FoundPlace} from '@/domain/places/place';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 import {readSites} from './indexFiles';
 import {openLookup} from './lookup';

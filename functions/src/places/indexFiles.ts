@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import type {FoundPlace} from '@/domain/places/place';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 /** One named thing in the index. */
 export type Site = Point & {

@@ -1,4 +1,4 @@
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 /** The globe in cells of a tenth of a degree, a bit each, column by column. */
 export const CELLS_PER_DEGREE = 10;

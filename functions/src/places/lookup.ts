@@ -4,7 +4,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import type {Place} from '@/domain/places/place';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 import {countryAt} from './borders';
 import type {Site} from './indexFiles';

@@ -1,5 +1,5 @@
 import {metresBetween} from '@/domain/geo';
-import type {Point} from '@/domain/records';
+import type {Point} from '@/domain/records/schemas';
 
 export const kmBetween = (a: Point, b: Point) => metresBetween(a, b) / 1000;
 

@@ -1,7 +1,8 @@
+import {countLeading} from '@/domain/binarySearch';
 import {countryName} from '@/domain/countries';
 import type {FoundPlace} from '@/domain/places/place';
-import {spellingsOf, wordsOf} from '@/domain/places/words';
-import type {Point} from '@/domain/records';
+import {spellingsOf, splitName} from '@/domain/places/words';
+import type {Point} from '@/domain/records/schemas';
 
 import {codesOfCountry} from './borders';
 import {readNumbers, readStrings, type Site} from './indexFiles';
@@ -23,7 +24,7 @@ const CITY_STATE_KM = 50;
 function fit(qualifiers: string[], site: Site) {
   if (!qualifiers.length) return WHOLE_QUERY;
   const {kind, city, region, regionCode, countryCode} = site;
-  const whereabouts = wordsOf(
+  const whereabouts = splitName(
     [kind, city, region, regionCode, countryName(countryCode)]
       .concat(codesOfCountry(countryCode))
       .join(' '),
@@ -66,15 +67,8 @@ export function openSearch(folder: string, siteOf: (id: number) => Site) {
   const sites = readNumbers(folder, 'keys.sites');
   const weights = readNumbers(folder, 'keys.weights');
 
-  function countBelow(key: string) {
-    let [low, high] = [0, keys.length];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (keys.at(middle) < key) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
+  const countBelow = (key: string) =>
+    countLeading(keys.length, at => keys.at(at) < key);
 
   function shortlist(start: string) {
     const [first, pastWhole, end] = ['', '\0', '\uffff'].map(tail =>
@@ -89,7 +83,7 @@ export function openSearch(folder: string, siteOf: (id: number) => Site) {
   }
 
   return (query: string, near?: Point | null) => {
-    const words = wordsOf(query);
+    const words = splitName(query);
     const matches: {site: Site; score: number}[] = [];
     // The name may end after any word: "san jose | costa rica".
     for (let length = words.length; length > 0; length--)

@@ -7,9 +7,9 @@ import {
 } from 'firebase-admin/firestore';
 import {onSchedule} from 'firebase-functions/scheduler';
 
-import {tombstoneOf} from '@/domain/rows';
+import {tombstoneOf} from '@/domain/records/rows';
+import type {UserRecord} from '@/domain/records/userRecord';
 import {expiryCutoff} from '@/domain/sync/recentlyDeleted';
-import type {UserRecord} from '@/domain/userRecord';
 
 const PAGE_SIZE = 300;
 
@@ -49,7 +49,7 @@ const SWEEPS = [
 ];
 
 /** Writes tombstones and moves the head, as a device would. */
-const bury = (
+const writeTombstones = (
   user: DocumentReference,
   findDue: (transaction: Transaction) => Promise<DocumentSnapshot[]>,
 ) =>
@@ -96,7 +96,7 @@ export const expireDeleted = onSchedule(
     for (const {collection, since, findDue} of SWEEPS)
       for await (const candidate of olderThan(collection, since, cutoff)) {
         const user = candidate.ref.parent.parent!;
-        await bury(user, transaction =>
+        await writeTombstones(user, transaction =>
           findDue({transaction, user, candidate, cutoff}),
         ).catch(error => failures.push(error));
       }

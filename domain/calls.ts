@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+
+import {DeletionStatusSchema} from './account/deletion';
+import {AbsenceSchema} from './account/dormancy';
+import {LIMITS} from './limits';
+import {FoundPlaceSchema, PlaceSchema} from './places/place';
+import {LookupRequestSchema, SearchRequestSchema} from './places/requests';
+
+// Every request has a message of our own, because valibot's would repeat the input.
+
+const deletionCall = {
+  request: v.message(
+    v.object({uid: v.pipe(v.string(), v.regex(/^[a-z\d]{1,128}$/i))}),
+    'Send the uid of an account.',
+  ),
+  answer: DeletionStatusSchema,
+};
+
+const mediaRequest = <Entries extends v.ObjectEntries>(entries: Entries) =>
+  v.message(
+    v.object({
+      path: v.pipe(v.string(), v.maxLength(LIMITS.remotePath)),
+      ...entries,
+    }),
+    'A media path is needed.',
+  );
+
+export const BAD_SIZE_MESSAGE = 'The file is empty or too large.';
+
+/** Each Cloud Function that the app calls. The server checks requests, and the app answers. */
+export const CALLS = {
+  openAccount: {
+    request: v.nullish(v.unknown()),
+    answer: v.object({absence: v.nullable(AbsenceSchema)}),
+  },
+  deleteAccount: deletionCall,
+  deletionStatus: deletionCall,
+  resumeDeletion: deletionCall,
+  signMediaUpload: {
+    request: mediaRequest({bytes: v.number(BAD_SIZE_MESSAGE)}),
+    answer: v.string(),
+  },
+  signMediaDownload: {request: mediaRequest({}), answer: v.string()},
+  removeMedia: {request: mediaRequest({}), answer: v.unknown()},
+  lookUpPlaces: {
+    request: LookupRequestSchema,
+    answer: v.array(v.nullable(PlaceSchema)),
+  },
+  searchPlaces: {
+    request: SearchRequestSchema,
+    answer: v.array(FoundPlaceSchema),
+  },
+};
+
+type Calls = typeof CALLS;
+export type CallName = keyof Calls;
+export type CallRequest<N extends CallName> = v.InferOutput<
+  Calls[N]['request']
+>;
+export type CallAnswer<N extends CallName> = v.InferOutput<Calls[N]['answer']>;

@@ -1,0 +1,68 @@
+import type {When} from '../dates';
+import type {Entry, Group} from '../records/schemas';
+import {sourceId} from '../sourceId';
+import {wellFormed} from '../text';
+import type {Bundle} from './bundle';
+import {extensionOf, nameOf, type Member} from '../transfer/member';
+
+type FileKind = 'photo' | 'video' | 'audio' | 'pdf' | 'file';
+
+export type FoundMedia = {
+  kind: FileKind;
+  name: string;
+  /** Undefined if it is listed, but not in the export. */
+  file?: Member;
+  durationSec?: number | null;
+  /** Only our own archive knows a record's id. */
+  id?: string;
+};
+
+export type FoundGroup = Pick<Group, 'id' | 'name'> &
+  Partial<Pick<Group, 'color' | 'order'>>;
+
+/** An entry as its source has it, before the diary's limits are applied. */
+export type Found = {
+  id: string;
+  /** Or, where the source has no date, the zone in which to ask for one. */
+  when: When | {undatedIn: string};
+  fields: Partial<Entry>;
+  tags?: string[];
+  media?: FoundMedia[];
+};
+
+/** What did not come in or go out. A note stands for an unknown number. */
+export type Omission = {
+  kind: FileKind | 'entry' | 'note';
+  name: string;
+  cause: string;
+};
+
+/** What a reader works with. */
+export type Intake = {
+  document: Member;
+  bundle: Bundle;
+  /** For an entry with neither a zone nor a place. */
+  deviceZone: string;
+  /** If `read` throws, only that entry is skipped. */
+  entry(read: () => Found): void;
+  group(group: FoundGroup): void;
+  /** The group that another document in the same folder gave. */
+  groupBeside?: FoundGroup;
+};
+
+export const idFrom = (...key: unknown[]) =>
+  sourceId(wellFormed(key.join('/')));
+
+const KINDS: [FileKind, RegExp][] = [
+  ['photo', /^(jpe?g|png|gif|webp|hei[cf]|avif|bmp|tiff?)$/],
+  ['video', /^(mp4|m4v|mov|3gp|webm|mkv|avi)$/],
+  ['audio', /^(mp3|m4a|aac|wav|ogg|opus|amr)$/],
+  ['pdf', /^pdf$/],
+];
+
+/** For a source that says no more of a file than its name. */
+export const mediaNamed = (path: string, file?: Member): FoundMedia => ({
+  kind: KINDS.find(([, ends]) => ends.test(extensionOf(path)))?.[0] ?? 'file',
+  name: nameOf(path),
+  file,
+});

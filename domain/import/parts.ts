@@ -1,0 +1,152 @@
+import {atOffset, DAY_MS, startOf, wallInZone, type When} from '../dates';
+import {createEntry} from '../entry';
+import {LIMITS} from '../limits';
+import {checkDuration, checkSize, MediaRefusal} from '../media/refusal';
+import {EntrySchema, type Attachment, type Entry} from '../records/schemas';
+import {excerpt, wellFormed} from '../text';
+import {idFrom, type Found, type FoundMedia, type Omission} from './found';
+import type {Member} from '../transfer/member';
+import {parseOrRefuse} from './readers/fields';
+import {shorten, splitText} from './splitText';
+
+export type PlannedMedia = Pick<Attachment, 'id' | 'kind'> & {
+  name: string;
+  file: Member;
+};
+
+export type Part = {entry: Entry; media: PlannedMedia[]};
+
+/** One of the source's entries, as one or more of ours. */
+export type Planned = {parts: Part[]; leftOut: Omission[]; undatedIn?: string};
+
+const LABEL_LENGTH = 40;
+
+/** Stands in until the diarist has named a date. */
+const UNDATED = atOffset(LIMITS.earliest, 0);
+
+/** Names an entry on a receipt. */
+export function labelOf({
+  occurredAt,
+  localDate,
+  title,
+  body,
+  placeName,
+}: Entry) {
+  const words = title || excerpt(body) || placeName || 'No words';
+  const date = occurredAt === UNDATED.occurredAt ? '' : `${localDate} · `;
+  return date + shorten(words, LABEL_LENGTH);
+}
+
+export const mediaOmission = (
+  {kind, name}: Pick<FoundMedia, 'kind' | 'name'>,
+  entry: Entry,
+  cause: string,
+): Omission => ({
+  kind,
+  name: `${labelOf(entry)} (${shorten(name, LABEL_LENGTH)})`,
+  cause,
+});
+
+function whyLeftOut({kind, file, durationSec}: FoundMedia) {
+  if (kind !== 'photo' && kind !== 'video')
+    return 'An entry holds only photos and videos.';
+  try {
+    if (kind === 'video' && durationSec) checkDuration(durationSec);
+    if (!file) return 'Missing from the file.';
+    checkSize(file.size);
+  } catch (error) {
+    return (error as MediaRefusal).message;
+  }
+}
+
+/** A title or place that is too long for its field stays whole in the text. */
+function textOf({fields: {title, placeName, body = ''}, tags = []}: Found) {
+  const hashtags = tags
+    .map(tag => `#${tag.trim()}`)
+    .filter(tag => tag !== '#' && !body.includes(tag));
+  return [
+    title && title.length > LIMITS.title && title,
+    body,
+    placeName && placeName.length > LIMITS.placeName && placeName,
+    hashtags.join(' '),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+const fitted = (text: string | null | undefined, limit: number) =>
+  text == null ? null : shorten(wellFormed(text), limit);
+
+function titleOfPart(title: string | null | undefined, index: number) {
+  if (!index) return fitted(title, LIMITS.title);
+  const ending = ` (part ${index + 1})`;
+  return fitted(title || 'Continued', LIMITS.title - ending.length) + ending;
+}
+
+// A millisecond apart, the parts keep their order in every list.
+const whenOfPart = ({occurredAt, tzOffsetMin}: When, index: number) =>
+  atOffset(occurredAt + index, tzOffsetMin);
+
+/** By name and not by position, which a later export may have changed. */
+function withIds(entryId: string, media: FoundMedia[]) {
+  const uses = new Map<string, number>();
+  return media.map(one => {
+    const name = one.name.toLowerCase();
+    uses.set(name, (uses.get(name) ?? 0) + 1);
+    return {...one, id: one.id ?? idFrom(entryId, name, uses.get(name))};
+  });
+}
+
+/** Fits an entry to the diary's limits without losing any of it. */
+export function planEntry(found: Found, userId: string): Planned {
+  const {id, fields, media = []} = found;
+  const undatedIn =
+    'undatedIn' in found.when ? found.when.undatedIn : undefined;
+  const when = 'undatedIn' in found.when ? UNDATED : found.when;
+
+  const causes = media.map(whyLeftOut);
+  const kept = withIds(id, media).filter(
+    (_, index) => !causes[index],
+  ) as PlannedMedia[];
+  const bodies = splitText(wellFormed(textOf(found)), LIMITS.body);
+  while (bodies.length * LIMITS.attachments < kept.length) bodies.push('');
+
+  const parts = bodies.map((body, index) => {
+    const entry = createEntry({
+      createdAt: when.occurredAt,
+      ...fields,
+      ...whenOfPart(when, index),
+      // A walk's length must count once.
+      ...(index > 0 && {
+        kind: 'moment',
+        route: null,
+        distanceM: null,
+        riddenM: 0,
+      }),
+      id: index ? idFrom(id, 'part', index) : id,
+      userId,
+      title: titleOfPart(fields.title, index),
+      placeName: fitted(fields.placeName, LIMITS.placeName),
+      city: fitted(fields.city, LIMITS.placeName),
+      body,
+    });
+    parseOrRefuse(EntrySchema, entry);
+    const first = index * LIMITS.attachments;
+    return {entry, media: kept.slice(first, first + LIMITS.attachments)};
+  });
+
+  const leftOut = causes.flatMap((cause, index) =>
+    cause ? mediaOmission(media[index], parts[0].entry, cause) : [],
+  );
+  return {parts, leftOut, undatedIn};
+}
+
+/** An entry without a date is put at noon on the day that the diarist names. */
+export function partsOn({parts, undatedIn}: Planned, date: string) {
+  if (!undatedIn) return parts;
+  const noon = wallInZone(startOf(date) + DAY_MS / 2, undatedIn);
+  return parts.map(({entry, media}, index) => ({
+    entry: {...entry, ...whenOfPart(noon, index), createdAt: noon.occurredAt},
+    media,
+  }));
+}

@@ -1,0 +1,70 @@
+import zoneAt from '@photostructure/tz-lookup';
+import {parseISO} from 'date-fns/parseISO';
+
+import {atOffset, DAY_MS, inZone} from '../../dates';
+import {LIMITS} from '../../limits';
+import type {Point} from '../../records/schemas';
+import {Unreadable} from '../../transfer/unreadable';
+
+/** ISO 8601 as milliseconds, or NaN. Without a zone it is a wall time. */
+export function parseTime(text: string) {
+  const iso = text.trim().toUpperCase();
+  const zoned = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/.test(iso.slice(0, 64));
+  const ms = /^\d{4}-\d\d-\d\d/.test(iso)
+    ? parseISO(zoned ? iso : `${iso}Z`).getTime()
+    : NaN;
+  return {ms, zoned};
+}
+
+const WEEK_MS = 7 * DAY_MS;
+const weeklyOffsets = new Map<string, number>();
+
+function offsetOfWeek(week: number, zone: string) {
+  const key = `${zone}/${week}`;
+  if (!weeklyOffsets.has(key))
+    weeklyOffsets.set(key, inZone(week * WEEK_MS, zone).tzOffsetMin);
+  return weeklyOffsets.get(key)!;
+}
+
+/** Asking Intl is slow, and a week that ends on the offset it began with kept it. */
+function inZoneQuickly(instant: number, zone: string) {
+  const week = Math.floor(instant / WEEK_MS);
+  const offset = offsetOfWeek(week, zone);
+  return offset === offsetOfWeek(week + 1, zone)
+    ? atOffset(instant, offset)
+    : inZone(instant, zone);
+}
+
+const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
+
+function inStatedZone(instant: number, zone: string) {
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(zone) ?? [];
+  if (sign) return atOffset(instant, Number(sign + (+hours * 60 + +minutes)));
+  try {
+    return inZoneQuickly(instant, zone);
+  } catch {
+    return undefined;
+  }
+}
+
+/** An older phone may not know a place's zone by its newest name. */
+export function zoneOf({lat, lng}: Point, deviceZone: string) {
+  const zone = zoneAt(lat, lng);
+  return inStatedZone(0, zone) ? zone : deviceZone;
+}
+
+/** By the zone that the entry states, or else its place's, or else the device's. */
+export function whenOf(
+  ms: number,
+  stated: string | undefined,
+  point: Point | undefined,
+  deviceZone: string,
+) {
+  const instant = Math.round(ms);
+  if (!(instant >= LIMITS.earliest && instant <= LIMITS.latest))
+    throw new Unreadable('Its date cannot be read.');
+  return (
+    (stated && inStatedZone(instant, stated)) ||
+    inZone(instant, point ? zoneOf(point, deviceZone) : deviceZone)
+  );
+}

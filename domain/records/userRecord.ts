@@ -1,0 +1,17 @@
+import type {Preferences} from '../preferences';
+
+/**
+ * The document users/{uid}. It is also the diary's head, so that one read
+ * tells a device whether anything at all has changed.
+ */
+export type UserRecord = Preferences & {
+  uid: string;
+  email: string;
+  createdAt: number;
+  lastActiveAt: number;
+  pendingDelete: boolean;
+  /** New each time the record is made. Null while the diary is being removed. */
+  diaryId: string | null;
+  /** Rises by one with each batch of records, and each of them carries it. */
+  seq: number;
+};

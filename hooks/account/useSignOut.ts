@@ -1,0 +1,58 @@
+import {dequal} from 'dequal';
+import {useCallback, useEffect, useState} from 'react';
+
+import {useBusy} from '@/hooks/common/useBusy';
+import {backUpEverything, listOnlyHere} from '@/services/account/backup';
+import {withTimeout} from '@/services/backend/timeout';
+import {reportFailure} from '@/store/noticeStore';
+import {currentSession} from '@/store/sessionStore';
+import {useSyncStore} from '@/store/syncStore';
+import {useUploadStore} from '@/store/uploadStore';
+
+import {useAccount} from './useAccount';
+
+/** After this the diarist may choose, while the backup carries on. */
+const PATIENCE_MS = 10_000;
+
+export function useSignOut() {
+  const account = useAccount();
+  const [tried, setTried] = useState(false);
+  const [onlyHere, setOnlyHere] = useState<string[]>();
+  const sync = useSyncStore(state => state);
+  const uploads = useUploadStore(state => state.waiting + state.failed);
+
+  const backUp = useCallback(() => {
+    const done = () => setTried(true);
+    setTried(false);
+    setOnlyHere(undefined);
+    withTimeout(backUpEverything(account), PATIENCE_MS).then(done, done);
+  }, [account]);
+  useEffect(backUp, [backUp]);
+
+  // The list shortens as the backup carries on.
+  useEffect(() => {
+    if (!tried) return;
+    listOnlyHere(account).then(
+      setOnlyHere,
+      reportFailure('Your backup could not be checked.'),
+    );
+  }, [account, tried, sync, uploads]);
+
+  async function signOutIfAgreed() {
+    // The diarist agreed to lose what was shown, and nothing besides.
+    const latest = await listOnlyHere(account);
+    if (latest.length && !dequal(latest, onlyHere)) setOnlyHere(latest);
+    else await currentSession().signOut(account.uid);
+  }
+  const [leaving, leave] = useBusy(() =>
+    signOutIfAgreed().catch(reportFailure('You are still signed in.')),
+  );
+
+  return {
+    /** Undefined until a backup has been tried. */
+    onlyHere,
+    backUp,
+    leaving,
+    leave,
+  };
+}

@@ -1,0 +1,20 @@
+import {usePresenceStore} from '@/store/presenceStore';
+import {selectPendingCount, useSyncStore} from '@/store/syncStore';
+import {useUploadStore} from '@/store/uploadStore';
+
+/** The state of the backup as a whole: words and media. */
+export function useSyncStatus() {
+  const online = usePresenceStore(state => state.online);
+  const mediaWaiting = useUploadStore(state => state.waiting > 0);
+  const mediaFailed = useUploadStore(state => state.failed > 0);
+  const pending = useSyncStore(selectPendingCount);
+  const lastSyncedAt = useSyncStore(state => state.lastSyncedAt);
+  const status = useSyncStore(({halt, failure, firstPull, stuck}) => {
+    if (halt) return 'halted';
+    if (failure) return online ? 'failing' : 'offline';
+    if (firstPull !== 'done') return 'fetching';
+    if (stuck || mediaFailed) return 'stuck';
+    return pending || mediaWaiting ? 'sending' : 'synced';
+  });
+  return {status, pending, lastSyncedAt} as const;
+}

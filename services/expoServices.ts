@@ -1,0 +1,19 @@
+import {deviceZone, newId} from './device';
+import {formats} from './formats';
+import {haptics} from './haptics';
+import {encodeJpeg} from './media/jpeg';
+import {picker} from './picks/picker';
+import {watchPresence} from './presence/watchPresence';
+import type {Services} from './services';
+
+/** What Expo provides on a phone and in a browser alike, so it needs no stand-in. */
+export const expoServices = {
+  now: () => Date.now(),
+  deviceZone,
+  newId,
+  formats,
+  haptics,
+  encodeJpeg,
+  picker,
+  watchPresence,
+} satisfies Partial<Services>;

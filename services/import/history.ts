@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import {createStore} from 'zustand/vanilla';
+
+import type {AccountContext} from '@/services/account/context';
+
+const MOST_LISTED = 10;
+
+const PastImportSchema = v.object({
+  importedAt: v.number(),
+  fileName: v.string(),
+  /** Null until it has ended, so also if the app was closed during it. */
+  imported: v.nullable(v.number()),
+});
+
+export type PastImport = v.InferOutput<typeof PastImportSchema>;
+
+export const initialHistoryState = () => ({history: [] as PastImport[]});
+
+/** This device's latest imports, newest first. */
+export function openImportHistory({storedValue, report}: AccountContext) {
+  const state = createStore(initialHistoryState);
+  const stored = storedValue('imports', v.array(PastImportSchema));
+
+  stored
+    .read()
+    .then(
+      (history = []) => state.setState({history}),
+      report('Earlier imports cannot be listed.'),
+    );
+
+  return {
+    state,
+
+    /** Null drops the import, which has nothing left to undo. */
+    async note(importedAt: number, past: PastImport | null) {
+      const others = ((await stored.read()) ?? []).filter(
+        other => other.importedAt !== importedAt,
+      );
+      const history = past ? [past, ...others].slice(0, MOST_LISTED) : others;
+      await stored.write(history);
+      state.setState({history});
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import {causeOf} from '@/domain/failure';
+import {planImport} from '@/domain/import/plan';
+import {Cancelled, type Job} from '@/domain/transfer/job';
+import type {Account} from '@/services/account/openAccount';
+import type {FilePath} from '@/services/files/files';
+
+import {createAttach} from './attachMember';
+import {deletedElsewhere} from './deletedElsewhere';
+import type {PastImport} from './history';
+import type {ImportStage} from './importStage';
+import {previewImport} from './preview';
+import {addedAnything, runImport} from './runImport';
+import {undoImport} from './undoImport';
+
+/** Runs a step, and shows the stage that it leads to. */
+const runStep = (
+  {transfers, services}: Account,
+  failed: string,
+  work: (job: Job) => Promise<ImportStage>,
+) =>
+  transfers.import.run(async job => {
+    const next = await work(job).catch((error): ImportStage => {
+      if (error instanceof Cancelled) return {step: 'start'};
+      services.haptics.refuse();
+      return {step: 'start', failure: `${failed} ${causeOf(error)}`};
+    });
+    if (next.step !== 'preview') await transfers.import.cleanUp();
+    transfers.import.show(next);
+  });
+
+export const chooseFile = (account: Account) =>
+  runStep(account, 'Nothing was imported.', async job => {
+    const {uid, diary, view, services} = account;
+    const {documents, files} = services;
+    const transfer = account.transfers.import;
+    transfer.show({step: 'choosing'});
+    const picking = documents.pick();
+    const picked = await job.wait(picking).catch(error => {
+      // The picker goes on copying after the screen has been left.
+      picking.then(late => late && files.remove(late.uri)).catch(() => {});
+      throw error;
+    });
+    if (!picked) return {step: 'start'};
+    const fileName = picked.name;
+    transfer.show({step: 'reading', fileName});
+
+    const folder = transfer.createFolder();
+    const copy: FilePath = `${folder}/chosen`;
+    await files.move(picked.uri, copy);
+    const reader = await files.read(copy);
+    transfer.onCleanUp(() => reader.close());
+
+    await view.ready;
+    const plan = await planImport(fileName, reader, {
+      userId: uid,
+      deviceZone: services.deviceZone(),
+      job,
+    });
+    const deleted = await deletedElsewhere(
+      plan,
+      diary,
+      services.syncServer(uid),
+      job,
+    );
+    const preview = await previewImport(plan, diary, job, deleted);
+    return {step: 'preview', fileName, preview, folder};
+  });
+
+/** `date` is for the entries that have none. */
+export const confirmImport = (account: Account, date: string) =>
+  runStep(account, 'Nothing was imported.', async job => {
+    const {diary, media, transfers, services, report} = account;
+    const {stage} = transfers.import.state.getState();
+    if (stage.step !== 'preview') return stage;
+    const {fileName, preview, folder} = stage;
+    const keepBytes = preview.sources.every(source => source === 'Inkmile');
+    const attach = createAttach(account, {folder, job, keepBytes});
+    transfers.import.show({step: 'importing', fileName});
+
+    const importedAt = services.now();
+    // Noted first, so that an import which a crash cuts short can be undone.
+    await transfers.history.note(importedAt, {
+      importedAt,
+      fileName,
+      imported: null,
+    });
+    const receipt = await media.whileAdding(() =>
+      runImport(preview, {diary, job, attach, importedAt, date}),
+    );
+
+    const past = {importedAt, fileName, imported: receipt.imported};
+    // One that failed stays listed as interrupted.
+    if (!receipt.stopped || receipt.stopped.cancelled)
+      await transfers.history
+        .note(importedAt, addedAnything(receipt) ? past : null)
+        .catch(report('The list of imports was not saved.'));
+    if (!receipt.stopped) services.haptics.succeed();
+    return {step: 'receipt', past, receipt};
+  });
+
+/** `onUndone` hears how many entries went. */
+export const undoPastImport = (
+  account: Account,
+  {fileName, importedAt}: PastImport,
+  onUndone: (removed: number) => void,
+) =>
+  runStep(account, 'The import was not fully undone.', async job => {
+    const {diary, view, transfers} = account;
+    transfers.import.show({step: 'undoing', fileName});
+    await view.ready;
+    const removed = await undoImport(diary, importedAt, job);
+    await transfers.history.note(importedAt, null);
+    onUndone(removed);
+    return {step: 'start'};
+  });

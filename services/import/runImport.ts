@@ -1,0 +1,156 @@
+import {causeOf} from '@/domain/failure';
+import type {Omission} from '@/domain/import/found';
+import {
+  labelOf,
+  mediaOmission,
+  partsOn,
+  type Part,
+  type PlannedMedia,
+} from '@/domain/import/parts';
+import {MediaRefusal} from '@/domain/media/refusal';
+import type {Attachment, Entry} from '@/domain/records/schemas';
+import {Cancelled, type Job} from '@/domain/transfer/job';
+import {Unreadable} from '@/domain/transfer/unreadable';
+import type {Diary} from '@/services/diary/diary';
+import {createJob} from '@/services/slices';
+
+import {importGroups} from './importGroups';
+import {countMedia, type Preview} from './preview';
+import {undoImport} from './undoImport';
+
+/** found = imported + alreadyHere + skipped.length, however the import ends. */
+export type Receipt = {
+  found: number;
+  imported: number;
+  alreadyHere: number;
+  skipped: Omission[];
+  photos: number;
+  videos: number;
+  continued: number;
+  leftOut: Omission[];
+  /** Why it ended early, if it did. */
+  stopped: {cancelled: boolean; cause: string} | null;
+};
+
+export type Attach = (
+  media: PlannedMedia,
+  place: Pick<Attachment, 'entryId' | 'order'>,
+) => Promise<Attachment>;
+
+type Options = {
+  diary: Diary;
+  job: Job;
+  attach: Attach;
+  importedAt: number;
+  /** For the entries that have none. */
+  date: string;
+};
+
+// Each commit wakes every screen, so entries go in batches. A crash loses at
+// most one batch's work, and photos are by far the slowest part of it.
+const BATCH = {entries: 500, attachments: 20};
+const MEDIA_WEIGHT = 200;
+
+const emptyBatch = () => ({
+  sources: 0,
+  continued: 0,
+  entries: [] as Entry[],
+  attachments: [] as Attachment[],
+  leftOut: [] as Omission[],
+});
+
+const isFull = ({entries, attachments}: ReturnType<typeof emptyBatch>) =>
+  entries.length >= BATCH.entries || attachments.length >= BATCH.attachments;
+
+export const addedAnything = ({imported, photos, videos}: Receipt) =>
+  imported + photos + videos > 0;
+
+/** If it is cut short, what was written stays, and the receipt tells the rest. */
+export async function runImport(preview: Preview, options: Options) {
+  const {diary, job, attach, importedAt, date} = options;
+  const receipt: Receipt = {
+    found: preview.found,
+    imported: 0,
+    alreadyHere: preview.alreadyHere,
+    skipped: [...preview.skipped],
+    photos: 0,
+    videos: 0,
+    continued: 0,
+    leftOut: [...preview.noRoom],
+    stopped: null,
+  };
+  let batch = emptyBatch();
+
+  async function addMedia({entry, media}: Part) {
+    for (const [order, one] of media.entries()) {
+      try {
+        if (diary.canImport('attachments', one.id))
+          batch.attachments.push({
+            ...(await attach(one, {entryId: entry.id, order})),
+            updatedAt: importedAt,
+          });
+      } catch (error) {
+        if (!(error instanceof MediaRefusal || error instanceof Unreadable))
+          throw error;
+        batch.leftOut.push(mediaOmission(one, entry, error.message));
+      }
+      await job.advance(MEDIA_WEIGHT);
+    }
+  }
+
+  async function commit() {
+    // An entry counts as here, so it must not arrive before its photos.
+    await diary.addImported('attachments', batch.attachments);
+    await diary.addImported('entries', batch.entries);
+    receipt.imported += batch.sources;
+    receipt.continued += batch.continued;
+    for (const omission of batch.leftOut) receipt.leftOut.push(omission);
+    countMedia(receipt, batch.attachments);
+    batch = emptyBatch();
+  }
+
+  try {
+    job.begin(
+      preview.entries.length + (preview.photos + preview.videos) * MEDIA_WEIGHT,
+    );
+    const joined = await importGroups(preview, diary, importedAt);
+    for (const planned of preview.entries) {
+      await job.advance(1);
+      for (const part of partsOn(planned, date)) {
+        if (part.media.length) await addMedia(part);
+        batch.entries.push({
+          ...part.entry,
+          groupId: joined.get(part.entry.groupId) ?? part.entry.groupId,
+          updatedAt: importedAt,
+        });
+      }
+      batch.sources++;
+      if (planned.parts.length > 1) batch.continued++;
+      for (const omission of planned.leftOut) batch.leftOut.push(omission);
+      if (isFull(batch)) await commit();
+    }
+    for (const part of preview.completed) {
+      await addMedia(part);
+      if (isFull(batch)) await commit();
+    }
+    await commit();
+  } catch (error) {
+    const cause = causeOf(error);
+    receipt.stopped = {cancelled: error instanceof Cancelled, cause};
+    for (const planned of preview.entries.slice(receipt.imported)) {
+      const parts = partsOn(planned, date);
+      // A commit that fails may have stored some of its pages.
+      if (parts.some(({entry}) => diary.canImport('entries', entry.id)))
+        receipt.skipped.push({
+          kind: 'entry',
+          name: labelOf(parts[0].entry),
+          cause,
+        });
+      else receipt.imported++;
+    }
+    // Its groups must not outstay an import that added nothing else.
+    if (!addedAnything(receipt) && receipt.stopped.cancelled)
+      await undoImport(diary, importedAt, createJob());
+  }
+  return receipt;
+}

@@ -1,0 +1,170 @@
+import pLimit from 'p-limit';
+import * as v from 'valibot';
+
+import {causeOf, isDiskFull} from '@/domain/failure';
+import {LIMITS} from '@/domain/limits';
+import {applyOffer, type Offer} from '@/domain/media/offer';
+import {FULL_MESSAGE} from '@/domain/media/refusal';
+import {DraftEntrySchema} from '@/domain/records/storedDraft';
+import type {AccountContext} from '@/services/account/context';
+import type {Drafts} from '@/services/drafts/openDrafts';
+import type {Media} from '@/services/media/openMedia';
+
+import {createIntake, incomingPath} from './intake';
+import type {PickResult} from './picker';
+import {createPickStatus, type Problem} from './pickState';
+
+/** The camera or the library, and what to say when it gives nothing. */
+export type PickSource = {
+  open(room: number): Promise<PickResult>;
+  denied: string;
+  failed: string;
+};
+
+/** The draft that a picker was opened for, since an untouched one is not stored. */
+const PickNoteSchema = v.object({entry: DraftEntrySchema, isNew: v.boolean()});
+
+/** Follows each pick from the picker to the draft, across a kill of the app. */
+export function openPicks(
+  context: AccountContext,
+  drafts: Drafts,
+  media: Media,
+) {
+  const {uid, services, view, lifetime, report} = context;
+  const {files} = services;
+  const status = createPickStatus();
+  const intake = createIntake(context, {drafts, media, status});
+  const pickNote = context.storedValue('media/picking', PickNoteSchema);
+  // One photo is decoded at a time, whichever draft it is for.
+  const queue = pLimit(1);
+  const underWay = new Set<Promise<void>>();
+
+  function prepare(id: string, gather?: () => Promise<void>) {
+    function tryAgain() {
+      status.set(id, {problems: []});
+      prepare(id);
+    }
+    async function run() {
+      await gather?.();
+      await queue(() => intake.prepareWaiting(id, tryAgain));
+      if (underWay.size === 1 && lifetime.isAlive()) await pickNote.remove();
+    }
+    const work = run()
+      .catch(error => status.addProblem(id, {message: causeOf(error)}))
+      .finally(() => underWay.delete(work));
+    underWay.add(work);
+  }
+
+  function attach(id: string, {open, denied, failed}: PickSource) {
+    const draft = drafts.get(id);
+    const {picking, preparing} = status.get(id);
+    if (!draft || picking) return;
+    const room = LIMITS.attachments - draft.attachments.length - preparing;
+    if (room <= 0) {
+      services.haptics.refuse();
+      return status.set(id, {problems: [{message: FULL_MESSAGE}]});
+    }
+
+    status.set(id, {picking: true, problems: []});
+    prepare(id, async () => {
+      try {
+        await pickNote.write({entry: draft.entry, isNew: draft.isNew});
+        const picked = await open(room);
+        if (!lifetime.isAlive()) return;
+        if (picked !== 'denied') return await intake.receive(id, picked);
+        status.addProblem(id, {
+          message: denied,
+          action: {
+            label: 'Open Settings',
+            onPress: services.openSystemSettings,
+          },
+        });
+      } catch (error) {
+        status.addProblem(id, {
+          message: isDiskFull(error) ? causeOf(error) : failed,
+        });
+      } finally {
+        status.set(id, {picking: false});
+      }
+    });
+  }
+
+  /** For Save. False if a file was refused meanwhile, which is yet to be read. */
+  async function finishPicks(id: string) {
+    const {problems} = status.get(id);
+    while (underWay.size) await Promise.all(underWay);
+    return status.get(id).problems.every(problem => problems.includes(problem));
+  }
+
+  /** Once a draft is saved or discarded, what still waited for it goes. */
+  async function forget(id: string) {
+    await finishPicks(id);
+    if (drafts.get(id)) return;
+    status.state.setState({[id]: undefined});
+    await files.remove(incomingPath(uid, id));
+  }
+
+  async function reopenDraft({
+    entry,
+    isNew,
+  }: v.InferOutput<typeof PickNoteSchema>) {
+    await view.ready;
+    const stored = view.state.getState().findEntry(entry.id);
+    if (stored) drafts.reopenEditors([drafts.beginEdit(stored)]);
+    else if (isNew) drafts.reopenEditors([drafts.beginNew(entry)]);
+  }
+
+  /** Finishes the picks that the app was killed in the middle of. */
+  async function recover() {
+    const note = await pickNote.read();
+    if (note)
+      await intake.receive(note.entry.id, await services.picker.takePending());
+
+    for (const id of await files.list(incomingPath(uid))) {
+      const folder = incomingPath(uid, id);
+      if (
+        note?.entry.id === id &&
+        !drafts.get(id) &&
+        (await files.list(folder)).length
+      )
+        await reopenDraft(note);
+      if (drafts.get(id)) prepare(id);
+      else await files.remove(folder);
+    }
+    if (note && !underWay.size) await pickNote.remove();
+  }
+  const resume = () =>
+    void recover().catch(
+      report('Your last photo or video could not be brought back.'),
+    );
+
+  drafts.state.subscribe((now, before) => {
+    for (const id of Object.keys(status.state.getState()))
+      if (before.drafts[id] && !now.drafts[id])
+        forget(id).catch(report('A picked file is still on this device.'));
+  });
+  resume();
+
+  return {
+    state: status.state,
+    attach,
+    finishPicks,
+    resume,
+
+    dismissProblem: (id: string, problem: Problem) =>
+      status.set(id, {
+        problems: status.get(id).problems.filter(other => other !== problem),
+      }),
+
+    /** The other half of the offer, if there is one, stays on show. */
+    acceptOffer(id: string, part: keyof Offer) {
+      const {[part]: taken, ...rest} = status.get(id).offer ?? {};
+      drafts.revise(id, ({entry}) => ({
+        entry: {...entry, ...applyOffer(entry, {[part]: taken})},
+      }));
+      status.set(id, {offer: Object.keys(rest).length ? rest : undefined});
+    },
+
+    dismissOffer: (id: string) => status.set(id, {offer: undefined}),
+  };
+}

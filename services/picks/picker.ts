@@ -1,0 +1,96 @@
+import * as ImagePicker from 'expo-image-picker';
+import {Platform} from 'react-native';
+
+import {LIMITS} from '@/domain/limits';
+import type {MediaKind} from '@/domain/media/names';
+import {askIfOpen} from '@/services/permission';
+
+/**
+ * A file in the cache. The picker's measures are left out: its duration is in
+ * milliseconds on a phone and in seconds in a browser.
+ */
+export type Picked = {
+  uri: string;
+  kind: MediaKind | null;
+  name: string | null;
+  /** The library keeps the original. */
+  isCopy: boolean;
+};
+
+export type PickResult = Picked[] | 'denied';
+
+/** Android's camera app takes either a photo or a video. */
+const cameraTakesBoth = () => Platform.OS !== 'android';
+
+const MEDIA_TYPES = {photo: 'images', video: 'videos'} as const;
+const BOTH = Object.values(MEDIA_TYPES);
+
+const pickedFrom = (
+  {assets}: ImagePicker.ImagePickerResult,
+  isCopy = false,
+): Picked[] =>
+  (assets ?? []).map(({uri, type, fileName}) => ({
+    uri,
+    kind: type === 'image' ? 'photo' : type === 'video' ? 'video' : null,
+    // A camera's file has a random name, which means nothing to anyone.
+    name: (isCopy && fileName) || null,
+    isCopy,
+  }));
+
+const launch = (
+  open: () => Promise<ImagePicker.ImagePickerResult>,
+  {isCopy} = {isCopy: false},
+) =>
+  open().then(
+    result => pickedFrom(result, isCopy),
+    (error: {code?: string}) => {
+      if (error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+        return 'denied' as const;
+      throw error;
+    },
+  );
+
+/** The system's picker needs no permission. `room` must not be 0: no limit. */
+const pickFromLibrary = (room: number) =>
+  launch(
+    () =>
+      ImagePicker.launchImageLibraryAsync({
+        mediaTypes: BOTH,
+        allowsMultipleSelection: true,
+        selectionLimit: room,
+        orderedSelection: true,
+        // The original file, with its date and place, even from iCloud.
+        preferredAssetRepresentationMode:
+          ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
+        shouldDownloadFromNetwork: true,
+      }),
+    {isCopy: true},
+  );
+
+async function pickFromCamera(kind?: MediaKind): Promise<PickResult> {
+  const {granted} = await askIfOpen(
+    ImagePicker.getCameraPermissionsAsync,
+    ImagePicker.requestCameraPermissionsAsync,
+  );
+  if (!granted) return 'denied';
+  return launch(() =>
+    ImagePicker.launchCameraAsync({
+      mediaTypes: kind ? [MEDIA_TYPES[kind]] : BOTH,
+      videoMaxDuration: LIMITS.videoSeconds,
+    }),
+  );
+}
+
+/** What was picked while Android had destroyed the app behind the picker. */
+async function takePending() {
+  const result = await ImagePicker.getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(result.message);
+  return result ? pickedFrom(result) : [];
+}
+
+export const picker = {
+  cameraTakesBoth,
+  pickFromCamera,
+  pickFromLibrary,
+  takePending,
+};

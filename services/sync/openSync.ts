@@ -1,0 +1,127 @@
+import {dequal} from 'dequal';
+import {createStore} from 'zustand/vanilla';
+
+import {backoffMs} from '@/domain/backoff';
+import type {Version} from '@/domain/records/schemas';
+import type {CheckIn} from '@/services/account/checkIn';
+import type {AccountContext} from '@/services/account/context';
+import type {Committed} from '@/services/diary/localStore';
+import {pause} from '@/services/slices';
+
+import {SyncEngine} from './engine';
+import {describeFailure, haltOf} from './failure';
+import {stuckRecords} from './stuck';
+import {initialSyncState, type SyncState} from './syncState';
+
+const POLL_MS = 15_000;
+const RETRY = {firstMs: 2000, mostMs: 60_000};
+const RACE_JITTER_MS = 200;
+
+const isNewWork = ({before, after}: Committed) =>
+  after?.syncState === 'pending' && after.record !== before?.record;
+
+const isNewConflict = ({before, after}: Committed) =>
+  after?.unread && !before?.unread;
+
+/** Decides when the engine runs, and keeps the status that screens show. */
+export function openSync(context: AccountContext, checkIn: CheckIn) {
+  const {uid, services, preferences, presence, view, lifetime} = context;
+  const {store} = context.diary;
+  const state = createStore(initialSyncState);
+  let runs = 0;
+  let failures = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function publish(fields: Partial<SyncState> = {}) {
+    const {diaryId, firstPullCount, damaged, damageDismissed} =
+      store.checkpoint;
+    const counts = store.unsynced.counts();
+    state.setState(({unsynced}) => ({
+      running: runs > 0,
+      unsynced: dequal(unsynced, counts) ? unsynced : counts,
+      stuck: stuckRecords(store).length,
+      firstPull:
+        firstPullCount !== null ? 'running' : diaryId ? 'done' : 'waiting',
+      damaged: damaged.length > 0 && !damageDismissed,
+      ...fields,
+    }));
+  }
+
+  const engine = new SyncEngine({
+    store,
+    server: services.syncServer(uid),
+    openAccount: checkIn.send,
+    pause: lostRaces => pause(Math.random() * RACE_JITTER_MS * lostRaces),
+    onFirstPullProgress: firstPullProgress =>
+      publish({firstPullProgress, failure: null}),
+    preferences,
+  });
+
+  async function run(job: 'sync' | 'retryStuck' | 'backUpAgain') {
+    if (!lifetime.isAlive()) return;
+    runs++;
+    publish();
+    checkIn.sendIfDue();
+
+    const outcome = await view.ready
+      .then(() => engine[job]())
+      .then(
+        () => ({halt: null, failure: null, lastSyncedAt: services.now()}),
+        error => ({halt: haltOf(error), failure: describeFailure(error)}),
+      );
+    runs--;
+    publish(outcome);
+    if (!lifetime.isAlive() || runs) return;
+
+    if (outcome.halt === 'session-invalid' || outcome.halt === 'being-deleted')
+      context.onTurnedAway();
+    failures = outcome.failure ? failures + 1 : 0;
+    clearTimeout(timer);
+    timer = setTimeout(
+      () => presence.state.getState().foreground && syncNow(),
+      failures ? backoffMs(failures, RETRY) : POLL_MS,
+    );
+  }
+  const syncNow = () => run('sync');
+  const retry = () => run('retryStuck');
+
+  function followCommit(changes: Committed[]) {
+    if (changes.some(isNewWork)) void syncNow();
+    else publish();
+    const conflict = changes.find(isNewConflict)?.after;
+    if (conflict) context.onConflict(conflict.record as Version);
+  }
+
+  lifetime.onEnd(() => {
+    engine.stop();
+    clearTimeout(timer);
+  });
+  context.afterLoad(() => {
+    store.subscribe(followCommit);
+    presence.onWake(syncNow);
+    lifetime.onEnd(
+      preferences.state.subscribe(({unsent}) => {
+        if (Object.keys(unsent).length) void syncNow();
+      }),
+    );
+    publish({lastSyncedAt: store.checkpoint.syncedAt});
+    return retry();
+  });
+
+  return {
+    state,
+    /** These three never reject: how it went is in `state` when they end. */
+    syncNow,
+    retry,
+    backUpAgain: () => run('backUpAgain'),
+
+    listStuck: () => stuckRecords(store),
+
+    async dismissDamage() {
+      await store.saveCheckpoint({damageDismissed: true});
+      publish();
+    },
+  };
+}
+
+export type Sync = ReturnType<typeof openSync>;

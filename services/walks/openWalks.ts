@@ -1,0 +1,103 @@
+import {createStore} from 'zustand/vanilla';
+
+import {createEntry} from '@/domain/entry';
+import type {Entry} from '@/domain/records/schemas';
+import {asWalk} from '@/domain/walks/drawing';
+import {
+  joinLegs,
+  lengthsOf,
+  newRecording,
+  recoverRecording,
+  type Recording,
+} from '@/domain/walks/recording';
+import type {AccountContext} from '@/services/account/context';
+import type {Drafts} from '@/services/drafts/openDrafts';
+
+import {createRecordingStorage} from './recordingStorage';
+
+/** The walk that is being recorded, or is paused. */
+export const initialWalksState = () => ({recording: null as Recording | null});
+
+/** An account's side of the recorder: from Record to a saved walk. */
+export function openWalks(context: AccountContext, drafts: Drafts) {
+  const {uid, services, diary, view, lifetime, report, hereAndNow} = context;
+  const {recorder} = services;
+  const state = createStore(initialWalksState);
+  const storage = createRecordingStorage(services.storage, uid);
+
+  async function restore() {
+    const legs = await storage.readLegsOfDamagedHead();
+    if (legs) {
+      await storage.write(
+        recoverRecording(services.newId(), hereAndNow(), legs),
+      );
+      report('Your recorded walk was damaged.')(
+        'All but its last stretch was recovered, and it is paused. Check its date when you keep it.',
+      );
+    }
+    await recorder.restore(uid);
+  }
+
+  async function saveAsEntry(
+    {id, started}: Recording,
+    walkOf: (entry: Entry) => Partial<Entry>,
+  ) {
+    await view.ready;
+    const {findEntry} = view.state.getState();
+    const stored = findEntry(id);
+    const entry =
+      stored ??
+      createEntry({id, userId: uid, createdAt: services.now(), ...started});
+    const walk = {...entry, ...walkOf(entry)};
+    await diary.saveEntry(walk, stored ?? null);
+    drafts.beginEdit(findEntry(id) ?? walk);
+  }
+
+  const onFailure = report('Your walk is not being recorded.');
+  lifetime.onEnd(
+    recorder.watch(uid, {
+      onChange: recording => state.setState({recording}),
+      onFailure,
+    }),
+  );
+  const restored = restore().catch(onFailure);
+  lifetime.onEnd(() => restored);
+
+  return {
+    state,
+    readFullLegs: storage.readFullLegs,
+    pause: () => recorder.pause(uid),
+    discard: () => recorder.clear(uid),
+
+    /**
+     * Starts a recording for the entry with this id, or resumes the paused one.
+     * Resolves with what is in the way, if anything is.
+     */
+    async record(id = services.newId()) {
+      await restored;
+      const obstacle = await recorder.prepare();
+      if (!obstacle) await recorder.run(uid, newRecording(id, hereAndNow()));
+      return obstacle;
+    },
+
+    /**
+     * Leaves a draft of the walk under the recording's id. Unless its editor is
+     * open, the walk is saved first, so that no Cancel can lose an afternoon.
+     */
+    async keep(recording: Recording) {
+      const {id, fullLegs, leg} = recording;
+      const segments = joinLegs([
+        ...(await storage.readFullLegs(fullLegs)),
+        leg,
+      ]);
+      const walkOf = (entry: Entry) =>
+        asWalk(entry, segments, lengthsOf(recording).riddenM);
+      const draft = drafts.get(id);
+      if (draft) {
+        drafts.changeEntry(id, walkOf(draft.entry));
+        await drafts.flush(id);
+      } else await saveAsEntry(recording, walkOf);
+      await recorder.clear(uid);
+    },
+  };
+}
