@@ -1,6 +1,8 @@
 import {AwsClient} from 'aws4fetch';
+import {decodeXML} from 'entities';
 import {HttpsError} from 'firebase-functions/https';
 import {defineSecret} from 'firebase-functions/params';
+import pLimit from 'p-limit';
 
 import {remoteFolder} from '@/domain/media/names';
 
@@ -11,9 +13,13 @@ export const MEDIA_SECRETS = [SECRET_KEY];
 
 const URL_LIFE_SECONDS = 300;
 const REQUEST_TIMEOUT_MS = 20_000;
-const PAGE_SIZE = 100;
 const PRIVATE_IN_TRANSIT =
   /^(https:\/\/|http:\/\/(127\.0\.0\.1|localhost):\d+\/)/;
+
+export const MAX_CONNECTIONS = 32;
+
+/** Shared by all that an instance does, however many accounts it works on. */
+const connections = pLimit(MAX_CONNECTIONS);
 
 const hasBucket = () => Boolean(process.env.MEDIA_BUCKET_URL);
 
@@ -56,39 +62,82 @@ export async function signUrl(
 
 type Request = {key?: string; query?: Record<string, string>; body?: string};
 
-export async function askBucket(
-  method: string,
-  {key = '', query, body}: Request,
-) {
-  const {address, client} = connect();
-  const response = await client.fetch(
-    `${address(key)}?${new URLSearchParams(query)}`,
-    {method, body, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)},
-  );
-  const text = await response.text();
-  if (!response.ok)
-    throw new Error(`The media server answered ${response.status}: ${text}`);
-  return text;
+export const askBucket = (method: string, {key = '', query, body}: Request) =>
+  connections(async () => {
+    const {address, client} = connect();
+    const response = await client.fetch(
+      `${address(key)}?${new URLSearchParams(query)}`,
+      {method, body, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS)},
+    );
+    const text = await response.text();
+    // Amazon answers 204 for a key that is gone already, and others 404.
+    const wasGone =
+      method === 'DELETE' &&
+      response.status === 404 &&
+      !text.includes('NoSuchBucket');
+    if (!response.ok && !wasGone)
+      throw new Error(`The media server answered ${response.status}: ${text}`);
+    return text;
+  });
+
+type StoredFile = {key: string; bytes: number};
+
+const textOf = (xml: string, tag: string) =>
+  decodeXML(new RegExp(`<${tag}>([^<]*)`).exec(xml)?.[1] ?? '');
+
+/**
+ * Up to 1,000 files, in the order of their keys. Only the lack of `next` ends a
+ * listing: a server may send an empty page in the middle of one.
+ */
+export async function listPage(
+  prefix: string,
+  token?: string,
+): Promise<{files: StoredFile[]; next?: string}> {
+  if (!hasBucket()) return {files: []};
+  const xml = await askBucket('GET', {
+    query: {
+      'list-type': '2',
+      prefix,
+      ...(token && {'continuation-token': token}),
+    },
+  });
+  const isLast = textOf(xml, 'IsTruncated') === 'false';
+  const next = isLast ? undefined : textOf(xml, 'NextContinuationToken');
+  // Or a proxy's page of HTML would read as a bucket with nothing in it.
+  if (next === '') throw new Error('The media server sent a broken listing.');
+  const files = xml
+    .split('<Contents>')
+    .slice(1)
+    .map(item => ({
+      key: textOf(item, 'Key'),
+      bytes: Number(textOf(item, 'Size')),
+    }));
+  return {files, next};
+}
+
+/** Every page of the files whose keys start so. */
+export async function* listKeys(prefix: string) {
+  let token: string | undefined;
+  do {
+    const {files, next} = await listPage(prefix, token);
+    yield files;
+    token = next;
+  } while (token);
 }
 
 export async function removeKeys(keys: string[]) {
-  if (hasBucket())
-    await Promise.all(keys.map(key => askBucket('DELETE', {key})));
+  if (!hasBucket()) return;
+  // In rounds, so that a server that has gone down costs one wait and not hundreds.
+  for (let start = 0; start < keys.length; start += MAX_CONNECTIONS)
+    await Promise.all(
+      keys
+        .slice(start, start + MAX_CONNECTIONS)
+        .map(key => askBucket('DELETE', {key})),
+    );
 }
 
 /** Cut short, it can be run again. With no media server there is nothing to do. */
 export async function removeAllMedia(uid: string) {
-  while (hasBucket()) {
-    const listing = await askBucket('GET', {
-      query: {
-        'list-type': '2',
-        'max-keys': String(PAGE_SIZE),
-        prefix: remoteFolder(uid),
-      },
-    });
-    // No key that we sign has a character that XML escapes.
-    const keys = listing.match(/(?<=<Key>)[^<]+/g);
-    if (!keys) return;
-    await removeKeys(keys);
-  }
+  for await (const files of listKeys(remoteFolder(uid)))
+    await removeKeys(files.map(({key}) => key));
 }
