@@ -8,8 +8,23 @@ import type {Entry} from './records/schemas';
  */
 export type Timeline = readonly Entry[];
 
+const MOST_PARTS = 1000;
+
+/** An import dates each further part of a long entry a millisecond past the first. */
+function partOf({occurredAt, createdAt}: Entry) {
+  const late = occurredAt - createdAt;
+  return late > 0 && late < MOST_PARTS ? late : 0;
+}
+
+/** The parts of a long entry stay in reading order. */
 export const newestFirst = (a: Entry, b: Entry) =>
-  wallTime(b) - wallTime(a) || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
+  wallTime(b) - partOf(b) - (wallTime(a) - partOf(a)) ||
+  partOf(a) - partOf(b) ||
+  (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
+
+/** Only reversing a timeline would put a long entry's last part first. */
+export const oldestFirst = (timeline: Timeline) =>
+  [...timeline].reverse().sort((a, b) => wallTime(a) - wallTime(b));
 
 /** Where the entry stands, or would stand. */
 export const positionOf = (timeline: Timeline, entry: Entry) =>

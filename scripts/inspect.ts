@@ -3,7 +3,7 @@ import {parseArgs} from 'node:util';
 
 import {dateOf, inZone, startOf} from '@/domain/dates';
 import {partsOn} from '@/domain/import/parts';
-import {planImport} from '@/domain/import/plan';
+import {planImport} from '@/domain/import/planFile';
 import {createJob} from '@/services/slices';
 
 import {openBytes} from './lib/fileBytes';

@@ -1,6 +1,6 @@
 import {createFormats} from '@/domain/formats';
-import {planImport} from '@/domain/import/plan';
-import {newestFirst} from '@/domain/timeline';
+import {planImport} from '@/domain/import/planFile';
+import {newestFirst, oldestFirst} from '@/domain/timeline';
 import {writeArchive} from '@/services/export/writeArchive';
 import {previewImport} from '@/services/import/preview';
 import {runImport} from '@/services/import/runImport';
@@ -28,7 +28,7 @@ export const planOf = (
   });
 
 export const entriesOf = diary =>
-  diary.store.records('entries').sort(newestFirst).reverse();
+  oldestFirst(diary.store.records('entries').sort(newestFirst));
 
 /** Stores each file unchanged in `media`, by its attachment's id. */
 export const attachInto =

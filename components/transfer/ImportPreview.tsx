@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
@@ -8,24 +7,25 @@ import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import {dotted} from '@/components/entry/describeEntry';
 import {dateOf, startOf} from '@/domain/dates';
+import {countEntries} from '@/domain/import/plan';
 import {LIMITS} from '@/domain/limits';
-import {hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
-import {confirmImport} from '@/services/import/importFlow';
-import type {Preview} from '@/services/import/preview';
+import {changeChoices, confirmImport} from '@/services/import/importFlow';
+import type {PreviewStage} from '@/services/import/importStage';
 import {currentAccount} from '@/store/accountStore';
 import {closeImport} from '@/store/importStore';
 
 import Omissions from './Omissions';
 import Tally from './Tally';
 
-type Props = {fileName: string; preview: Preview};
-
-export default function ImportPreview({fileName, preview}: Props) {
-  const [date, setDate] = useState(() => hereAndNow().localDate);
+export default function ImportPreview({
+  fileName,
+  preview,
+  choices,
+}: PreviewStage) {
   const {photos, videos, placeless, continued, undated, firstYear, lastYear} =
     preview;
-  const count = preview.entries.length;
+  const count = countEntries(preview.entries);
   const hasNews = count + photos + videos > 0;
   const notes = (
     [
@@ -83,8 +83,10 @@ export default function ImportPreview({fileName, preview}: Props) {
             <DateTimeField
               label="Date"
               mode="date"
-              value={startOf(date)}
-              onChange={wall => setDate(dateOf(wall))}
+              value={startOf(choices.date)}
+              onChange={wall =>
+                changeChoices(currentAccount(), {date: dateOf(wall)})
+              }
             />
           </View>
         </Section>
@@ -108,7 +110,7 @@ export default function ImportPreview({fileName, preview}: Props) {
         {hasNews && (
           <Button
             label={`Import ${count ? formats.entries(count) : 'the media'}`}
-            onPress={() => confirmImport(currentAccount(), date)}
+            onPress={() => confirmImport(currentAccount())}
           />
         )}
       </View>

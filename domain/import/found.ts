@@ -7,18 +7,29 @@ import {extensionOf, nameOf, type Member} from '../transfer/member';
 
 type FileKind = 'photo' | 'video' | 'audio' | 'pdf' | 'file';
 
+/** A file of the device's own, which is read where it lies and is kept. */
+type DeviceFile = {path: string; size: number; uri: string};
+
+export type MediaFile = Member | DeviceFile;
+
 export type FoundMedia = {
   kind: FileKind;
   name: string;
   /** Undefined if it is listed, but not in the export. */
-  file?: Member;
+  file?: MediaFile;
   durationSec?: number | null;
   /** Only our own archive knows a record's id. */
   id?: string;
 };
 
 export type FoundGroup = Pick<Group, 'id' | 'name'> &
-  Partial<Pick<Group, 'color' | 'order'>>;
+  Partial<Pick<Group, 'color' | 'order'>> & {
+    /** Of a trip, to tell it from another of the same name. */
+    year?: string;
+  };
+
+/** What the preview has a switch for. */
+export type Optional = 'stays' | 'cities' | 'walks' | 'wordless' | 'pins';
 
 /** An entry as its source has it, before the diary's limits are applied. */
 export type Found = {
@@ -28,6 +39,11 @@ export type Found = {
   fields: Partial<Entry>;
   tags?: string[];
   media?: FoundMedia[];
+  optional?: Optional;
+  /** The source's own word, from which `fields.mood` is guessed. */
+  moodName?: string;
+  /** Where the source's dates do not show that the day comes first. */
+  ifMonthFirst?: Pick<Found, 'id' | 'when'>;
 };
 
 /** What did not come in or go out. A note stands for an unknown number. */

@@ -4,20 +4,30 @@ import {LIMITS} from '../limits';
 import {checkDuration, checkSize, MediaRefusal} from '../media/refusal';
 import {EntrySchema, type Attachment, type Entry} from '../records/schemas';
 import {excerpt, wellFormed} from '../text';
-import {idFrom, type Found, type FoundMedia, type Omission} from './found';
-import type {Member} from '../transfer/member';
+import {
+  idFrom,
+  type Found,
+  type FoundMedia,
+  type MediaFile,
+  type Omission,
+} from './found';
 import {parseOrRefuse} from './readers/fields';
 import {shorten, splitText} from './splitText';
 
 export type PlannedMedia = Pick<Attachment, 'id' | 'kind'> & {
   name: string;
-  file: Member;
+  file: MediaFile;
 };
 
 export type Part = {entry: Entry; media: PlannedMedia[]};
 
 /** One of the source's entries, as one or more of ours. */
-export type Planned = {parts: Part[]; leftOut: Omission[]; undatedIn?: string};
+export type Planned = Pick<Found, 'optional' | 'moodName'> & {
+  parts: Part[];
+  leftOut: Omission[];
+  undatedIn?: string;
+  ifMonthFirst?: Planned;
+};
 
 const LABEL_LENGTH = 40;
 
@@ -83,7 +93,7 @@ function titleOfPart(title: string | null | undefined, index: number) {
   return fitted(title || 'Continued', LIMITS.title - ending.length) + ending;
 }
 
-// A millisecond apart, the parts keep their order in every list.
+// A millisecond apart, by which a timeline knows the parts and their order.
 const whenOfPart = ({occurredAt, tzOffsetMin}: When, index: number) =>
   atOffset(occurredAt + index, tzOffsetMin);
 
@@ -99,7 +109,7 @@ function withIds(entryId: string, media: FoundMedia[]) {
 
 /** Fits an entry to the diary's limits without losing any of it. */
 export function planEntry(found: Found, userId: string): Planned {
-  const {id, fields, media = []} = found;
+  const {id, fields, media = [], optional, moodName} = found;
   const undatedIn =
     'undatedIn' in found.when ? found.when.undatedIn : undefined;
   const when = 'undatedIn' in found.when ? UNDATED : found.when;
@@ -138,7 +148,13 @@ export function planEntry(found: Found, userId: string): Planned {
   const leftOut = causes.flatMap((cause, index) =>
     cause ? mediaOmission(media[index], parts[0].entry, cause) : [],
   );
-  return {parts, leftOut, undatedIn};
+  const ifMonthFirst =
+    found.ifMonthFirst &&
+    planEntry(
+      {...found, ...found.ifMonthFirst, ifMonthFirst: undefined},
+      userId,
+    );
+  return {parts, leftOut, undatedIn, optional, moodName, ifMonthFirst};
 }
 
 /** An entry without a date is put at noon on the day that the diarist names. */

@@ -1,121 +1,89 @@
 import {causeOf} from '../failure';
-import {Bundle} from './bundle';
-import type {FoundGroup, Intake, Omission} from './found';
+import type {Found, FoundGroup, Omission} from './found';
 import {labelOf, planEntry, type Planned} from './parts';
-import type {Job} from '../transfer/job';
-import {
-  extensionOf,
-  folderOf,
-  nameOf,
-  type Bytes,
-  type Member,
-} from '../transfer/member';
-import {readDocument, type Source} from './readers/document';
-import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
+import type {Point} from '../records/schemas';
 
-/** All that a file would add. Making it changes nothing. */
+/** A place for an entry that is in the diary without one. */
+export type Pin = Point & {id: string};
+
+/** All that a source would add. Making it changes nothing. */
 export type Plan = {
-  sources: Source[];
+  sources: string[];
   entries: Planned[];
   groups: FoundGroup[];
+  pins: Pin[];
   skipped: Omission[];
+  /** Files that belong to no entry. */
+  unread: Omission[];
 };
 
-type Options = {userId: string; deviceZone: string; job: Job};
-
-const emptyPlan = (): Plan => ({
+export const emptyPlan = (): Plan => ({
   sources: [],
   entries: [],
   groups: [],
+  pins: [],
   skipped: [],
+  unread: [],
 });
 
+/** As the diary will count them: a long entry once for each of its parts. */
+export const countEntries = (entries: readonly Planned[]) =>
+  entries.reduce((sum, {parts}) => sum + parts.length, 0);
+
 export const foundIn = ({entries, skipped}: Plan) =>
-  entries.length + skipped.length;
+  countEntries(entries) + skipped.length;
 
-const skip = (plan: Plan, name: string, cause: string) =>
-  plan.skipped.push({kind: 'entry', name, cause});
+type Contents = Partial<Pick<Plan, 'groups' | 'skipped'>> & {
+  source: string;
+  entries: Found[];
+  leftOut?: Omission[];
+};
 
-const isTrack = ({path}: Member) => Number(/locations\.json$/i.test(path));
-
-/** A Polarsteps track joins its trip's group, so it is read after the trip. */
-const tracksLast = (a: Member, b: Member) => isTrack(a) - isTrack(b);
-
-function unrecognised({members}: Bundle) {
-  const hasFiles = (...extensions: string[]) =>
-    members.some(({path}) => extensions.includes(extensionOf(path)));
-  if (hasFiles('zip'))
-    return 'The ZIP holds another ZIP. Unpack it, and choose the one inside.';
-  if (hasFiles('txt', 'md', 'csv', 'pdf', 'doentry'))
-    return 'The ZIP holds no diary in JSON or GPX. Export it again as JSON.';
-  return 'It is not an export from Day One, Journey, Polarsteps or Inkmile, or a GPX file.';
-}
-
-/** A document's own plan. `before` entries have been found in earlier ones. */
-async function planDocument(
-  where: Pick<Intake, 'document' | 'bundle' | 'groupBeside'>,
-  {userId, deviceZone, job}: Options,
-  before: number,
+/** The plan of a source that is not a file, such as a choice of photos. */
+export function planEntries(
+  {source, entries, groups = [], skipped = [], leftOut = []}: Contents,
+  userId: string,
 ) {
-  const plan = emptyPlan();
-  const intake: Intake = {
-    ...where,
-    deviceZone,
-    group: group => void plan.groups.push(group),
-    entry(read) {
-      const number = foundIn(plan) + 1;
-      checkLimit('entries', before + number);
-      try {
-        plan.entries.push(planEntry(read(), userId));
-      } catch (error) {
-        const name = `Entry ${number} of ${nameOf(where.document.path)}`;
-        skip(plan, name, causeOf(error));
-      }
-    },
+  const plan: Plan = {
+    ...emptyPlan(),
+    sources: [source],
+    groups,
+    skipped: [...skipped],
+    unread: leftOut,
   };
-  const source = await readDocument(intake, job);
-  return source ? {...plan, sources: [source]} : emptyPlan();
+  for (const [index, found] of entries.entries())
+    addEntry(
+      plan,
+      userId,
+      () => found,
+      () => `Entry ${index + 1}`,
+    );
+  return withoutRepeats(plan);
 }
 
-function append(plan: Plan, next: Plan, ids: Set<string>) {
-  plan.sources = [...new Set([...plan.sources, ...next.sources])];
-  for (const group of next.groups) plan.groups.push(group);
-  for (const omission of next.skipped) plan.skipped.push(omission);
-  for (const planned of next.entries) {
-    const [{entry}] = planned.parts;
-    if (ids.has(entry.id))
-      skip(plan, labelOf(entry), 'The file holds it more than once.');
-    else plan.entries.push(planned);
-    ids.add(entry.id);
+/** If `read` throws, only that entry is skipped. */
+export function addEntry(
+  plan: Plan,
+  userId: string,
+  read: () => Found,
+  name: () => string,
+) {
+  try {
+    const planned = planEntry(read(), userId);
+    plan.entries.push(planned);
+    return planned;
+  } catch (error) {
+    plan.skipped.push({kind: 'entry', name: name(), cause: causeOf(error)});
   }
 }
 
-/** Rejects with Unreadable if nothing in the file can be imported. */
-export async function planImport(name: string, bytes: Bytes, options: Options) {
-  const bundle = await Bundle.open(name, bytes, options.job);
-  const textBytes = bundle.documents.reduce((sum, {size}) => sum + size, 0);
-  checkLimit('textBytes', textBytes);
-  options.job.begin(textBytes);
-
-  const plan = emptyPlan();
+export function withoutRepeats(plan: Plan): Plan {
   const ids = new Set<string>();
-  const groupByFolder = new Map<string, FoundGroup>();
-  let fault: Unreadable | undefined;
-  for (const document of [...bundle.documents].sort(tracksLast)) {
-    const folder = folderOf(document.path);
-    const where = {document, bundle, groupBeside: groupByFolder.get(folder)};
-    try {
-      // Nothing of a document is kept until all of it has been read.
-      const next = await planDocument(where, options, foundIn(plan));
-      if (next.groups.length) groupByFolder.set(folder, next.groups[0]);
-      append(plan, next, ids);
-    } catch (error) {
-      if (!(error instanceof Unreadable) || error instanceof OverLimit)
-        throw error;
-      fault ??= error;
-      skip(plan, `All of ${nameOf(document.path)}`, error.message);
-    }
-  }
-  if (!plan.sources.length) throw fault ?? new Unreadable(unrecognised(bundle));
-  return plan;
+  const skipped = [...plan.skipped];
+  const entries = plan.entries.filter(({parts: [{entry}]}) => {
+    if (!ids.has(entry.id)) return ids.add(entry.id);
+    const cause = 'The file holds it more than once.';
+    skipped.push({kind: 'entry', name: labelOf(entry), cause});
+  });
+  return {...plan, entries, skipped};
 }

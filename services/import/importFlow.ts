@@ -1,14 +1,22 @@
+import {inZone} from '@/domain/dates';
 import {causeOf} from '@/domain/failure';
-import {planImport} from '@/domain/import/plan';
+import {
+  applyChoices,
+  defaultChoices,
+  type Choices,
+} from '@/domain/import/choices';
+import type {Plan} from '@/domain/import/plan';
+import {planImport} from '@/domain/import/planFile';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 import type {Account} from '@/services/account/openAccount';
 import type {FilePath} from '@/services/files/files';
+import {createJob} from '@/services/slices';
 
 import {createAttach} from './attachMember';
 import {deletedElsewhere} from './deletedElsewhere';
 import type {PastImport} from './history';
 import type {ImportStage} from './importStage';
-import {previewImport} from './preview';
+import {previewImport, type Preview} from './preview';
 import {addedAnything, runImport} from './runImport';
 import {undoImport} from './undoImport';
 
@@ -28,6 +36,9 @@ const runStep = (
     transfers.import.show(next);
   });
 
+const todayOf = ({services}: Account) =>
+  inZone(services.now(), services.deviceZone()).localDate;
+
 export const chooseFile = (account: Account) =>
   runStep(account, 'Nothing was imported.', async job => {
     const {uid, diary, view, services} = account;
@@ -44,8 +55,7 @@ export const chooseFile = (account: Account) =>
     const fileName = picked.name;
     transfer.show({step: 'reading', fileName});
 
-    const folder = transfer.createFolder();
-    const copy: FilePath = `${folder}/chosen`;
+    const copy: FilePath = `${transfer.createFolder()}/chosen`;
     await files.move(picked.uri, copy);
     const reader = await files.read(copy);
     transfer.onCleanUp(() => reader.close());
@@ -62,41 +72,79 @@ export const chooseFile = (account: Account) =>
       services.syncServer(uid),
       job,
     );
-    const preview = await previewImport(plan, diary, job, deleted);
-    return {step: 'preview', fileName, preview, folder};
+    const previewWith = (choices: Choices, job: Job) =>
+      previewImport(applyChoices(plan, choices), diary, job, deleted);
+    const choices = defaultChoices(todayOf(account));
+    const preview = await previewWith(choices, job);
+    return {step: 'preview', fileName, plan, choices, preview, previewWith};
   });
 
-/** `date` is for the entries that have none. */
-export const confirmImport = (account: Account, date: string) =>
+/** The choice shows at once, and the counts follow. */
+export async function changeChoices(
+  {transfers}: Account,
+  change: Partial<Choices>,
+) {
+  const {state, show} = transfers.import;
+  const {stage} = state.getState();
+  if (stage.step !== 'preview') return;
+  const changed = {...stage, choices: {...stage.choices, ...change}};
+  show(changed);
+  const preview = await stage.previewWith(changed.choices, createJob());
+  if (state.getState().stage === changed) show({...changed, preview});
+}
+
+export const confirmImport = (account: Account) =>
   runStep(account, 'Nothing was imported.', async job => {
-    const {diary, media, transfers, services, report} = account;
-    const {stage} = transfers.import.state.getState();
+    const {state, show} = account.transfers.import;
+    const {stage} = state.getState();
     if (stage.step !== 'preview') return stage;
-    const {fileName, preview, folder} = stage;
-    const keepBytes = preview.sources.every(source => source === 'Inkmile');
-    const attach = createAttach(account, {folder, job, keepBytes});
-    transfers.import.show({step: 'importing', fileName});
-
-    const importedAt = services.now();
-    // Noted first, so that an import which a crash cuts short can be undone.
-    await transfers.history.note(importedAt, {
-      importedAt,
-      fileName,
-      imported: null,
-    });
-    const receipt = await media.whileAdding(() =>
-      runImport(preview, {diary, job, attach, importedAt, date}),
-    );
-
-    const past = {importedAt, fileName, imported: receipt.imported};
-    // One that failed stays listed as interrupted.
-    if (!receipt.stopped || receipt.stopped.cancelled)
-      await transfers.history
-        .note(importedAt, addedAnything(receipt) ? past : null)
-        .catch(report('The list of imports was not saved.'));
-    if (!receipt.stopped) services.haptics.succeed();
-    return {step: 'receipt', past, receipt};
+    const {fileName, choices, previewWith} = stage;
+    show({step: 'importing', fileName});
+    const preview = await previewWith(choices, job);
+    return writeImport(account, {fileName, preview, date: choices.date, job});
   });
+
+/** Runs a plan that needs no preview. `label` names it on the receipt and for Undo. */
+export const importPlan = (account: Account, label: string, plan: Plan) =>
+  runStep(account, 'Nothing was imported.', async job => {
+    account.transfers.import.show({step: 'importing', fileName: label});
+    await account.view.ready;
+    const preview = await previewImport(plan, account.diary, job);
+    const date = todayOf(account);
+    return writeImport(account, {fileName: label, preview, date, job});
+  });
+
+type Confirmed = {fileName: string; preview: Preview; date: string; job: Job};
+
+async function writeImport(
+  account: Account,
+  {fileName, preview, date, job}: Confirmed,
+): Promise<ImportStage> {
+  const {diary, media, transfers, services, report} = account;
+  const keepBytes = preview.sources.every(source => source === 'Inkmile');
+  const folder = transfers.import.createFolder();
+  const attach = createAttach(account, {folder, job, keepBytes});
+
+  const importedAt = services.now();
+  // Noted first, so that an import which a crash cuts short can be undone.
+  await transfers.history.note(importedAt, {
+    importedAt,
+    fileName,
+    imported: null,
+  });
+  const receipt = await media.whileAdding(() =>
+    runImport(preview, {diary, job, attach, importedAt, date}),
+  );
+
+  const past = {importedAt, fileName, imported: receipt.imported};
+  // One that failed stays listed as interrupted.
+  if (!receipt.stopped || receipt.stopped.cancelled)
+    await transfers.history
+      .note(importedAt, addedAnything(receipt) ? past : null)
+      .catch(report('The list of imports was not saved.'));
+  if (!receipt.stopped) services.haptics.succeed();
+  return {step: 'receipt', past, receipt};
+}
 
 /** `onUndone` hears how many entries went. */
 export const undoPastImport = (

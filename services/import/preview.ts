@@ -62,7 +62,7 @@ export async function previewImport(
   for (const planned of plan.entries) {
     const parts = planned.parts.filter(({entry}) => isNew('entries', entry.id));
     if (parts.length) count(preview, {...planned, parts});
-    else preview.alreadyHere++;
+    preview.alreadyHere += planned.parts.length - parts.length;
 
     for (const {entry, media} of planned.parts) {
       if (!diary.store.record('entries', entry.id)) continue;
@@ -75,7 +75,10 @@ export async function previewImport(
     }
     await job.advance(0);
   }
-  return {...preview, leftOut: [...preview.leftOut, ...preview.noRoom]};
+  return {
+    ...preview,
+    leftOut: [...preview.leftOut, ...preview.noRoom, ...plan.unread],
+  };
 }
 
 export function countMedia(

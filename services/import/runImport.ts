@@ -76,10 +76,11 @@ export async function runImport(preview: Preview, options: Options) {
     photos: 0,
     videos: 0,
     continued: 0,
-    leftOut: [...preview.noRoom],
+    leftOut: [...preview.noRoom, ...preview.unread],
     stopped: null,
   };
   let batch = emptyBatch();
+  let written = 0;
 
   async function addMedia({entry, media}: Part) {
     for (const [order, one] of media.entries()) {
@@ -102,7 +103,8 @@ export async function runImport(preview: Preview, options: Options) {
     // An entry counts as here, so it must not arrive before its photos.
     await diary.addImported('attachments', batch.attachments);
     await diary.addImported('entries', batch.entries);
-    receipt.imported += batch.sources;
+    written += batch.sources;
+    receipt.imported += batch.entries.length;
     receipt.continued += batch.continued;
     for (const omission of batch.leftOut) receipt.leftOut.push(omission);
     countMedia(receipt, batch.attachments);
@@ -137,17 +139,12 @@ export async function runImport(preview: Preview, options: Options) {
   } catch (error) {
     const cause = causeOf(error);
     receipt.stopped = {cancelled: error instanceof Cancelled, cause};
-    for (const planned of preview.entries.slice(receipt.imported)) {
-      const parts = partsOn(planned, date);
-      // A commit that fails may have stored some of its pages.
-      if (parts.some(({entry}) => diary.canImport('entries', entry.id)))
-        receipt.skipped.push({
-          kind: 'entry',
-          name: labelOf(parts[0].entry),
-          cause,
-        });
-      else receipt.imported++;
-    }
+    for (const planned of preview.entries.slice(written))
+      for (const {entry} of partsOn(planned, date))
+        // A commit that fails may have stored some of its pages.
+        if (diary.canImport('entries', entry.id))
+          receipt.skipped.push({kind: 'entry', name: labelOf(entry), cause});
+        else receipt.imported++;
     // Its groups must not outstay an import that added nothing else.
     if (!addedAnything(receipt) && receipt.stopped.cancelled)
       await undoImport(diary, importedAt, createJob());

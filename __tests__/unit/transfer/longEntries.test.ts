@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {splitText} from '@/domain/import/splitText';
 import {LIMITS} from '@/domain/limits';
+import {newestFirst} from '@/domain/timeline';
 
 import {importFile} from '../../support/transfer';
 import {aDayOneEntry, journalOf, zipOf} from '../../support/transferFiles';
@@ -28,12 +29,13 @@ describe('nothing is cut', () => {
       'Long (part 2)',
       'Long (part 3)',
     ]);
+    expect([...entries].reverse().sort(newestFirst)).toEqual(entries);
     expect(entries.map(({body}) => body).join('')).toBe(text);
     expect(entries.map(entry => filesOf(entry).length)).toEqual([10, 10, 3]);
     expect(entries.flatMap(filesOf)).toEqual(names);
     expect(receipt).toMatchObject({
-      found: 1,
-      imported: 1,
+      found: 3,
+      imported: 3,
       continued: 1,
       photos: 23,
     });
