@@ -27,6 +27,8 @@ export type DiaryState = {
   unreadConflict?: Version;
   /** By entry, in order. Changed in place, so select a list and not the map. */
   attachments: Map<string, readonly Attachment[]>;
+  /** Rises whenever that map changes, for whatever reads all of it. */
+  mediaRevision: number;
 };
 
 export const initialDiaryState = (): DiaryState => ({
@@ -37,6 +39,7 @@ export const initialDiaryState = (): DiaryState => ({
   groups: [],
   versions: [],
   attachments: new Map(),
+  mediaRevision: 0,
 });
 
 /** Records gone and added; null if at most their sync state changed. */
@@ -100,6 +103,7 @@ export function createDiaryView(store: LocalStore) {
       ...(entries && {entries: reviseTimeline(shown.entries, ...entries)}),
       ...(attachments && {
         attachments: reviseAttachments(shown.attachments, ...attachments),
+        mediaRevision: shown.mediaRevision + 1,
       }),
       ...(diffRecords(changes, 'groups') && {
         groups: sortGroups(store.records('groups')),
@@ -122,6 +126,7 @@ export function createDiaryView(store: LocalStore) {
         [],
         store.records('attachments'),
       ),
+      mediaRevision: state.getState().mediaRevision + 1,
     });
 
   const ready = store.loaded.then(() => {
