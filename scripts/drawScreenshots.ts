@@ -2,6 +2,8 @@
 import {chromium, type Page} from '@playwright/test';
 import path from 'node:path';
 
+import {spaceOutClicks} from '@/e2e/support/tapPace';
+
 import {PALETTES, type Scheme} from '../constants/theme';
 import {PORTS} from '../dev/addresses';
 import {launchOptions, PHONE} from './lib/chromium';
@@ -64,7 +66,9 @@ async function drawStrip(strip: Page, colorScheme: Scheme, shots: Buffer[]) {
 async function main() {
   const browser = await chromium.launch(launchOptions());
   try {
-    const shots = await photograph(await browser.newPage(PHONE));
+    const page = await browser.newPage(PHONE);
+    await spaceOutClicks(page.context());
+    const shots = await photograph(page);
     for (const scheme of SCHEMES)
       await drawStrip(await browser.newPage(), scheme, shots[scheme]);
   } finally {

@@ -2,7 +2,6 @@ import {router} from 'expo-router';
 
 import type {Attachment, Entry, Version} from '@/domain/records/schemas';
 import {initialDiaryState, type DiaryState} from '@/services/diary/diaryView';
-import {showEntry} from '@/services/navigation';
 
 import {createAccountStore, currentAccount} from './accountStore';
 import {reportFailure} from './noticeStore';
@@ -36,14 +35,17 @@ export const dismissConflicts = (entryId: string) =>
     .diary.dismissConflicts([entryId])
     .catch(reportFailure('That was not saved.'));
 
-export const describeConflict = ({entry: {id}}: Version) => ({
+export const describeConflict = ({id: version, entry: {id}}: Version) => ({
   message: 'An entry was changed on two devices. Both versions are kept.',
   action: {
     label: 'Review',
     onPress() {
       dismissConflicts(id);
-      if (useDiaryStore.getState().findEntry(id)) showEntry(id);
-      else router.push('/settings/recently-deleted');
+      router.push(
+        useDiaryStore.getState().findEntry(id)
+          ? {pathname: '/entry/[id]', params: {id, version}}
+          : {pathname: '/settings/recently-deleted', params: {entry: id}},
+      );
     },
   },
 });

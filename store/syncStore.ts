@@ -1,3 +1,4 @@
+import {initialAlarmState} from '@/services/account/backupAlarm';
 import {initialSyncState, type SyncState} from '@/services/sync/syncState';
 
 import {createAccountStore, currentAccount} from './accountStore';
@@ -12,9 +13,10 @@ export const selectPendingCount = ({unsynced}: SyncState) =>
   unsynced.entries + unsynced.groups + unsynced.attachments ||
   unsynced.versions;
 
-/** Whether entries may be about to arrive, so that none does not mean empty. */
-export const selectAwaitingDiary = ({firstPull, failure}: SyncState) =>
-  firstPull === 'running' || (firstPull === 'waiting' && failure === null);
+export const useBackupAlarmStore = createAccountStore(
+  initialAlarmState,
+  ({backupAlarm}) => backupAlarm.state,
+);
 
 export const retrySync = () => currentAccount().sync.retry();
 

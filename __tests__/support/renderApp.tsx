@@ -27,10 +27,13 @@ export async function renderApp({
   useSessionStore.setState(useSessionStore.getInitialState());
 
   const services = createTestServices(overrides);
-  if (entries.length || groups.length) {
+  // With no server and no disk of its own, it is a phone that has synced before and is offline.
+  const hasSynced = signedIn && !overrides.syncServer && !overrides.storage;
+  if (hasSynced || entries.length || groups.length) {
     const diary = await aDiary({storage: services.storage});
     await diary.put('groups', groups);
     await diary.put('entries', entries);
+    if (hasSynced) await diary.store.saveCheckpoint({diaryId: 'diary-1'});
   }
   if (signedIn)
     await services.storage.setItem('session', JSON.stringify(ACCOUNT));

@@ -5,6 +5,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
+import NothingInDiary from '@/components/sync/NothingInDiary';
 import EntryList from '@/components/timeline/EntryList';
 import {useDiaryMonth} from '@/hooks/calendar/useDiaryMonth';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
@@ -42,11 +43,13 @@ export default function CalendarRoute() {
             loading ? (
               <Loading />
             ) : (
-              <EmptyState
-                icon="calendar-blank-outline"
-                title={`Nothing written ${when}`}
-                hint="Days with entries have a dot."
-              />
+              <NothingInDiary>
+                <EmptyState
+                  icon="calendar-blank-outline"
+                  title={`Nothing written ${when}`}
+                  hint="Days with entries have a dot."
+                />
+              </NothingInDiary>
             )
           }
         />

@@ -3,14 +3,20 @@ import {Text, View} from 'react-native';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import Panel from '@/components/common/Panel';
+import type {OnlyHere} from '@/services/account/backup';
+import {formats} from '@/services/formats';
 import {useSyncStore} from '@/store/syncStore';
 
 /** Whether signing out would lose anything. */
-export default function BackupVerdict({onlyHere}: {onlyHere?: string[]}) {
+export default function BackupVerdict({
+  onlyHere,
+}: {
+  onlyHere?: OnlyHere | null;
+}) {
   const failure = useSyncStore(state => state.failure);
-
-  if (!onlyHere) return <Loading label="Backing up before you go…" />;
-  if (!onlyHere.length)
+  if (onlyHere === undefined)
+    return <Loading label="Backing up before you go…" />;
+  if (!onlyHere)
     return (
       <EmptyState
         icon="cloud-check-outline"
@@ -18,20 +24,33 @@ export default function BackupVerdict({onlyHere}: {onlyHere?: string[]}) {
         hint="Signing out removes your diary from this device. It comes back when you sign in."
       />
     );
+
+  const {unsent, deletes} = onlyHere;
   return (
     <Panel
       icon="cloud-alert-outline"
       tone="alert"
       title="Only on this device"
-      detail="If you sign out now, what is listed here is lost for good."
+      detail={
+        unsent.length
+          ? 'If you sign out now, what is listed here is lost for good.'
+          : undefined
+      }
     >
-      <View className="gap-1 rounded-xl bg-field px-4 py-3">
-        {onlyHere.map(phrase => (
-          <Text key={phrase} className="text-body font-semibold text-ink">
-            {phrase}
-          </Text>
-        ))}
-      </View>
+      {unsent.length > 0 && (
+        <View className="gap-1 rounded-xl bg-field px-4 py-3">
+          {unsent.map(phrase => (
+            <Text key={phrase} className="text-body font-semibold text-ink">
+              {phrase}
+            </Text>
+          ))}
+        </View>
+      )}
+      {deletes > 0 && (
+        <Text className="text-label text-ink">
+          {`Your backup has not heard of ${formats.count(deletes, 'delete')}. If you sign out now, what you deleted stays in it.`}
+        </Text>
+      )}
       {failure && <Text className="text-label text-ink">{failure}</Text>}
     </Panel>
   );

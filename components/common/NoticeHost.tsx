@@ -4,6 +4,7 @@ import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAnnouncement} from '@/hooks/common/useAnnouncement';
+import {useAccountStore} from '@/store/accountStore';
 import {notify, useNoticeStore} from '@/store/noticeStore';
 
 import Banner from './Banner';
@@ -16,7 +17,11 @@ const dismiss = () => notify(null);
 
 export default function NoticeHost() {
   const notice = useNoticeStore(state => state.notice);
-  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + ABOVE_TAB_BAR;
+  // Sign-in has its one button where the tab bar's notices go.
+  const signedIn = useAccountStore(state => state.account !== null);
+  const edge = signedIn ? {bottom} : {top: insets.top + MARGIN};
   // An alert announces itself.
   useAnnouncement(notice?.alert ? null : notice?.message);
 
@@ -36,7 +41,7 @@ export default function NoticeHost() {
   return (
     <KeyboardStickyView
       offset={{opened: bottom - MARGIN}}
-      style={{position: 'absolute', left: MARGIN, right: MARGIN, bottom}}
+      style={{position: 'absolute', left: MARGIN, right: MARGIN, ...edge}}
     >
       <Animated.View entering={FadeInDown.duration(180)}>
         <Banner

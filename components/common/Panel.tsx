@@ -11,7 +11,7 @@ type Props = {
   icon: IconName;
   tone?: Tone;
   title: string;
-  detail: string;
+  detail?: string;
   children: ReactNode;
 };
 
@@ -23,7 +23,9 @@ export default function Panel({icon, tone, title, detail, children}: Props) {
         <Emblem icon={icon} tone={tone} size={48} />
         <View className="flex-1" aria-live="polite">
           <Text className="text-body font-bold text-ink">{title}</Text>
-          <Text className="text-label text-soft">{detail}</Text>
+          {detail ? (
+            <Text className="text-label text-soft">{detail}</Text>
+          ) : null}
         </View>
       </View>
       {children}

@@ -3,6 +3,7 @@ import {Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 
+import {useTapGuard} from '@/hooks/common/useTapGuard';
 import {useOnceUnlocked} from '@/hooks/lock/useOnceUnlocked';
 
 import Overlay from './Overlay';
@@ -40,7 +41,7 @@ export default function Sheet({title, onClose, topmost, children}: Props) {
               aria-hidden
               tabIndex={-1}
               className="min-h-11 grow"
-              onPress={onClose}
+              onPress={useTapGuard(onClose)}
             />
             <Rise>
               <SafeArea bottom className="shrink rounded-t-sheet bg-raised">

@@ -9,7 +9,7 @@ import RecordingBar from '@/components/walks/RecordingBar';
 import {services} from '@/services/services';
 import {useDiaryStore} from '@/store/diaryStore';
 import {dismissDenial, useMapStore} from '@/store/mapStore';
-import {selectAwaitingDiary, useSyncStore} from '@/store/syncStore';
+import {useSyncStore} from '@/store/syncStore';
 
 function DeniedBanner() {
   const shown = useMapStore(
@@ -30,10 +30,10 @@ function DiaryState() {
   const isEmpty = useDiaryStore(
     ({entries, damaged}) => !entries.length && !damaged,
   );
-  const awaited = useSyncStore(selectAwaitingDiary);
+  const arrived = useSyncStore(state => state.firstPull === 'done');
   if (loading)
     return <Banner icon="book-open-outline" message="Opening your diary…" />;
-  return isEmpty && !awaited ? (
+  return isEmpty && arrived ? (
     <Banner
       icon="gesture-tap-hold"
       message="Long-press the map to leave your first entry."

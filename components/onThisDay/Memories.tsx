@@ -4,6 +4,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import EntryCard from '@/components/entry/EntryCard';
+import NothingInDiary from '@/components/sync/NothingInDiary';
 import TimelineList from '@/components/timeline/TimelineList';
 import {yearOf} from '@/domain/calendar';
 import type {OnThisDay} from '@/hooks/onThisDay/useOnThisDay';
@@ -51,12 +52,14 @@ export default function Memories({
       aboveBar={aboveBar}
       header={date === today ? undefined : otherDay}
       empty={
-        <EmptyState
-          icon="history"
-          title="No memories from this date yet."
-          hint="What you write today comes back here every year."
-          action={write}
-        />
+        <NothingInDiary>
+          <EmptyState
+            icon="history"
+            title="No memories from this date yet."
+            hint="What you write today comes back here every year."
+            action={write}
+          />
+        </NothingInDiary>
       }
       renderEntry={(entry, opensYear) => (
         <View className="pb-2 pl-[38px] pr-4">

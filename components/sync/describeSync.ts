@@ -18,12 +18,16 @@ type Status = ReturnType<typeof useSyncStatus>;
 const withPending = (last: string | false, pending: number) =>
   `${last || 'No sync yet'} · ${formats.number(pending)}\u00a0pending`;
 
-export const describeSync = ({lastSyncedAt, pending}: Status) =>
+export const describeSync = ({lastSyncedAt, pending, today}: Status) =>
   withPending(
-    lastSyncedAt !== null && `Last synced ${describeInstant(lastSyncedAt)}`,
+    lastSyncedAt !== null &&
+      `Last synced ${describeInstant(lastSyncedAt, today)}`,
     pending,
   );
 
 /** Short enough for the right of a row. */
-export const summariseSync = ({lastSyncedAt, pending}: Status) =>
-  withPending(lastSyncedAt !== null && describeInstant(lastSyncedAt), pending);
+export const summariseSync = ({lastSyncedAt, pending, today}: Status) =>
+  withPending(
+    lastSyncedAt !== null && describeInstant(lastSyncedAt, today),
+    pending,
+  );

@@ -9,6 +9,7 @@ import Panel from '@/components/common/Panel';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Segmented from '@/components/common/Segmented';
+import NothingInDiary from '@/components/sync/NothingInDiary';
 import {TOO_MANY_FOR_A_BOOK} from '@/domain/export/book/composeBook';
 import {TRANSFER_LIMITS} from '@/domain/transfer/limits';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
@@ -31,11 +32,13 @@ export default function ExportForm({choice, failure}: Props) {
   if (useDiaryIsLoading()) return <Loading />;
   if (!choice.offered.years.length)
     return (
-      <EmptyState
-        icon={icon}
-        title="Nothing to export yet"
-        hint="Write or import an entry, and come back."
-      />
+      <NothingInDiary>
+        <EmptyState
+          icon={icon}
+          title="Nothing to export yet"
+          hint="Write or import an entry, and come back."
+        />
+      </NothingInDiary>
     );
 
   return (

@@ -14,6 +14,7 @@ import {
   lastWritten,
   type DeletedItem,
 } from '@/domain/sync/recentlyDeleted';
+import {useBusy} from '@/hooks/common/useBusy';
 import {formats} from '@/services/formats';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
 
@@ -37,6 +38,11 @@ function RemovedMedia({attachment}: {attachment: Attachment}) {
   );
 }
 
+function RestoreButton({item}: {item: DeletedItem}) {
+  const [, restore] = useBusy(() => restoreDeleted(item));
+  return <Button look="link" label="Restore" onPress={restore} />;
+}
+
 type Props = {item: DeletedItem; onOpen(id: string): void};
 
 export default function DeletedCard({item, onOpen}: Props) {
@@ -56,11 +62,8 @@ export default function DeletedCard({item, onOpen}: Props) {
             earlier > 0 && `with ${formats.count(earlier, 'earlier version')}`,
           )}
         </Text>
-        <Button
-          look="link"
-          label="Restore"
-          onPress={() => restoreDeleted(item)}
-        />
+        {/* The list recycles cards, and the next item's button must be another. */}
+        <RestoreButton key={item.id} item={item} />
         <IconButton
           icon="trash-can-outline"
           label="Delete for good"

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {Text} from 'react-native';
 
@@ -17,7 +18,9 @@ import VersionSheet from './VersionSheet';
 const PROMISE = `Entries, photos and videos that you delete wait here for ${LIMITS.recentlyDeletedDays} days, and are then gone for good.`;
 
 export default function DeletedList({items}: {items: DeletedItem[]}) {
-  const [openId, setOpenId] = useState<string>();
+  // A conflict's Review names the entry to show.
+  const {entry} = useLocalSearchParams<{entry?: string}>();
+  const [openId, setOpenId] = useState(entry);
   const open = items.find(({id}) => id === openId);
   if (!items.length)
     return (

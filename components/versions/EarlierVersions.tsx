@@ -1,3 +1,4 @@
+import {useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
@@ -5,6 +6,7 @@ import {useShallow} from 'zustand/react/shallow';
 import Row from '@/components/common/Row';
 import SectionLabel from '@/components/common/SectionLabel';
 import {describeInstant} from '@/components/sync/describeInstant';
+import {useToday} from '@/hooks/common/useToday';
 import {dismissConflicts, useDiaryStore} from '@/store/diaryStore';
 
 import {deleteEarlierVersion, restoreEarlierVersion} from './versionActions';
@@ -22,7 +24,10 @@ export default function EarlierVersions({entryId}: {entryId: string}) {
       state.versions.filter(({entry}) => entry.id === entryId),
     ),
   );
-  const [openId, setOpenId] = useState<string>();
+  const today = useToday();
+  // A conflict's Review names the version to show.
+  const {version} = useLocalSearchParams<{version?: string}>();
+  const [openId, setOpenId] = useState(version);
   const open = versions.find(({id}) => id === openId);
   if (!versions.length) return null;
 
@@ -33,7 +38,7 @@ export default function EarlierVersions({entryId}: {entryId: string}) {
         <Row
           key={id}
           icon="history"
-          label={`Saved ${describeInstant(entry.updatedAt)}`}
+          label={`Saved ${describeInstant(entry.updatedAt, today)}`}
           detail={REASONS[reason]}
           onPress={() => {
             setOpenId(id);

@@ -1,16 +1,18 @@
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import SectionLabel from '@/components/common/SectionLabel';
 import Sheet from '@/components/common/Sheet';
-import {
-  DESCRIBE_WHEN,
-  describeKind,
-  dotted,
-} from '@/components/entry/describeEntry';
-import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
-import {placeLabel} from '@/domain/entry';
+import Thumbnail from '@/components/media/Thumbnail';
 import type {Entry} from '@/domain/records/schemas';
-import {selectGroup, useDiaryStore} from '@/store/diaryStore';
+import {formats} from '@/services/formats';
+import {
+  selectAttachments,
+  selectEntry,
+  useDiaryStore,
+} from '@/store/diaryStore';
+
+import VersionText from './VersionText';
 
 type Props = {
   title: string;
@@ -28,42 +30,44 @@ export default function VersionSheet({
   onDelete,
   onClose,
 }: Props) {
-  const group = useDiaryStore(selectGroup(entry.groupId));
+  const current = useDiaryStore(selectEntry(entry.id));
+  const attachments = useDiaryStore(selectAttachments(entry.id));
   const closeAnd = (act: () => void) => () => {
     onClose();
     act();
   };
-  const facts = dotted(
-    DESCRIBE_WHEN.date(entry),
-    DESCRIBE_WHEN.time(entry),
-    placeLabel(entry),
-    describeKind(entry),
-    entry.mood && MOOD_LOOKS[entry.mood].label,
-    entry.weather && WEATHER_LOOKS[entry.weather].label,
-    group?.name,
-  );
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <View className="gap-2 rounded-card bg-field p-4">
-        <Text className="text-caption text-soft">{facts}</Text>
-        {entry.title ? (
-          <Text selectable className="text-body font-bold text-ink">
-            {entry.title}
-          </Text>
-        ) : null}
-        {entry.body ? (
-          <Text selectable className="text-body text-ink">
-            {entry.body}
-          </Text>
-        ) : null}
-      </View>
+      <VersionText entry={entry} />
+      {!current && attachments.length > 0 && (
+        <View
+          accessible
+          role="img"
+          aria-label={formats.count(
+            attachments.length,
+            'photo or video',
+            'photos or videos',
+          )}
+          className="flex-row flex-wrap gap-2"
+        >
+          {attachments.map(attachment => (
+            <Thumbnail key={attachment.id} attachment={attachment} size={88} />
+          ))}
+        </View>
+      )}
       <Button label="Restore" icon="restore" onPress={closeAnd(onRestore)} />
       <Button
         look="danger"
         label="Delete for good"
         onPress={closeAnd(onDelete)}
       />
+      {current && (
+        <View>
+          <SectionLabel>The entry as it is now</SectionLabel>
+          <VersionText entry={current} />
+        </View>
+      )}
     </Sheet>
   );
 }

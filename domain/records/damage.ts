@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {atOffset} from '../dates';
+import {atOffset, startOf} from '../dates';
 import {createEntry} from '../entry';
 import {ORIGINS, SYNC_STATES, type Row} from './rows';
 import {GROUP_COLORS, schemaOf, SCHEMAS, type Collection} from './schemas';
@@ -33,8 +33,14 @@ function salvageRecord(
   // It is more likely a tombstone, of which a blank entry must not be made.
   if (sound.length <= fields.length / 2) return undefined;
 
+  const values = Object.fromEntries(
+    sound.map(([name]) => [name, damaged[name]]),
+  );
+  // An entry's instant and its day each give the other.
+  const {localDate, occurredAt = localDate ? startOf(localDate) : now} = values;
+  const when = atOffset(occurredAt, values.tzOffsetMin ?? 0);
   const blanks = {
-    entries: createEntry({id: '', userId, createdAt: now, ...atOffset(now, 0)}),
+    entries: createEntry({id: '', userId, createdAt: now, ...when}),
     groups: {name: 'Group', color: GROUP_COLORS.Teal, order: 0},
     attachments: {
       remotePath: null,
@@ -51,7 +57,7 @@ function salvageRecord(
     updatedAt: now,
     deleted: false,
     ...blanks[collection],
-    ...Object.fromEntries(sound.map(([name]) => [name, damaged[name]])),
+    ...values,
     ...(collection === 'versions' && {
       entry: salvageRecord('entries', damaged.entry, {userId, now}),
     }),

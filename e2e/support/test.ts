@@ -6,6 +6,7 @@ import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 
 import {signIn, signInAs} from './actions';
 import {storeForLaunch} from './storage';
+import {spaceOutClicks} from './tapPace';
 
 /** Saves the records through the app's own store, as if written on this device. */
 async function seed(page, uid, records) {
@@ -43,6 +44,7 @@ export const test = base.extend({
         contexts.push(context);
         // Under `npm run dev`, an edited file must not reload the page mid-test.
         await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+        await spaceOutClicks(context);
         await signInAs(context, account.email);
 
         const page = await context.newPage();

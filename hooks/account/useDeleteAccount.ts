@@ -1,11 +1,12 @@
+import {useNavigation} from 'expo-router';
 import {useState} from 'react';
 
-import {confirmsDeletion} from '@/domain/account/deletion';
+import {confirmsDeletion, DELETE_WORD} from '@/domain/account/deletion';
 import {useBusy} from '@/hooks/common/useBusy';
 import type {DeletionRefusal} from '@/services/account/deletion';
 import {haptics} from '@/services/haptics';
 import {currentAccount} from '@/store/accountStore';
-import {reportFailure} from '@/store/noticeStore';
+import {notify, reportFailure} from '@/store/noticeStore';
 import {currentSession} from '@/store/sessionStore';
 
 const REFUSALS: Record<DeletionRefusal, string> = {
@@ -17,6 +18,7 @@ const REFUSALS: Record<DeletionRefusal, string> = {
 };
 
 export function useDeleteAccount() {
+  const navigation = useNavigation();
   const [typed, setTyped] = useState('');
   const [failure, setFailure] = useState<string>();
 
@@ -31,9 +33,12 @@ export function useDeleteAccount() {
       );
     if (!refusal) return;
     haptics.refuse();
-    setFailure(REFUSALS[refusal]);
+    if (navigation.isFocused()) setFailure(REFUSALS[refusal]);
+    else notify({message: REFUSALS[refusal], alert: true});
   });
 
   const confirmed = confirmsDeletion(typed);
-  return {typed, setTyped, confirmed, busy, failure, start};
+  const inWrongCase = !confirmed && confirmsDeletion(typed.toUpperCase());
+  const error = inWrongCase ? `Type it in capitals: ${DELETE_WORD}.` : failure;
+  return {typed, setTyped, confirmed, busy, error, start};
 }

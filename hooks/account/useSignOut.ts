@@ -2,8 +2,13 @@ import {dequal} from 'dequal';
 import {useCallback, useEffect, useState} from 'react';
 
 import {useBusy} from '@/hooks/common/useBusy';
-import {backUpEverything, listOnlyHere} from '@/services/account/backup';
+import {
+  backUpEverything,
+  listOnlyHere,
+  type OnlyHere,
+} from '@/services/account/backup';
 import {withTimeout} from '@/services/backend/timeout';
+import {confirmLoss} from '@/store/dialogStore';
 import {reportFailure} from '@/store/noticeStore';
 import {currentSession} from '@/store/sessionStore';
 import {useSyncStore} from '@/store/syncStore';
@@ -14,10 +19,20 @@ import {useAccount} from './useAccount';
 /** After this the diarist may choose, while the backup carries on. */
 const PATIENCE_MS = 10_000;
 
+const confirmSignOut = ({unsent}: OnlyHere) =>
+  confirmLoss({
+    title: 'Sign out without a full backup?',
+    message: unsent.length
+      ? `Lost for good: ${unsent.join(', ')}.`
+      : 'What you deleted comes back when you sign in.',
+    proceed: unsent.length ? 'Sign out and lose them' : 'Sign out now',
+    stay: 'Not now',
+  });
+
 export function useSignOut() {
   const account = useAccount();
   const [tried, setTried] = useState(false);
-  const [onlyHere, setOnlyHere] = useState<string[]>();
+  const [onlyHere, setOnlyHere] = useState<OnlyHere | null>();
   const sync = useSyncStore(state => state);
   const uploads = useUploadStore(state => state.waiting + state.failed);
 
@@ -39,9 +54,10 @@ export function useSignOut() {
   }, [account, tried, sync, uploads]);
 
   async function signOutIfAgreed() {
+    if (onlyHere && !(await confirmSignOut(onlyHere))) return;
     // The diarist agreed to lose what was shown, and nothing besides.
     const latest = await listOnlyHere(account);
-    if (latest.length && !dequal(latest, onlyHere)) setOnlyHere(latest);
+    if (latest && !dequal(latest, onlyHere)) setOnlyHere(latest);
     else await currentSession().signOut(account.uid);
   }
   const [leaving, leave] = useBusy(() =>
@@ -49,7 +65,7 @@ export function useSignOut() {
   );
 
   return {
-    /** Undefined until a backup has been tried. */
+    /** Undefined until a backup has been tried, and null if all is backed up. */
     onlyHere,
     backUp,
     leaving,

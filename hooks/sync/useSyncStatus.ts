@@ -1,3 +1,4 @@
+import {useToday} from '@/hooks/common/useToday';
 import {usePresenceStore} from '@/store/presenceStore';
 import {selectPendingCount, useSyncStore} from '@/store/syncStore';
 import {useUploadStore} from '@/store/uploadStore';
@@ -16,5 +17,5 @@ export function useSyncStatus() {
     if (stuck || mediaFailed) return 'stuck';
     return pending || mediaWaiting ? 'sending' : 'synced';
   });
-  return {status, pending, lastSyncedAt} as const;
+  return {status, pending, lastSyncedAt, today: useToday()} as const;
 }

@@ -1,4 +1,5 @@
 import {dormancyCutoff} from '@/domain/account/dormancy';
+import type {Row} from '@/domain/records/rows';
 import {byCollection} from '@/services/diary/unsyncedIndex';
 
 import type {Account} from './openAccount';
@@ -13,18 +14,38 @@ function backupMayBeGone({sync, services}: Account) {
   );
 }
 
-/** What signing out would lose, as phrases such as "2 entries". */
-export async function listOnlyHere(account: Account) {
+export type OnlyHere = {
+  /** What signing out would lose, as phrases such as "2 entries". */
+  unsent: string[];
+  /** Signing out would only take these back. */
+  deletes: number;
+};
+
+const isDelete = ({record}: Row) =>
+  record.deleted ||
+  ('removedAt' in record && record.removedAt !== null) ||
+  ('reason' in record && record.reason === 'deleted');
+
+/** Null if the backup has everything. */
+export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
   const {uid, diary, drafts, services} = account;
   const {store} = diary;
   const {formats, recorder} = services;
-  const unsent = await account.media.countUnsent();
+  const files = await account.media.countUnsent();
   const recording = await recorder.read(uid);
   const gone = backupMayBeGone(account);
-  const rows = gone
-    ? byCollection(collection => store.records(collection).length)
-    : store.unsynced.counts();
-  const media = gone ? rows.attachments : unsent;
+  const unsynced = byCollection(collection => [
+    ...store.unsynced.pending[collection].values(),
+    ...store.unsynced.error[collection].values(),
+  ]);
+  const deleted = byCollection(name => unsynced[name].filter(isDelete).length);
+  const rows = byCollection(name =>
+    gone ? store.records(name).length : unsynced[name].length - deleted[name],
+  );
+  // A deleted entry's version is the same delete.
+  const deletes =
+    deleted.entries + deleted.groups + deleted.attachments || deleted.versions;
+  const media = gone ? rows.attachments : files;
 
   const counts: Parameters<typeof formats.count>[] = [
     [rows.entries, 'entry', 'entries'],
@@ -39,9 +60,10 @@ export async function listOnlyHere(account: Account) {
       'unreadable page',
     ],
   ];
-  return counts
+  const unsent = counts
     .filter(([amount]) => amount > 0)
     .map(count => formats.count(...count));
+  return unsent.length || deletes ? {unsent, deletes} : null;
 }
 
 /** Gives all that is only on this device one more try. */
@@ -53,7 +75,11 @@ export async function backUpEverything({sync, media}: Account) {
 }
 
 /** For a diary that the server has removed and this device still holds. */
-export async function backUpAgain({sync, media, report}: Account) {
+export async function backUpAgain({sync, media, preferences, report}: Account) {
+  // The server's new user record has the defaults, which must not replace the diarist's.
+  await preferences
+    .sendAgain()
+    .catch(report('Your settings were not backed up.'));
   // Media first: the offer stands until the rows are queued, so a kill in
   // between leaves no file out.
   await media

@@ -11,6 +11,7 @@ import {openSync} from '@/services/sync/openSync';
 import {openTransfers} from '@/services/transfer/openTransfers';
 import {openWalks} from '@/services/walks/openWalks';
 
+import {openBackupAlarm} from './backupAlarm';
 import {openCheckIn} from './checkIn';
 import {
   createAccountContext,
@@ -34,6 +35,7 @@ async function openEngines(context: AccountContext) {
   const transfers = openTransfers(context);
   const checkIn = openCheckIn(context);
   const sync = openSync(context, checkIn);
+  const backupAlarm = openBackupAlarm(context, sync, media);
   const naming = openNaming(context, sync, drafts);
 
   async function repairDamagedRows() {
@@ -72,6 +74,7 @@ async function openEngines(context: AccountContext) {
     transfers,
     checkIn,
     sync,
+    backupAlarm,
     naming,
     restoreScreens,
   };

@@ -48,6 +48,8 @@ export function createDevicePreferences(storage: KeyValueStore) {
         unsent: {...current.unsent, ...patch},
       })),
 
+    sendAgain: () => revise(({unsent, ...all}) => ({...all, unsent: all})),
+
     unsent: () => state.getState().unsent,
 
     /** Takes the account's preferences, but for those still to be sent to it. */

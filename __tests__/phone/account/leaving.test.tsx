@@ -95,6 +95,7 @@ describe('signing out', () => {
 
     await press('Sign out');
     await press('Sign out anyway');
+    await press('Sign out and lose them');
     expect(world.stored()).toBe('');
     expect(world.files.contents.size).toBe(0);
   });

@@ -15,7 +15,7 @@ import {useAccountStore} from '@/store/accountStore';
 
 export default function DeleteAccountRoute() {
   const email = useAccountStore(state => state.account?.email);
-  const {typed, setTyped, confirmed, busy, failure, start} = useDeleteAccount();
+  const {typed, setTyped, confirmed, busy, error, start} = useDeleteAccount();
   return (
     <StackScreen title="Delete account">
       <ScrollBody>
@@ -34,7 +34,7 @@ export default function DeleteAccountRoute() {
             autoCapitalize="characters"
             autoCorrect={false}
             readOnly={busy}
-            error={failure}
+            error={error}
           />
           <Button
             look="danger"

@@ -9,6 +9,7 @@ import StackScreen from '@/components/common/StackScreen';
 import GroupList from '@/components/groups/GroupList';
 import {GROUP_ICON} from '@/components/groups/groupLook';
 import GroupSheet from '@/components/groups/GroupSheet';
+import NothingInDiary from '@/components/sync/NothingInDiary';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
@@ -28,11 +29,13 @@ export default function GroupsRoute() {
           {loading ? (
             <Loading />
           ) : (
-            <EmptyState
-              icon={GROUP_ICON}
-              title="No groups yet"
-              hint="Gather the entries of a trip, a person or a pastime under one name."
-            />
+            <NothingInDiary>
+              <EmptyState
+                icon={GROUP_ICON}
+                title="No groups yet"
+                hint="Gather the entries of a trip, a person or a pastime under one name."
+              />
+            </NothingInDiary>
           )}
         </ScrollBody>
       )}

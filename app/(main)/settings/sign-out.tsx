@@ -15,10 +15,10 @@ export default function SignOutRoute() {
     <StackScreen title="Sign out">
       <ScrollBody>
         <BackupVerdict onlyHere={onlyHere} />
-        {onlyHere?.length === 0 && (
+        {onlyHere === null && (
           <Button label="Sign out" busy={leaving} onPress={leave} />
         )}
-        {Boolean(onlyHere?.length) && (
+        {onlyHere && (
           <>
             <AccountBanner />
             <View className="grow justify-end gap-3">
