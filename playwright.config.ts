@@ -1,14 +1,33 @@
 import {defineConfig} from '@playwright/test';
+import {availableParallelism} from 'node:os';
 
 import {PORTS} from './dev/addresses';
 import {launchOptions, PHONE} from './scripts/lib/chromium';
 
+const UNUSED_FEATURES = [
+  // Each would start a process of its own for every device that a test opens.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats what matters of that.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+const {executablePath, args} = launchOptions();
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
-  // A test that passes only at its second try is listed as flaky.
-  retries: 1,
+  // A worker's browser keeps more than one core busy.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   timeout: 120_000,
   expect: {timeout: 20_000},
   use: {
@@ -17,6 +36,14 @@ export default defineConfig({
     baseURL: process.env.APP_URL ?? `http://localhost:${PORTS.app}`,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: launchOptions(),
+    launchOptions: {
+      executablePath,
+      args: [
+        ...args,
+        `--disable-features=${UNUSED_FEATURES}`,
+        // Otherwise the first stack trace has V8 parse the whole bundle again.
+        '--js-flags=--no-enable-lazy-source-positions',
+      ],
+    },
   },
 });

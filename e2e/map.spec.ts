@@ -53,7 +53,7 @@ const counts = page =>
 test('acceptance 1: a first entry leaves a calm pin where the map was pressed, also after a relaunch', async ({
   openDevice,
 }) => {
-  const {page} = await openDevice();
+  const {page} = await openDevice({paintsMap: true});
   const calm = () => shareOf(page, MOOD_LOOKS.calm.color, SPOT);
   await expect(text(page, EMPTY)).toBeVisible();
   await mapDrawn(page);
@@ -99,6 +99,7 @@ test('a tap on a cluster zooms until it splits, and a relaunch opens on that reg
   const start = {lat: 41.14, lng: -8.62};
   const route = encodeRoute([[start, {lat: 41.141, lng: -8.62}]]);
   const {page} = await openDevice({
+    paintsMap: true,
     entries: [
       anEntry({...start, kind: 'walk', mood: 'excited', ...route}),
       anEntry({lat: 41.14, lng: -8.6196, mood: 'sad'}),

@@ -10,13 +10,15 @@ import {serveWebBuild} from './lib/webBuild';
 const reports = mkdtempSync(path.join(tmpdir(), 'inkmile-'));
 const readReport = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
-async function runJest() {
-  const file = path.join(reports, 'jest.json');
+async function runJest(projects: string[], shareOfCores: string) {
+  const file = path.join(reports, `${projects[0]}.json`);
   const code = await start('npx', [
     'jest',
-    '--maxWorkers=100%',
+    `--maxWorkers=${shareOfCores}`,
     '--json',
     `--outputFile=${file}`,
+    '--selectProjects',
+    ...projects,
   ]).exited;
   const report = readReport(file);
   return {
@@ -39,7 +41,7 @@ async function runChromium(address: string) {
   const {stats, errors} = readReport(file);
   return {
     code,
-    passed: stats.expected + stats.flaky,
+    passed: stats.expected,
     failed: stats.unexpected + errors.length,
     skipped: stats.skipped,
   };
@@ -48,11 +50,15 @@ async function runChromium(address: string) {
 supervise(async () => {
   requireChromium();
   await requireRoomForEmulators();
-  const [address] = await Promise.all([
-    serveWebBuild({minify: false}),
-    startEmulators(),
+  const backend = startEmulators().then(() => runJest(['backend'], '100%'));
+  const runs = await Promise.all([
+    backend,
+    backend.then(() => runJest(['unit', 'ios', 'android'], '50%')),
+    // The back-end tests run the scheduled jobs, which go over every account.
+    Promise.all([serveWebBuild({minify: false}), backend]).then(([address]) =>
+      runChromium(address),
+    ),
   ]);
-  const runs = [await runJest(), await runChromium(address)];
   await stopAll();
 
   const total = (count: keyof (typeof runs)[number]) =>

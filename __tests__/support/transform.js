@@ -2,13 +2,16 @@ const {transformSync} = require('esbuild');
 
 const ES_MODULE = /(^|[;}])\s*(import|export)[\s{*]/m;
 
-// Tests that need no React Native skip Babel, which is many times slower.
+// Code that needs no Babel plugin skips Babel, which is many times slower.
 module.exports = {
-  process(code, sourcefile) {
-    if (sourcefile.endsWith('.js') && !ES_MODULE.test(code)) return {code};
+  process(code, sourcefile, {transformerConfig: {define}}) {
+    const isReady =
+      !define && sourcefile.endsWith('.js') && !ES_MODULE.test(code);
+    if (isReady) return {code};
     return transformSync(code, {
       sourcefile,
-      loader: sourcefile.match(/tsx?$/)?.[0] ?? 'js',
+      define,
+      loader: sourcefile.match(/tsx?$/)?.[0] ?? 'jsx',
       format: 'cjs',
       target: 'node20',
       jsx: 'automatic',

@@ -1,6 +1,15 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type BrowserContext, type Page} from '@playwright/test';
 
 type Spot = {x: number; y: number};
+
+/**
+ * Without a GPU, filling a map's pixels is a quarter of a test's work. An
+ * unpainted map still lays out its pins and answers taps and queries.
+ */
+export const skipMapPainting = (context: BrowserContext) =>
+  context.addInitScript(() => {
+    WebGL2RenderingContext.prototype.drawElements = () => {};
+  });
 
 /** Screens below the open one keep their maps in the page, hidden. */
 const shownMap = (page: Page) =>
@@ -11,7 +20,7 @@ export const mapDrawn = (page: Page) =>
   expect
     .poll(() =>
       shownMap(page).evaluate(
-        ({map}) => !!map.getLayer('land') && map.loaded() && !map.isMoving(),
+        ({map}) => map.loaded() && !!map.getLayer('land') && !map.isMoving(),
       ),
     )
     .toBe(true);

@@ -5,6 +5,7 @@ import {aDiary} from '@/__tests__/support/entries';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 
 import {signIn, signInAs} from './actions';
+import {skipMapPainting} from './map';
 import {storeForLaunch} from './storage';
 import {spaceOutClicks} from './tapPace';
 
@@ -24,6 +25,7 @@ async function seed(page, uid, records) {
 export const test = base.extend({
   /**
    * Opens the app on a new device, signed in to a new account or to `account`.
+   * Only a test that looks at the map's pixels needs `paintsMap`.
    * Other options go to the browser context. An uncaught error fails the test.
    */
   async openDevice({browser}, provide) {
@@ -37,6 +39,7 @@ export const test = base.extend({
         groups = [],
         versions = [],
         signedIn = true,
+        paintsMap = false,
         ...options
       } = {}) => {
         account ??= await createAccount();
@@ -46,6 +49,7 @@ export const test = base.extend({
         await context.routeWebSocket(/\/(hot|message)\b/, () => {});
         await spaceOutClicks(context);
         await signInAs(context, account.email);
+        if (!paintsMap) await skipMapPainting(context);
 
         const page = await context.newPage();
         page.on('pageerror', error =>
