@@ -15,6 +15,7 @@ import type {MapViewProps} from '@/services/map/mapView';
 import {sourcesFor, type MapData} from '@/services/map/sources';
 import {services} from '@/services/services';
 
+import MapNotLoaded from './MapNotLoaded';
 import ZoomButtons from './ZoomButtons';
 
 export type MapFrameProps = Pick<
@@ -77,10 +78,20 @@ export default function MapFrame({
     moveTo(atZoom(from, from.zoom + steps));
   }
 
+  const [plain, setPlain] = useState(false);
+  /** A new engine, since the old one would go on waiting for its style. */
+  function restart(asPlain: boolean) {
+    moveTo(viewed.current ?? region);
+    setPlain(asPlain);
+  }
+
   return (
     <View className="flex-1 overflow-hidden bg-field" onLayout={measure}>
       <MapView
+        key={String(plain)}
         {...props}
+        plain={plain}
+        onStyleFailure={() => restart(true)}
         scheme={scheme}
         sources={sourcesFor(data, scheme)}
         region={region}
@@ -88,6 +99,7 @@ export default function MapFrame({
         interactive={!still}
         onMove={still ? undefined : follow}
       />
+      {plain && <MapNotLoaded still={still} onRetry={() => restart(false)} />}
       {zoomButtons && <ZoomButtons onZoom={zoomBy} />}
     </View>
   );

@@ -51,6 +51,10 @@ export type MapViewProps = {
   interactive: boolean;
   /** Draws the device's position. Only once that is permitted. */
   showsPosition?: boolean;
+  /** Draws the sources on bare ground, which needs no network. */
+  plain?: boolean;
+  /** The map's own style did not arrive, and without one nothing is drawn. */
+  onStyleFailure?(): void;
   /** A tap that no source took. */
   onPress?(point: Point): void;
   onSourceTap?(tap: SourceTap): void;

@@ -60,6 +60,9 @@ const define = (scheme: Scheme) =>
 
 const SOURCES = {light: define('light'), dark: define('dark')};
 
+/** Of all that any map may draw, bottom first. */
+export const SOURCE_IDS = SOURCES.light.map(({id}) => id);
+
 /** GeoJSON text for each source that a map draws. */
 export type MapData = Partial<
   Record<(typeof SOURCES.light)[number]['id'], string>

@@ -1,7 +1,7 @@
 import '@rnmapbox/maps/setup-jest';
 
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {NativeModules, Platform} from 'react-native';
+import {NativeModules, PixelRatio, Platform} from 'react-native';
 
 import {anEntry} from '@/__tests__/support/entries';
 import {collectionOf, NO_FEATURES, pinFeature} from '@/domain/map/features';
@@ -43,14 +43,14 @@ const native = (type, id?) =>
 
 function showMap(given = {}) {
   const mapbox = createMapbox('pk.test');
-  const view = ({entries = pins(1), ...props}) => (
+  const view = ({entries = pins(1), routes = NO_FEATURES, ...props}) => (
     <mapbox.View
       interactive
       label="Map"
       scheme="light"
       region={PORTO}
       moveMs={600}
-      sources={sourcesFor({routes: NO_FEATURES, entries}, 'light')}
+      sources={sourcesFor({routes, entries}, 'light')}
       {...props}
     />
   );
@@ -99,7 +99,7 @@ test('the shared sources and layers reach the native views, in order', () => {
   });
   expect(JSON.parse(source.shape).features).toHaveLength(1);
   expect(native('RNMBXCircleLayer', 'entries-city').aboveLayerID).toBe(
-    'routes-line',
+    'entries-anchor',
   );
   const {reactStyle} = native('RNMBXSymbolLayer', 'cluster-ring-6');
   expect(reactStyle.iconRotate.stylevalue.value).toBe(90);
@@ -114,11 +114,45 @@ test('a layer shrinks its images, whose own scale an iOS release would ignore', 
   }
 });
 
-test('routes have a place below the pins to return to when their source is made anew', () => {
+/**
+ * Plays RNMBXMapView.swift. `features` are in the order in which they were
+ * mounted, and a layer whose neighbour is missing waits for ever.
+ */
+function followNativeMap() {
+  let features = [];
+  const isLayer = node => /^RNMBX\w+Layer$/.test(node.type);
+  return function loadStyle() {
+    const mounted = screen.UNSAFE_root.findAll(node =>
+      ['RNMBXShapeSource', 'RNMBXBackgroundLayer'].includes(node.type),
+    );
+    features = [...new Set([...features, ...mounted])].filter(node =>
+      mounted.includes(node),
+    );
+    const drawn = [];
+    for (const {props} of features.flatMap(node => node.findAll(isLayer)))
+      if (!props.aboveLayerID) drawn.push(props.id);
+      else if (drawn.includes(props.aboveLayerID))
+        drawn.splice(drawn.indexOf(props.aboveLayerID) + 1, 0, props.id);
+    return drawn;
+  };
+}
+
+test.each([
+  ['is made anew for a long file', NO_FEATURES],
+  ['first appears', null],
+])('pins outlast a style load, above routes whose source %s', (_, routes) => {
+  const {change} = showMap({routes});
+  const loadStyle = followNativeMap();
+  loadStyle();
+  change({routes: pins(1000)});
+  const wanted = ['routes-line', 'entries-pin', 'cluster-count'];
+  expect(loadStyle().filter(id => wanted.includes(id))).toEqual(wanted);
+});
+
+test('a tap reaches as far on Android, which counts in pixels, as on iOS', () => {
   showMap();
-  const floor = native('RNMBXBackgroundLayer');
-  expect(floor.reactStyle.visibility.stylevalue.value).toBe('none');
-  expect(native('RNMBXLineLayer', 'routes-casing').aboveLayerID).toBe(floor.id);
+  const unit = Platform.OS === 'android' ? PixelRatio.get() : 1;
+  expect(native('RNMBXShapeSource', 'entries').hitbox.width / unit).toBe(16);
 });
 
 test('a long press in another copy of the world gives a longitude in range', () => {

@@ -1,5 +1,6 @@
 import {CircleLayer, LineLayer, ShapeSource, SymbolLayer} from '@rnmapbox/maps';
 import {useMemo, useRef, type ComponentProps} from 'react';
+import {PixelRatio, Platform} from 'react-native';
 
 import {pointAt} from '@/domain/map/camera';
 import {
@@ -9,26 +10,32 @@ import {
   type SourceTap,
 } from '@/services/map/mapView';
 
+import {anchorOf} from './Anchors';
 import {useSourceData} from './sourceFiles';
 
 const LAYERS = {circle: CircleLayer, line: LineLayer, symbol: SymbolLayer};
-const HITBOX = {width: TAP_BOX, height: TAP_BOX};
+
+// Android's half of the library takes the box in pixels.
+const BOX_SIDE = TAP_BOX * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+const HITBOX = {width: BOX_SIDE, height: BOX_SIDE};
 
 type Filter = ComponentProps<typeof LineLayer>['filter'];
 type OnPress = ComponentProps<typeof ShapeSource>['onPress'];
 
 /** The library takes the style spec's properties in one object, in camel case. */
-const styleOf = ({layout, paint}: MapLayer) =>
+const styleOf = ({layout, paint}: MapLayer, plain = false) =>
   Object.fromEntries(
-    Object.entries({...layout, ...paint}).map(([name, value]) => [
-      name.replace(/-(.)/g, (_, first) => first.toUpperCase()),
-      value,
-    ]),
+    Object.entries({...layout, ...paint})
+      // Text needs fonts, which come from the network too.
+      .filter(([name]) => !(plain && name.startsWith('text-')))
+      .map(([name, value]) => [
+        name.replace(/-(.)/g, (_, first) => first.toUpperCase()),
+        value,
+      ]),
   );
 
 type Props = MapSource & {
-  /** The top layer of the source below, so that a new source keeps its place. */
-  above: string;
+  plain?: boolean;
   onTap?(tap: SourceTap): void;
 };
 
@@ -38,7 +45,7 @@ export default function MapboxSource({
   options,
   layers,
   tappable,
-  above,
+  plain,
   onTap,
 }: Props) {
   const ref = useRef<ShapeSource>(null);
@@ -52,13 +59,13 @@ export default function MapboxSource({
           <Layer
             key={layer.id}
             id={layer.id}
-            aboveLayerID={index ? layers[index - 1].id : above}
+            aboveLayerID={index ? layers[index - 1].id : anchorOf(id)}
             filter={layer.filter as Filter}
-            style={styleOf(layer)}
+            style={styleOf(layer, plain)}
           />
         );
       }),
-    [layers, above],
+    [id, layers, plain],
   );
 
   const press: OnPress = ({features, coordinates}) => {

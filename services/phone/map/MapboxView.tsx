@@ -1,10 +1,4 @@
-import {
-  BackgroundLayer,
-  Camera,
-  Images,
-  LocationPuck,
-  MapView,
-} from '@rnmapbox/maps';
+import {Camera, Images, LocationPuck, MapView} from '@rnmapbox/maps';
 import {useEffect, useRef, useState} from 'react';
 
 import {MARKER_IMAGES} from '@/assets/map';
@@ -12,13 +6,19 @@ import {PALETTES} from '@/constants/theme';
 import {pointAt, ZOOM, type Region} from '@/domain/map/camera';
 import type {MapViewProps} from '@/services/map/mapView';
 
+import Anchors from './Anchors';
 import MapboxSource from './MapboxSource';
+import {useMapStyle} from './mapStyle';
 
-/** The lowest source stands on this, or once made anew it would cover the pins. */
-const FLOOR = {id: 'floor', style: {visibility: 'none'}} as const;
-
-const LOGO = {bottom: 4, left: 8};
-const CREDITS = {bottom: 4, left: 96};
+const CREDITS = {
+  logoPosition: {bottom: 4, left: 8},
+  attributionPosition: {bottom: 4, left: 96},
+};
+/** A mini map may be no wider than the logo. */
+const STILL_CREDITS = {
+  logoPosition: {bottom: 2, left: 4},
+  attributionPosition: {top: 0, right: 0},
+};
 
 const stopAt = ({lat, lng, zoom}: Region) => ({
   centerCoordinate: [lng, lat],
@@ -57,16 +57,19 @@ export default function MapboxView({
   moveMs,
   interactive,
   showsPosition,
+  plain,
+  onStyleFailure,
   onPress,
   onSourceTap,
   onLongPress,
   onMove,
 }: MapViewProps) {
+  const mapStyle = useMapStyle({scheme, plain, onStyleFailure});
   return (
     <MapView
       accessibilityLabel={label}
       style={{flex: 1}}
-      styleURL={`mapbox://styles/mapbox/${scheme}-v11`}
+      {...mapStyle}
       projection="mercator"
       // Android cannot clip a SurfaceView to round corners, or fade it.
       surfaceView={false}
@@ -75,8 +78,7 @@ export default function MapboxView({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={LOGO}
-      attributionPosition={CREDITS}
+      {...(interactive ? CREDITS : STILL_CREDITS)}
       tintColor={PALETTES[scheme].soft}
       onPress={({geometry}) => onPress?.(pointAt(geometry.coordinates))}
       onLongPress={({geometry}) => onLongPress?.(pointAt(geometry.coordinates))}
@@ -87,12 +89,12 @@ export default function MapboxView({
     >
       <MapboxCamera region={region} moveMs={moveMs} />
       <Images images={MARKER_IMAGES} />
-      <BackgroundLayer {...FLOOR} />
-      {sources.map((source, index) => (
+      <Anchors />
+      {sources.map(source => (
         <MapboxSource
           key={source.id}
           {...source}
-          above={sources[index - 1]?.layers.at(-1)?.id ?? FLOOR.id}
+          plain={plain}
           onTap={onSourceTap}
         />
       ))}
