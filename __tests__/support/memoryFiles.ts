@@ -33,6 +33,11 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()) {
         close: async () => void contents.set(path, Buffer.concat(chunks)),
       };
     },
+    async overwrite(file: string, offset: number, bytes: Uint8Array) {
+      const changed = Buffer.from(bytesOf(file));
+      changed.set(bytes, offset);
+      contents.set(keyOf(file), changed);
+    },
     async copy(file: string, to: string) {
       contents.set(to, bytesOf(file));
     },

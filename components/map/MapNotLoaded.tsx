@@ -25,7 +25,10 @@ export default function MapNotLoaded({still, onRetry}: Props) {
   return still ? (
     <View className="absolute left-2 right-7 top-1.5">{words}</View>
   ) : (
-    <Tap className="absolute bottom-0 right-0 min-h-11 justify-end px-4 pb-1.5" onPress={onRetry}>
+    <Tap
+      className="absolute bottom-0 right-0 min-h-11 justify-end px-4 pb-1.5"
+      onPress={onRetry}
+    >
       {words}
     </Tap>
   );

@@ -34,10 +34,12 @@ async function blobOf(file: FileRef): Promise<Blob> {
   return (await folder.getFileHandle(name)).getFile();
 }
 
-async function openForWriting(path: FilePath) {
+async function openForWriting(path: FilePath, keepExistingData = false) {
   forgetUrls(path);
   const {folder, name} = await parentOf(path, true);
-  return (await folder.getFileHandle(name, {create: true})).createWritable();
+  return (await folder.getFileHandle(name, {create: true})).createWritable({
+    keepExistingData,
+  });
 }
 
 const store = async (blob: Blob, path: FilePath) =>
@@ -76,6 +78,13 @@ export const files: Files = {
       write: bytes => stream.write(bytes as Uint8Array<ArrayBuffer>),
       close: () => stream.close(),
     };
+  },
+
+  async overwrite(file, position, bytes) {
+    const stream = await openForWriting(file as FilePath, true);
+    const data = bytes as Uint8Array<ArrayBuffer>;
+    await stream.write({type: 'write', position, data});
+    await stream.close();
   },
 
   copy: async (file, to) => store(await blobOf(file), to),

@@ -6,7 +6,7 @@ export type DocumentKind = 'zip' | 'pdf';
 
 /** The system's ways of taking a file in, making a PDF and handing a file out. */
 export type Documents = {
-  /** A copy of the chosen file, for the caller to remove. Null if none was. */
+  /** The chosen file, for the caller to move or remove. Null if none was. */
   pick(): Promise<{uri: FileRef; name: string} | null>;
   /** A PDF in the cache, for the caller to move or remove. */
   print(html: string, paper: Paper): Promise<FileRef>;

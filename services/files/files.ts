@@ -13,6 +13,9 @@ export const TEMPORARY_FOLDER = 'cache/temporary';
 export const isFilePath = (file: FileRef): file is FilePath =>
   /^(documents|cache)\//.test(file);
 
+/** The diarist's own file, which Android's document picker only lends. */
+export const isLent = (file: FileRef) => file.startsWith('content:');
+
 export type FileReader = {
   size: number;
   /** Fewer bytes than asked for only at the end of the file. */
@@ -31,7 +34,10 @@ type Sending = {
   signal?: AbortSignal;
 };
 
-/** The device's files. Whatever makes a file makes its folders and replaces. */
+/**
+ * The device's files. Whatever makes a file makes its folders and replaces. A
+ * lent file is never changed: moving it copies it, and removing it does nothing.
+ */
 export type Files = {
   /** For an image, a player or the share sheet. Good for this launch only. */
   uri(path: FilePath): Promise<string>;
@@ -39,6 +45,8 @@ export type Files = {
   size(file: FileRef): Promise<number | null>;
   read(file: FileRef): Promise<FileReader>;
   write(path: FilePath): Promise<FileWriter>;
+  /** Changes bytes in place. */
+  overwrite(file: FileRef, offset: number, bytes: Uint8Array): Promise<void>;
   copy(file: FileRef, to: FilePath): Promise<void>;
   move(file: FileRef, to: FilePath): Promise<void>;
   /** A file, or a folder with all in it. One that is not there is no error. */

@@ -1,15 +1,21 @@
-import type {FileRef, Files} from './files';
+import type {FileReader, FileRef, Files} from './files';
 
-export async function readPart(
+export async function withReader<T>(
   files: Files,
   file: FileRef,
-  offset: number,
-  length: number,
+  work: (reader: FileReader) => Promise<T>,
 ) {
   const reader = await files.read(file);
   try {
-    return await reader.read(offset, length);
+    return await work(reader);
   } finally {
     reader.close();
   }
 }
+
+export const readPart = (
+  files: Files,
+  file: FileRef,
+  offset: number,
+  length: number,
+) => withReader(files, file, reader => reader.read(offset, length));

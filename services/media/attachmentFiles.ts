@@ -4,7 +4,6 @@ import {fileName, type Named, type Variant} from '@/domain/media/names';
 import {MediaRefusal} from '@/domain/media/refusal';
 import type {Attachment} from '@/domain/records/schemas';
 import type {AccountContext} from '@/services/account/context';
-import {TEMPORARY_FOLDER, type FileRef} from '@/services/files/files';
 
 import type {FetchedFiles} from './fetchedFiles';
 import {ownPath, type OwnFiles} from './ownFiles';
@@ -13,8 +12,7 @@ import type {Sweeper} from './sweeper';
 
 type Folders = {own: OwnFiles; fetched: FetchedFiles; sweeper: Sweeper};
 
-type Request = Source &
-  Pick<Attachment, 'id' | 'entryId' | 'order'> & {keepSource?: boolean};
+type Request = Source & Pick<Attachment, 'id' | 'entryId' | 'order'>;
 
 /** Makes an attachment's files, and finds them again. */
 export function createAttachmentFiles(
@@ -38,21 +36,13 @@ export function createAttachmentFiles(
       id,
       entryId,
       order,
-      keepSource,
       ...source
     }: Request): Promise<Attachment> {
       const {own, sweeper} = await whenStarted();
-      const {kind} = source;
+      const {kind, keepSource} = source;
       sweeper.sweepLater(id);
-      // A video is stored as it is, which would move the source that is to be kept.
-      async function spare(file: FileRef) {
-        if (!keepSource || file !== source.file) return file;
-        const copy = `${TEMPORARY_FOLDER}/${id}` as const;
-        await files.copy(file, copy);
-        return copy;
-      }
-      const measures = await prepareMedia(services, source, async made =>
-        own.add({id, kind}, {...made, full: await spare(made.full)}),
+      const measures = await prepareMedia(services, source, made =>
+        own.add({id, kind}, made),
       ).catch(async error => {
         if (error instanceof MediaRefusal && !keepSource)
           await files.remove(source.file);

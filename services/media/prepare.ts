@@ -3,15 +3,25 @@ import {LIMITS} from '@/domain/limits';
 import type {MediaKind, Variant} from '@/domain/media/names';
 import {checkDuration, checkSize, unreadable} from '@/domain/media/refusal';
 import type {Attachment} from '@/domain/records/schemas';
-import {isFilePath, type FileRef, type Files} from '@/services/files/files';
+import {
+  isFilePath,
+  isLent,
+  TEMPORARY_FOLDER,
+  type FileRef,
+  type Files,
+} from '@/services/files/files';
 import {readPart} from '@/services/files/readPart';
 import type {Services} from '@/services/services';
+
+import {blankPosition} from './blankPosition';
 
 export type Source = {
   file: FileRef;
   kind: MediaKind;
   /** For a photo that this app has resized before, which would only lose by it. */
   keepBytes?: boolean;
+  /** Leaves the file as it is, and where it is. */
+  keepSource?: boolean;
 };
 
 type Measures = Pick<Attachment, 'width' | 'height' | 'durationSec' | 'bytes'>;
@@ -46,8 +56,8 @@ function blameTheFile(error: unknown): never {
  * which may be the source. Throws a MediaRefusal for a bad file.
  */
 export async function prepareMedia(
-  {files, encodeJpeg, inspectVideo}: Services,
-  {file, kind, keepBytes}: Source,
+  {files, encodeJpeg, inspectVideo, newId}: Services,
+  {file, kind, keepBytes, keepSource}: Source,
   keep: (made: Record<Variant, FileRef>) => Promise<void>,
 ): Promise<Measures> {
   const bytes = checkSize(await files.size(file));
@@ -60,12 +70,23 @@ export async function prepareMedia(
     return {...jpeg, bytes: await checkWritten(files, jpeg.uri)};
   }
 
+  /** The source as a file that may be changed and moved. */
+  async function takeSource() {
+    if (!keepSource && !isLent(file)) return file;
+    const copy = `${TEMPORARY_FOLDER}/${newId()}` as const;
+    leftovers.push(copy);
+    await files.copy(file, copy);
+    return copy;
+  }
+
   async function video() {
     const {seconds, thumbnail} = await inspectVideo(uri).catch(blameTheFile);
     leftovers.push(thumbnail.uri);
     const durationSec = checkDuration(seconds);
     await checkWritten(files, thumbnail.uri);
-    await keep({full: file, thumbnail: thumbnail.uri});
+    const full = await takeSource();
+    await blankPosition(files, full);
+    await keep({full, thumbnail: thumbnail.uri});
     return {...thumbnail.original, durationSec, bytes};
   }
 
@@ -78,7 +99,7 @@ export async function prepareMedia(
     const thumbnail = await encode(uri, LIMITS.thumbnailEdge);
     const {width, height} = thumbnail.original;
     if (Math.max(width, height) > LIMITS.photoEdge) return null;
-    await keep({full: file, thumbnail: thumbnail.uri});
+    await keep({full: await takeSource(), thumbnail: thumbnail.uri});
     return {width, height, durationSec: null, bytes};
   }
 

@@ -12,8 +12,9 @@ const TYPES = {
 
 export const documents: Documents = {
   async pick() {
-    // Any type, since neither system knows GPX.
-    const {assets} = await getDocumentAsync({copyToCacheDirectory: true});
+    // Any type, since neither system knows GPX. Android would copy on the main
+    // thread, and iOS has made a copy already.
+    const {assets} = await getDocumentAsync({copyToCacheDirectory: false});
     return assets?.[0] ?? null;
   },
 

@@ -1,8 +1,22 @@
 import {applicationId} from 'expo-application';
-import {Directory, File, FileMode, Paths} from 'expo-file-system';
+import {
+  Directory,
+  File,
+  FileMode,
+  Paths,
+  type FileHandle,
+} from 'expo-file-system';
 import {Image} from 'expo-image';
 
-import {isFilePath, type FileRef, type Files} from '@/services/files/files';
+import {newId} from '@/services/device';
+import {
+  isFilePath,
+  isLent,
+  TEMPORARY_FOLDER,
+  type FileReader,
+  type FileRef,
+  type Files,
+} from '@/services/files/files';
 
 /** Where Expo's modules leave their results. */
 const LIBRARY_FOLDERS = [
@@ -27,6 +41,65 @@ function withFolder(file: File) {
   return file;
 }
 
+function withHandle<T>(
+  file: FileRef,
+  mode: FileMode,
+  work: (handle: FileHandle) => T,
+) {
+  const handle = fileAt(file).open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
+function readFrom(handle: FileHandle, offset: number, length: number) {
+  if (length <= 0) return new Uint8Array();
+  handle.offset = offset;
+  return handle.readBytes(length);
+}
+
+function readOwn(file: FileRef): FileReader {
+  const handle = fileAt(file).open(FileMode.ReadOnly);
+  const size = handle.size ?? 0;
+  return {
+    size,
+    read: async (offset, length) =>
+      readFrom(handle, offset, Math.min(length, size - offset)),
+    close: () => handle.close(),
+  };
+}
+
+/**
+ * Opened anew for each read, since the library keeps no hold on a lent file's
+ * descriptor and the next garbage collection closes it.
+ */
+async function readLent(file: FileRef): Promise<FileReader> {
+  const size = withHandle(file, FileMode.ReadOnly, handle => handle.size);
+  if (size)
+    return {
+      size,
+      read: async (offset, length) =>
+        withHandle(file, FileMode.ReadOnly, handle =>
+          readFrom(handle, offset, Math.min(length, size - offset)),
+        ),
+      close() {},
+    };
+
+  // A cloud drive may lend a stream, which has no size and cannot seek.
+  const copy = `${TEMPORARY_FOLDER}/${newId()}` as const;
+  await files.copy(file, copy);
+  const reader = readOwn(copy);
+  return {
+    ...reader,
+    close() {
+      reader.close();
+      fileAt(copy).delete();
+    },
+  };
+}
+
 /** Nothing here calls bytes() or slice(), which read a whole file into memory. */
 export const files: Files = {
   uri: async path => uriOf(path),
@@ -36,19 +109,7 @@ export const files: Files = {
     return file.exists ? file.size : null;
   },
 
-  async read(ref) {
-    const handle = fileAt(ref).open(FileMode.ReadOnly);
-    const size = handle.size ?? 0;
-    return {
-      size,
-      async read(offset, length) {
-        if (offset >= size) return new Uint8Array();
-        handle.offset = offset;
-        return handle.readBytes(Math.min(length, size - offset));
-      },
-      close: () => handle.close(),
-    };
-  },
+  read: async ref => (isLent(ref) ? readLent(ref) : readOwn(ref)),
 
   async write(path) {
     const file = withFolder(fileAt(path));
@@ -60,13 +121,22 @@ export const files: Files = {
     };
   },
 
+  overwrite: async (ref, offset, bytes) =>
+    withHandle(ref, FileMode.ReadWrite, handle => {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    }),
+
   copy: async (ref, to) =>
     fileAt(ref).copy(withFolder(fileAt(to)), {overwrite: true}),
 
   move: async (ref, to) =>
-    fileAt(ref).move(withFolder(fileAt(to)), {overwrite: true}),
+    isLent(ref)
+      ? files.copy(ref, to)
+      : fileAt(ref).move(withFolder(fileAt(to)), {overwrite: true}),
 
   async remove(ref) {
+    if (isLent(ref)) return;
     const uri = uriOf(ref);
     const target = Paths.info(uri).isDirectory
       ? new Directory(uri)

@@ -1,12 +1,13 @@
+import {getDocumentAsync} from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import {Platform} from 'react-native';
+import {PermissionsAndroid, Platform} from 'react-native';
 
 import {LIMITS} from '@/domain/limits';
 import type {MediaKind} from '@/domain/media/names';
 import {askIfOpen} from '@/services/permission';
 
 /**
- * A file in the cache. The picker's measures are left out: its duration is in
+ * A file in the cache, or a lent one. The picker's measures are left out: its duration is in
  * milliseconds on a phone and in seconds in a browser.
  */
 export type Picked = {
@@ -25,13 +26,21 @@ const cameraTakesBoth = () => Platform.OS !== 'android';
 const MEDIA_TYPES = {photo: 'images', video: 'videos'} as const;
 const BOTH = Object.values(MEDIA_TYPES);
 
+/** Of the picker's word for a type, or of a MIME type. */
+const kindOf = (type?: string | null) =>
+  type?.startsWith('image')
+    ? 'photo'
+    : type?.startsWith('video')
+      ? 'video'
+      : null;
+
 const pickedFrom = (
   {assets}: ImagePicker.ImagePickerResult,
   isCopy = false,
 ): Picked[] =>
   (assets ?? []).map(({uri, type, fileName}) => ({
     uri,
-    kind: type === 'image' ? 'photo' : type === 'video' ? 'video' : null,
+    kind: kindOf(type),
     // A camera's file has a random name, which means nothing to anyone.
     name: (isCopy && fileName) || null,
     isCopy,
@@ -67,6 +76,34 @@ const pickFromLibrary = (room: number) =>
     {isCopy: true},
   );
 
+/** iOS copies every file before it answers, and shows no progress meanwhile. */
+const MOST_COPIES = 100;
+
+/**
+ * For hundreds of files, which the caller removes when it is done. Android's photo
+ * picker would strip their positions, so there the document picker lends them,
+ * and it cannot be held to `room`.
+ */
+async function pickMany(room: number): Promise<PickResult> {
+  if (Platform.OS !== 'android')
+    return pickFromLibrary(Math.min(room, MOST_COPIES));
+
+  // Refused, the files still come, without their positions.
+  const {ACCESS_MEDIA_LOCATION} = PermissionsAndroid.PERMISSIONS;
+  await PermissionsAndroid.request(ACCESS_MEDIA_LOCATION);
+  const {assets} = await getDocumentAsync({
+    type: ['image/*', 'video/*'],
+    multiple: true,
+    copyToCacheDirectory: false,
+  });
+  return (assets ?? []).map(({uri, name, mimeType}) => ({
+    uri,
+    name,
+    kind: kindOf(mimeType),
+    isCopy: true,
+  }));
+}
+
 async function pickFromCamera(kind?: MediaKind): Promise<PickResult> {
   const {granted} = await askIfOpen(
     ImagePicker.getCameraPermissionsAsync,
@@ -92,5 +129,6 @@ export const picker = {
   cameraTakesBoth,
   pickFromCamera,
   pickFromLibrary,
+  pickMany,
   takePending,
 };

@@ -143,6 +143,7 @@ test('Android asks only for what Inkmile uses, counting what its packages add', 
     new Set([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_MEDIA_LOCATION',
       'ACCESS_NETWORK_STATE',
       'ACCESS_WIFI_STATE',
       'CAMERA',

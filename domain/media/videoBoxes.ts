@@ -1,0 +1,55 @@
+/** Reads part of a file, so that a video of 100 MB costs a few hundred bytes. */
+export type RangedFile = {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+};
+
+/** MP4 and QuickTime files are nested boxes. `body` is where the header ends. */
+export type Box = {type: string; start: number; body: number; end: number};
+
+/** So that a crafted file cannot keep the app reading. */
+const MOST_BOXES = 4096;
+const MOST_NOTE_BYTES = 2 ** 20;
+
+const CONTAINERS = ['moov', 'trak', 'udta'];
+
+export const viewOf = (bytes: Uint8Array) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+export const uint64At = (view: DataView, offset: number) =>
+  view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4);
+
+/** Null where no box starts: some cameras append data of their own. */
+async function readBox(file: RangedFile, start: number, limit: number) {
+  const head = await file.read(start, Math.min(16, limit - start));
+  if (head.length < 8) return null;
+  const stated = viewOf(head).getUint32(0);
+  // A size of 1 means that a longer one follows, and 0 "up to the end".
+  const isLong = stated === 1 && head.length === 16;
+  const body = start + (isLong ? 16 : 8);
+  const end =
+    start + (isLong ? uint64At(viewOf(head), 8) : stated || limit - start);
+  const type = String.fromCharCode(...head.subarray(4, 8));
+  return body <= end && end <= limit ? {type, start, body, end} : null;
+}
+
+/** The boxes in a range, and those in the movie, its tracks and their notes. */
+export async function listBoxes(file: RangedFile, from = 0, to = file.size) {
+  const boxes: Box[] = [];
+  const ranges = [{body: from, end: to}];
+  for (const {body, end} of ranges)
+    for (let start = body; start < end && boxes.length < MOST_BOXES;) {
+      const box = await readBox(file, start, end);
+      if (!box) break;
+      boxes.push(box);
+      if (CONTAINERS.includes(box.type)) ranges.push(box);
+      start = box.end;
+    }
+  return boxes;
+}
+
+export const readBody = (file: RangedFile, {body, end}: Box) =>
+  file.read(body, Math.min(end - body, MOST_NOTE_BYTES));
+
+export const readText = async (file: RangedFile, box: Box) =>
+  new TextDecoder().decode(await readBody(file, box));
