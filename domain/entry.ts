@@ -10,6 +10,10 @@ export const hasPlace = (entry: Entry): entry is PlacedEntry =>
 export const placeLabel = (entry: Entry) =>
   entry.placeName ?? (hasPlace(entry) ? formatPoint(entry) : 'No place');
 
+/** A stay's last day, and any other entry's only one. */
+export const lastDayOf = ({localDate, lastDate}: Entry) =>
+  lastDate && lastDate > localDate ? lastDate : localDate;
+
 export const nightsOf = ({localDate, lastDate}: Entry) =>
   lastDate ? Math.max(0, daysBetween(localDate, lastDate)) : 0;
 

@@ -1,3 +1,4 @@
+import type {Timeline} from '@/domain/timeline';
 import {initialAtlasState} from '@/services/atlas/openAtlas';
 
 import {createAccountStore} from './accountStore';
@@ -6,3 +7,6 @@ export const useAtlasStore = createAccountStore(
   initialAtlasState,
   ({atlas}) => atlas.state,
 );
+
+export const listTrips = (timeline: Timeline) =>
+  useAtlasStore.getState().tripsOf(timeline);

@@ -1,7 +1,7 @@
 import ChipSet from '@/components/common/ChipSet';
 import Sheet from '@/components/common/Sheet';
 import {groupLook} from '@/components/groups/groupLook';
-import type {Scope} from '@/domain/export/scope';
+import type {EntrySet} from '@/domain/entrySet';
 import type {ExportChoice} from '@/hooks/transfer/useExport';
 
 type Props = Pick<ExportChoice, 'offered' | 'scope' | 'setScope'> & {
@@ -22,7 +22,7 @@ export default function ScopeSheet({offered, scope, setScope, onClose}: Props) {
       {Object.entries(sets)
         .filter(([, choices]) => choices.length)
         .map(([label, choices]) => (
-          <ChipSet<Scope>
+          <ChipSet<EntrySet>
             key={label}
             headed
             label={label}

@@ -19,6 +19,7 @@ export function createCityRegister() {
 
   return {
     get: (key: string) => byKey.get(key),
+    count: () => byKey.size,
     of(entry: Entry) {
       if (!entry.city || !hasPlace(entry)) return undefined;
       const {city: name, countryCode, lat, lng} = entry;

@@ -1,4 +1,5 @@
 import {daysBetween} from '../dates';
+import {lastDayOf} from '../entry';
 import type {Entry} from '../records/schemas';
 
 /** A year, as YYYY, or all time. */
@@ -13,9 +14,6 @@ export const MONTHS = Array.from({length: 12}, (_, index) =>
 export const monthOf = (date: string) => date.slice(5, 7);
 
 const yearOf = (date: string) => date.slice(0, 4);
-
-const lastDayOf = ({localDate, lastDate}: Entry) =>
-  lastDate && lastDate > localDate ? lastDate : localDate;
 
 /** A stay over New Year belongs to both years. */
 export function periodsOf(entry: Entry) {

@@ -70,7 +70,7 @@ export const zoomAround = ({lat}: Point, radiusM: number) =>
   );
 
 /** East passes 180 if that way round is the shorter. */
-function boundsOf(points: readonly Point[]) {
+export function boundsOf(points: readonly Point[]) {
   let [south, north, west, east] = [90, -90, 180, -180];
   let [pacificWest, pacificEast] = [360, 0];
   for (const {lat, lng} of points) {

@@ -3,9 +3,14 @@ import {createStore} from 'zustand/vanilla';
 
 import {Atlas} from '@/domain/atlas/atlas';
 import type {Entry} from '@/domain/records/schemas';
+import type {Timeline} from '@/domain/timeline';
+import {beginTripSearch, type Trip} from '@/domain/trips/trips';
 import type {AccountContext} from '@/services/account/context';
 import {diffRecords} from '@/services/diary/diaryView';
 import {inSlices, pause} from '@/services/slices';
+
+/** A lull in which an import or a first sync has probably ended. */
+const FIND_TRIPS_AFTER_MS = 2000;
 
 /**
  * `counted` is null until every entry is in. The atlas then changes in place,
@@ -13,6 +18,8 @@ import {inSlices, pause} from '@/services/slices';
  */
 export const initialAtlasState = () => ({
   counted: null as {atlas: Atlas} | null,
+  /** Newest first. */
+  tripsOf: (_: Timeline): readonly Trip[] => [],
 });
 
 /** Counts the diary once, between frames, and then only what changes. */
@@ -22,10 +29,34 @@ export function openAtlas({
   lifetime,
   afterLoad,
   report,
+  hereAndNow,
 }: AccountContext) {
-  const state = createStore(initialAtlasState);
+  let search = beginTripSearch([], hereAndNow().localDate);
+  function searchIn(timeline: Timeline) {
+    if (search.timeline !== timeline)
+      search = beginTripSearch(timeline, hereAndNow().localDate);
+    return search;
+  }
+
+  const state = createStore<ReturnType<typeof initialAtlasState>>(() => ({
+    counted: null,
+    tripsOf: timeline => searchIn(timeline).finish(),
+  }));
   const queue = pLimit(1);
   let latest = new Atlas();
+
+  let resting: ReturnType<typeof setTimeout> | undefined;
+  lifetime.onEnd(() => clearTimeout(resting));
+
+  /** Ahead of need, so that no screen waits for them. */
+  function findTrips() {
+    const {entries} = view.state.getState();
+    inSlices(
+      searchIn(entries).steps(),
+      () => {},
+      () => lifetime.isAlive() && entries === view.state.getState().entries,
+    ).catch(report('Your trips could not be found.'));
+  }
 
   function count(gone: readonly Entry[], added: readonly Entry[]) {
     const atlas = latest;
@@ -33,7 +64,10 @@ export function openAtlas({
     queue(async () => {
       await inSlices(gone, entry => atlas.count(entry, -1), isWanted);
       await inSlices(added, entry => atlas.count(entry, 1), isWanted);
-      if (isWanted()) state.setState({counted: {atlas}});
+      if (!isWanted()) return;
+      state.setState({counted: {atlas}});
+      clearTimeout(resting);
+      resting = setTimeout(findTrips, FIND_TRIPS_AFTER_MS);
     }).catch(report('The Atlas could not be counted.'));
   }
 

@@ -6,16 +6,14 @@ import ExportForm from '@/components/transfer/ExportForm';
 import {EXPORT_LOOKS} from '@/components/transfer/exportLooks';
 import ExportReady from '@/components/transfer/ExportReady';
 import Working from '@/components/transfer/Working';
+import {parseEntrySet} from '@/domain/entrySet';
 import {useExportChoice, useExportStage} from '@/hooks/transfer/useExport';
 import {closeExport, useExportStore} from '@/store/exportStore';
 
 export default function ExportRoute() {
   const {as, of} = useLocalSearchParams();
   const stage = useExportStage();
-  const choice = useExportChoice(
-    as === 'pdf' ? as : 'zip',
-    of === 'search' ? of : undefined,
-  );
+  const choice = useExportChoice(as === 'pdf' ? as : 'zip', parseEntrySet(of));
   const {icon, working} = EXPORT_LOOKS[choice.kind];
   return (
     <StackScreen title="Export">

@@ -1,0 +1,55 @@
+import {hasPlace, placeLabel, type PlacedEntry} from '../entry';
+import {metresBetween} from '../geo';
+import {boundsOf} from '../map/camera';
+import type {Point} from '../records/schemas';
+import type {Timeline} from '../timeline';
+
+/** Entries that were written one after another in one place, oldest first. */
+export type Stop = Point & {number: number; entries: PlacedEntry[]};
+
+/** A stop is a corner in the story of a town, and a town in that of a country. */
+const RADIUS = {leastM: 100, mostM: 25_000, shareOfExtent: 1 / 25};
+
+/** In the order in which they were reached, numbered from 1. */
+export function stopsOf(entries: Timeline) {
+  const pinned = entries.filter(hasPlace).reverse();
+  const {south, west, north, east} = boundsOf(pinned);
+  const extentM = metresBetween(
+    {lat: south, lng: west},
+    {lat: north, lng: Math.min(east, west + 180)},
+  );
+  const radiusM = Math.min(
+    RADIUS.mostM,
+    Math.max(RADIUS.leastM, extentM * RADIUS.shareOfExtent),
+  );
+
+  const stops: Stop[] = [];
+  for (const entry of pinned) {
+    const {lat, lng} = entry;
+    const stop = stops.at(-1);
+    if (stop && metresBetween(stop, entry) <= radiusM) stop.entries.push(entry);
+    else stops.push({lat, lng, number: stops.length + 1, entries: [entry]});
+  }
+  return stops;
+}
+
+/** Its city, unless the stop before or after it is in that city too. */
+export function nameStop(stops: readonly Stop[], {number, entries}: Stop) {
+  const [{city}] = entries;
+  const shared = [stops[number - 2], stops[number]].some(
+    other => other?.entries[0].city === city,
+  );
+  return city && !shared ? city : placeLabel(entries[0]);
+}
+
+/** Straight from stop to stop, or along the stop's own routes where those are longer. */
+export function metresTravelled(stops: readonly Stop[]) {
+  let metres = 0;
+  stops.forEach((stop, at) => {
+    metres += Math.max(
+      stop.entries.reduce((sum, {distanceM}) => sum + (distanceM ?? 0), 0),
+      metresBetween(stop, stops[at + 1] ?? stop),
+    );
+  });
+  return metres;
+}
