@@ -2,7 +2,7 @@ import {hasPlace, placeLabel, type PlacedEntry} from '../entry';
 import {metresBetween} from '../geo';
 import {boundsOf} from '../map/camera';
 import type {Point} from '../records/schemas';
-import type {Timeline} from '../timeline';
+import {oldestFirst, type Timeline} from '../timeline';
 
 /** Entries that were written one after another in one place, oldest first. */
 export type Stop = Point & {number: number; entries: PlacedEntry[]};
@@ -12,7 +12,7 @@ const RADIUS = {leastM: 100, mostM: 25_000, shareOfExtent: 1 / 25};
 
 /** In the order in which they were reached, numbered from 1. */
 export function stopsOf(entries: Timeline) {
-  const pinned = entries.filter(hasPlace).reverse();
+  const pinned = oldestFirst(entries).filter(hasPlace);
   const {south, west, north, east} = boundsOf(pinned);
   const extentM = metresBetween(
     {lat: south, lng: west},
