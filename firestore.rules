@@ -60,10 +60,11 @@ function setsPreferences(before, after) {
 }
 
 function isRecord(d, collection, uid, id) {
-  let keys = d.keys().removeAll(['seq', 'imported']);
+  let keys = d.keys().removeAll(['seq', 'imported', 'editTimes']);
   return d.id == id
     && isOwned(d, uid)
     && d.get('imported', true) == true
+    && d.get('editTimes', '').matches('[\\w=,-]{0,600}')
     && (d.deleted ? isTombstone(d, keys)
       : collection == 'entries' ? isEntry(d, keys)
       : collection == 'attachments' ? isAttachment(d, keys)
@@ -144,11 +145,11 @@ function isAttachment(d, keys) {
 
 function isVersion(d, keys) {
   return keys.hasOnly(['id', 'userId', 'updatedAt', 'deleted', 'reason', 'keptAt', 'entry'])
-    && d.reason in ['conflict', 'deleted', 'replaced']
+    && d.reason in ['conflict', 'deleted', 'replaced', 'edited']
     && isInstant(d.keptAt)
     && d.entry.deleted == false
     && isOwned(d.entry, d.userId)
-    && isEntry(d.entry, d.entry.keys());
+    && isEntry(d.entry, d.entry.keys().removeAll(['editTimes']));
 }
 
 function isText(value, max) {

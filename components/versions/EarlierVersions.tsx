@@ -16,6 +16,7 @@ const REASONS = {
   conflict: 'Kept when two devices changed this entry',
   deleted: 'As it was when it was deleted',
   replaced: 'As it was before a restore',
+  edited: 'Before words or a route were removed. Kept for 30 days',
 };
 
 export default function EarlierVersions({entryId}: {entryId: string}) {

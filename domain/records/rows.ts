@@ -1,5 +1,6 @@
 import type {Collection, Records, Tombstone} from './schemas';
-import type {RevisionHash} from '../sync/revisions';
+import type {Part} from '../sync/parts';
+import type {Revision} from '../sync/revisions';
 
 export const SYNC_STATES = ['pending', 'synced', 'error'] as const;
 export const ORIGINS = ['edit', 'automatic', 'import'] as const;
@@ -10,10 +11,16 @@ export type Row<C extends Collection = Collection> = {
   syncState: (typeof SYNC_STATES)[number];
   /** What made the unsynced change. Only an edit can win a conflict. */
   origin?: (typeof ORIGINS)[number];
-  /** The states of an entry that its unsynced edits were made on top of. */
-  baseRevisions?: RevisionHash[];
-  /** Imported, and not edited since. This alone goes up with the record. */
+  /** The parts that changed here, each with the states that it was made on top of. */
+  unsentParts?: Record<Part, Revision[]>;
+  /** The states that an unsent delete, or a return from one, was made on top of. */
+  baseRevisions?: Revision[];
+  /** When each part was last edited (domain/sync/times). It goes up with the record. */
+  editTimes?: string;
+  /** Imported, and not edited since. It goes up with the record. */
   imported?: true;
+  /** When the server will end the record. Only the server sets it. */
+  expiresAt?: number;
   /** An attachment back from Recently deleted, of which the server knows nothing. */
   restored?: true;
   /** A version that the diarist has yet to be told of. */

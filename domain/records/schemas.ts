@@ -26,7 +26,7 @@ export const WEATHERS = [
   'foggy',
 ] as const;
 export const KINDS = ['moment', 'stay', 'walk', 'city'] as const;
-const VERSION_REASONS = ['conflict', 'deleted', 'replaced'] as const;
+const VERSION_REASONS = ['conflict', 'deleted', 'replaced', 'edited'] as const;
 export const GROUP_COLORS = {
   Red: '#F0504A',
   Orange: '#FF8A2B',
@@ -122,7 +122,7 @@ export const AttachmentSchema = v.looseObject({
   removedAt: v.nullable(instant),
 });
 
-/** An entry as it once was: before a conflict, a delete or a restore. */
+/** An entry as it once was: before a conflict, a delete, a restore or a large cut. */
 const VersionSchema = v.looseObject({
   ...live,
   reason: v.picklist(VERSION_REASONS),

@@ -46,9 +46,17 @@ function renameField(
   delete stored[from];
 }
 
+const BESIDE_THE_RECORD = ['editTimes', 'expiresAt'];
+
 export function upgradeRow<T>(collection: Collection, stored: T) {
   const row = Object(stored);
   renameField(row, 'seen', 'baseRevisions');
+  for (const field of BESIDE_THE_RECORD)
+    if (row.record?.[field] !== undefined) {
+      // An earlier app pulled it as a field, and did not update it with an edit.
+      if (row.syncState === 'synced') row[field] = row.record[field];
+      delete row.record[field];
+    }
   upgradeRecord(collection, row.record);
   return stored;
 }

@@ -8,39 +8,100 @@ import {
 } from '../records/rows';
 import type {Collection, Entry, Version} from '../records/schemas';
 import {isSourceId, sourceId} from '../sourceId';
-import {withAutomatic} from './automatic';
-import {hashRevision} from './revisions';
+import {differingParts, type Part} from './parts';
+import {partRevisionOf, revisionOf, unsentParts} from './revisions';
+import {dateAfter, readEditTimes, writeEditTimes, type Clock} from './times';
 
 /** A device's rows and clock, as a change finds them. */
-export type Replica = {
+export type Replica = Clock & {
   row<C extends Collection>(collection: C, id: string): Row<C> | undefined;
   rows(collection: 'entries'): Row<'entries'>[];
   records(collection: 'versions'): Version[];
-  now(): number;
 };
 
 export const entryIn = (collection: Collection, row?: Row) =>
   collection === 'entries' ? liveRecord(row as Row<'entries'>) : undefined;
 
-/** The diarist's own change to a record. */
+/** The row with a new record, noting what each changed part was made on top of. */
+function changeParts(row: Row, record: Row['record'], parts: Part[]): Row {
+  const unsent = {...unsentParts(row)};
+  for (const part of parts)
+    unsent[part] = [...(unsent[part] ?? []), partRevisionOf(row, part)];
+  const {expiresAt, ...rest} = row;
+  return {
+    origin: 'automatic',
+    ...rest,
+    record,
+    syncState: 'pending',
+    unsentParts: unsent,
+  };
+}
+
+/** A write that the diarist did not make. It dates nothing, so it beats nothing. */
+export const planAutomatic = (
+  collection: Collection,
+  row: Row,
+  record: Row['record'],
+) =>
+  toChange(
+    collection,
+    changeParts(row, record, differingParts(record, row.record)),
+  );
+
+function editParts(clock: Clock, before: Row, record: Row['record']): Row {
+  const parts = differingParts(record, before.record);
+  const timeOf = readEditTimes(before);
+  const {updatedAt} = before.record;
+  const now = dateAfter(clock, [
+    updatedAt,
+    record.updatedAt,
+    ...parts.map(timeOf),
+  ]);
+  const row = {
+    ...changeParts(before, {...record, updatedAt}, parts),
+    editTimes: writeEditTimes(record, part =>
+      parts.includes(part) ? now : timeOf(part),
+    ),
+  };
+  // A reorder is dated against other reorders, but it revives nothing.
+  if (parts.join() === 'order') return row;
+  const {imported, ...edited} = row;
+  return {...edited, record: {...record, updatedAt: now}, origin: 'edit'};
+}
+
+/**
+ * The diarist's own change to a record. If that had been deleted, `lastKnown`
+ * tells the parts that are new from those that merely come back.
+ */
 export function planEdit(
   replica: Replica,
   collection: Collection,
   record: Row['record'],
+  lastKnown?: Entry | null,
 ): RowChange {
   const stored = replica.row(collection, record.id);
-  const replaced = entryIn(collection, stored);
-  const previous = Math.max(record.updatedAt, stored?.record.updatedAt ?? 0);
-  // A slow clock must not date an edit before the one that it replaces.
-  const updatedAt = Math.max(replica.now(), previous + 1);
-  return toChange(collection, {
-    record: {...withAutomatic(collection, record, stored?.record), updatedAt},
+  if (stored && !stored.record.deleted && !record.deleted)
+    return toChange(collection, editParts(replica, stored, record));
+
+  const updatedAt = dateAfter(replica, [
+    record.updatedAt,
+    stored?.record.updatedAt ?? 0,
+  ]);
+  const whole: Row = {
+    record: {...record, updatedAt},
     syncState: 'pending',
     origin: 'edit',
-    baseRevisions: replaced
-      ? [...(stored?.baseRevisions ?? []), hashRevision(replaced)]
-      : stored?.baseRevisions,
-  });
+    baseRevisions: stored && [
+      ...(stored.baseRevisions ?? []),
+      revisionOf(stored.record),
+    ],
+  };
+  return toChange(
+    collection,
+    lastKnown
+      ? editParts(replica, {...whole, record: lastKnown}, whole.record)
+      : whole,
+  );
 }
 
 /** Deletes records for good. */
@@ -68,7 +129,7 @@ export function keepAsVersion(
   entry: Entry,
   reason: Version['reason'],
 ): Change[] {
-  const id = sourceId(`${reason}/${hashRevision(entry)}`);
+  const id = sourceId(`${reason}/${revisionOf(entry)}`);
   if (liveRecord(replica.row('versions', id))) return [];
   const {userId, updatedAt} = entry;
   const {row} = planEdit(replica, 'versions', {
@@ -90,7 +151,7 @@ export function keepAsVersion(
  * but for an imported record's, which stops the next import reviving it.
  */
 export function markSynced({collection, id, row}: RowChange): Change {
-  const {origin, baseRevisions, restored, ...lasting} = row;
+  const {origin, baseRevisions, unsentParts: sent, restored, ...lasting} = row;
   const stays =
     !row.record.deleted || (collection !== 'versions' && isSourceId(id));
   return {

@@ -16,6 +16,8 @@ const CheckpointSchema = v.object({
   /** Entries fetched so far, while the whole diary is being fetched. */
   firstPullCount: v.nullable(v.number()),
   syncedAt: v.nullable(v.number()),
+  /** A time that the server's clock has passed. */
+  serverTime: v.optional(v.number(), 0),
   /** The pages that have been written, so that a lost one is noticed. */
   pages: v.optional(v.array(v.string()), []),
   /** The pages and rows that could not be read while the cursor came this far. */
@@ -32,6 +34,7 @@ const FIRST: Checkpoint = {
   ...REWOUND,
   diaryId: null,
   syncedAt: null,
+  serverTime: 0,
   pages: [],
   damaged: [],
   damageDismissed: false,

@@ -12,8 +12,8 @@ export type ServerDocument = {
 };
 
 /** JSON holds neither undefined nor -0, both of which Firestore would refuse. */
-export const documentText = ({record, imported}: Row) =>
-  JSON.stringify({...record, imported});
+export const documentText = ({record, imported, editTimes}: Row) =>
+  JSON.stringify({...record, imported, editTimes});
 
 /** The first field that does not fit its schema, if any. */
 export function faultyField({collection, data}: Omit<ServerDocument, 'id'>) {
@@ -24,11 +24,13 @@ export function faultyField({collection, data}: Omit<ServerDocument, 'id'>) {
 
 /** Undefined if this version of the app cannot read it. */
 export function readDocument(document: ServerDocument): RowChange | undefined {
-  const {imported, ...record} = document.data;
+  const {imported, editTimes, expiresAt, ...record} = document.data;
   if (record.id !== document.id || faultyField(document)) return undefined;
   return toChange(document.collection, {
     record: upgradeRecord(document.collection, record) as Row['record'],
     syncState: 'synced',
     ...(imported === true && {imported}),
+    ...(typeof editTimes === 'string' && {editTimes}),
+    ...(typeof expiresAt === 'number' && {expiresAt}),
   });
 }

@@ -1,19 +1,71 @@
 import {dequal} from 'dequal';
 
-import {withAutomatic} from './automatic';
 import {
-  markSynced,
-  planEdit,
   entryIn,
   keepAsVersion,
+  markSynced,
+  planEdit,
   type Replica,
 } from './changes';
-import {hasSameContent, hashRevision} from './revisions';
-import {isUndone, findSparedByUndo} from './undo';
+import {losesAnything} from './losses';
+import {isOnTopOf, mergeParts, unseenParts} from './mergeParts';
+import {takeParts, type Part} from './parts';
+import {unsentParts} from './revisions';
+import {isLater} from './times';
+import {findSparedByUndo, isUndone} from './undo';
 import {toChange, type Change, type RowChange, type Row} from '../records/rows';
-import type {Collection, Entry} from '../records/schemas';
+import type {Collection} from '../records/schemas';
 
-function oursWins(collection: Collection, ours: Row, theirs: Row) {
+/** Keeps the merged entry as it would be with the loser's parts, if they held words. */
+function keepLostParts(
+  replica: Replica,
+  loser: Row,
+  merged: Row,
+  parts: Part[],
+) {
+  const [lost, result] = [loser, merged].map(row => entryIn('entries', row)!);
+  const kept = {...takeParts(result, lost, parts), updatedAt: lost.updatedAt};
+  return losesAnything(kept, result)
+    ? keepAsVersion(replica, kept, 'conflict')
+    : [];
+}
+
+/** Keeps an entry that loses to a delete, unless that was made on top of it. */
+function keepDeleted(replica: Replica, loser: Row, tombstone: Row) {
+  const entry = entryIn('entries', loser);
+  const isTyped = loser.origin ? loser.origin === 'edit' : !loser.imported;
+  return entry && isTyped && !isOnTopOf(tombstone, loser)
+    ? keepAsVersion(replica, entry, 'conflict')
+    : [];
+}
+
+/** Keeps the unsent words of an entry's row that another copy on the disk hides. */
+export function keepHidden(replica: Replica, hidden: Row, shown: Row) {
+  if (hidden.origin !== 'edit' || hidden.record.deleted) return [];
+  if (shown.record.deleted) return keepDeleted(replica, hidden, shown);
+  const parts = unseenParts(hidden, shown, Object.keys(unsentParts(hidden)));
+  return keepLostParts(replica, hidden, shown, parts);
+}
+
+function mergeLiving(replica: Replica, ours: Row, pulled: RowChange) {
+  const {collection, row: theirs} = pulled;
+  const {row, won, lost} = mergeParts(replica, ours, theirs);
+  const merged = row === theirs ? markSynced(pulled) : {...pulled, row};
+  if (collection !== 'entries') return [merged];
+  return [
+    ...keepLostParts(replica, theirs, row, unseenParts(theirs, ours, won)),
+    ...keepLostParts(replica, ours, row, unseenParts(ours, theirs, lost)),
+    merged,
+  ];
+}
+
+/** Where either is a tombstone, one of the two stands whole. */
+function oursStands(
+  replica: Replica,
+  collection: Collection,
+  ours: Row,
+  theirs: Row,
+) {
   if (isUndone(ours))
     return (
       theirs.imported === true &&
@@ -23,43 +75,39 @@ function oursWins(collection: Collection, ours: Row, theirs: Row) {
   if (ours.origin === 'import') return isUndone(theirs);
   // Its file went with it, so there is nothing to bring back.
   if (collection === 'attachments' && theirs.record.deleted) return false;
-  if (theirs.imported || isUndone(theirs)) return true;
-  return ours.record.updatedAt > theirs.record.updatedAt;
+  return (
+    theirs.imported ||
+    isUndone(theirs) ||
+    isOnTopOf(ours, theirs) ||
+    isLater(replica, ours.record.updatedAt, theirs.record.updatedAt)
+  );
 }
 
-/** Keeps the entry, unless `winner` says the same or was made on top of it. */
-export const keepLoser = (replica: Replica, entry: Entry, winner?: Row) =>
-  hasSameContent(entry, entryIn('entries', winner)) ||
-  winner?.baseRevisions?.includes(hashRevision(entry))
-    ? []
-    : keepAsVersion(replica, entry, 'conflict');
+function mergeDeleted(replica: Replica, ours: Row, pulled: RowChange) {
+  const {collection, row: theirs} = pulled;
+  const stands = oursStands(replica, collection, ours, theirs);
+  const [winner, loser] = stands ? [ours, theirs] : [theirs, ours];
+  return [
+    ...(collection === 'entries' ? keepDeleted(replica, loser, winner) : []),
+    stands
+      ? toChange(collection, {...ours, syncState: 'pending'})
+      : markSynced(pulled),
+  ];
+}
 
 /** What to store for a row that came from the server. */
 export function planMerge(replica: Replica, pulled: RowChange): Change[] {
   const {collection, id, row: theirs} = pulled;
   const ours = replica.row(collection, id);
-  if (ours && dequal(ours.record, theirs.record))
-    return ours.syncState === 'synced'
-      ? []
-      : [markSynced(toChange(collection, ours))];
+  if (ours && dequal(ours.record, theirs.record)) {
+    // The same object, so that no screen draws it again.
+    const row = {...theirs, record: ours.record};
+    return dequal(row, ours) ? [] : [markSynced({...pulled, row})];
+  }
   const spared = findSparedByUndo(replica, pulled);
   if (spared) return [planEdit(replica, collection, spared)];
   if (!ours || ours.syncState === 'synced') return [markSynced(pulled)];
-
-  const won = oursWins(collection, ours, theirs);
-  const [winner, loser] = won ? [ours, theirs] : [theirs, ours];
-  const wasTyped = won ? !theirs.imported : ours.origin === 'edit';
-  const lost = wasTyped && entryIn(collection, loser);
-  const record = withAutomatic(collection, winner.record, loser.record);
-  return [
-    ...(lost ? keepLoser(replica, lost, winner) : []),
-    record === theirs.record
-      ? markSynced(pulled)
-      : toChange(collection, {
-          origin: 'automatic',
-          ...winner,
-          record,
-          syncState: 'pending',
-        }),
-  ];
+  return ours.record.deleted || theirs.record.deleted
+    ? mergeDeleted(replica, ours, pulled)
+    : mergeLiving(replica, ours, pulled);
 }

@@ -1,11 +1,16 @@
 import {dequal} from 'dequal';
 
+import type {Row} from '../records/rows';
 import type {Entry} from '../records/schemas';
 import {isAddedDefault} from '../records/upgrade';
 import {sourceId} from '../sourceId';
+import {partsOf, valuesOf, type Part} from './parts';
+import {readEditTimes} from './times';
 
-/** Tells one state of an entry from all others, without holding its words. */
-export type RevisionHash = string;
+/** Tells one state of a record or a part from all others, without holding its words. */
+export type Revision = string;
+
+const isEntry = (record: Row['record']): record is Entry => 'body' in record;
 
 /** All that the diarist put in an entry, and nothing that came by itself. */
 function contentOf(entry: Entry) {
@@ -21,14 +26,32 @@ function contentOf(entry: Entry) {
   return {...content, placeName: autoNamed ? null : content.placeName};
 }
 
-export const hasSameContent = (entry: Entry, other: Entry | null | undefined) =>
-  !!other && dequal(contentOf(entry), contentOf(other));
+export const hasSameContent = (entry: Entry, other: Entry) =>
+  dequal(contentOf(entry), contentOf(other));
 
-// Two slow clocks give two different edits the same updatedAt, so it is not enough.
-export function hashRevision(entry: Entry): RevisionHash {
-  const fields = Object.entries(contentOf(entry))
+export function revisionOf(record: Row['record']): Revision {
+  if (!isEntry(record)) return `${record.updatedAt}/${record.deleted}`;
+  // Two slow clocks give two different edits the same updatedAt, so it is not enough.
+  const fields = Object.entries(contentOf(record))
     // So that the hashes which an earlier app stored still match.
     .filter(([name, value]) => !isAddedDefault('entries', name, value))
     .sort(([a], [b]) => (a < b ? -1 : 1));
-  return sourceId(JSON.stringify([entry.updatedAt, fields]));
+  return sourceId(JSON.stringify([record.updatedAt, fields]));
 }
+
+export function partRevisionOf(row: Row, part: Part): Revision {
+  const {record} = row;
+  const values = valuesOf(isEntry(record) ? contentOf(record) : record, part);
+  return `${sourceId(JSON.stringify(values))}/${readEditTimes(row)(part)}`;
+}
+
+/** Whether two revisions of a part differ at most in their time. */
+export const saysTheSame = (revision: Revision, other: Revision) =>
+  revision.split('/')[0] === other.split('/')[0];
+
+/** The parts that the server lacks. A row that does not list them lacks all. */
+export const unsentParts = (row: Row): Record<Part, Revision[]> =>
+  row.syncState === 'synced'
+    ? {}
+    : (row.unsentParts ??
+      Object.fromEntries(partsOf(row.record).map(part => [part, []])));

@@ -1,71 +1,92 @@
-import {planEdit, keepAsVersion, type Replica} from './changes';
+import {keepAsVersion, planEdit, type Replica} from './changes';
+import {losesAnything, losesMuch} from './losses';
+import {differingParts, partsOf, takeParts} from './parts';
 import {hasSameContent} from './revisions';
+import {latestOf} from './times';
 import {serverRetainsFiles} from './undo';
 import {liveRecord, type Change} from '../records/rows';
 import type {Attachment, Entry} from '../records/schemas';
 
-/** Dates entries after their deletes, by the versions: the tombstones may be gone. */
-function dateAfterDelete(replica: Replica, entries: Entry[]) {
-  const dated = new Map(entries.map(entry => [entry.id, entry]));
-  for (const {
-    entry: {id},
-    updatedAt,
-  } of replica.records('versions')) {
-    const entry = dated.get(id);
-    if (entry && updatedAt > entry.updatedAt)
-      dated.set(id, {...entry, updatedAt});
-  }
-  return [...dated.values()];
+/** How the diarist treats an entry today, which its earlier words do not change. */
+const OUTLAST_A_RESTORE = ['resurface', 'starred'] satisfies (keyof Entry)[];
+
+/** When each entry was last deleted, by its versions: the tombstone may be gone. */
+function deletionTimes(replica: Replica) {
+  const times = new Map<string, number>();
+  for (const {entry, updatedAt} of replica.records('versions'))
+    times.set(
+      entry.id,
+      latestOf(replica, [updatedAt, times.get(entry.id) ?? 0]),
+    );
+  return times;
 }
 
-/** One that was saved before and is now gone has lost its file too. */
-function stillExists(
+/** An editor knows nothing of an upload or a removal that came while it was open. */
+function planAttachmentSave(replica: Replica, attachment: Attachment) {
+  const row = replica.row('attachments', attachment.id);
+  const stored = liveRecord(row);
+  if (stored)
+    return planEdit(replica, 'attachments', {
+      ...takeParts(attachment, stored, ['file']),
+      removedAt: attachment.removedAt ?? stored.removedAt,
+    });
+  // One that was saved before and is now gone has lost its file too.
+  const isNew = !row && !attachment.remotePath && !attachment.removedAt;
+  return isNew || serverRetainsFiles(row)
+    ? planEdit(replica, 'attachments', attachment)
+    : [];
+}
+
+function keepReplaced(
   replica: Replica,
-  {id, remotePath, removedAt}: Attachment,
+  stored: Entry,
+  opened: Entry | null,
+  next: Entry,
 ) {
-  const row = replica.row('attachments', id);
-  return row
-    ? !row.record.deleted || serverRetainsFiles(row)
-    : !remotePath && removedAt === null;
+  const unseen = opened ? differingParts(stored, opened) : partsOf(stored);
+  if (losesAnything(takeParts(next, stored, unseen), next))
+    return keepAsVersion(replica, stored, 'conflict');
+  return losesMuch(stored, next)
+    ? keepAsVersion(replica, stored, 'edited')
+    : [];
 }
 
-/** What to store when an editor saves. */
+/** What to store when an editor saves: the parts that changed in it, and no others. */
 export function planSave(
   replica: Replica,
   entry: Entry,
   opened: Entry | null,
   attachments: Attachment[],
 ): Change[] {
-  const media = attachments
-    .filter(attachment => stillExists(replica, attachment))
-    .map(attachment => planEdit(replica, 'attachments', attachment));
-  const planWrite = (next: Entry) => [
-    ...media,
-    planEdit(replica, 'entries', next),
-  ];
-
+  const media = attachments.flatMap(each => planAttachmentSave(replica, each));
   const stored = liveRecord(replica.row('entries', entry.id));
-  if (!stored)
-    return planWrite(opened ? dateAfterDelete(replica, [entry])[0] : entry);
-  // An editor in which no word changed has none to set against another device's.
-  if (hasSameContent(entry, opened))
-    return media.length ? planWrite(stored) : [];
+  const before = stored ?? opened;
+  if (!before) return [...media, planEdit(replica, 'entries', entry)];
 
-  const changedUnderEditor =
-    !hasSameContent(stored, opened) && !hasSameContent(stored, entry);
+  const typed = opened ? differingParts(entry, opened) : partsOf(entry);
+  const next = takeParts(before, entry, typed);
+  if (!stored) next.updatedAt = deletionTimes(replica).get(entry.id) ?? 0;
+  else if (!media.length && !differingParts(next, stored).length) return [];
   return [
-    ...(changedUnderEditor ? keepAsVersion(replica, stored, 'conflict') : []),
-    ...planWrite({...stored, ...entry}),
+    ...keepReplaced(replica, before, opened, next),
+    ...media,
+    planEdit(replica, 'entries', next, before),
   ];
 }
 
-/** Brings versions' entries back. What each replaces becomes a version in turn. */
-export const planRestore = (replica: Replica, entries: Entry[]): Change[] =>
-  dateAfterDelete(replica, entries).flatMap(entry => {
+/** Gives the plan that brings an earlier state back. What it replaces becomes a version. */
+export function restorePlanner(replica: Replica) {
+  const deletedAt = deletionTimes(replica);
+  return (entry: Entry): Change[] => {
     const current = liveRecord(replica.row('entries', entry.id));
-    const replaces = current && !hasSameContent(current, entry);
+    const next = {
+      ...takeParts(entry, current ?? entry, OUTLAST_A_RESTORE),
+      updatedAt: deletedAt.get(entry.id) ?? entry.updatedAt,
+    };
+    const replaces = current && !hasSameContent(current, next);
     return [
       ...(replaces ? keepAsVersion(replica, current, 'replaced') : []),
-      planEdit(replica, 'entries', entry),
+      planEdit(replica, 'entries', next, entry),
     ];
-  });
+  };
+}

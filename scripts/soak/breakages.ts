@@ -15,8 +15,8 @@ export const BREAKAGES = {
   },
   'keep-loser': {
     file: 'domain/sync/merge.ts',
-    safeguard: 'keepLoser(replica, lost, winner)',
-    instead: '[]',
+    safeguard: 'losesAnything(kept, result)',
+    instead: 'false',
   },
   'keep-under-editor': {
     file: 'domain/sync/save.ts',
@@ -29,9 +29,9 @@ export const BREAKAGES = {
     instead: 'true',
   },
   'rising-clock': {
-    file: 'domain/sync/changes.ts',
-    safeguard: 'Math.max(replica.now(), previous + 1)',
-    instead: 'replica.now()',
+    file: 'domain/sync/times.ts',
+    safeguard: 'replaced.map(time => time + 1)',
+    instead: '[]',
   },
 };
 

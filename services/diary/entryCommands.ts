@@ -6,6 +6,7 @@ import {keepAsVersion, planEdit} from '@/domain/sync/changes';
 import {planSave} from '@/domain/sync/save';
 
 import type {LocalStore} from './localStore';
+import {planInPieces} from './planInPieces';
 
 /** The same fields for every entry, or those for one as it is by then. */
 type EntryPatch = Partial<Entry> | ((entry: Entry) => Partial<Entry>);
@@ -24,7 +25,7 @@ export function createEntryCommands(store: LocalStore) {
 
     changeEntries: (ids: readonly string[], patch: EntryPatch) =>
       store.commit(() =>
-        findEntries(ids).flatMap(entry => {
+        planInPieces(findEntries(ids), entry => {
           const fields = typeof patch === 'function' ? patch(entry) : patch;
           const next = {...entry, ...fields};
           return dequal(next, entry) ? [] : planEdit(store, 'entries', next);
@@ -34,7 +35,7 @@ export function createEntryCommands(store: LocalStore) {
     /** Moves them to Recently deleted, where their attachments wait with them. */
     deleteEntries: (ids: readonly string[]) =>
       store.commit(() =>
-        findEntries(ids).flatMap(entry => [
+        planInPieces(findEntries(ids), entry => [
           ...keepAsVersion(store, entry, 'deleted'),
           planEdit(store, 'entries', tombstoneOf(entry)),
         ]),

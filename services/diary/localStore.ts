@@ -18,7 +18,7 @@ import {
   type Checkpoint,
 } from '@/domain/sync/checkpoint';
 import type {ServerDocument} from '@/domain/sync/documents';
-import {keepLoser} from '@/domain/sync/merge';
+import {keepHidden} from '@/domain/sync/merge';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {PagedTable, type Stored} from '@/services/storage/pagedTable';
 import type {Packing} from '@/services/storage/pages';
@@ -83,6 +83,10 @@ export class LocalStore {
     this.loaded = this.load();
   }
 
+  get serverTime() {
+    return this.checkpoint.serverTime;
+  }
+
   get damagedPages() {
     return this.allTables.flatMap(table => table.damaged);
   }
@@ -128,8 +132,8 @@ export class LocalStore {
    * Commits run one at a time, and `plan` runs when its turn comes, so it
    * decides on the rows as they then are. Collections are written in order.
    */
-  commit(plan: () => Change[]) {
-    return this.enqueueWrite(() => this.write(plan()));
+  commit(plan: () => Change[] | Promise<Change[]>) {
+    return this.enqueueWrite(async () => this.write(await plan()));
   }
 
   saveCheckpoint(fields: Partial<Checkpoint>) {
@@ -225,11 +229,9 @@ export class LocalStore {
     await this.writeCheckpoint({});
     const {entries} = this.tables;
     await this.write(
-      entries.shadowed.flatMap(row => {
-        const entry =
-          row.origin === 'edit' && liveRecord(row as Row<'entries'>);
-        return entry ? keepLoser(this, entry, entries.get(entry.id)) : [];
-      }),
+      entries.shadowed.flatMap(row =>
+        keepHidden(this, row, entries.get(row.record.id)!),
+      ),
     );
     await entries.write(new Map());
     this.needsRepair = false;

@@ -1,6 +1,6 @@
-import {liveRecord, toChange} from '@/domain/records/rows';
+import {liveRecord} from '@/domain/records/rows';
 import type {Collection, Records} from '@/domain/records/schemas';
-import {planEdit, planRemoval} from '@/domain/sync/changes';
+import {planAutomatic, planEdit, planRemoval} from '@/domain/sync/changes';
 
 import type {LocalStore} from './localStore';
 
@@ -30,13 +30,8 @@ export const createRecordCommands = (store: LocalStore) => ({
         const row = store.row(collection, id);
         const record = liveRecord(row);
         const fields = record && patch(record);
-        return fields
-          ? toChange(collection, {
-              origin: 'automatic',
-              ...row,
-              record: {...record, ...fields},
-              syncState: 'pending',
-            })
+        return row && fields
+          ? planAutomatic(collection, row, {...record, ...fields})
           : [];
       }),
     ),

@@ -3,9 +3,10 @@ import {toChange} from '@/domain/records/rows';
 import type {Attachment} from '@/domain/records/schemas';
 import {planEdit, planRemoval} from '@/domain/sync/changes';
 import {recentlyDeleted, type DeletedItem} from '@/domain/sync/recentlyDeleted';
-import {planRestore} from '@/domain/sync/save';
+import {restorePlanner} from '@/domain/sync/save';
 
 import type {LocalStore} from './localStore';
+import {planInPieces} from './planInPieces';
 
 const GONE = 'It has already been restored, or deleted for good.';
 
@@ -42,7 +43,7 @@ export function createRestoreCommands(store: LocalStore) {
 
     /** At most one version of each entry. */
     async restoreVersions(ids: readonly string[]) {
-      await store.commit(() => {
+      await store.commit(async () => {
         const entries = ids.flatMap(
           id => store.record('versions', id)?.entry ?? [],
         );
@@ -50,7 +51,7 @@ export function createRestoreCommands(store: LocalStore) {
         const returning = new Set(entries.map(idOf).filter(isGone));
         return [
           ...attachmentsOn(returning).map(planReturn),
-          ...planRestore(store, entries),
+          ...(await planInPieces(entries, restorePlanner(store))),
         ];
       });
       // Only now, so that a crash leaves the words in two places and not in none.

@@ -102,7 +102,7 @@ export class SyncEngine {
       await this.options.preferences.follow(head);
       const {cursor, firstPullCount} = this.round.store.checkpoint;
       const behind = cursor < head.seq || firstPullCount !== null;
-      if (behind) await pull(this.round, head.seq);
+      if (behind) await pull(this.round, head);
 
       if (!(await push(this.round))) await this.options.pause(++lostRaces);
       // A record that changed during a pull has moved beyond it: look again.

@@ -1,5 +1,6 @@
 import {liveRecord, type RowChange, type Row} from '@/domain/records/rows';
 import {COLLECTIONS, type Collection} from '@/domain/records/schemas';
+import type {UserRecord} from '@/domain/records/userRecord';
 import type {Position} from '@/domain/sync/checkpoint';
 import {readDocument, type ServerDocument} from '@/domain/sync/documents';
 import {planMerge} from '@/domain/sync/merge';
@@ -16,11 +17,11 @@ const COMMIT_GROWTH = 1 / 8;
 /** A conflict that another device settled is news here too. */
 function flagNewConflict(store: LocalStore, pulled: RowChange): RowChange {
   const {collection, id, row} = pulled;
+  const known = store.row(collection, id);
   const isNews =
     collection === 'versions' &&
-    store.checkpoint.firstPullCount === null &&
     liveRecord(row as Row<'versions'>)?.reason === 'conflict' &&
-    (store.row(collection, id)?.unread ?? !store.row(collection, id));
+    (known ? known.unread : store.checkpoint.firstPullCount === null);
   return isNews ? {...pulled, row: {...row, unread: true}} : pulled;
 }
 
@@ -92,8 +93,12 @@ async function pullCollection(
 }
 
 /** Brings the device up to `head`: rows first, and the cursor last. */
-export async function pull(round: Round, head: number) {
+export async function pull(
+  round: Round,
+  {seq: head, lastActiveAt}: UserRecord,
+) {
   const {store, server, onFirstPullProgress} = round;
+  await store.saveCheckpoint({serverTime: lastActiveAt});
   const {firstPullCount} = store.checkpoint;
   const total = firstPullCount === null ? 0 : await server.countEntries();
   const report = (done: number) =>

@@ -23,12 +23,12 @@ describe.each(BOTH_ORDERS)('when %s', (_, syncBoth) => {
     a.clock = at('10:00');
     await a.edit('entry', {body: 'Start, and a paragraph'});
     b.clock = at('10:05');
-    await b.edit('entry', {mood: 'calm'});
+    await b.edit('entry', {body: 'Start again', mood: 'calm'});
     await syncBoth(a, b);
 
     for (const device of [a, b]) {
       expect(device.entry('entry')).toMatchObject({
-        body: 'Start',
+        body: 'Start again',
         mood: 'calm',
       });
       expect(device.versions()).toEqual(['Start, and a paragraph']);

@@ -1,0 +1,73 @@
+import {dequal} from 'dequal';
+
+import {partsOf, takeParts, type Part} from './parts';
+import {
+  partRevisionOf,
+  revisionOf,
+  saysTheSame,
+  unsentParts,
+} from './revisions';
+import {
+  isLater,
+  latestOf,
+  readEditTimes,
+  writeEditTimes,
+  type Clock,
+} from './times';
+import type {Row} from '../records/rows';
+
+export const isOnTopOf = (ours: Row, theirs: Row) =>
+  ours.baseRevisions?.includes(revisionOf(theirs.record)) ?? false;
+
+/** Those of the parts that the diarist wrote in `loser`, and had not read in making `winner`. */
+export function unseenParts(loser: Row, winner: Row, parts: Part[]) {
+  const isTyped = loser.syncState === 'synced' || loser.origin === 'edit';
+  if (!isTyped || isOnTopOf(winner, loser)) return [];
+  const timeOf = readEditTimes(loser);
+  return parts.filter(part => {
+    const revision = partRevisionOf(loser, part);
+    const bases = winner.unsentParts?.[part] ?? [];
+    return timeOf(part) && !bases.some(base => saysTheSame(base, revision));
+  });
+}
+
+/**
+ * Lays our unsent parts over a living record from the server, wherever they
+ * were made on top of it or later. The row is `theirs` if that adds nothing.
+ */
+export function mergeParts(clock: Clock, ours: Row, theirs: Row) {
+  const unsent = unsentParts(ours);
+  const [ourTime, theirTime] = [ours, theirs].map(readEditTimes);
+  const isOnTop = isOnTopOf(ours, theirs);
+  const won: Part[] = [];
+  const lost: Part[] = [];
+  const stillUnsent: Row['unsentParts'] = {};
+  for (const part of partsOf(ours.record).filter(each => each in unsent)) {
+    const revision = partRevisionOf(theirs, part);
+    const wins =
+      isOnTop ||
+      unsent[part].includes(revision) ||
+      isLater(clock, ourTime(part), theirTime(part));
+    (wins ? won : lost).push(part);
+    if (wins) stillUnsent[part] = [...new Set([...unsent[part], revision])];
+  }
+
+  const record = takeParts(theirs.record, ours.record, won);
+  if (ours.origin === 'edit')
+    record.updatedAt = theirs.imported
+      ? ours.record.updatedAt
+      : latestOf(clock, [ours.record.updatedAt, record.updatedAt]);
+  if (dequal(record, theirs.record)) return {row: theirs, won, lost};
+
+  const row: Row = {
+    ...ours,
+    record,
+    syncState: 'pending',
+    imported: ours.imported && theirs.imported,
+    unsentParts: stillUnsent,
+    editTimes: writeEditTimes(record, part =>
+      (won.includes(part) ? ourTime : theirTime)(part),
+    ),
+  };
+  return {row, won, lost};
+}
