@@ -39,6 +39,12 @@ export const PALETTES: Record<Scheme, Palette> = {
   },
 };
 
+/** For maps that the app draws itself. */
+export const MAP_COLORS = {
+  light: {land: '#F1F2EF', water: '#C5DCE5', town: '#E2E1DA', line: '#B9C0C4'},
+  dark: {land: '#0F1416', water: '#0B2029', town: '#20282C', line: '#3A474D'},
+};
+
 /** Mood and group colours are the same in both themes, so their ink is too. */
 export const INK_ON_COLOR = light.ink;
 

@@ -1,4 +1,4 @@
-import {router, useIsFocused} from 'expo-router';
+import {useIsFocused} from 'expo-router';
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {
@@ -10,6 +10,8 @@ import {
 
 import Tap from '@/components/common/Tap';
 import type {Attachment} from '@/domain/records/schemas';
+import {useLinkedSet} from '@/hooks/timeline/useLinkedSet';
+import {showMedia} from '@/services/navigation';
 
 import {DiscButton} from './Disc';
 import {describeAttachment, FILL} from './looks';
@@ -33,6 +35,7 @@ export default function MediaCarousel({attachments}: Props) {
   const carousel = useRef<CarouselRef>(null);
   const [current, setCurrent] = useState(0);
   const [playing, setPlaying] = useState(false);
+  const set = useLinkedSet();
   const isFocused = useIsFocused();
   if (playing && !isFocused) setPlaying(false);
 
@@ -51,10 +54,7 @@ export default function MediaCarousel({attachments}: Props) {
     function enlarge() {
       // The end of a swipe is not a tap.
       if (Math.abs(relativeProgress.get()) > AT_REST) return;
-      router.push({
-        pathname: '/media/[id]',
-        params: {id: item.entryId, at: item.id},
-      });
+      showMedia(item, set);
     }
     return (
       <Slide

@@ -1,6 +1,7 @@
 import {StatusBar} from 'expo-status-bar';
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {
   fitContainer,
@@ -10,6 +11,7 @@ import {
 } from 'react-native-zoom-toolkit';
 
 import SafeArea from '@/components/common/SafeArea';
+import type {EntrySet} from '@/domain/entrySet';
 import type {Attachment} from '@/domain/records/schemas';
 import {goBack} from '@/services/navigation';
 
@@ -17,14 +19,22 @@ import {DiscButton} from './Disc';
 import {describeAttachment, FILL} from './looks';
 import Pager from './Pager';
 import Slide from './Slide';
+import ViewerCaption from './ViewerCaption';
 
 const MAX_SCALE = 4;
 const ZOOM_STEP = 2;
 const SWIPE_DISTANCE = 60;
+/** A drag that starts this near the foot of a video is for its own scrubber. */
+const VIDEO_CONTROLS_HEIGHT = 96;
 
-type Props = {attachments: readonly Attachment[]; firstId?: string};
+type Props = {
+  attachments: readonly Attachment[];
+  firstId?: string;
+  /** Given if the attachments are those of a list of entries. */
+  set?: EntrySet;
+};
 
-export default function MediaViewer({attachments, firstId}: Props) {
+export default function MediaViewer({attachments, firstId, set}: Props) {
   const zoom = useRef<ResumableZoomRefType>(null);
   const [stage, setStage] = useState({width: 0, height: 0});
   const [shownId, setShownId] = useState(firstId);
@@ -45,6 +55,11 @@ export default function MediaViewer({attachments, firstId}: Props) {
     if (Math.abs(x) > Math.abs(y)) show(index - Math.sign(x));
     else if (y > 0) goBack();
   }
+
+  const videoSwipe = Gesture.Pan()
+    .runOnJS(true)
+    .hitSlop({bottom: -VIDEO_CONTROLS_HEIGHT})
+    .onEnd(followSwipe);
 
   const slide = (
     <Slide whole attachment={shown} fit="contain">
@@ -101,10 +116,15 @@ export default function MediaViewer({attachments, firstId}: Props) {
               </View>
             </ResumableZoom>
           ) : (
-            slide
+            <GestureDetector gesture={videoSwipe}>
+              <View collapsable={false} className="flex-1">
+                {slide}
+              </View>
+            </GestureDetector>
           )}
         </Animated.View>
       </View>
+      {set && <ViewerCaption entryId={shown.entryId} set={set} />}
       <View className="min-h-[52px] items-center justify-center">
         <Pager index={index} count={attachments.length} onChange={show} />
       </View>

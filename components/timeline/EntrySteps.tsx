@@ -8,31 +8,28 @@ import {dotted} from '@/components/entry/describeEntry';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {Entry} from '@/domain/records/schemas';
 import {positionOf} from '@/domain/timeline';
+import {useEntrySet} from '@/hooks/timeline/useEntrySet';
+import {useLinkedSet} from '@/hooks/timeline/useLinkedSet';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
-import {useDiaryStore} from '@/store/diaryStore';
 
-// A timeline runs newest first, so the previous entry stands after this one.
 const WAYS = {
   Previous: {
-    by: 1,
     icon: 'chevron-left',
     row: 'flex-row',
     align: 'items-start',
   },
   Next: {
-    by: -1,
     icon: 'chevron-right',
     row: 'flex-row-reverse',
     align: 'items-end',
   },
 } as const;
 
-function Step({from, way}: {from: Entry; way: keyof typeof WAYS}) {
-  const {by, icon, row, align} = WAYS[way];
-  const to = useDiaryStore(
-    ({entries}): Entry | undefined => entries[positionOf(entries, from) + by],
-  );
+type StepProps = {to?: Entry; way: keyof typeof WAYS};
+
+function Step({to, way}: StepProps) {
+  const {icon, row, align} = WAYS[way];
   const date = to && formats.shortDate(to.localDate);
   return (
     <Tap
@@ -66,12 +63,16 @@ function Step({from, way}: {from: Entry; way: keyof typeof WAYS}) {
   );
 }
 
-/** The bar under an entry, for reading the diary through. */
+/** The bar under an entry, for reading on in the list that it was opened from. */
 export default function EntrySteps({entry}: {entry: Entry}) {
+  const {entries} = useEntrySet(useLinkedSet() ?? 'diary');
+  // Newest first. An edit may have taken the entry itself out of the list.
+  const at = positionOf(entries, entry);
+  const previous = entries[entries[at]?.id === entry.id ? at + 1 : at];
   return (
     <SafeArea bottom className="flex-row border-t border-divider bg-paper">
-      <Step from={entry} way="Previous" />
-      <Step from={entry} way="Next" />
+      <Step to={previous} way="Previous" />
+      <Step to={entries[at - 1]} way="Next" />
     </SafeArea>
   );
 }

@@ -4,14 +4,9 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 
-import {PALETTES, type Scheme} from '@/constants/theme';
+import {MAP_COLORS, PALETTES, type Scheme} from '@/constants/theme';
 
 import {TILE_SETS} from './tileSets';
-
-const COLORS = {
-  light: {land: '#F1F2EF', water: '#C5DCE5', town: '#E2E1DA', line: '#B9C0C4'},
-  dark: {land: '#0F1416', water: '#0B2029', town: '#20282C', line: '#3A474D'},
-};
 
 const CREDITS = {land: 'Natural Earth', names: 'GeoNames'};
 
@@ -22,7 +17,7 @@ const from = (source: keyof typeof TILE_SETS, layer: string, id = layer) => ({
 });
 
 function groundLayers(scheme: Scheme): LayerSpecification[] {
-  const {land, water, town, line} = COLORS[scheme];
+  const {land, water, town, line} = MAP_COLORS[scheme];
   return [
     {id: 'sea', type: 'background', paint: {'background-color': water}},
     {...from('land', 'land'), type: 'fill', paint: {'fill-color': land}},
@@ -75,7 +70,7 @@ function groundLayers(scheme: Scheme): LayerSpecification[] {
 function nameLayers(scheme: Scheme): LayerSpecification[] {
   const paint: SymbolLayerSpecification['paint'] = {
     'text-color': PALETTES[scheme].soft,
-    'text-halo-color': COLORS[scheme].land,
+    'text-halo-color': MAP_COLORS[scheme].land,
     'text-halo-width': 1.2,
   };
   const layout: SymbolLayerSpecification['layout'] = {

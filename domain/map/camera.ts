@@ -19,9 +19,17 @@ export const RegionSchema = v.object({
 export type Region = v.InferOutput<typeof RegionSchema>;
 
 /** Where to look: at a region, or at whatever holds all these points. */
-export type Framing = Region | {fit: readonly Point[]};
+export type Framing = Region | {fit: readonly Point[]; clear?: Margins};
 
 export type Size = {width: number; height: number};
+
+/** Pixels at the sides of a map that controls cover. */
+type Margins = Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
+
+/** East passes 180 where they reach over the antimeridian. */
+export type Bounds = Record<'south' | 'north' | 'west' | 'east', number>;
+
+export type Projection = (point: Point) => [x: number, y: number];
 
 export const WORLD: Region = {lat: 25, lng: 10, zoom: ZOOM.world};
 
@@ -29,8 +37,8 @@ const WORLD_PIXELS = 512;
 const EQUATOR_M = 40_075_017;
 const LAST_LATITUDE = 85.051129;
 const RADIANS = Math.PI / 180;
-/** The share of a map that fitted points may fill, leaving room for their pins. */
-const FILL = 0.66;
+/** The share of a map that stays free on each side of fitted points, for their pins. */
+const MARGIN = 0.17;
 const PHONE: Size = {width: 360, height: 480};
 /** A flight that ends a hair short of a whole zoom would split nothing. */
 const SPLIT_MARGIN = 0.25;
@@ -56,7 +64,7 @@ export function mercatorY(lat: number) {
   return 0.5 - Math.asinh(Math.tan(angle)) / (2 * Math.PI);
 }
 
-const latitudeAt = (y: number) =>
+export const latitudeAt = (y: number) =>
   Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS;
 
 const zoomToShow = (shareOfWorld: number, pixels: number) =>
@@ -69,35 +77,70 @@ export const zoomAround = ({lat}: Point, radiusM: number) =>
     PHONE.width,
   );
 
-/** East passes 180 if that way round is the shorter. */
-export function boundsOf(points: readonly Point[]) {
-  let [south, north, west, east] = [90, -90, 180, -180];
-  let [pacificWest, pacificEast] = [360, 0];
+/** The narrowest that hold the points: all but the widest gap between their longitudes. */
+export function boundsOf(points: readonly Point[]): Bounds {
+  let [south, north] = [90, -90];
+  const byDegree = new Map<number, [least: number, most: number]>();
   for (const {lat, lng} of points) {
-    const pacific = lng < 0 ? lng + 360 : lng;
     if (lat < south) south = lat;
     if (lat > north) north = lat;
-    if (lng < west) west = lng;
-    if (lng > east) east = lng;
-    if (pacific < pacificWest) pacificWest = pacific;
-    if (pacific > pacificEast) pacificEast = pacific;
+    const span = byDegree.get(Math.floor(lng));
+    if (!span) byDegree.set(Math.floor(lng), [lng, lng]);
+    else if (lng < span[0]) span[0] = lng;
+    else if (lng > span[1]) span[1] = lng;
   }
-  return east - west > 180 && pacificEast - pacificWest < east - west
-    ? {south, north, west: pacificWest, east: pacificEast}
-    : {south, north, west, east};
+  const spans = [...byDegree.values()].sort((a, b) => a[0] - b[0]);
+  let [west, east] = [spans.at(0)?.[0] ?? 0, spans.at(-1)?.[1] ?? 0];
+  for (let at = 1; at < spans.length; at++) {
+    const [from, to] = [spans[at][0], spans[at - 1][1] + 360];
+    if (to - from < east - west) [west, east] = [from, to];
+  }
+  return {south, north, west, east};
 }
 
-export function regionToFit(points: readonly Point[], size: Size): Region {
+export function regionToFit(
+  points: readonly Point[],
+  {width, height}: Size,
+  clear: Margins = {},
+): Region {
   if (!points.length) return WORLD;
+  const [left, right] = [clear.left, clear.right].map((covered = 0) =>
+    Math.max(covered, width * MARGIN),
+  );
+  const [top, bottom] = [clear.top, clear.bottom].map((covered = 0) =>
+    Math.max(covered, height * MARGIN),
+  );
   const {south, north, west, east} = boundsOf(points);
-  const [top, bottom] = [mercatorY(north), mercatorY(south)];
-  return atZoom(
-    pointAt([(west + east) / 2, latitudeAt((top + bottom) / 2)]),
+  const [upper, lower] = [mercatorY(north), mercatorY(south)];
+  const centred = atZoom(
+    pointAt([(west + east) / 2, latitudeAt((upper + lower) / 2)]),
     Math.min(
-      zoomToShow((east - west) / 360, size.width * FILL),
-      zoomToShow(bottom - top, size.height * FILL),
+      zoomToShow((east - west) / 360, Math.max(1, width - left - right)),
+      zoomToShow(lower - upper, Math.max(1, height - top - bottom)),
     ),
   );
+  return pannedBy(centred, (right - left) / 2, (bottom - top) / 2);
+}
+
+export function boundsInView({lat, lng, zoom}: Region, size: Size): Bounds {
+  const world = WORLD_PIXELS * 2 ** zoom;
+  const [across, down] = [size.width / world / 2, size.height / world / 2];
+  return {
+    west: lng - 360 * across,
+    east: lng + 360 * across,
+    north: latitudeAt(mercatorY(lat) - down),
+    south: latitudeAt(mercatorY(lat) + down),
+  };
+}
+
+/** Where a map of this size shows a point. Longitudes are not wrapped. */
+export function createProjection(region: Region, size: Size): Projection {
+  const world = WORLD_PIXELS * 2 ** region.zoom;
+  const middle = mercatorY(region.lat);
+  return ({lat, lng}) => [
+    size.width / 2 + ((lng - region.lng) / 360) * world,
+    size.height / 2 + (mercatorY(lat) - middle) * world,
+  ];
 }
 
 /** Where a tap on a cluster leads. Null if no zoom would split it. */
