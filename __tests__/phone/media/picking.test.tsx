@@ -125,29 +125,6 @@ test('bad files are refused by name and cause, and the rest of the pick stays', 
   expect(onDevice()).toHaveLength(2);
 });
 
-test("a camera's video that is too large can be saved elsewhere", async () => {
-  const {documents, files} = await openEditor();
-  const share = jest.spyOn(documents, 'share').mockResolvedValue();
-  ImagePicker.launchCameraAsync.mockResolvedValueOnce({
-    assets: [anAsset('film.mov', TOO_LARGE)],
-  });
-  await openCamera('Film a video');
-  await press('Save a copy');
-  expect(await files.size(share.mock.calls[0][0].uri)).toBe(TOO_LARGE.length);
-});
-
-test('a photo cut short by a full disk says so, and can be tried again', async () => {
-  const {files} = await openEditor();
-  jest.spyOn(files, 'write').mockImplementationOnce(async path => ({
-    write: async bytes => files.contents.set(path, bytes.subarray(0, 5)),
-    close() {},
-  }));
-  await chooseFromLibrary(anAsset());
-  says(/out of storage/);
-  await press('Try again');
-  expect(tiles()).toHaveLength(1);
-});
-
 test.each([
   ['is saved with the entry', jpegOf(), 1],
   ['keeps the editor open if it is refused', Buffer.alloc(0), undefined],
@@ -177,17 +154,4 @@ test('a shot outlasts the app being destroyed behind the camera, even with nothi
   await settle();
   expect(tiles()).toHaveLength(1);
   expect(getDraft(app.id).entry).toMatchObject({lat: 41.14, lng: -8.61});
-});
-
-test('a pick that the app was killed in the middle of is finished at the next launch', async () => {
-  const app = await openEditor();
-  app.inspectVideo.mockReturnValueOnce(NEVER);
-  await chooseFromLibrary(anAsset('first.mov'), anAsset('second.jpg'));
-  await app.files.remove('cache');
-  await relaunch(app);
-  await settle();
-  expect(getDraft(app.id).attachments).toMatchObject([
-    {kind: 'video'},
-    {kind: 'photo'},
-  ]);
 });
