@@ -7,6 +7,7 @@ import {byCollection} from '@/services/diary/unsyncedIndex';
 import {interceptRequests, type SyncServer} from '@/services/sync/server';
 
 type Stored = Position & {json: string};
+type Contents = {user?: UserRecord; documents?: (ServerDocument & Position)[]};
 
 const opened = (collection: Collection, {json, ...position}: Stored) => ({
   collection,
@@ -18,10 +19,15 @@ const inOrder = (a: Position, b: Position) =>
   a.seq - b.seq || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 
 /** One account's server. The contract tests hold it to what Firestore does. */
-export function createMemoryServer(uid: string) {
+export function createMemoryServer(
+  uid: string,
+  {user, documents: initial = []}: Contents = {},
+) {
   const tables = byCollection(() => new Map<string, Stored>());
-  let head: UserRecord | undefined;
+  let head = user;
   let diaries = 0;
+  for (const {collection, id, seq, data} of initial)
+    tables[collection].set(id, {id, seq, json: JSON.stringify(data)});
 
   /** Writes past the rules and moves the head, as a Cloud Function can. */
   function write(documents: ServerDocument[], seq = head!.seq + 1) {
