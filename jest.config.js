@@ -24,6 +24,9 @@ const FOR_ESBUILD = [
   'entities',
   'marked',
   'exifreader',
+  '(geo)?kdbush',
+  'tinyqueue',
+  'd3-polygon',
 ];
 
 const inNode = name => ({

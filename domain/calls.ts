@@ -3,8 +3,9 @@ import * as v from 'valibot';
 import {DeletionStatusSchema} from './account/deletion';
 import {AbsenceSchema} from './account/dormancy';
 import {LIMITS} from './limits';
-import {FoundPlaceSchema, PlaceSchema} from './places/place';
-import {LookupRequestSchema, SearchRequestSchema} from './places/requests';
+import {CellSchema} from './places/cell';
+import {FoundPlaceSchema} from './places/place';
+import {CellRequestSchema, SearchRequestSchema} from './places/requests';
 
 // Every request has a message of our own, because valibot's would repeat the input.
 
@@ -42,10 +43,7 @@ export const CALLS = {
   },
   signMediaDownload: {request: mediaRequest({}), answer: v.string()},
   removeMedia: {request: mediaRequest({}), answer: v.unknown()},
-  lookUpPlaces: {
-    request: LookupRequestSchema,
-    answer: v.array(v.nullable(PlaceSchema)),
-  },
+  fetchPlaceCells: {request: CellRequestSchema, answer: v.array(CellSchema)},
   searchPlaces: {
     request: SearchRequestSchema,
     answer: v.array(FoundPlaceSchema),

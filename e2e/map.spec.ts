@@ -85,7 +85,7 @@ test('acceptance 9: with location denied, a banner shows and a long press opens 
 
   await mapDrawn(page);
   const pressed = await pointUnder(page, SPOT);
-  await page.route('**/lookUpPlaces', route => route.abort());
+  await page.route('**/fetchPlaceCells', route => route.abort());
   await longPress(page, SPOT);
   await expect(field(page, 'Place name')).toHaveAttribute(
     'placeholder',

@@ -26,7 +26,7 @@ async function goTo(page: Page, point) {
 async function holdLookups(page: Page) {
   let release;
   const released = new Promise(resolve => (release = resolve));
-  await page.route('**/lookUpPlaces', route =>
+  await page.route('**/fetchPlaceCells', route =>
     released.then(() => route.continue()),
   );
   return release;

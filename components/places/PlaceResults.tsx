@@ -21,6 +21,7 @@ const ICONS: Record<FoundPlace['kind'], IconName> = {
   town: 'city-variant-outline',
   district: 'map-marker-radius-outline',
   airport: 'airplane',
+  landmark: 'binoculars',
   point: 'crosshairs',
   diary: 'notebook-outline',
 };

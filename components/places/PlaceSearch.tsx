@@ -9,6 +9,7 @@ import type {Point} from '@/domain/records/schemas';
 import {usePlaceSearch} from '@/hooks/places/usePlaceSearch';
 import {haptics} from '@/services/haptics';
 import {flyTo} from '@/store/mapStore';
+import {choosePlace} from '@/store/placeSearchStore';
 
 import PlaceResults from './PlaceResults';
 
@@ -19,7 +20,9 @@ function PlaceSearch({onChoose = flyTo}: Props) {
   const [stage, setStage] = useState<'closed' | 'open' | 'submitted'>('closed');
   const search = usePlaceSearch(text, stage !== 'closed');
 
-  function choose({name, lat, lng, radiusM}: FoundPlace) {
+  function choose(place: FoundPlace) {
+    const {name, lat, lng, radiusM} = place;
+    choosePlace(place);
     setText(name);
     setStage('closed');
     Keyboard.dismiss();
@@ -53,6 +56,7 @@ function PlaceSearch({onChoose = flyTo}: Props) {
         onFocus={() => setStage('open')}
         onSubmitEditing={() => setStage('submitted')}
         onChangeText={typed => {
+          choosePlace(null);
           setText(typed);
           setStage(typed ? 'open' : 'closed');
         }}

@@ -55,4 +55,5 @@ export const foundPoint = (point: Point): FoundPlace => ({
   city: null,
   countryCode: null,
   radiusM: SPOT_RADIUS_M,
+  exact: true,
 });

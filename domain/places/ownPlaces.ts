@@ -1,5 +1,5 @@
 import {hasPlace, type PlacedEntry} from '../entry';
-import {splitName} from './words';
+import {isSameName, splitName} from './words';
 import type {Entry} from '../records/schemas';
 
 export type OwnPlace = {
@@ -29,14 +29,19 @@ export function countPlace(places: OwnPlaces, entry: Entry) {
 /** Scripts that put no space between words. */
 const UNSPACED = /[\u0e00-\u0eff\u3040-\u9fff\uac00-\ud7af]/;
 
-/** Those that start with the query come first, then the most written about. */
+/** The very name comes first, then those that start with the query, then the most written about. */
 export function findOwnPlaces(places: OwnPlace[], query: string) {
   const typed = splitName(query).map(word =>
     UNSPACED.test(word) ? word : ` ${word}`,
   );
   if (!typed.length) return [];
-  const leads = ({words}: OwnPlace) => Number(words.startsWith(typed[0]));
+  const leadOf = ({name, words}: OwnPlace) =>
+    words.trim().startsWith(typed[0].trim())
+      ? 1 + Number(isSameName(name, query))
+      : 0;
   return places
     .filter(({words}) => typed.every(word => words.includes(word)))
-    .sort((a, b) => leads(b) - leads(a) || b.count - a.count);
+    .map(place => ({place, lead: leadOf(place)}))
+    .sort((a, b) => b.lead - a.lead || b.place.count - a.place.count)
+    .map(({place}) => place);
 }

@@ -17,6 +17,7 @@ export const FoundPlaceSchema = v.object({
     'town',
     'district',
     'airport',
+    'landmark',
     'point',
     'diary',
   ]),
@@ -27,6 +28,8 @@ export const FoundPlaceSchema = v.object({
   countryCode: v.nullable(v.string()),
   /** About how much of the map it takes to show it. */
   radiusM: v.number(),
+  /** The query holds one of its names whole, and no word that does not fit. */
+  exact: v.boolean(),
 });
 
 export type Place = v.InferOutput<typeof PlaceSchema>;

@@ -4,22 +4,30 @@ import {LIMITS} from '../limits';
 import {OUT_OF_RANGE_MESSAGE, parseCoordinates} from './coordinates';
 import {PointSchema} from '../records/schemas';
 
-/** The most points in one lookup. */
-export const LOOKUP_BATCH = 1000;
+/** The most cells in one request. */
+export const CELL_BATCH = 8;
 
 // Every message is our own, because valibot's would repeat the input.
 const point = v.message(PointSchema, OUT_OF_RANGE_MESSAGE);
 
-export const LookupRequestSchema = v.message(
+const wholeDegrees = (limit: number) =>
+  v.pipe(v.number(), v.integer(), v.minValue(-limit), v.ltValue(limit));
+
+const corner = v.message(
+  v.object({lat: wholeDegrees(90), lng: wholeDegrees(180)}),
+  'A cell is named by its south-west corner, in whole degrees.',
+);
+
+export const CellRequestSchema = v.message(
   v.object({
-    points: v.pipe(
+    corners: v.pipe(
       v.array(v.unknown()),
       v.minLength(1),
-      v.maxLength(LOOKUP_BATCH),
-      v.array(point),
+      v.maxLength(CELL_BATCH),
+      v.array(corner),
     ),
   }),
-  `A lookup takes 1 to ${LOOKUP_BATCH} points.`,
+  `A request takes 1 to ${CELL_BATCH} cells.`,
 );
 
 export const SearchRequestSchema = v.message(

@@ -14,6 +14,9 @@ export const splitName = (text: string) =>
     .split(/[\s,;:/()"·・、–—-]+/)
     .filter(Boolean);
 
+export const isSameName = (a: string, b: string) =>
+  splitName(a).join() === splitName(b).join();
+
 /** The words as they stand, and with "St" and the like spelled out. */
 export const spellingsOf = (words: string[]) => [
   ...new Set([

@@ -1,10 +1,11 @@
 import {countryName} from '@/domain/countries';
 import {wrapLongitude} from '@/domain/geo';
+import {codesOfCountry, namesOfCountry} from '@/domain/places/countryNames';
+import {kmBetween} from '@/domain/places/ranking';
 
+import {groupsOf} from './groups';
 import type {Listing} from './listings';
 import {readOurAirports} from './sources';
-import {codesOfCountry} from '../src/places/borders';
-import {kmBetween} from '../src/places/ranking';
 
 /** Leaves out the far islands that would pull a country's frame off it. */
 const OUTLIERS = 0.02;
@@ -36,18 +37,8 @@ function frameOf(towns: Listing[]) {
   return {...centre, radiusKm: most + margin};
 }
 
-function groupsOf(towns: Listing[], keyOf: (town: Listing) => string) {
-  const groups = new Map<string, Listing[]>();
-  for (const town of towns) {
-    const group = groups.get(keyOf(town));
-    if (group) group.push(town);
-    else groups.set(keyOf(town), [town]);
-  }
-  return [...groups.values()];
-}
-
 /** In English and in the country's main language. */
-const namesOfCountry = (region: string) =>
+const officialNames = (region: string) =>
   ['en', new Intl.Locale('und', {region}).maximize().language].flatMap(
     language =>
       new Intl.DisplayNames(language, {type: 'region'}).of(region) ?? [],
@@ -68,14 +59,15 @@ export function listAreas(towns: Listing[]): Listing[] {
   );
 
   return [
-    ...countries.map((group): Listing => {
+    ...Array.from(countries.values(), (group): Listing => {
       const [{countryCode}] = group;
       return {
         ...frameOf(group),
         kind: 'country',
         name: countryName(countryCode),
+        everydayNames: namesOfCountry(countryCode),
         otherNames: [
-          ...namesOfCountry(countryCode),
+          ...officialNames(countryCode),
           ...codesOfCountry(countryCode),
         ],
         city: null,
@@ -84,7 +76,7 @@ export function listAreas(towns: Listing[]): Listing[] {
         countryCode,
       };
     }),
-    ...regions.map((group): Listing => {
+    ...Array.from(regions.values(), (group): Listing => {
       const [{region, regionCode, countryCode}] = group;
       return {
         ...frameOf(group),

@@ -1,7 +1,6 @@
-import type {FeatureCollection, MultiPolygon} from 'geojson';
-import {feature} from 'topojson-client';
+import type {MultiPolygon} from 'geojson';
 
-import {load} from './sources';
+import {readShapes} from './sources';
 import {
   CELLS_PER_DEGREE,
   columnOf,
@@ -11,16 +10,10 @@ import {
   ROWS,
 } from '../src/places/landGrid';
 
-function coastlines() {
-  const world = load<Parameters<typeof feature>[0]>(
-    'world-atlas/land-10m.json',
+const coastlines = () =>
+  readShapes<MultiPolygon>('world-atlas/land-10m.json', 'land').flatMap(
+    ({geometry}) => geometry.coordinates.flat(),
   );
-  const land = feature(
-    world,
-    world.objects.land,
-  ) as FeatureCollection<MultiPolygon>;
-  return land.features.flatMap(({geometry}) => geometry.coordinates.flat());
-}
 
 /**
  * Walks down each meridian from the North Pole, which is sea; every coast that

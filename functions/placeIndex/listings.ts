@@ -1,12 +1,17 @@
+import type {Site} from '@/domain/places/site';
+import {finderAmong} from '@/domain/places/tree';
 import {splitName} from '@/domain/places/words';
 
-import {readOurAirports, readRegions, readSettlements} from './sources';
+import {readSettlements} from './settlements';
+import {readOurAirports, readRegions} from './sources';
 import {createCityFinder, radiusOf} from './towns';
-import {finderAmong} from './tree';
-import type {Site} from '../src/places/indexFiles';
 
 /** A site, and what else it may be searched for as. */
-export type Listing = Site & {otherNames: string[]};
+export type Listing = Site & {
+  /** Those that people use as readily as its own. */
+  everydayNames?: string[];
+  otherNames: string[];
+};
 
 const plain = (name: string) => splitName(name).join(' ');
 

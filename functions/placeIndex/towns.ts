@@ -1,6 +1,7 @@
+import {kmBetween, remoteness} from '@/domain/places/ranking';
+import {finderAmong} from '@/domain/places/tree';
+
 import type {Settlement} from './sources';
-import {finderAmong} from './tree';
-import {kmBetween, remoteness} from '../src/places/ranking';
 
 /**
  * The divisions or towns that make up a city, where GeoNames does not show it:
@@ -9,6 +10,7 @@ import {kmBetween, remoteness} from '../src/places/ranking';
 const CITY_DIVISIONS = {
   Brussels: ['BE.BRU'],
   Delhi: ['IN.07'],
+  Dubai: ['AE.03'],
   'Hong Kong': ['HK'],
   'Las Vegas': ['US.NV.Paradise', 'US.NV.Winchester'],
   Lima: ['PE.15.1501'],
@@ -19,6 +21,7 @@ const CITY_DIVISIONS = {
     county => `US.NY.${county}`,
   ),
   Singapore: ['SG'],
+  Washington: ['US.DC'],
 };
 const CITY_BY_DIVISION = new Map(
   Object.entries(CITY_DIVISIONS).flatMap(([city, divisions]) =>

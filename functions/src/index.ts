@@ -12,4 +12,4 @@ export {
 export {removeDormantDiaries} from './account/dormancy';
 export * from './media/mediaFunctions';
 export {expireDeleted} from './sync/expireDeleted';
-export {lookUpPlaces, searchPlaces} from './places/callables';
+export {fetchPlaceCells, searchPlaces} from './places/callables';

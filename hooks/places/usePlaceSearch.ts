@@ -1,8 +1,10 @@
 import {useDeferredValue, useMemo} from 'react';
 
 import {foundPoint, parseCoordinates} from '@/domain/places/coordinates';
+import {mergeResults} from '@/domain/places/found';
 import {findOwnPlaces, type OwnPlace} from '@/domain/places/ownPlaces';
 import {SPOT_RADIUS_M, type FoundPlace} from '@/domain/places/place';
+import {isSameName} from '@/domain/places/words';
 import {formats} from '@/services/formats';
 
 import {useOwnPlaces} from './useOwnPlaces';
@@ -11,13 +13,27 @@ import {useWorldSearch} from './useWorldSearch';
 const OWN_BESIDE_WORLD = 3;
 const OWN_ALONE = 8;
 
-const foundInDiary = ({name, count, entry}: OwnPlace): FoundPlace => {
+function foundInDiary(
+  {name, count, entry}: OwnPlace,
+  query: string,
+): FoundPlace {
   const {lat, lng, city, countryCode} = entry;
   const where = city && !name.includes(city) ? ` in ${city}` : '';
   const detail = `${formats.entries(count)}${where}`;
   const radiusM = SPOT_RADIUS_M;
-  return {kind: 'diary', name, detail, lat, lng, city, countryCode, radiusM};
-};
+  const exact = isSameName(name, query);
+  return {
+    kind: 'diary',
+    name,
+    detail,
+    lat,
+    lng,
+    city,
+    countryCode,
+    radiusM,
+    exact,
+  };
+}
 
 /** Coordinates and the diary's own places need no connection; the world's do. */
 export function usePlaceSearch(text: string, open: boolean) {
@@ -40,8 +56,12 @@ export function usePlaceSearch(text: string, open: boolean) {
     outOfRange,
     places: [
       ...(point && !outOfRange ? [foundPoint(point)] : []),
-      ...own.slice(0, alone ? OWN_ALONE : OWN_BESIDE_WORLD).map(foundInDiary),
-      ...world.places,
+      ...mergeResults(
+        own
+          .slice(0, alone ? OWN_ALONE : OWN_BESIDE_WORLD)
+          .map(place => foundInDiary(place, query)),
+        world.places,
+      ),
     ],
   };
 }

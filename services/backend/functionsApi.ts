@@ -6,6 +6,7 @@ import {
   type CallName,
   type CallRequest,
 } from '@/domain/calls';
+import type {Corner} from '@/domain/places/cell';
 import type {Point} from '@/domain/records/schemas';
 
 /** Sends a request to one of our Cloud Functions, and gives up after a while. */
@@ -45,13 +46,8 @@ export function createFunctionsApi(send: SendCall) {
     signMediaDownload: (path: string) => call('signMediaDownload', {path}),
     removeMedia: (path: string) => call('removeMedia', {path}),
 
-    /** An answer for each point, in order. Nothing but coordinates is sent. */
-    lookUpPlaces: (points: Point[], timeoutMs?: number) =>
-      call(
-        'lookUpPlaces',
-        {points: points.map(({lat, lng}) => ({lat, lng}))},
-        timeoutMs,
-      ),
+    /** A cell for each corner, in order. */
+    fetchPlaceCells: (corners: Corner[]) => call('fetchPlaceCells', {corners}),
     /** Whole degrees are enough to choose between namesakes. */
     searchPlaces: (query: string, {lat, lng}: Point) =>
       call(

@@ -2,17 +2,19 @@ import {backoffMs} from '@/domain/backoff';
 import type {PlacedEntry} from '@/domain/entry';
 import {applyLookup, awaitsLookup} from '@/domain/places/naming';
 import type {Place} from '@/domain/places/place';
-import {LOOKUP_BATCH} from '@/domain/places/requests';
 import type {Point} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
 import {inSlices} from '@/services/slices';
 
 /** Lets a launch or a save finish first, and a burst of entries gather. */
 const SETTLE_MS = 1000;
+/** The most entries in one commit. */
+const BATCH = 1000;
 const RETRY = {firstMs: 5000, mostMs: 300_000};
 
 type Options = {
-  lookUp(points: Point[]): Promise<(Place | null)[]>;
+  /** Undefined for a point that cannot be named for now. */
+  lookUp(points: Point[]): Promise<(Place | null | undefined)[]>;
   mustWait(): boolean;
   onUnsaved(error: unknown): void;
 };
@@ -43,38 +45,44 @@ export function startNaming(
       () => !stopped,
     );
 
-  async function nameBatch() {
-    const batch: PlacedEntry[] = [];
-    for (const entry of waiting.values())
-      if (batch.push(entry) === LOOKUP_BATCH) break;
+  /** Returns the entries that got no answer. */
+  async function nameBatch(batch: PlacedEntry[]) {
     const places = await lookUp(batch);
-    if (stopped) return;
+    const answers = new Map<string, {point: Point; place: Place | null}>();
+    places.forEach((place, at) => {
+      if (place !== undefined)
+        answers.set(batch[at].id, {point: batch[at], place});
+    });
 
-    const positions = new Map(batch.map(({id}, position) => [id, position]));
-    await diary
-      .amend('entries', [...positions.keys()], entry => {
-        const position = positions.get(entry.id)!;
-        return applyLookup(entry, batch[position], places[position]);
-      })
-      .catch(error => {
-        if (!stopped) onUnsaved(error);
-        throw error;
+    if (answers.size && !stopped)
+      await diary.amend('entries', [...answers.keys()], entry => {
+        const {point, place} = answers.get(entry.id)!;
+        return applyLookup(entry, point, place);
       });
+    return batch.filter(({id}) => !answers.has(id));
+  }
+
+  /** Entries whose cells cannot be had hold up none of the others. */
+  async function nameWaiting() {
+    const unanswered = new Set<PlacedEntry>();
+    while (!stopped) {
+      const batch: PlacedEntry[] = [];
+      for (const entry of waiting.values())
+        if (!unanswered.has(entry) && batch.push(entry) === BATCH) break;
+      if (!batch.length) return;
+      for (const entry of await nameBatch(batch)) unanswered.add(entry);
+    }
   }
 
   async function run() {
     if (mustWait()) return runIn(SETTLE_MS);
     running = true;
     await (scan ??= scanDiary());
-    try {
-      while (waiting.size && !stopped) await nameBatch();
-      running = false;
-      failures = 0;
-    } catch {
-      // Being offline is no fault: an entry shows its coordinates meanwhile.
-      running = false;
-      runIn(backoffMs(++failures, RETRY));
-    }
+    await nameWaiting().catch(error => stopped || onUnsaved(error));
+    running = false;
+    // Being offline is no fault: an entry shows its coordinates meanwhile.
+    if (waiting.size) runIn(backoffMs(++failures, RETRY));
+    else failures = 0;
   }
 
   function runIn(ms: number) {

@@ -1,9 +1,13 @@
 import {PORTS, PROJECT_ID} from '@/dev/addresses';
-import {LOOKUP_BATCH} from '@/domain/places/requests';
+import {cornerOf} from '@/domain/places/cell';
+import {openLookup} from '@/domain/places/lookup';
+import {CELL_BATCH} from '@/domain/places/requests';
 
 import {signedInClient} from '../../support/emulatorClient';
 
 const GIBRALTAR = {lat: 36.1408, lng: -5.3536};
+const CORNER = cornerOf(GIBRALTAR);
+const SEA = {lat: 0, lng: 0};
 
 let client;
 beforeAll(async () => {
@@ -11,17 +15,16 @@ beforeAll(async () => {
 });
 afterAll(() => client.close());
 
-test('a full batch is answered in order, with null for open sea', async () => {
-  const points = Array(LOOKUP_BATCH)
-    .fill(GIBRALTAR)
-    .fill({lat: 0, lng: 0}, 1, 2);
-  const places = await client.call('lookUpPlaces', {points});
+test('cells come in the order asked for, and name their points', async () => {
+  const corners = [CORNER, SEA];
+  const [rock, sea] = await client.call('fetchPlaceCells', {corners});
 
-  expect(places).toHaveLength(LOOKUP_BATCH);
-  expect(places.slice(0, 2)).toEqual([
-    {name: 'Gibraltar', city: 'Gibraltar', countryCode: 'GI'},
-    null,
-  ]);
+  expect(openLookup(rock).lookUp(GIBRALTAR)).toEqual({
+    name: 'Gibraltar',
+    city: 'Gibraltar',
+    countryCode: 'GI',
+  });
+  expect(openLookup(sea).lookUp(SEA)).toBeNull();
 });
 
 test('a search answers with where the place is', async () => {
@@ -34,25 +37,25 @@ test('a search answers with where the place is', async () => {
 });
 
 test.each([
-  ['no request', 'lookUpPlaces', null, /1 to 1000 points/],
-  ['no points', 'lookUpPlaces', {points: []}, /1 to 1000 points/],
+  ['no request', 'fetchPlaceCells', null, /1 to 8 cells/],
+  ['no cells', 'fetchPlaceCells', {corners: []}, /1 to 8 cells/],
   [
-    'too many points',
-    'lookUpPlaces',
-    {points: Array(LOOKUP_BATCH + 1).fill(GIBRALTAR)},
-    /1 to 1000 points/,
+    'too many cells',
+    'fetchPlaceCells',
+    {corners: Array(CELL_BATCH + 1).fill(CORNER)},
+    /1 to 8 cells/,
   ],
   [
-    'a latitude past the pole',
-    'lookUpPlaces',
-    {points: [{lat: 91, lng: 0}]},
-    /^Latitude runs/,
+    'an exact point',
+    'fetchPlaceCells',
+    {corners: [GIBRALTAR]},
+    /whole degrees/,
   ],
   [
-    'a point in words',
-    'lookUpPlaces',
-    {points: [{lat: '1', lng: '2'}]},
-    /^Latitude runs/,
+    'a cell past the pole',
+    'fetchPlaceCells',
+    {corners: [{lat: 90, lng: 0}]},
+    /whole degrees/,
   ],
   ['a blank query', 'searchPlaces', {query: '  '}, /1 to 200 characters/],
   [
@@ -75,7 +78,7 @@ test.each([
 });
 
 test.each([
-  ['lookUpPlaces', {points: [GIBRALTAR]}],
+  ['fetchPlaceCells', {corners: [CORNER]}],
   ['searchPlaces', {query: 'porto'}],
 ])('%s refuses a caller who is not signed in', async (name, data) => {
   const response = await fetch(

@@ -1,28 +1,22 @@
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
 import {movePin} from '@/domain/places/naming';
-import {withTimeout} from '@/services/backend/timeout';
 import {pause} from '@/services/slices';
 import {changeEntry, useDraftStore} from '@/store/draftStore';
 
+import {servingSites} from '../../support/places';
 import {press, renderApp, settle} from '../../support/renderApp';
 
-const PORTO = {name: 'Ribeira, Porto', city: 'Porto', countryCode: 'PT'};
-const BERLIN = {name: 'Mitte, Berlin', city: 'Berlin', countryCode: 'DE'};
+const serve = servingSites([
+  {kind: 'district', name: 'Ribeira', city: 'Porto', lat: 41.141, lng: -8.612},
+  {kind: 'district', name: 'Mitte', city: 'Berlin', lat: 52.52, lng: 13.405},
+]);
 
 const nameField = () => screen.getByLabelText('Place name');
 
 async function openEditor(answerAfterMs: number) {
   await renderApp({
-    call: (name, data, withinMs) =>
-      name === 'lookUpPlaces'
-        ? withTimeout(
-            pause(answerAfterMs).then(() => [
-              data.points[0].lng < 0 ? PORTO : BERLIN,
-            ]),
-            withinMs,
-          )
-        : Promise.reject(new Error('Network request failed')),
+    call: (name, data) => pause(answerAfterMs).then(() => serve(name, data)),
   });
   fireEvent(screen.getByLabelText('Map of entries'), 'longPress', {
     lat: 41.14061,

@@ -66,7 +66,7 @@ test('an import is named in batches, each entry once', async () => {
 
 test('offline it asks ever less often, and at once when the network is back', async () => {
   const {stored, lookUp, namer} = await begin([anEntry({lat: 1})]);
-  lookUp.mockRejectedValue(new Error('Offline'));
+  lookUp.mockResolvedValue([undefined]);
   await wait(60_000);
   expect(lookUp).toHaveBeenCalledTimes(4);
 

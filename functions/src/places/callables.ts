@@ -1,24 +1,21 @@
 import path from 'node:path';
 
 import {defineCall, requireSignIn} from '../defineCall';
-import type {Gazetteer} from './gazetteer';
+import {openGazetteer, type Gazetteer} from './gazetteer';
 
-// Nothing in this folder may log: a point or a query says where someone is.
+// Nothing in this folder may log: a cell or a query says where someone is.
 
 let opened: Gazetteer | undefined;
 
-async function gazetteer() {
-  // Imported late, so that the other functions start without the borders.
-  const {openGazetteer} = await import('./gazetteer');
-  return (opened ??= openGazetteer(path.join(__dirname, 'places')));
-}
+const gazetteer = () =>
+  (opened ??= openGazetteer(path.join(__dirname, 'places')));
 
-export const lookUpPlaces = defineCall(
-  'lookUpPlaces',
+export const fetchPlaceCells = defineCall(
+  'fetchPlaceCells',
   {},
-  async ({points}, caller) => {
+  async ({corners}, caller) => {
     requireSignIn(caller);
-    return points.map((await gazetteer()).lookUp);
+    return corners.map(gazetteer().cutCell);
   },
 );
 
@@ -27,6 +24,6 @@ export const searchPlaces = defineCall(
   {},
   async ({query, near}, caller) => {
     requireSignIn(caller);
-    return (await gazetteer()).search(query, near);
+    return gazetteer().search(query, near);
   },
 );

@@ -1,31 +1,27 @@
-import {formatPoint} from '@/domain/geo';
-import {foundPoint, parseCoordinates} from '@/domain/places/coordinates';
-import type {FoundPlace} from '@/domain/places/place';
+import type {Corner} from '@/domain/places/cell';
+import type {NameIndex} from '@/domain/places/nameIndex';
+import {searchNames} from '@/domain/places/search';
+import {decodeSite} from '@/domain/places/site';
 import type {Point} from '@/domain/records/schemas';
 
-import {readSites} from './indexFiles';
-import {openLookup} from './lookup';
-import {openSearch} from './search';
+import {cutCell} from './cutCell';
+import {readIndex} from './indexFiles';
 
 /** Opens the index that the build left in `folder`. */
 export function openGazetteer(folder: string) {
-  const siteOf = readSites(folder);
-  const lookUp = openLookup(folder, siteOf);
-  // The names are the largest files, and a lookup needs none of them.
-  let searchNames: ReturnType<typeof openSearch> | undefined;
+  const index = readIndex(folder);
+  const world: NameIndex = {
+    length: index.keys.length,
+    spellingAt: index.keys.at,
+    weightAt: position => index.keyWeights[position],
+    siteAt: position => decodeSite(index.sites.at(index.keySites[position])),
+  };
 
-  function search(query: string, near?: Point | null): FoundPlace[] {
-    const point = parseCoordinates(query);
-    if (!point)
-      return (searchNames ??= openSearch(folder, siteOf))(query, near);
-    if (point === 'out-of-range') return [];
-    const place = lookUp(point);
-    return place
-      ? [{...foundPoint(point), ...place, detail: formatPoint(point)}]
-      : [];
-  }
-
-  return {lookUp, search};
+  return {
+    cutCell: (corner: Corner) => cutCell(index, corner),
+    search: (query: string, near?: Point | null) =>
+      searchNames([world], query, near),
+  };
 }
 
 export type Gazetteer = ReturnType<typeof openGazetteer>;

@@ -1,7 +1,7 @@
 import {around} from 'geokdbush';
 import KDBush from 'kdbush';
 
-import type {Point} from '@/domain/records/schemas';
+import type {Point} from '../records/schemas';
 
 const NODE_SIZE = 16;
 
@@ -18,6 +18,6 @@ export function treeOf(points: Point[]) {
  */
 export function finderAmong<Place extends Point>(places: Place[]) {
   const tree = treeOf(places);
-  return ({lat, lng}: Point, km: number) =>
-    around(tree, lng, lat, Infinity, km).map(id => places[id]);
+  return ({lat, lng}: Point, km: number, most = Infinity) =>
+    around(tree, lng, lat, most, km).map(id => places[id]);
 }

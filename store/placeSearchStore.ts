@@ -1,0 +1,37 @@
+import {metresBetween} from '@/domain/geo';
+import {metresPerPixel} from '@/domain/map/scale';
+import {nameFromResult} from '@/domain/places/found';
+import type {FoundPlace} from '@/domain/places/place';
+import type {Point} from '@/domain/records/schemas';
+
+import {createAccountStore} from './accountStore';
+import {lastRegion} from './mapStore';
+
+/** From the Map's centre to its sides, on a phone. */
+const IN_VIEW_PIXELS = 200;
+
+type PlaceSearchState = {
+  /** The result that was last chosen, until its name is typed over or cleared. */
+  chosen: FoundPlace | null;
+};
+
+export const usePlaceSearchStore = createAccountStore<PlaceSearchState>(() => ({
+  chosen: null,
+}));
+
+export const choosePlace = (chosen: FoundPlace | null) =>
+  usePlaceSearchStore.setState({chosen});
+
+/** The place just found, while the Map still shows it. */
+export function chosenPlace() {
+  const {chosen} = usePlaceSearchStore.getState();
+  const viewed = lastRegion();
+  const inViewM = IN_VIEW_PIXELS * metresPerPixel(viewed);
+  return chosen && metresBetween(chosen, viewed) <= inViewM ? chosen : null;
+}
+
+/** "Eiffel Tower, Paris" for a point at the landmark just found. Null leaves it to the lookup. */
+export function chosenNameAt(point: Point) {
+  const {chosen} = usePlaceSearchStore.getState();
+  return chosen && nameFromResult(chosen, point);
+}
