@@ -1,11 +1,11 @@
 import {dequal} from 'dequal';
 import * as v from 'valibot';
 
-import {wallAtOffset, wallInZone} from './dates';
-import {hasPlace} from './entry';
+import {inZone, shiftDate, wallAtOffset, wallInZone, type When} from './dates';
+import {hasPlace, nightsOf} from './entry';
 import {LIMITS} from './limits';
 import {PointSchema, type Attachment, type Entry} from './records/schemas';
-import {wellFormed} from './text';
+import {isBlank, wellFormed} from './text';
 
 export type DraftContent = {entry: Entry; attachments: readonly Attachment[]};
 
@@ -13,6 +13,8 @@ export type Draft = DraftContent & {
   isNew: boolean;
   /** As the editor found it. */
   opened: DraftContent;
+  /** The name that the pin's spot usually gets, once it has been applied or passed over. */
+  usualName?: string | null;
 };
 
 export type DraftErrors = Partial<
@@ -22,16 +24,37 @@ export type DraftErrors = Partial<
 export const isChanged = ({entry, attachments, opened}: Draft) =>
   !dequal({entry, attachments}, opened);
 
+/** What the app fills in goes into `opened` too, so that it never counts as a change. */
+export const applyAutomatic = (
+  {entry, opened}: Draft,
+  fields: Partial<Entry>,
+): Partial<Draft> => ({
+  entry: {...entry, ...fields},
+  opened: {...opened, entry: {...opened.entry, ...fields}},
+});
+
 export const FUTURE_MESSAGE = 'The date and time cannot be in the future.';
 
 /**
- * A new entry takes the device's zone. An edit keeps the entry's own offset,
- * so that travelling never moves a memory.
+ * A new entry takes the device's zone, unless a photo has given it another. An
+ * edit keeps the entry's own offset, so that travelling never moves a memory.
  */
-export const redate = ({isNew, entry}: Draft, wall: number, zone: string) =>
-  isNew ? wallInZone(wall, zone) : wallAtOffset(wall, entry.tzOffsetMin);
+export const followsDevice = ({isNew, entry}: Draft, zone: string) =>
+  isNew && inZone(entry.occurredAt, zone).tzOffsetMin === entry.tzOffsetMin;
 
-const tidy = (text: string | null) => wellFormed(text ?? '').trim() || null;
+export const redate = (draft: Draft, wall: number, zone: string) =>
+  followsDevice(draft, zone)
+    ? wallInZone(wall, zone)
+    : wallAtOffset(wall, draft.entry.tzOffsetMin);
+
+/** The fields that change with the date. A stay keeps its number of nights. */
+export const moveDate = (entry: Entry, when: When): Partial<Entry> => ({
+  ...when,
+  lastDate: entry.lastDate && shiftDate(when.localDate, nightsOf(entry)),
+});
+
+const tidy = (text: string | null) =>
+  text === null || isBlank(text) ? null : wellFormed(text).trim();
 
 /** The entry to store. A draft keeps what another kind needed, in case of a slip. */
 export function finishEntry({entry}: Draft): Entry {
@@ -69,6 +92,21 @@ export function changedAttachments(
   ];
 }
 
+const isEmpty = ({entry, attachments}: DraftContent) =>
+  isBlank(entry.body) && !attachments.length && !entry.route;
+
+/** Words for an entry that has none, from its mood or where it was a stay. */
+export function suggestWords({body, kind, placeName, autoNamed, mood}: Entry) {
+  if (!isBlank(body)) return '';
+  const place = kind === 'stay' && tidy(placeName);
+  return [
+    place && `Stayed ${autoNamed ? 'in' : 'at'} ${place}.`,
+    mood && `Feeling ${mood}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function checkDraft(draft: Draft, now: number): DraftErrors {
   const entry = finishEntry(draft);
   const errors: DraftErrors = {};
@@ -79,7 +117,9 @@ export function checkDraft(draft: Draft, now: number): DraftErrors {
       errors[field] =
         `The limit is ${LIMITS[field].toLocaleString('en')} characters. Remove ${excess.toLocaleString('en')} to save.`;
   }
-  if (!entry.body.trim() && !draft.attachments.length && !entry.route)
+  // An import can bring an entry that is only a place, or only a title.
+  const cameEmpty = !draft.isNew && isEmpty(draft.opened);
+  if (isEmpty({...draft, entry}) && !cameEmpty)
     errors.body = 'Write something, or add a photo or video.';
   if (hasPlace(entry) && !v.is(PointSchema, entry))
     errors.placeName = 'This point is not on the map. Move the pin.';

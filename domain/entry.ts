@@ -4,17 +4,21 @@ import type {Entry, Point} from './records/schemas';
 
 export type PlacedEntry = Entry & Point;
 
-export const hasPlace = (entry: Entry): entry is PlacedEntry =>
-  entry.lat !== null && entry.lng !== null;
+export const hasPlace = <Spot extends Pick<Entry, 'lat' | 'lng'>>(
+  spot: Spot,
+): spot is Spot & Point => spot.lat !== null && spot.lng !== null;
 
-export const placeLabel = (entry: Entry) =>
+export const placeLabel = (entry: Pick<Entry, 'placeName' | 'lat' | 'lng'>) =>
   entry.placeName ?? (hasPlace(entry) ? formatPoint(entry) : 'No place');
 
 /** A stay's last day, and any other entry's only one. */
 export const lastDayOf = ({localDate, lastDate}: Entry) =>
   lastDate && lastDate > localDate ? lastDate : localDate;
 
-export const nightsOf = ({localDate, lastDate}: Entry) =>
+export const nightsOf = ({
+  localDate,
+  lastDate,
+}: Pick<Entry, 'localDate' | 'lastDate'>) =>
   lastDate ? Math.max(0, daysBetween(localDate, lastDate)) : 0;
 
 export type Lengths = Pick<Entry, 'distanceM' | 'riddenM'>;

@@ -1,7 +1,7 @@
 import {LIMITS} from './limits';
 import {GROUP_COLORS, type Group} from './records/schemas';
 import {oneLine} from './search/terms';
-import {wellFormed} from './text';
+import {isBlank, wellFormed} from './text';
 import type {Timeline} from './timeline';
 
 export const tidyGroupName = (typed: string) =>
@@ -20,7 +20,7 @@ export function groupNameError(
   renamed?: Group,
 ) {
   const name = tidyGroupName(typed);
-  if (!name) return 'Give the group a name.';
+  if (isBlank(name)) return 'Give the group a name.';
   if (name.length > LIMITS.groupName)
     return `The limit is ${LIMITS.groupName} characters. Remove ${name.length - LIMITS.groupName} to save.`;
   const hasName = (group: Group) =>

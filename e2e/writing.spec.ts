@@ -1,6 +1,14 @@
 import {anEntry} from '@/__tests__/support/entries';
 
-import {button, cards, chip, field, openTab, text} from './support/actions';
+import {
+  button,
+  cards,
+  chip,
+  chooseKind,
+  field,
+  openTab,
+  text,
+} from './support/actions';
 import {longPress} from './support/map';
 import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
@@ -84,7 +92,7 @@ test('on a small phone, a refused save brings its reason into view', async ({
 }) => {
   const {page} = await openDevice({viewport: {width: 320, height: 568}});
   await longPress(page, {x: 160, y: 280});
-  await page.getByRole('radio', {name: 'Stay'}).click();
+  await chooseKind(page, 'Stay');
   for (const body of ['', 'On and on. '.repeat(1000)]) {
     await field(page, 'Body').fill(body);
     await button(page, 'Save').click();

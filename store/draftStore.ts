@@ -1,3 +1,4 @@
+import type {Draft} from '@/domain/draft';
 import type {Attachment, Entry} from '@/domain/records/schemas';
 import {initialDraftsState} from '@/services/drafts/openDrafts';
 
@@ -19,13 +20,18 @@ export const draftEdit = (entry: Entry) =>
 export const changeEntry = (id: string, fields: Partial<Entry>) =>
   currentAccount().drafts.changeEntry(id, fields);
 
+export const reviseDraft = (
+  id: string,
+  change: (draft: Draft) => Partial<Draft>,
+) => currentAccount().drafts.revise(id, change);
+
 export const takeOffDraft = ({id, entryId}: Attachment) =>
-  currentAccount().drafts.revise(entryId, ({attachments}) => ({
+  reviseDraft(entryId, ({attachments}) => ({
     attachments: attachments.filter(other => other.id !== id),
   }));
 
 export const moveInDraft = (id: string, from: number, to: number) =>
-  currentAccount().drafts.revise(id, draft => {
+  reviseDraft(id, draft => {
     const attachments = [...draft.attachments];
     attachments.splice(to, 0, ...attachments.splice(from, 1));
     return {attachments};

@@ -2,11 +2,13 @@ import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
+import {useDraft} from '@/hooks/editor/useDraft';
 import {goBack} from '@/services/navigation';
 
-type Props = {isNew: boolean; saving: boolean; onSave(): void};
+type Props = {saving: boolean; onSave(): void};
 
-export default function EditorHeader({isNew, saving, onSave}: Props) {
+export default function EditorHeader({saving, onSave}: Props) {
+  const isNew = useDraft(draft => draft.isNew);
   return (
     <View className="flex-row items-center justify-between gap-2 px-4 py-1.5">
       <View className="min-w-20 items-start">

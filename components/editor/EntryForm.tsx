@@ -3,58 +3,55 @@ import {View, type ViewProps} from 'react-native';
 import FieldError from '@/components/common/FieldError';
 import GroupField from '@/components/groups/GroupField';
 import HereBefore from '@/components/hereBefore/HereBefore';
-import NameOffer from '@/components/places/NameOffer';
-import PlaceField from '@/components/places/PlaceField';
-import KindFields from '@/components/walks/KindFields';
-import KindSwitch from '@/components/walks/KindSwitch';
-import PinField from '@/components/walks/PinField';
-import type {Draft, DraftErrors} from '@/domain/draft';
+import type {DraftErrors} from '@/domain/draft';
+import {useEntryFields} from '@/hooks/editor/useDraft';
+import {changeEntry} from '@/store/draftStore';
 
 import FeelingField from './FeelingField';
+import KindField from './KindField';
+import KindFields from './KindFields';
+import NameOffer from './NameOffer';
+import PinField from './PinField';
+import PlaceField from './PlaceField';
 import WhenField from './WhenField';
 import WordsFields from './WordsFields';
 
 type Props = {
-  draft: Draft;
   errors: DraftErrors;
   saving: boolean;
   onWordsLayout: ViewProps['onLayout'];
 };
 
-export default function EntryForm({
-  draft,
-  errors,
-  saving,
-  onWordsLayout,
-}: Props) {
-  const {entry} = draft;
-  const {id} = entry;
+export default function EntryForm({errors, saving, onWordsLayout}: Props) {
+  const visit = useEntryFields('lat', 'lng', 'localDate');
+  const {id, groupId} = useEntryFields('groupId');
   return (
-    // What was changed during a save would not be in it.
-    <View className={`gap-3 ${saving ? 'pointer-events-none' : ''}`}>
-      <PinField entry={entry} />
-      <KindSwitch id={id} kind={entry.kind} />
-      <View className="flex-row flex-wrap gap-2">
-        <View className="grow-[99] basis-44">
-          <PlaceField entry={entry} readOnly={saving} />
+    <View className="-mt-3 grow gap-2">
+      <View>
+        <View className="flex-row gap-3">
+          <PinField />
+          <View className="flex-1">
+            <PlaceField readOnly={saving} />
+            <View className="flex-row flex-wrap gap-x-1.5">
+              <WhenField />
+              <KindField />
+            </View>
+          </View>
         </View>
-        <WhenField draft={draft} />
+        <FieldError message={errors.placeName} />
+        <FieldError message={errors.when} />
+        <NameOffer />
+        <HereBefore compact {...visit} />
       </View>
-      <NameOffer entry={entry} />
-      <FieldError message={errors.placeName} />
-      <KindFields draft={draft} />
-      <FieldError message={errors.when} />
-      <View onLayout={onWordsLayout}>
-        <WordsFields entry={entry} errors={errors} readOnly={saving} />
+      <KindFields />
+      <View className="grow" onLayout={onWordsLayout}>
+        <WordsFields errors={errors} readOnly={saving} />
       </View>
-      <FeelingField id={id} field="mood" value={entry.mood} />
-      <FeelingField id={id} field="weather" value={entry.weather} />
-      <GroupField id={id} groupId={entry.groupId} />
-      <HereBefore
-        id={id}
-        lat={entry.lat}
-        lng={entry.lng}
-        localDate={entry.localDate}
+      <FeelingField field="mood" />
+      <FeelingField field="weather" />
+      <GroupField
+        groupId={groupId}
+        onChoose={chosen => changeEntry(id, {groupId: chosen})}
       />
     </View>
   );

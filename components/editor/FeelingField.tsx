@@ -2,6 +2,7 @@ import {memo} from 'react';
 
 import ChipSet from '@/components/common/ChipSet';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import {useEntryFields} from '@/hooks/editor/useDraft';
 import {changeEntry} from '@/store/draftStore';
 
 const FIELDS = {
@@ -9,10 +10,11 @@ const FIELDS = {
   weather: {label: 'Weather', looks: WEATHER_LOOKS},
 };
 
-type Props = {id: string; field: keyof typeof FIELDS; value: string | null};
+type Props = {field: keyof typeof FIELDS};
 
 /** One chip or none: a second tap clears the choice. */
-export default memo(function FeelingField({id, field, value}: Props) {
+export default memo(function FeelingField({field}: Props) {
+  const {id, [field]: value} = useEntryFields(field);
   const {label, looks} = FIELDS[field];
   return (
     <ChipSet<string>

@@ -1,81 +1,70 @@
 import {useState} from 'react';
-import {Text} from 'react-native';
+import {Keyboard} from 'react-native';
 
 import Button from '@/components/common/Button';
 import DateTimeField from '@/components/common/DateTimeField';
 import FieldError from '@/components/common/FieldError';
-import Icon from '@/components/common/Icon';
 import Row from '@/components/common/Row';
 import Sheet from '@/components/common/Sheet';
+import Tag from '@/components/common/Tag';
 import Tap from '@/components/common/Tap';
-import {wallTime} from '@/domain/dates';
-import {FUTURE_MESSAGE, redate, type Draft} from '@/domain/draft';
+import {daysBetween, wallTime} from '@/domain/dates';
+import {followsDevice} from '@/domain/draft';
+import {useToday} from '@/hooks/common/useToday';
+import {useDraft, useEntryFields} from '@/hooks/editor/useDraft';
+import {useRedating} from '@/hooks/editor/useRedating';
 import {deviceZone, hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
-import {changeEntry} from '@/store/draftStore';
 
-function WhenSheet({draft, onClose}: {draft: Draft; onClose(): void}) {
-  const {entry} = draft;
-  const [now] = useState(hereAndNow);
-  const [refused, setRefused] = useState(false);
+const RECENT_DAYS = ['Today', 'Yesterday'];
 
-  function change(wall: number) {
-    const when = redate(draft, wall, deviceZone());
-    const isFuture = when.occurredAt > hereAndNow().occurredAt;
-    setRefused(isFuture);
-    changeEntry(
-      entry.id,
-      isFuture ? redate(draft, latest, deviceZone()) : when,
-    );
-  }
-  const latest = wallTime(
-    draft.isNew ? now : {...now, tzOffsetMin: entry.tzOffsetMin},
+function WhenSheet({onClose}: {onClose(): void}) {
+  const {dayPicker, timePicker, error} = useRedating();
+  const isLocal = useDraft(
+    draft =>
+      followsDevice(draft, deviceZone()) ||
+      draft.entry.tzOffsetMin === hereAndNow().tzOffsetMin,
   );
-  const shared = {value: wallTime(entry), onChange: change};
 
   return (
     <Sheet title="Date and time" onClose={onClose}>
       <Row icon="calendar-blank-outline" label="Date">
-        <DateTimeField label="Date" mode="date" max={latest} {...shared} />
+        <DateTimeField label="Date" {...dayPicker} />
       </Row>
       <Row
         icon="clock-outline"
         label="Time"
-        detail={
-          draft.isNew || entry.tzOffsetMin === now.tzOffsetMin
-            ? undefined
-            : 'By the clock where it was written'
-        }
+        detail={isLocal ? undefined : 'By the clock where it happened'}
       >
-        <DateTimeField label="Time" mode="time" {...shared} />
+        <DateTimeField label="Time" {...timePicker} />
       </Row>
-      <FieldError
-        message={refused ? `${FUTURE_MESSAGE} It is set to now.` : null}
-      />
+      <FieldError message={error} />
       <Button label="Done" onPress={onClose} />
     </Sheet>
   );
 }
 
-export default function WhenField({draft}: {draft: Draft}) {
+export default function WhenField() {
+  const when = useEntryFields('occurredAt', 'tzOffsetMin', 'localDate');
   const [open, setOpen] = useState(false);
-  const [today] = useState(() => hereAndNow().localDate);
-  const {entry} = draft;
   const day =
-    entry.localDate === today ? 'Today' : formats.shortDate(entry.localDate);
-  const label = `${day}, ${formats.time(wallTime(entry))}`;
+    RECENT_DAYS[daysBetween(when.localDate, useToday())] ??
+    formats.shortDate(when.localDate);
+  const label = `${day}, ${formats.time(wallTime(when))}`;
 
   return (
     <>
       <Tap
         aria-label={`Date and time: ${label}`}
-        onPress={() => setOpen(true)}
-        className="shrink grow flex-row items-center gap-2 rounded-xl bg-field px-3"
+        className="max-w-full justify-center py-1"
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
       >
-        <Icon name="clock-outline" size={20} tone="soft" />
-        <Text className="shrink text-label text-ink">{label}</Text>
+        <Tag icon="clock-outline" label={label} />
       </Tap>
-      {open && <WhenSheet draft={draft} onClose={() => setOpen(false)} />}
+      {open && <WhenSheet onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -1,18 +1,17 @@
-import {memo, useState} from 'react';
+import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import Badge from '@/components/common/Badge';
 import Row from '@/components/common/Row';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
-import {changeEntry} from '@/store/draftStore';
 
 import {GROUP_ICON, groupLook} from './groupLook';
 import GroupPicker from './GroupPicker';
 
-type Props = {id: string; groupId: string | null};
+type Props = {groupId: string | null; onChoose(id: string | null): void};
 
-/** The editor's choice of one group or none. */
-export default memo(function GroupField({id, groupId}: Props) {
+/** A choice of one group or none. */
+export default function GroupField({groupId, onChoose}: Props) {
   const group = useDiaryStore(selectGroup(groupId));
   const [open, setOpen] = useState(false);
   return (
@@ -32,7 +31,7 @@ export default memo(function GroupField({id, groupId}: Props) {
         <GroupPicker
           chosenId={group?.id}
           onChoose={chosen => {
-            changeEntry(id, {groupId: chosen});
+            onChoose(chosen);
             setOpen(false);
           }}
           onClose={() => setOpen(false)}
@@ -40,4 +39,4 @@ export default memo(function GroupField({id, groupId}: Props) {
       )}
     </View>
   );
-});
+}

@@ -56,7 +56,7 @@ const Picture = memo(function Picture({
 });
 
 type Props = {
-  entry: Entry;
+  entry: Pick<Entry, 'lat' | 'lng' | 'mood' | 'kind' | 'route'>;
   onPress?(): void;
   /** What a press does. */
   label?: string;
@@ -82,7 +82,7 @@ export default function MiniMap({
         <Tap
           aria-label={label}
           onPress={() => onPress()}
-          className="absolute inset-x-0 bottom-7 top-0 active:bg-field"
+          className="absolute inset-x-0 bottom-0 top-6 active:bg-field"
         />
       )}
     </View>

@@ -1,5 +1,4 @@
 import {router} from 'expo-router';
-import {memo} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
@@ -7,20 +6,19 @@ import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import {KIND_LOOKS} from '@/constants/looks';
 import {describeLength, isTrip} from '@/domain/walks/describeLength';
-import {NO_ROUTE, type RouteFields} from '@/domain/walks/route';
+import {NO_ROUTE} from '@/domain/walks/route';
+import {useEntryFields} from '@/hooks/editor/useDraft';
 import {useRecorder} from '@/hooks/walks/useRecorder';
 import {formats} from '@/services/formats';
 import {confirmLoss} from '@/store/dialogStore';
 import {changeEntry} from '@/store/draftStore';
 
-type Props = RouteFields & {id: string; riddenM: number; canRecord: boolean};
-
-export default memo(function RouteField({
-  id,
-  route,
-  canRecord,
-  ...lengths
-}: Props) {
+export default function RouteField({canRecord}: {canRecord: boolean}) {
+  const {id, route, ...lengths} = useEntryFields(
+    'route',
+    'distanceM',
+    'riddenM',
+  );
   const {run} = useRecorder();
   const draw = () => router.navigate({pathname: '/draw/[id]', params: {id}});
 
@@ -73,4 +71,4 @@ export default memo(function RouteField({
       </Row>
     </View>
   );
-});
+}

@@ -49,18 +49,3 @@ export const setOwnName = (name: string): Partial<Entry> => ({
   placeName: name || null,
   autoNamed: false,
 });
-
-const hasOwnName = (entry: Entry) =>
-  Boolean(entry.placeName) && !entry.autoNamed;
-
-/** `near` holds the entries at the same spot, newest first. */
-export function nameToOffer(entry: Entry, near: readonly Entry[]) {
-  if (hasOwnName(entry)) return null;
-  const last = near.find(other => other.id !== entry.id && hasOwnName(other));
-  return last && last.placeName !== entry.placeName ? last.placeName : null;
-}
-
-export const sameSpotAndName = (a: Entry, b: Entry) =>
-  (['id', 'lat', 'lng', 'placeName', 'autoNamed', 'lookedUp'] as const).every(
-    field => a[field] === b[field],
-  );

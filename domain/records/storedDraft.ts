@@ -23,4 +23,5 @@ export const StoredDraftSchema: v.GenericSchema<unknown, Draft> = v.object({
   ...content,
   isNew: v.boolean(),
   opened: v.object(content),
+  usualName: v.nullish(v.string()),
 });

@@ -25,6 +25,11 @@ export async function signIn(page: Page, login = 'Empty diary') {
   await expect(page.getByRole('tab', {name: 'Map'})).toBeVisible();
 }
 
+export async function chooseKind(page: Page, name: string) {
+  await button(page, /^Kind of entry/).click();
+  await page.getByRole('radio', {name}).click();
+}
+
 /** Fills the open editor and saves. */
 export async function writeAndSave(
   page: Page,

@@ -28,11 +28,13 @@ export async function tourWriting(openDevice, inspect: Inspect) {
   await stop('Date and time', sheet('Date and time'));
   await press('Done', 'Move the pin');
   await stop('Move the pin', button(page, 'Put the pin here'));
-  await press('Back');
+  await press('Back', /^Kind of entry/);
+  await stop('Kind of entry', sheet('Kind of entry'));
   await choose('Stay');
   await field(page, 'Title').fill('Coffee by the river');
   await field(page, 'Body').fill('The boats were already out.');
   await stop('Editor, stay', field(page, 'Last day'));
+  await press(/^Kind of entry/);
   await choose('Walk');
   await press('Draw route');
   await tapMap(page, {x: 100, y: 120});

@@ -5,8 +5,8 @@ import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller'
 import {checkDraft} from '@/domain/draft';
 import {getDraft} from '@/store/draftStore';
 
-/** The share of the screen that stays between the header and an open keyboard. */
-const IN_VIEW = 0.45;
+/** The share of the screen that stays between the header and the foot. */
+const IN_VIEW = 0.65;
 
 /** Scrolls the editor to why a save was refused. */
 export function useFaultScroll(id: string) {

@@ -65,7 +65,7 @@ test("an edit's picker shows and changes the entry's own clock, and keeps its of
   await renderApp({entries: [entry], url: `/entry/${entry.id}`});
   await press('Edit');
   await pick('Time', '2024-04-01T22:15');
-  expect(await openPicker('Date')).toMatchObject({
+  expect(await openPicker('Time')).toMatchObject({
     timeZoneName: 'UTC',
     value: new Date('2024-04-01T22:15Z'),
   });
@@ -90,11 +90,21 @@ test("a new entry dated back to summer takes that day's offset", async () => {
   });
 });
 
-test('a time in the future is turned back to now', async () => {
+test('a refused time in the future leaves the entry its own', async () => {
   flyTo('UTC');
   await startEntry('2024-12-01T12:00Z');
+  await pick('Time', '2024-12-01T10:15');
+  await press('Done');
   await pick('Time', '2024-12-01T18:00');
   expect(screen.getByText(/cannot be in the future/)).toBeOnTheScreen();
   await press('Done');
-  expect(screen.getByText('Today, 12:00')).toBeOnTheScreen();
+  expect(screen.getByText('Today, 10:15')).toBeOnTheScreen();
+});
+
+test('an editor that stays open past midnight says Yesterday', async () => {
+  flyTo('UTC');
+  await startEntry('2024-12-01T23:59Z');
+  expect(screen.getByText('Today, 23:59')).toBeOnTheScreen();
+  await settle(61_000);
+  expect(screen.getByText('Yesterday, 23:59')).toBeOnTheScreen();
 });

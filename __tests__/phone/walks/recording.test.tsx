@@ -38,7 +38,8 @@ test('a walk recorded from the editor joins the words written there, and shows i
   fireEvent(screen.getByLabelText('Map of entries'), 'longPress', START);
   await settle(500);
   fireEvent.changeText(screen.getByLabelText('Body'), 'Setting out');
-  fireEvent.press(screen.getByRole('radio', {name: 'Walk'}));
+  await press(/^Kind of entry/);
+  await press('Walk', 'radio');
   await press('Record');
   await walk40Metres();
   await pressEach('Stop', 'Keep walk', 'Save');
@@ -89,7 +90,8 @@ test('a recording stays until the draft that takes it is on the disk', async () 
   const {storage} = await renderApp();
   fireEvent(screen.getByLabelText('Map of entries'), 'longPress', START);
   await settle(500);
-  fireEvent.press(screen.getByRole('radio', {name: 'Walk'}));
+  await press(/^Kind of entry/);
+  await press('Walk', 'radio');
   await press('Record');
   await walk40Metres();
   await press('Stop');

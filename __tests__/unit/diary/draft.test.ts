@@ -1,4 +1,15 @@
-import {changedAttachments, checkDraft, finishEntry} from '@/domain/draft';
+import {
+  changedAttachments,
+  checkDraft,
+  finishEntry,
+  isChanged,
+  moveDate,
+  redate,
+  suggestWords,
+} from '@/domain/draft';
+import {nightsOf} from '@/domain/entry';
+import {groupNameError} from '@/domain/groups';
+import {applyUsualName, findUsualName} from '@/domain/places/ownNames';
 
 import {anEntry} from '../../support/entries';
 
@@ -17,6 +28,12 @@ function aDraft(fields = {}, rest = {}) {
 
 test.each([
   ['only white space', {body: ' \n\t\u00a0'}, 'body'],
+  ['one zero-width space', {body: '\u200b'}, 'body'],
+  [
+    'only joiners, marks and fillers',
+    {body: '\u200d\u200f\u2060\u3164\ufe0f'},
+    'body',
+  ],
   ['a body over 10,000 characters', {body: 'a'.repeat(10_001)}, 'body'],
   ['a title over 100 characters', {title: 'a'.repeat(101)}, 'title'],
   ['a latitude off the map', {lat: 90.1}, 'placeName'],
@@ -42,6 +59,14 @@ test.each([
   ],
   ['a photo and no words', aDraft({body: ''}, {attachments: [{id: 'photo'}]})],
   ['a route and no words', aDraft({body: '', kind: 'walk', route: '_p~iF'})],
+  [
+    'no body, as it was imported',
+    aDraft({body: '', title: 'Day 3'}, {isNew: false}),
+  ],
+  [
+    'a stay that ends next week',
+    aDraft({kind: 'stay', at: '2024-12-31T18:00Z', lastDate: '2025-01-07'}),
+  ],
   ['no place', aDraft({lat: null, lng: null})],
   [
     'a future date that it already had',
@@ -76,4 +101,81 @@ test('a save writes only the attachments that were added, moved or taken off', (
     {...added, order: 2},
     {...b, removedAt: NOW},
   ]);
+});
+
+test('an entry that had words cannot be emptied', () => {
+  const draft = aDraft({}, {isNew: false});
+  const emptied = {...draft, entry: {...draft.entry, body: ''}};
+  expect(checkDraft(emptied, NOW)).toHaveProperty('body');
+});
+
+test('a group name of one zero-width space is refused as empty', () => {
+  expect(groupNameError('\u200b', [])).toBe('Give the group a name.');
+});
+
+test('a stay of 4 nights that is moved back a year is still 4 nights', () => {
+  const draft = aDraft({
+    kind: 'stay',
+    at: '2024-05-04T18:00Z',
+    lastDate: '2024-05-08',
+  });
+  const when = redate(draft, Date.parse('2023-05-04T18:00Z'), 'UTC');
+  const moved = {...draft.entry, ...moveDate(draft.entry, when)};
+  expect(moved.localDate).toBe('2023-05-04');
+  expect(nightsOf(moved)).toBe(4);
+});
+
+test("a new entry that a photo has put on Tokyo's clock stays on it", () => {
+  const draft = aDraft({zone: 'Asia/Tokyo'});
+  expect(redate(draft, NOW, 'Europe/Lisbon').tzOffsetMin).toBe(540);
+});
+
+test.each([
+  [{mood: 'calm'}, 'Feeling calm.'],
+  [{kind: 'stay', placeName: 'Hotel Lis'}, 'Stayed at Hotel Lis.'],
+  [
+    {kind: 'stay', placeName: 'Porto', autoNamed: true, mood: 'tired'},
+    'Stayed in Porto. Feeling tired.',
+  ],
+  [{placeName: 'Porto'}, ''],
+])('an entry with only %j is offered the words "%s"', (fields, words) => {
+  expect(suggestWords(anEntry({body: '', ...fields}))).toBe(words);
+});
+
+describe('the usual name of a spot', () => {
+  const north = metres => ({lat: 41.1406 + metres / 111_195});
+  const home = (fields = {}) => anEntry({placeName: 'Home', ...fields});
+  const apply = (draft, name) => ({...draft, ...applyUsualName(draft, name)});
+
+  test.each([
+    ['twice within 50 m', [home(), home(north(45))], 'Home'],
+    ['only once', [home(), home({placeName: 'The roof'})], null],
+    ['once here and once 60 m away', [home(), home(north(60))], null],
+    [
+      'only by the lookup',
+      [home({autoNamed: true}), home({autoNamed: true})],
+      null,
+    ],
+  ])('given %s', (_, near, name) => {
+    expect(findUsualName(anEntry(), near)).toBe(name);
+  });
+
+  test('is no change to ask about, and leaves with the pin', () => {
+    const named = apply(
+      aDraft({placeName: 'Porto', autoNamed: true, lookedUp: true}),
+      'Home',
+    );
+    expect(named.entry).toMatchObject({placeName: 'Home', autoNamed: false});
+    expect(isChanged(named)).toBe(false);
+    expect(apply(named, null).entry).toMatchObject({
+      placeName: null,
+      lookedUp: false,
+    });
+  });
+
+  test('never replaces a name that was typed', () => {
+    expect(apply(aDraft({placeName: 'The roof'}), 'Home').entry.placeName).toBe(
+      'The roof',
+    );
+  });
 });

@@ -1,10 +1,6 @@
 import {isChanged} from '@/domain/draft';
-import {
-  applyLookup,
-  applyLookupToDraft,
-  movePin,
-  nameToOffer,
-} from '@/domain/places/naming';
+import {applyLookup, applyLookupToDraft, movePin} from '@/domain/places/naming';
+import {nameToOffer} from '@/domain/places/ownNames';
 import {countPlace, findOwnPlaces} from '@/domain/places/ownPlaces';
 
 import {anEntry} from '../../support/entries';

@@ -1,0 +1,39 @@
+import type {Ref} from 'react';
+import type {TextInput} from 'react-native';
+
+import Input from '@/components/common/Input';
+import {LIMITS} from '@/domain/limits';
+import {useDraft, useEntryFields} from '@/hooks/editor/useDraft';
+import {changeEntry} from '@/store/draftStore';
+
+import LengthCounter from './LengthCounter';
+
+type Props = {
+  ref: Ref<TextInput>;
+  readOnly: boolean;
+  /** It fills the spare room, so that a tap anywhere on the page writes. */
+  fills: boolean;
+};
+
+export default function BodyField({ref, readOnly, fills}: Props) {
+  const {id, body} = useEntryFields('body');
+  const isNew = useDraft(draft => draft.isNew);
+  return (
+    <>
+      <Input
+        ref={ref}
+        multiline
+        autoFocus={isNew}
+        label="Body"
+        placeholder="What happened here?"
+        value={body}
+        readOnly={readOnly}
+        scrollEnabled={false}
+        textAlignVertical="top"
+        onChangeText={text => changeEntry(id, {body: text})}
+        className={`px-0 py-1 text-body ${fills ? 'min-h-24 grow' : ''}`}
+      />
+      <LengthCounter length={body.length} limit={LIMITS.body} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+
+import Banner from '@/components/common/Banner';
+import {useDraft, useDraftId} from '@/hooks/editor/useDraft';
+import {currentAccount} from '@/store/accountStore';
+import {selectPicks, usePickStore} from '@/store/pickStore';
+
+import AttachmentStrip from './AttachmentStrip';
+import PhotoOffer from './PhotoOffer';
+
+/** The editor's photos and videos, with whatever there is to say about them. */
+export default function AttachmentTray() {
+  const id = useDraftId();
+  const attachments = useDraft(draft => draft.attachments);
+  const {picking, preparing, problems, offer} = usePickStore(selectPicks(id));
+  const {height} = useWindowDimensions();
+  const coming = preparing || Number(picking);
+
+  return (
+    <View>
+      {(problems.length > 0 || offer) && (
+        <ScrollView style={{maxHeight: height * 0.3}}>
+          <View className="gap-2 px-4 py-2">
+            {problems.map((problem, index) => (
+              <Banner
+                key={index}
+                alert
+                {...problem}
+                onDismiss={() =>
+                  currentAccount().picks.dismissProblem(id, problem)
+                }
+              />
+            ))}
+            {offer && <PhotoOffer id={id} offer={offer} />}
+          </View>
+        </ScrollView>
+      )}
+      {attachments.length + coming > 0 && (
+        <View className="border-t border-divider">
+          <AttachmentStrip id={id} attachments={attachments} coming={coming} />
+        </View>
+      )}
+    </View>
+  );
+}
