@@ -19,12 +19,21 @@ const readerOf = (bytes: Uint8Array) => ({
 
 export const planOf = (
   content,
-  {name = 'Journal.json', job = createJob(), userId = UID} = {},
+  {
+    name = 'Journal.json',
+    job = createJob(),
+    userId = UID,
+    ...surroundings
+  } = {},
 ) =>
   planImport(name, readerOf(bytesOf(content)), {
     userId,
     deviceZone: 'America/Lima',
+    today: '2026-06-01',
+    placeless: [],
+    lookUp: async points => points.map(() => null),
     job,
+    ...surroundings,
   });
 
 export const entriesOf = diary =>

@@ -1,55 +1,40 @@
+import {useMemo} from 'react';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import DateTimeField from '@/components/common/DateTimeField';
 import Panel from '@/components/common/Panel';
-import Row from '@/components/common/Row';
-import Section from '@/components/common/Section';
 import {dotted} from '@/components/entry/describeEntry';
-import {dateOf, startOf} from '@/domain/dates';
+import {isSettled, listQuestions, type Choices} from '@/domain/import/choices';
 import {countEntries} from '@/domain/import/plan';
-import {LIMITS} from '@/domain/limits';
+import {useToday} from '@/hooks/common/useToday';
 import {formats} from '@/services/formats';
 import {changeChoices, confirmImport} from '@/services/import/importFlow';
 import type {PreviewStage} from '@/services/import/importStage';
 import {currentAccount} from '@/store/accountStore';
 import {closeImport} from '@/store/importStore';
 
+import Amendments from './Amendments';
+import ImportDates from './ImportDates';
+import ImportMoods from './ImportMoods';
+import ImportNotes from './ImportNotes';
+import ImportSwitches from './ImportSwitches';
 import Omissions from './Omissions';
 import Tally from './Tally';
 
+const change = (choices: Partial<Choices>) =>
+  changeChoices(currentAccount(), choices);
+
 export default function ImportPreview({
   fileName,
+  plan,
   preview,
   choices,
 }: PreviewStage) {
-  const {photos, videos, placeless, continued, undated, firstYear, lastYear} =
-    preview;
+  const today = useToday();
+  const questions = useMemo(() => listQuestions(plan), [plan]);
+  const {photos, videos, amendments, firstYear, lastYear} = preview;
   const count = countEntries(preview.entries);
-  const hasNews = count + photos + videos > 0;
-  const notes = (
-    [
-      [
-        photos,
-        'image-outline',
-        formats.count(photos, 'photo'),
-        `Resized to at most ${LIMITS.photoEdge} px, so keep your originals.`,
-      ],
-      [videos, 'video-outline', formats.count(videos, 'video'), 'Not changed.'],
-      [
-        placeless,
-        'map-marker-off-outline',
-        `${formats.entries(placeless)} with no place`,
-        'Shown everywhere but on the map, until you add a pin.',
-      ],
-      [
-        continued,
-        'text-box-plus-outline',
-        formats.count(continued, 'long entry', 'long entries'),
-        'Continued in further entries, so that nothing is cut.',
-      ],
-    ] as const
-  ).filter(([amount]) => amount);
+  const hasNews = count + photos + videos + amendments.length > 0;
 
   return (
     <>
@@ -62,7 +47,7 @@ export default function ImportPreview({
                 [...new Set([firstYear, lastYear])].join('–'),
               )
             : hasNews
-              ? 'Media that your entries lack'
+              ? 'More for entries that you have'
               : 'Nothing new to import'
         }
         detail={dotted(...preview.sources, fileName)}
@@ -70,34 +55,28 @@ export default function ImportPreview({
         <Tally {...preview} added={{amount: count, unit: 'new'}} />
       </Panel>
 
-      {undated > 0 && (
-        <Section label="When was it?">
-          <View className="items-start pb-3">
-            <View className="self-stretch">
-              <Row
-                icon="calendar-question"
-                label={`${formats.entries(undated)} with no date`}
-                detail="Choose the day. You can change it later."
-              />
-            </View>
-            <DateTimeField
-              label="Date"
-              mode="date"
-              value={startOf(choices.date)}
-              onChange={wall =>
-                changeChoices(currentAccount(), {date: dateOf(wall)})
-              }
-            />
-          </View>
-        </Section>
-      )}
-      {notes.length > 0 && (
-        <Section label="What comes across">
-          {notes.map(([, icon, label, detail]) => (
-            <Row key={icon} icon={icon} label={label} detail={detail} />
-          ))}
-        </Section>
-      )}
+      <ImportDates
+        undated={preview.undated}
+        order={questions.dateOrder}
+        choices={choices}
+        today={today}
+        onChange={change}
+      />
+      <ImportSwitches
+        counts={questions.optional}
+        declined={choices.declined}
+        onChange={change}
+      />
+      <ImportMoods
+        names={questions.moods}
+        chosen={choices.moods}
+        onChange={change}
+      />
+      <ImportNotes {...preview} />
+      <Amendments
+        label="Added to entries already here"
+        amendments={amendments}
+      />
       <Omissions label="Will be skipped" omissions={preview.skipped} />
       <Omissions label="Will be left out" omissions={preview.leftOut} />
 
@@ -109,7 +88,10 @@ export default function ImportPreview({
         />
         {hasNews && (
           <Button
-            label={`Import ${count ? formats.entries(count) : 'the media'}`}
+            label={
+              count ? `Import ${formats.entries(count)}` : 'Add to my entries'
+            }
+            disabled={!isSettled(questions, choices, today)}
             onPress={() => confirmImport(currentAccount())}
           />
         )}

@@ -8,6 +8,7 @@ import {formats} from '@/services/formats';
 import {addedAnything, type Receipt} from '@/services/import/runImport';
 import {closeImport} from '@/store/importStore';
 
+import Amendments from './Amendments';
 import Omissions from './Omissions';
 import Tally from './Tally';
 
@@ -25,7 +26,11 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
       )}
       <Panel
         icon={stopped ? 'pause' : 'check'}
-        title={`${!imported && addedAnything(receipt) ? 'Missing media' : formats.entries(imported)} imported`}
+        title={
+          !imported && addedAnything(receipt)
+            ? 'Added to your entries'
+            : `${formats.entries(imported)} imported`
+        }
         detail={dotted(
           fileName,
           photos > 0 && formats.count(photos, 'photo'),
@@ -39,6 +44,10 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
           message={`${formats.count(continued, 'long entry continues', 'long entries continue')} in further entries, titled “part 2” and so on.`}
         />
       )}
+      <Amendments
+        label="Added to entries already here"
+        amendments={receipt.amendments}
+      />
       <Omissions label="Skipped" omissions={receipt.skipped} />
       <Omissions label="Left out" omissions={receipt.leftOut} />
 

@@ -31,7 +31,7 @@ const describePast = ({importedAt, imported}: PastImport) =>
       ? 'Interrupted. Choose the file again to finish.'
       : imported
         ? formats.entries(imported)
-        : 'Photos and videos',
+        : 'Added to existing entries',
   );
 
 export default function ImportStart({
@@ -46,7 +46,7 @@ export default function ImportStart({
       <Panel
         icon="tray-arrow-down"
         title="Bring your years"
-        detail="From Day One, Journey, Polarsteps, a GPX track or an Inkmile archive. You see a preview first."
+        detail="From Google Timeline, another diary, your notes, a GPX track or an Inkmile archive. The file is read on this device, and you see a preview first."
       >
         <Button
           label="Choose a file"
@@ -93,13 +93,29 @@ export default function ImportStart({
         note="Choose the ZIP as it came, so that its photos and videos come too. Importing a file twice makes no duplicates."
       >
         <Row
+          label="Google Timeline"
+          detail="Android: Settings → Location → Location services → Timeline → Export. iPhone: Google Maps → Settings → Export Timeline data. An older Takeout works too."
+        />
+        <Row
           label="Day One"
           detail="Export your journals as JSON, with media."
+        />
+        <Row
+          label="Daylio"
+          detail="A backup file, which has your photos, or the CSV export."
         />
         <Row label="Journey" detail="Export your entries as a ZIP." />
         <Row
           label="Polarsteps"
           detail="Download a copy of your data from your account settings."
+        />
+        <Row
+          label="Strava, and other GPX"
+          detail="Your account’s download, or GPX files, alone or in a ZIP."
+        />
+        <Row
+          label="Obsidian, and other notes"
+          detail="A ZIP of Markdown or text files with dates in their names or front matter."
         />
       </Section>
     </>

@@ -17,29 +17,45 @@ const LOOKS = {
     one: 'audio recording',
     many: 'audio recordings',
   },
+  details: {
+    icon: 'playlist-remove',
+    one: 'entry’s details',
+    many: 'entries’ details',
+  },
   pdf: {icon: 'file-pdf-box', one: 'PDF', many: 'PDFs'},
   file: {icon: 'file-outline', one: 'other file', many: 'other files'},
 } as const;
 
 const NAMES_AT_ONCE = 100;
 
-type Heap = Omit<Omission, 'name'> & {names: string[]};
-
 function byCause(omissions: readonly Omission[]) {
-  const heaps = new Map<string, Heap>();
-  for (const {kind, cause, name} of omissions)
-    if (!heaps.get(kind + cause)?.names.push(name))
-      heaps.set(kind + cause, {kind, cause, names: [name]});
+  const heaps = new Map<string, Omission[]>();
+  for (const omission of omissions) {
+    const key = omission.kind + omission.cause;
+    if (!heaps.get(key)?.push(omission)) heaps.set(key, [omission]);
+  }
   return [...heaps];
 }
 
-function HeapRow({kind, cause, names}: Heap) {
+const DETAILS_NAMED = 12;
+
+/** The one cause of a heap. For details, it says which they are. */
+function explain(heap: Omission[]) {
+  const details = [...new Set(heap.flatMap(one => one.details ?? []))];
+  if (!details.length) return heap[0].cause;
+  const more = details.length > DETAILS_NAMED ? ' and more' : '';
+  return `Inkmile has no field for: ${details.slice(0, DETAILS_NAMED).join(', ')}${more}.`;
+}
+
+function HeapRow({heap}: {heap: Omission[]}) {
   const [shown, setShown] = useState(0);
+  const cause = useMemo(() => explain(heap), [heap]);
+  const [{kind, name}] = heap;
   if (kind === 'note')
-    return <Row icon="information-outline" label={names[0]} detail={cause} />;
+    return <Row icon="information-outline" label={name} detail={cause} />;
 
   const {icon, one, many} = LOOKS[kind];
-  const label = formats.count(names.length, one, many);
+  const label = formats.count(heap.length, one, many);
   const showMore = () => setShown(shown + NAMES_AT_ONCE);
   return (
     <>
@@ -47,12 +63,12 @@ function HeapRow({kind, cause, names}: Heap) {
       {shown > 0 && (
         <Sheet title={label} onClose={() => setShown(0)}>
           <Text className="text-label text-soft">{cause}</Text>
-          {names.slice(0, shown).map((name, index) => (
+          {heap.slice(0, shown).map(({name, details}, index) => (
             <Text key={index} selectable className="text-label text-ink">
-              {name}
+              {details ? `${name} (${details.join(', ')})` : name}
             </Text>
           ))}
-          {names.length > shown && (
+          {heap.length > shown && (
             <Button look="plain" label="Show more" onPress={showMore} />
           )}
         </Sheet>
@@ -70,7 +86,7 @@ export default function Omissions({label, omissions}: Props) {
   return (
     <Section label={label}>
       {heaps.map(([key, heap]) => (
-        <HeapRow key={key} {...heap} />
+        <HeapRow key={key} heap={heap} />
       ))}
     </Section>
   );

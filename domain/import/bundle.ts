@@ -1,6 +1,7 @@
 import type {Job} from '../transfer/job';
 import {
   chunksOf,
+  extensionOf,
   folderOf,
   withoutExtension,
   type Bytes,
@@ -9,27 +10,27 @@ import {
 import {checkLimit, Unreadable} from '../transfer/unreadable';
 import {listZip} from '../transfer/zip';
 
-const CLUTTER = /(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$|Thumbs\.db$)/i;
-const DOCUMENT = /\.(json|gpx)$/i;
+const CLUTTER =
+  /(^|\/)((__MACOSX|\.obsidian|\.trash|\.git)\/|\._[^/]*$|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
+
+/** It may share its stem with the media that it describes. */
+const DESCRIPTION = /\.(json|gpx)$/i;
+
+type Named = Pick<Member, 'path'>;
 
 /** The chosen file as a set of files: a ZIP's, or only itself. Case is ignored. */
 export class Bundle {
-  readonly folders = new Map<string, Member[]>();
   private stems = new Map<string, Member>();
+  private used = new Set<string>();
 
   private constructor(
+    /** In the order of their paths. None unless the file is a ZIP. */
     readonly members: Member[],
-    /** Those that may hold entries. */
-    readonly documents: Member[],
+    private alone?: Member,
   ) {
-    for (const member of members) {
-      if (DOCUMENT.test(member.path)) continue;
-      const path = member.path.toLowerCase();
-      const neighbours = this.folders.get(folderOf(path)) ?? [];
-      neighbours.push(member);
-      this.folders.set(folderOf(path), neighbours);
-      this.stems.set(withoutExtension(path), member);
-    }
+    for (const member of members)
+      if (!DESCRIPTION.test(member.path))
+        this.stems.set(withoutExtension(member.path.toLowerCase()), member);
   }
 
   static async open(name: string, bytes: Bytes, job: Job) {
@@ -37,10 +38,12 @@ export class Bundle {
     checkLimit('fileBytes', bytes.size);
 
     if (String.fromCharCode(...(await bytes.read(0, 2))) !== 'PK')
-      return new Bundle(
-        [],
-        [{path: name, size: bytes.size, chunks: () => chunksOf(bytes)}],
-      );
+      return new Bundle([], {
+        path: name,
+        size: bytes.size,
+        chunks: () => chunksOf(bytes),
+        open: async () => bytes,
+      });
 
     const members: Member[] = [];
     for await (const member of listZip(bytes)) {
@@ -48,15 +51,38 @@ export class Bundle {
       await job.advance(0);
     }
     // So that zipping the same files again changes nothing.
-    members.sort((a, b) => (a.path < b.path ? -1 : 1));
-    return new Bundle(
-      members,
-      members.filter(({path}) => DOCUMENT.test(path)),
-    );
+    return new Bundle(members.sort((a, b) => (a.path < b.path ? -1 : 1)));
+  }
+
+  /** Those that may hold entries. A file that came alone may have any name. */
+  documents(extensions: string[]) {
+    return this.alone
+      ? [this.alone]
+      : this.members.filter(({path}) =>
+          extensions.includes(extensionOf(path.replace(/\.gz$/i, ''))),
+        );
   }
 
   /** A media file, by a path without its extension: exports misstate those. */
-  beside(document: Member, stem: string) {
-    return this.stems.get((folderOf(document.path) + stem).toLowerCase());
+  beside({path}: Named, stem: string) {
+    return this.stems.get((folderOf(path) + stem).toLowerCase());
   }
+
+  /** The files by a key of their paths, which are given in lower case. */
+  indexBy(keyOf: (path: string) => string | undefined) {
+    const index = new Map<string, Member[]>();
+    for (const member of this.members) {
+      const key = keyOf(member.path.toLowerCase());
+      if (key !== undefined && !index.get(key)?.push(member))
+        index.set(key, [member]);
+    }
+    return index;
+  }
+
+  /** A file that nothing uses is named on the receipt. */
+  use = ({path}: Named) => void this.used.add(path);
+
+  isUsed = ({path}: Named) => this.used.has(path);
+
+  unused = () => this.members.filter(member => !this.isUsed(member));
 }

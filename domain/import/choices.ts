@@ -21,6 +21,8 @@ export const defaultChoices = (today: string): Choices => ({
   monthFirst: null,
 });
 
+export const FUTURE_DATE = 'The date cannot be in the future.';
+
 /** What there is to decide about a plan. */
 export function listQuestions({entries, pins}: Plan) {
   const optional = new Map<Optional, number>();
@@ -46,6 +48,13 @@ export function listQuestions({entries, pins}: Plan) {
 }
 
 export type Questions = ReturnType<typeof listQuestions>;
+
+/** False while a question about the dates has no acceptable answer. */
+export const isSettled = (
+  {dateOrder}: Questions,
+  {date, monthFirst}: Choices,
+  today: string,
+) => date <= today && !(dateOrder && monthFirst === null);
 
 const withMood = (planned: Planned, mood?: Mood | null): Planned =>
   mood === undefined

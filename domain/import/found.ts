@@ -2,7 +2,6 @@ import type {When} from '../dates';
 import type {Entry, Group} from '../records/schemas';
 import {sourceId} from '../sourceId';
 import {wellFormed} from '../text';
-import type {Bundle} from './bundle';
 import {extensionOf, nameOf, type Member} from '../transfer/member';
 
 type FileKind = 'photo' | 'video' | 'audio' | 'pdf' | 'file';
@@ -39,6 +38,8 @@ export type Found = {
   fields: Partial<Entry>;
   tags?: string[];
   media?: FoundMedia[];
+  /** What else the source holds of it, such as "music". */
+  details?: string[];
   optional?: Optional;
   /** The source's own word, from which `fields.mood` is guessed. */
   moodName?: string;
@@ -48,22 +49,10 @@ export type Found = {
 
 /** What did not come in or go out. A note stands for an unknown number. */
 export type Omission = {
-  kind: FileKind | 'entry' | 'note';
+  kind: FileKind | 'entry' | 'details' | 'note';
   name: string;
   cause: string;
-};
-
-/** What a reader works with. */
-export type Intake = {
-  document: Member;
-  bundle: Bundle;
-  /** For an entry with neither a zone nor a place. */
-  deviceZone: string;
-  /** If `read` throws, only that entry is skipped. */
-  entry(read: () => Found): void;
-  group(group: FoundGroup): void;
-  /** The group that another document in the same folder gave. */
-  groupBeside?: FoundGroup;
+  details?: string[];
 };
 
 export const idFrom = (...key: unknown[]) =>
@@ -77,7 +66,7 @@ const KINDS: [FileKind, RegExp][] = [
 ];
 
 /** For a source that says no more of a file than its name. */
-export const mediaNamed = (path: string, file?: Member): FoundMedia => ({
+export const mediaNamed = (path: string, file?: MediaFile): FoundMedia => ({
   kind: KINDS.find(([, ends]) => ends.test(extensionOf(path)))?.[0] ?? 'file',
   name: nameOf(path),
   file,

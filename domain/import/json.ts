@@ -1,9 +1,18 @@
 import {parseChunked} from '@discoveryjs/json-ext';
 
+import type {Document} from './document';
 import {checkLimit, Unreadable} from '../transfer/unreadable';
 
-export const isObject = (value: unknown): value is Record<string, unknown> =>
+const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
+
+export const looksLikeJson = ({head}: Document) =>
+  /^\s*(\[\s*)?\{\s*"/.test(head);
+
+/** Whether it is JSON that has one of these keys, at any depth, near its start. */
+export const hasKey = (document: Document, ...keys: string[]) =>
+  looksLikeJson(document) &&
+  new RegExp(`"(${keys.join('|')})"\\s*:`).test(document.head);
 
 /** Follows the last child down, which is where the parser stands. */
 function checkOpenDepth(root: unknown) {
@@ -15,24 +24,29 @@ function checkOpenDepth(root: unknown) {
 }
 
 /**
- * Parses a document, handing over the items of its `entries` list as they
- * become whole, so that a journal is never in memory at once. Resolves to the
- * rest of the document.
+ * Parses a document. `onItem` takes the items of each list at its top as they
+ * become whole, so that no long list is ever in memory. It hears the list's key,
+ * which is empty if the document is itself the list. Resolves to what is left.
  */
 export async function readJson(
-  texts: AsyncIterable<string>,
-  onEntry: (entry: unknown) => void,
-) {
+  texts: AsyncIterable<string> | Iterable<string>,
+  onItem?: (item: unknown, key: string) => void,
+): Promise<Record<string, unknown>> {
   let root: unknown;
   let held = 0;
 
-  function drain(unfinished: number) {
-    const list = isObject(root) && root.entries;
-    if (!Array.isArray(list) || list.length <= unfinished) return;
-    // The parser finds an open list by its index, which must then not shift.
-    if (unfinished && Array.isArray(list[list.length - 1])) return;
-    held = 0;
-    list.splice(0, list.length - unfinished).forEach(entry => onEntry(entry));
+  function drain(ended: boolean) {
+    if (!onItem || !isObject(root)) return;
+    const values = Array.isArray(root) ? [['', root]] : Object.entries(root);
+    for (const [key, list] of values as [string, unknown][]) {
+      // The last item may be unfinished.
+      const kept = ended ? 0 : 1;
+      if (!Array.isArray(list) || list.length <= kept) continue;
+      // The parser finds an open list by its index, which must then not shift.
+      if (kept && Array.isArray(list[list.length - 1])) continue;
+      held = 0;
+      for (const item of list.splice(0, list.length - kept)) onItem(item, key);
+    }
   }
 
   async function* watched() {
@@ -40,7 +54,7 @@ export async function readJson(
       checkLimit('pieceBytes', (held += text.length));
       yield text;
       checkOpenDepth(root);
-      drain(1);
+      drain(false);
     }
   }
 
@@ -58,6 +72,6 @@ export async function readJson(
     throw new Unreadable(
       'The JSON is cut off or damaged. Download or export it again.',
     );
-  drain(0);
-  return root;
+  drain(true);
+  return Object(root);
 }

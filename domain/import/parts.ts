@@ -3,6 +3,7 @@ import {createEntry} from '../entry';
 import {LIMITS} from '../limits';
 import {checkDuration, checkSize, MediaRefusal} from '../media/refusal';
 import {EntrySchema, type Attachment, type Entry} from '../records/schemas';
+import {hasTag, toTag} from '../tags';
 import {excerpt, wellFormed} from '../text';
 import {
   idFrom,
@@ -69,11 +70,15 @@ function whyLeftOut({kind, file, durationSec}: FoundMedia) {
   }
 }
 
+// One with no letter, such as 2019, is no tag of ours, but search still finds it.
+const hashtagOf = (tag: string) =>
+  toTag(tag) ?? `#${tag.trim().replace(/^#/, '')}`;
+
 /** A title or place that is too long for its field stays whole in the text. */
 function textOf({fields: {title, placeName, body = ''}, tags = []}: Found) {
-  const hashtags = tags
-    .map(tag => `#${tag.trim()}`)
-    .filter(tag => tag !== '#' && !body.includes(tag));
+  const hashtags = [...new Set(tags.map(hashtagOf))].filter(
+    tag => tag !== '#' && !hasTag(body, tag),
+  );
   return [
     title && title.length > LIMITS.title && title,
     body,
@@ -109,7 +114,7 @@ function withIds(entryId: string, media: FoundMedia[]) {
 
 /** Fits an entry to the diary's limits without losing any of it. */
 export function planEntry(found: Found, userId: string): Planned {
-  const {id, fields, media = [], optional, moodName} = found;
+  const {id, fields, media = [], details, optional, moodName} = found;
   const undatedIn =
     'undatedIn' in found.when ? found.when.undatedIn : undefined;
   const when = 'undatedIn' in found.when ? UNDATED : found.when;
@@ -145,9 +150,16 @@ export function planEntry(found: Found, userId: string): Planned {
     return {entry, media: kept.slice(first, first + LIMITS.attachments)};
   });
 
-  const leftOut = causes.flatMap((cause, index) =>
+  const leftOut: Omission[] = causes.flatMap((cause, index) =>
     cause ? mediaOmission(media[index], parts[0].entry, cause) : [],
   );
+  if (details?.length)
+    leftOut.push({
+      kind: 'details',
+      name: labelOf(parts[0].entry),
+      cause: 'Inkmile has no field for these.',
+      details,
+    });
   const ifMonthFirst =
     found.ifMonthFirst &&
     planEntry(

@@ -65,12 +65,13 @@ export function planEntries(
 export function addEntry(
   plan: Plan,
   userId: string,
-  read: () => Found,
+  read: () => Found | undefined,
   name: () => string,
 ) {
   try {
-    const planned = planEntry(read(), userId);
-    plan.entries.push(planned);
+    const found = read();
+    const planned = found && planEntry(found, userId);
+    if (planned) plan.entries.push(planned);
     return planned;
   } catch (error) {
     plan.skipped.push({kind: 'entry', name: name(), cause: causeOf(error)});

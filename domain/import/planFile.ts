@@ -1,25 +1,21 @@
 import {Bundle} from './bundle';
-import type {FoundGroup, Intake} from './found';
+import {openDocument, type Document} from './document';
+import {mediaNamed, type Found} from './found';
+import {looksLikeJson, readJson} from './json';
 import {addEntry, emptyPlan, withoutRepeats, type Plan} from './plan';
-import type {Job} from '../transfer/job';
-import {
-  extensionOf,
-  folderOf,
-  nameOf,
-  type Bytes,
-  type Member,
-} from '../transfer/member';
-import {readDocument} from './readers/document';
+import type {Intake, Reader, Surroundings} from './reader';
+import {READERS} from './readers';
+import {measureVideos, needsMeasuring} from './videoLength';
+import {MB} from '../transfer/limits';
+import {extensionOf, nameOf, type Bytes} from '../transfer/member';
 import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
 
-type Options = {userId: string; deviceZone: string; job: Job};
+type Options = Surroundings & {userId: string};
 
-const foundIn = ({entries, skipped}: Plan) => entries.length + skipped.length;
+const EXTENSIONS = READERS.flatMap(({extensions}) => extensions);
 
-const isTrack = ({path}: Member) => Number(/locations\.json$/i.test(path));
-
-/** A Polarsteps track joins its trip's group, so it is read after the trip. */
-const tracksLast = (a: Member, b: Member) => isTrack(a) - isTrack(b);
+/** Larger JSON that no reader knows is not worth parsing to see if it is damaged. */
+const WORTH_CHECKING = 4 * MB;
 
 function unrecognised({members}: Bundle) {
   const hasFiles = (...extensions: string[]) =>
@@ -27,68 +23,116 @@ function unrecognised({members}: Bundle) {
   if (hasFiles('zip'))
     return 'The ZIP holds another ZIP. Unpack it, and choose the one inside.';
   if (hasFiles('txt', 'md', 'csv', 'pdf', 'doentry'))
-    return 'The ZIP holds no diary in JSON or GPX. Export it again as JSON.';
-  return 'It is not an export from Day One, Journey, Polarsteps or Inkmile, or a GPX file.';
+    return 'The ZIP holds no diary that Inkmile reads. A note needs a date in its name or front matter. If it comes from a diary app, export it again as JSON.';
+  return 'It is not an export from Day One, Daylio, Google Timeline, Journey, Polarsteps, Strava or Inkmile, a GPX file or a dated note.';
 }
 
-/** A document's own plan. `before` entries have been found in earlier ones. */
-async function planDocument(
-  where: Pick<Intake, 'document' | 'bundle' | 'groupBeside'>,
-  {userId, deviceZone, job}: Options,
-  before: number,
-) {
-  const plan = emptyPlan();
+function createIntake(plan: Plan, bundle: Bundle, options: Options) {
+  const numbers = new Map<string, number>();
+  const held = {entries: 0, characters: 0};
+  /** Entries that wait for their videos to be measured. */
+  const waiting: {found: Found; name(): string}[] = [];
+
+  function add(read: () => Found | undefined, name: () => string) {
+    const parts = addEntry(plan, options.userId, read, name)?.parts ?? [];
+    for (const {entry} of parts)
+      held.characters += entry.body.length + (entry.route?.length ?? 0);
+    checkLimit('characters', held.characters);
+  }
+
   const intake: Intake = {
-    ...where,
-    deviceZone,
+    ...options,
+    bundle,
     group: group => void plan.groups.push(group),
-    entry(read) {
-      const number = foundIn(plan) + 1;
-      checkLimit('entries', before + number);
-      addEntry(
-        plan,
-        userId,
-        read,
-        () => `Entry ${number} of ${nameOf(where.document.path)}`,
-      );
+    pin: pin => void plan.pins.push(pin),
+    omit: omission =>
+      void plan[omission.kind === 'entry' ? 'skipped' : 'unread'].push(
+        omission,
+      ),
+    entry(path, read, number = (numbers.get(path) ?? 0) + 1) {
+      checkLimit('entries', ++held.entries);
+      numbers.set(path, number);
+      const name = () => `Entry ${number} of ${nameOf(path)}`;
+      add(() => {
+        const found = read();
+        for (const {file} of found.media ?? []) if (file) bundle.use(file);
+        if (!needsMeasuring(found)) return found;
+        waiting.push({found, name});
+      }, name);
     },
   };
-  const source = await readDocument(intake, job);
-  return source ? {...plan, sources: [source]} : emptyPlan();
+
+  /** Nothing of the work is kept unless all of it succeeds. */
+  async function allOrNothing(work: () => unknown) {
+    const lists = [plan.entries, plan.groups, plan.skipped, plan.unread];
+    const lengths = lists.map(({length}) => length);
+    try {
+      await work();
+      for (const {found, name} of waiting) {
+        const measured = await measureVideos(found, options.job);
+        add(() => measured, name);
+      }
+    } catch (error) {
+      lists.forEach((list, index) => (list.length = lengths[index]));
+      throw error;
+    } finally {
+      waiting.length = 0;
+    }
+  }
+  return {intake, allOrNothing};
 }
 
 /** Rejects with Unreadable if nothing in the file can be imported. */
 export async function planImport(name: string, bytes: Bytes, options: Options) {
-  const bundle = await Bundle.open(name, bytes, options.job);
-  const textBytes = bundle.documents.reduce((sum, {size}) => sum + size, 0);
+  const {job} = options;
+  const bundle = await Bundle.open(name, bytes, job);
+  const members = bundle.documents(EXTENSIONS);
+  const textBytes = members.reduce((sum, {size}) => sum + size, 0);
   checkLimit('textBytes', textBytes);
-  options.job.begin(textBytes);
+  job.begin(textBytes);
 
   const plan = emptyPlan();
-  const groupByFolder = new Map<string, FoundGroup>();
+  const {intake, allOrNothing} = createIntake(plan, bundle, options);
+  const opened = new Map<Reader, ReturnType<Reader['open']>>();
+  const sources = new Set<string>();
+
+  async function read(document: Document, size: number) {
+    const reader = READERS.find(each => each.recognises(document, bundle));
+    if (!reader) {
+      // It may have been cut off before the key that shows its format.
+      if (looksLikeJson(document) && size <= WORTH_CHECKING)
+        await readJson(document.texts);
+      return job.advance(Math.max(0, size - document.head.length));
+    }
+    if (!opened.has(reader)) opened.set(reader, reader.open(intake));
+    bundle.use(document);
+    await allOrNothing(() => opened.get(reader)!.read(document));
+    sources.add(reader.source);
+  }
+
   let fault: Unreadable | undefined;
-  for (const document of [...bundle.documents].sort(tracksLast)) {
-    const folder = folderOf(document.path);
-    const where = {document, bundle, groupBeside: groupByFolder.get(folder)};
+  for (const member of members) {
+    if (bundle.isUsed(member)) continue;
     try {
-      // Nothing of a document is kept until all of it has been read.
-      const next = await planDocument(where, options, foundIn(plan));
-      if (next.groups.length) groupByFolder.set(folder, next.groups[0]);
-      plan.sources = [...new Set([...plan.sources, ...next.sources])];
-      for (const group of next.groups) plan.groups.push(group);
-      for (const omission of next.skipped) plan.skipped.push(omission);
-      for (const planned of next.entries) plan.entries.push(planned);
+      await read(await openDocument(member, job), member.size);
     } catch (error) {
       if (!(error instanceof Unreadable) || error instanceof OverLimit)
         throw error;
       fault ??= error;
-      plan.skipped.push({
-        kind: 'entry',
-        name: `All of ${nameOf(document.path)}`,
-        cause: error.message,
-      });
+      bundle.use(member);
+      const name = `All of ${nameOf(member.path)}`;
+      intake.omit({kind: 'entry', name, cause: error.message});
     }
   }
-  if (!plan.sources.length) throw fault ?? new Unreadable(unrecognised(bundle));
-  return withoutRepeats(plan);
+  if (!sources.size) throw fault ?? new Unreadable(unrecognised(bundle));
+  for (const reading of opened.values())
+    await allOrNothing(() => reading.finish?.());
+
+  for (const {path} of bundle.unused())
+    intake.omit({
+      kind: mediaNamed(path).kind,
+      name: path,
+      cause: 'In the ZIP, but not part of any entry.',
+    });
+  return withoutRepeats({...plan, sources: [...sources]});
 }

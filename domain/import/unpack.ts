@@ -1,16 +1,16 @@
-import {Inflate, ZipPassThrough} from 'fflate';
+import {Gunzip, Inflate, ZipPassThrough} from 'fflate';
 
-import {chunksOf, type Bytes} from '../transfer/member';
+import type {Job} from '../transfer/job';
+import {chunksOf, type Bytes, type Member} from '../transfer/member';
 import {Unreadable} from '../transfer/unreadable';
 
 /**
  * Where a file lies in a ZIP. zip.js could unpack it too, but only from its own
  * entry, and at 10 KB each those of a large library would fill a phone's memory.
  */
-export type Packed = {
+type Packed = {
   offset: number;
   compressedSize: number;
-  uncompressedSize: number;
   deflated: boolean;
   crc: number;
 };
@@ -38,34 +38,80 @@ async function dataOf(zip: Bytes, packed: Packed): Promise<Bytes> {
   };
 }
 
-async function* inflated(data: Bytes) {
+async function* expanded(
+  Expander: typeof Inflate | typeof Gunzip,
+  chunks: AsyncIterable<Uint8Array>,
+) {
   const output: Uint8Array[] = [];
-  const inflate = new Inflate(bytes => output.push(bytes));
-  let left = data.size;
-  for await (const chunk of chunksOf(data)) {
-    for (let at = 0; at < chunk.length; at += DEFLATED_CHUNK) {
-      const piece = chunk.subarray(at, at + DEFLATED_CHUNK);
-      try {
-        inflate.push(piece, (left -= piece.length) === 0);
-      } catch {
-        throw damaged();
-      }
-      yield* output.splice(0).filter(bytes => bytes.length);
+  const expander = new Expander(bytes => output.push(bytes));
+  function push(piece: Uint8Array) {
+    try {
+      expander.push(piece, !piece.length);
+    } catch {
+      throw damaged();
     }
+    return output.splice(0).filter(bytes => bytes.length);
   }
+  for await (const chunk of chunks)
+    for (let at = 0; at < chunk.length; at += DEFLATED_CHUNK)
+      yield* push(chunk.subarray(at, at + DEFLATED_CHUNK));
+  yield* push(new Uint8Array());
 }
 
-/** The file's bytes. Throws if their length or checksum is not the listed one. */
-export async function* unpack(zip: Bytes, packed: Packed) {
-  const data = await dataOf(zip, packed);
-  const tally = new ZipPassThrough('');
-  tally.ondata = () => {};
-  for await (const chunk of packed.deflated ? inflated(data) : chunksOf(data)) {
-    tally.push(chunk);
-    if (tally.size > packed.uncompressedSize) throw damaged();
-    yield chunk;
+export const gunzipped = (chunks: AsyncIterable<Uint8Array>) =>
+  expanded(Gunzip, chunks);
+
+/** Deflate cannot be entered midway, so what lies before a read is passed through. */
+function readForwards(
+  chunks: AsyncIterator<Uint8Array>,
+  job: Job,
+): Bytes['read'] {
+  let held: Uint8Array = new Uint8Array();
+  let heldFrom = 0;
+  return async (offset, length) => {
+    while (heldFrom + held.length < offset + length) {
+      const {done, value} = await chunks.next();
+      if (done) break;
+      const kept = held.subarray(offset - heldFrom);
+      heldFrom += held.length - kept.length;
+      held = new Uint8Array(kept.length + value.length);
+      held.set(kept);
+      held.set(value, kept.length);
+      await job.advance(0);
+    }
+    return held.subarray(offset - heldFrom, offset - heldFrom + length);
+  };
+}
+
+/** A class, since a closure for each of a library's files would add up. */
+export class ZipMember implements Member {
+  constructor(
+    private zip: Bytes,
+    readonly path: string,
+    readonly size: number,
+    private packed: Packed,
+  ) {}
+
+  /** Throws if their length or checksum is not the listed one. */
+  async *chunks() {
+    const {zip, packed, size} = this;
+    const stored = chunksOf(await dataOf(zip, packed));
+    const tally = new ZipPassThrough('');
+    tally.ondata = () => {};
+    for await (const chunk of packed.deflated
+      ? expanded(Inflate, stored)
+      : stored) {
+      tally.push(chunk);
+      if (tally.size > size) throw damaged();
+      yield chunk;
+    }
+    tally.push(new Uint8Array(), true);
+    if (tally.size < size || tally.crc >>> 0 !== packed.crc) throw damaged();
   }
-  tally.push(new Uint8Array(), true);
-  if (tally.size < packed.uncompressedSize || tally.crc >>> 0 !== packed.crc)
-    throw damaged();
+
+  async open(job: Job) {
+    return this.packed.deflated
+      ? {size: this.size, read: readForwards(this.chunks(), job)}
+      : dataOf(this.zip, this.packed);
+  }
 }

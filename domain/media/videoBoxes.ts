@@ -33,6 +33,19 @@ async function readBox(file: RangedFile, start: number, limit: number) {
   return body <= end && end <= limit ? {type, start, body, end} : null;
 }
 
+/** Reads only forwards, and no further than it must. */
+export async function findBox(
+  file: RangedFile,
+  type: string,
+  {body, end}: Pick<Box, 'body' | 'end'>,
+) {
+  for (let start = body, count = 0; count < MOST_BOXES; count++) {
+    const box = await readBox(file, start, end);
+    if (!box || box.type === type) return box;
+    start = box.end;
+  }
+}
+
 /** The boxes in a range, and those in the movie, its tracks and their notes. */
 export async function listBoxes(file: RangedFile, from = 0, to = file.size) {
   const boxes: Box[] = [];

@@ -3,17 +3,21 @@ export const MB = 1024 * 1024;
 /** Each lies well above what decades of daily writing come to. */
 export const TRANSFER_LIMITS = {
   fileBytes: 256 * 1024 * MB,
-  zipMembers: 200_000,
+  zipMembers: 250_000,
   /** Diaries pack about 10 to 1. A small file may do better by chance. */
   expansion: 500,
   expansionFreeBytes: 16 * MB,
-  /** All the JSON and GPX in one import. */
+  /** All the documents in one import, which stream. */
   textBytes: 2048 * MB,
   /** What is in memory at once: one entry, or a document that is not a list of them. */
   pieceBytes: 64 * MB,
   nesting: 100,
-  entries: 500_000,
-  trackPoints: 2_000_000,
+  entries: 200_000,
+  /** Of the words and routes that a plan holds until it has run. */
+  characters: 100_000_000,
+  trackPoints: 500_000,
+  /** Of a Google Timeline. */
+  visits: 500_000,
   bookEntries: 3000,
   bookPhotos: 1000,
 } as const;

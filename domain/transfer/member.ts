@@ -1,3 +1,5 @@
+import type {Job} from './job';
+
 /** An open file. */
 export type Bytes = {
   size: number;
@@ -9,9 +11,14 @@ export type Member = {
   path: string;
   size: number;
   chunks(): AsyncGenerator<Uint8Array>;
+  /** For a few parts of it. No read may begin before the last one did. */
+  open(job: Job): Promise<Bytes>;
 };
 
-export async function* chunksOf(bytes: Bytes, length = 64 * 1024) {
+// A prime: the JSON parser holds a list back while pieces keep ending between items.
+const CHUNK = 65_521;
+
+export async function* chunksOf(bytes: Bytes, length = CHUNK) {
   for (let offset = 0; offset < bytes.size; offset += length)
     yield await bytes.read(offset, Math.min(length, bytes.size - offset));
 }
@@ -21,7 +28,7 @@ export const folderOf = (path: string) =>
 
 export const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
 
-const EXTENSION = /\.([a-z\d]{1,5})$/i;
+const EXTENSION = /\.([a-z\d]{1,5}|daylio|markdown)$/i;
 
 export const withoutExtension = (path: string) => path.replace(EXTENSION, '');
 

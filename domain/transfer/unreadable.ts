@@ -18,6 +18,8 @@ const EXCESSES = {
   pieceBytes: limit => `holds more than ${size(limit)} in one piece`,
   nesting: limit => `is nested more than ${limit} levels deep`,
   entries: limit => `holds more than ${number(limit)} entries`,
+  characters: limit => `holds more than ${number(limit)} characters of writing`,
+  visits: limit => `holds more than ${number(limit)} visits`,
   trackPoints: limit => `holds a track of more than ${number(limit)} points`,
 } satisfies {
   [Name in keyof typeof TRANSFER_LIMITS]?: (limit: number) => string;

@@ -11,7 +11,7 @@ import {Deflate} from 'fflate';
 import {TRANSFER_LIMITS} from './limits';
 import type {Bytes, Member} from './member';
 import {checkLimit, Unreadable} from './unreadable';
-import {unpack, type Packed} from '../import/unpack';
+import {ZipMember} from '../import/unpack';
 
 type Texts = AsyncIterator<string> | Iterator<string>;
 
@@ -52,20 +52,18 @@ class BytesReader extends Reader<Bytes> {
   }
 }
 
-function memberOf(zip: Bytes, entry: FileEntry): Member {
-  const packed: Packed = {
-    offset: entry.offset,
-    compressedSize: entry.compressedSize,
-    uncompressedSize: entry.uncompressedSize,
-    deflated: entry.compressionMethod === METHODS.deflated,
-    crc: entry.signature,
-  };
-  return {
-    path: entry.filename.replace(/\\/g, '/'),
-    size: packed.uncompressedSize,
-    chunks: () => unpack(zip, packed),
-  };
-}
+const memberOf = (zip: Bytes, entry: FileEntry) =>
+  new ZipMember(
+    zip,
+    entry.filename.replace(/\\/g, '/'),
+    entry.uncompressedSize,
+    {
+      offset: entry.offset,
+      compressedSize: entry.compressedSize,
+      deflated: entry.compressionMethod === METHODS.deflated,
+      crc: entry.signature,
+    },
+  );
 
 /** The files of a ZIP, from its central directory. Nothing is unpacked yet. */
 export async function* listZip(bytes: Bytes): AsyncGenerator<Member> {

@@ -6,7 +6,7 @@ import {PointSchema} from '../records/schemas';
 /** Long enough that no wobble of the fixes looks like speed. */
 const STRETCH_M = 500;
 /** 18 km/h, so that a run still counts. */
-const FASTEST_M_PER_MS = 5 / 1000;
+export const FASTEST_M_PER_MS = 5 / 1000;
 /** No walker's track leaps so far, whatever its times say. */
 const LONGEST_LEAP_M = 25_000;
 

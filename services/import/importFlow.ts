@@ -1,8 +1,9 @@
-import {inZone} from '@/domain/dates';
 import {causeOf} from '@/domain/failure';
 import {
   applyChoices,
   defaultChoices,
+  isSettled,
+  listQuestions,
   type Choices,
 } from '@/domain/import/choices';
 import type {Plan} from '@/domain/import/plan';
@@ -17,6 +18,7 @@ import {deletedElsewhere} from './deletedElsewhere';
 import type {PastImport} from './history';
 import type {ImportStage} from './importStage';
 import {previewImport, type Preview} from './preview';
+import {keepReversals, undoAmendments} from './reversals';
 import {addedAnything, runImport} from './runImport';
 import {undoImport} from './undoImport';
 
@@ -36,8 +38,10 @@ const runStep = (
     transfers.import.show(next);
   });
 
-const todayOf = ({services}: Account) =>
-  inZone(services.now(), services.deviceZone()).localDate;
+/** Behind a progress bar with Cancel, place names are worth a long wait. */
+const NAMES_PATIENCE_MS = 30_000;
+
+const todayOf = (account: Account) => account.hereAndNow().localDate;
 
 export const chooseFile = (account: Account) =>
   runStep(account, 'Nothing was imported.', async job => {
@@ -64,6 +68,9 @@ export const chooseFile = (account: Account) =>
     const plan = await planImport(fileName, reader, {
       userId: uid,
       deviceZone: services.deviceZone(),
+      today: todayOf(account),
+      placeless: diary.store.records('entries').filter(({lat}) => lat === null),
+      lookUp: points => account.naming.lookUp(points, NAMES_PATIENCE_MS),
       job,
     });
     const deleted = await deletedElsewhere(
@@ -98,7 +105,9 @@ export const confirmImport = (account: Account) =>
     const {state, show} = account.transfers.import;
     const {stage} = state.getState();
     if (stage.step !== 'preview') return stage;
-    const {fileName, choices, previewWith} = stage;
+    const {fileName, plan, choices, previewWith} = stage;
+    if (!isSettled(listQuestions(plan), choices, todayOf(account)))
+      return stage;
     show({step: 'importing', fileName});
     const preview = await previewWith(choices, job);
     return writeImport(account, {fileName, preview, date: choices.date, job});
@@ -132,6 +141,7 @@ async function writeImport(
     fileName,
     imported: null,
   });
+  await keepReversals(account, preview.amendments, importedAt);
   const receipt = await media.whileAdding(() =>
     runImport(preview, {diary, job, attach, importedAt, date}),
   );
@@ -157,6 +167,7 @@ export const undoPastImport = (
     transfers.import.show({step: 'undoing', fileName});
     await view.ready;
     const removed = await undoImport(diary, importedAt, job);
+    await undoAmendments(account, importedAt);
     await transfers.history.note(importedAt, null);
     onUndone(removed);
     return {step: 'start'};

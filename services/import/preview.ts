@@ -1,3 +1,4 @@
+import {findAmendments, type Amendment} from '@/domain/import/amendments';
 import type {Omission} from '@/domain/import/found';
 import {mediaOmission, type Part, type Planned} from '@/domain/import/parts';
 import {foundIn, type Plan} from '@/domain/import/plan';
@@ -15,6 +16,7 @@ export type Preview = Plan & {
   completed: Part[];
   /** Such media that their entry has no room for. */
   noRoom: Omission[];
+  amendments: Amendment[];
   photos: number;
   videos: number;
   placeless: number;
@@ -50,6 +52,7 @@ export async function previewImport(
     alreadyHere: 0,
     completed: [],
     noRoom: [],
+    amendments: findAmendments(plan, id => diary.store.row('entries', id)),
     photos: 0,
     videos: 0,
     placeless: 0,

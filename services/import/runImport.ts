@@ -1,4 +1,5 @@
 import {causeOf} from '@/domain/failure';
+import type {Amendment} from '@/domain/import/amendments';
 import type {Omission} from '@/domain/import/found';
 import {
   labelOf,
@@ -14,6 +15,7 @@ import {Unreadable} from '@/domain/transfer/unreadable';
 import type {Diary} from '@/services/diary/diary';
 import {createJob} from '@/services/slices';
 
+import {applyAmendments} from './applyAmendments';
 import {importGroups} from './importGroups';
 import {countMedia, type Preview} from './preview';
 import {undoImport} from './undoImport';
@@ -27,6 +29,7 @@ export type Receipt = {
   photos: number;
   videos: number;
   continued: number;
+  amendments: Amendment[];
   leftOut: Omission[];
   /** Why it ended early, if it did. */
   stopped: {cancelled: boolean; cause: string} | null;
@@ -62,8 +65,12 @@ const emptyBatch = () => ({
 const isFull = ({entries, attachments}: ReturnType<typeof emptyBatch>) =>
   entries.length >= BATCH.entries || attachments.length >= BATCH.attachments;
 
-export const addedAnything = ({imported, photos, videos}: Receipt) =>
-  imported + photos + videos > 0;
+export const addedAnything = ({
+  imported,
+  photos,
+  videos,
+  amendments,
+}: Receipt) => imported + photos + videos + amendments.length > 0;
 
 /** If it is cut short, what was written stays, and the receipt tells the rest. */
 export async function runImport(preview: Preview, options: Options) {
@@ -76,6 +83,7 @@ export async function runImport(preview: Preview, options: Options) {
     photos: 0,
     videos: 0,
     continued: 0,
+    amendments: [],
     leftOut: [...preview.noRoom, ...preview.unread],
     stopped: null,
   };
@@ -136,6 +144,9 @@ export async function runImport(preview: Preview, options: Options) {
       if (isFull(batch)) await commit();
     }
     await commit();
+    await applyAmendments(preview.amendments, options, applied =>
+      receipt.amendments.push(...applied),
+    );
   } catch (error) {
     const cause = causeOf(error);
     receipt.stopped = {cancelled: error instanceof Cancelled, cause};

@@ -1,5 +1,6 @@
 import {readFileSync} from 'node:fs';
 
+import {aJourney, iosTimeline} from '../../support/timelineFiles';
 import {
   aDayOneEntry,
   gpxOf,
@@ -38,6 +39,12 @@ test('every reader and the archive work with only what a phone has', async () =>
       type: 'html',
       text: '<p>Caf&eacute;</p>',
     },
+    '2022-01-01.md': '---\ntags: [tea]\n---\nNote',
+    'moods.csv': 'year,date,time,mood\n2023,1. März,20:39,gut',
+    'backup.daylio': btoa(
+      '{"version":15,"dayEntries":[{"datetime":17e11,"note":"Log"}]}',
+    ),
+    'Timeline.json': iosTimeline([aJourney('Porto', '2024-01-01T10:00Z')]),
     'pier.gpx': gpxOf('<wpt lat="1" lon="2"><desc>Pier</desc></wpt>'),
   });
   const {importFile, exportArchive} = loadAsOnAPhone();
@@ -54,6 +61,10 @@ test('every reader and the archive work with only what a phone has', async () =>
     `가${'🌋가'.repeat(900)}`,
     'Pier',
     'Café',
+    'Note\n\n#tea',
+    'Feeling gut.',
+    'Log',
+    'From Google Timeline.',
   ]);
   expect(second.filesOf(second.entries[0])).toEqual(['pixels']);
   expect(second.diary.store.records('groups')).toMatchObject([{name: 'Día'}]);

@@ -30,11 +30,7 @@ const withChanged = (bytes, words) => {
 
 test.each([
   ['an empty file', '', /is empty/],
-  [
-    'a photo',
-    Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 16]),
-    /not an export from/,
-  ],
+  ['a photo', Buffer.from([0xff, 0xd8, 0xff, 0xe0, 0, 16]), /not text/],
   ['other JSON', {entries: [{request: 1}]}, /not an export from/],
   ['other XML', '<kml><Placemark/></kml>', /not an export from/],
   [
@@ -165,8 +161,10 @@ describe('streamed JSON', () => {
         async (value, length, indent) => {
           const text = JSON.stringify(value, null, indent);
           const entries = [];
-          await readJson(inPieces(text, length), entry =>
-            entries.push(JSON.stringify(entry)),
+          await readJson(
+            inPieces(text, length),
+            (entry, key) =>
+              key === 'entries' && entries.push(JSON.stringify(entry)),
           );
           expect(entries).toEqual(
             value.entries.map(entry => JSON.stringify(entry)),
@@ -175,6 +173,23 @@ describe('streamed JSON', () => {
       ),
       {seed: 8, numRuns: 300},
     ));
+
+  test.each([
+    ['[', ']'],
+    ['{"a":[1],"rawSignals":[', ']}'],
+  ])('lets go of any list that begins %s as it is read', async (start, end) => {
+    let taken = 0;
+    function* texts() {
+      yield start;
+      for (let given = 1; given <= 50; given++) {
+        yield '{"a":1,';
+        yield '"b":2},';
+        expect(taken).toBeGreaterThanOrEqual(given - 1);
+      }
+      yield `{}${end}`;
+    }
+    await readJson(texts(), () => taken++);
+  });
 
   test('is refused wherever it is cut off', () =>
     fc.assert(

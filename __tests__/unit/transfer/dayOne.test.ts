@@ -29,7 +29,7 @@ test('an entry brings its title, text, place, weather and tags, and its journal 
   expect(group.name).toBe('Travel');
   expect(entry).toMatchObject({
     title: 'By the river',
-    body: 'Coffee.\n\n#slow days #food',
+    body: 'Coffee.\n\n#slow-days #food',
     lat: 41.1406,
     lng: -8.611,
     placeName: 'Ribeira, Porto',

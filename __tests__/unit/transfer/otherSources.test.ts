@@ -43,7 +43,10 @@ describe('Journey', () => {
       },
     ]);
     expect(filesOf(entries[0])).toEqual(['deck']);
-    expect(receipt.leftOut).toMatchObject([{kind: 'audio'}]);
+    expect(receipt.leftOut).toMatchObject([
+      {kind: 'audio'},
+      {details: ['mood', 'sentiment']},
+    ]);
   });
 
   test('the largest number means no place, and a blank zone is the device’s', async () => {
@@ -179,7 +182,7 @@ describe('Polarsteps', () => {
     expect(entries).toMatchObject([
       {
         title: 'Suva',
-        body: '',
+        body: trip.name,
         localDate: '2023-03-02',
         placeName: 'Suva, Fiji',
         countryCode: 'FJ',

@@ -8,10 +8,14 @@ import {
   ArchivedEntrySchema,
   ArchivedGroupSchema,
 } from '../../transfer/archiveFormat';
-import {nameOf, withoutExtension} from '../../transfer/member';
+import {folderOf, nameOf, withoutExtension} from '../../transfer/member';
 import {Unreadable} from '../../transfer/unreadable';
-import type {Intake} from '../found';
-import {parseOrRefuse, maybeList} from './fields';
+import type {Bundle} from '../bundle';
+import type {Document} from '../document';
+import type {Found} from '../found';
+import {hasKey, readJson} from '../json';
+import type {Reader} from '../reader';
+import {parseOrRefuse} from './fields';
 
 const EntrySchema = v.object({
   ...v.partial(ArchivedEntrySchema).entries,
@@ -19,36 +23,56 @@ const EntrySchema = v.object({
   attachments: v.optional(v.array(ArchivedAttachmentSchema), []),
 });
 
-export const isArchive = ({format}: Record<string, unknown>) =>
-  format === ARCHIVE.format;
+/** These only say again what diary.json holds. */
+const COPIES_TO_READ = /^(markdown\/\d+\.md|diary\.geojson|not-included\.txt)$/;
 
-export const readArchivedEntry = (item: unknown, intake: Intake) =>
-  intake.entry(() => {
-    const {attachments, ...fields} = parseOrRefuse(
-      EntrySchema,
-      upgradeRecord('entries', item),
-    );
-    const placed = fields.lat != null && fields.lng != null;
-    return {
-      id: fields.id,
-      when: atOffset(fields.occurredAt, fields.tzOffsetMin),
-      fields: placed ? fields : {...fields, lat: null, lng: null},
-      media: attachments.map(({id, kind, file}) => ({
-        id,
-        kind,
-        name: nameOf(file ?? id),
-        file: file
-          ? intake.bundle.beside(intake.document, withoutExtension(file))
-          : undefined,
-      })),
-    };
-  });
-
-/** What is left of the document once its entries have been read. */
-export function readArchive(root: Record<string, unknown>, intake: Intake) {
-  if (Number(root.version) !== ARCHIVE.version)
-    throw new Unreadable(
-      'The archive comes from a newer Inkmile. Update the app to import it.',
-    );
-  v.parse(maybeList(ArchivedGroupSchema), root.groups).forEach(intake.group);
+function entryOf(item: unknown, document: Document, bundle: Bundle): Found {
+  const {attachments, ...fields} = parseOrRefuse(
+    EntrySchema,
+    upgradeRecord('entries', item),
+  );
+  const placed = fields.lat != null && fields.lng != null;
+  return {
+    id: fields.id,
+    when: atOffset(fields.occurredAt, fields.tzOffsetMin),
+    fields: placed ? fields : {...fields, lat: null, lng: null},
+    media: attachments.map(({id, kind, file, durationSec}) => ({
+      id,
+      kind,
+      durationSec,
+      name: nameOf(file ?? id),
+      file: file ? bundle.beside(document, withoutExtension(file)) : undefined,
+    })),
+  };
 }
+
+export const archive: Reader = {
+  source: 'Inkmile',
+  extensions: ['json'],
+  recognises: document =>
+    hasKey(document, 'occurredAt') ||
+    (hasKey(document, 'format') &&
+      document.head.includes(`"${ARCHIVE.format}"`) &&
+      !hasKey(document, 'creationDate')),
+
+  open: intake => ({
+    async read(document) {
+      const {bundle} = intake;
+      const {version} = await readJson(document.texts, (item, key) => {
+        if (key === 'entries')
+          intake.entry(document.path, () => entryOf(item, document, bundle));
+        if (key === 'groups' && v.is(ArchivedGroupSchema, item))
+          intake.group(v.parse(ArchivedGroupSchema, item));
+      });
+      if (Number(version) !== ARCHIVE.version)
+        throw new Unreadable(
+          'The archive comes from a newer Inkmile. Update the app to import it.',
+        );
+
+      const folder = folderOf(document.path);
+      bundle.members
+        .filter(({path}) => COPIES_TO_READ.test(path.replace(folder, '')))
+        .forEach(bundle.use);
+    },
+  }),
+};

@@ -1,10 +1,21 @@
 import * as v from 'valibot';
 
-import type {FoundMedia, Intake} from '../found';
-import {maybeList, maybeNumber, maybeText} from './fields';
+import type {FoundMedia} from '../found';
+import {maybe, maybeList, maybeNumber, maybeText} from './fields';
 
 export const MARKER =
   /!\[[^\][\n]*\]\(dayone-\w+:\/(photo|video|audio|pdf)?(?:Attachment)?\/([\w-]+)\)/g;
+
+export const PlaceSchema = maybe(
+  v.object({
+    latitude: maybeNumber,
+    longitude: maybeNumber,
+    userLabel: maybeText,
+    placeName: maybeText,
+    localityName: maybeText,
+    country: maybeText,
+  }),
+);
 
 const listed = maybeList(
   v.object({
@@ -14,6 +25,7 @@ const listed = maybeList(
     duration: maybeNumber,
     title: maybeText,
     pdfName: maybeText,
+    location: PlaceSchema,
   }),
 );
 
@@ -37,10 +49,10 @@ const KINDS = [
 export function mediaOf(
   lists: Lists,
   text: string,
-  {bundle, document}: Intake,
+  findFile: (stem: string) => FoundMedia['file'],
 ) {
   const fileOf = (kind: string, stem?: string) =>
-    stem ? bundle.beside(document, `${kind}s/${stem}`) : undefined;
+    stem ? findFile(`${kind}s/${stem}`) : undefined;
 
   const items = KINDS.flatMap(([list, kind]) =>
     lists[list].map(item => ({...item, kind})),

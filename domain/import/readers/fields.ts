@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {PointSchema, type Weather} from '../../records/schemas';
+import {PointSchema} from '../../records/schemas';
 import {Unreadable} from '../../transfer/unreadable';
 
 /** A detail that is not worth losing an entry over: if odd, it is absent. */
@@ -14,6 +14,14 @@ const asNumber = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.toNumber());
 export const numeric = v.union([v.number(), asNumber]);
 
 export const maybeNumber = maybe(numeric);
+
+/** True also as text or 1, which is how converters and YAML leave it. */
+export const maybeFlag = v.pipe(
+  v.optional(v.unknown(), false),
+  v.transform(
+    value => typeof value !== 'object' && /^(true|yes|1)$/i.test(`${value}`),
+  ),
+);
 
 export const maybeList = <S extends v.GenericSchema>(item: S) =>
   v.pipe(
@@ -38,21 +46,6 @@ export function parseOrRefuse<S extends v.GenericSchema>(
 export function pointOf(lat?: number, lng?: number) {
   const point = {lat, lng};
   return (lat || lng) && v.is(PointSchema, point) ? point : undefined;
-}
-
-const WEATHER_CODES: [Weather, RegExp][] = [
-  ['sunny', /^(clear|fair|01)$/],
-  ['cloudy', /^((partly-|mostly-)?cloudy|0[234])$/],
-  ['rainy', /^(rain|09|1[01])$/],
-  ['snowy', /^(snow|sleet|13)$/],
-  ['windy', /^wind$/],
-  ['foggy', /^(fog|50)$/],
-];
-
-/** From a name such as "clear-night", or an OpenWeather icon such as "03n". */
-export function weatherOf(code = '') {
-  const sky = code.toLowerCase().replace(/-(day|night)$|(\d)[dn]$/, '$2');
-  return WEATHER_CODES.find(([, codes]) => codes.test(sky))?.[0] ?? null;
 }
 
 /** "Dundas Castle, Edinburgh": the first two that differ. */

@@ -14,22 +14,30 @@ export function htmlToWords(html: string) {
   let unseen = false;
   let preformatted = false;
   let linesAtOpen = 0;
+  let quotes = 0;
   /** For each open list, its last number, or null if it has bullets. */
   const lists: (number | null)[] = [];
 
   function endLine(evenIfEmpty: boolean) {
-    if (evenIfEmpty || line.trim()) lines.push(line.trimEnd());
+    if (line.trim()) lines.push((quotes ? '> ' : '') + line.trimEnd());
+    else if (evenIfEmpty) lines.push('');
     line = '';
   }
 
   let mark = '';
   new Parser({
-    onopentag(name, {href}) {
+    onopentag(name, {href, start = '1', alt, src = ''}) {
       if (name === 'br' || BLOCK.test(name)) endLine(name === 'br');
       if (name === 'p') linesAtOpen = lines.length;
       if (name === 'a') link = href ?? '';
       if (name === 'pre') preformatted = true;
-      if (name === 'ol' || name === 'ul') lists.push(name === 'ol' ? 0 : null);
+      if (name === 'blockquote') quotes++;
+      if (name === 'img')
+        line += [alt, /^https?:/.test(src) && `(${src})`]
+          .filter(Boolean)
+          .join(' ');
+      if (name === 'ol' || name === 'ul')
+        lists.push(name === 'ol' ? Number(start) - 1 || 0 : null);
       if (name === 'li') {
         const last = lists.pop() ?? null;
         lists.push(last === null ? null : last + 1);
@@ -55,9 +63,25 @@ export function htmlToWords(html: string) {
       }
       if (BLOCK.test(name))
         endLine(name === 'p' && lines.length === linesAtOpen);
+      if (name === 'blockquote') quotes--;
     },
   }).end(html);
 
   endLine(false);
   return {title, body: tidy(lines.join('\n'))};
+}
+
+const HTML =
+  /<\/?(a|b|blockquote|br|div|em|font|h[1-6]|i|img|li|ol|p|s|span|strong|table|u|ul)(\s+[\w-]+=[^<>]*)?\s*\/?>|&(amp|gt|lt|nbsp|quot|#\w+);/i;
+
+/** For a field that is plain text, whose line ends count, and may hold some HTML. */
+export function looseHtmlToText(text = '') {
+  if (!HTML.test(text)) return tidy(text);
+  const {title, body} = htmlToWords(
+    tidy(text).replace(
+      /(?<!<(?:br ?\/?|\/?(?:p|div|li|ol|ul|tr))>)\n/gi,
+      '<br>',
+    ),
+  );
+  return [title, body].filter(Boolean).join('\n');
 }

@@ -4,60 +4,34 @@ import {splitText} from '../splitText';
 import {BULLET, checkbox, tidy} from './plainText';
 
 const ESCAPE = /\\([!-/:-@[-`{-~])/g;
-const MARKUP = /[*_`[<~|]|\+\+|==|^[ \t]*[-+#>]/m;
+const INLINE_MARKUP = /[*_`[<~]|\+\+|==|\\$/m;
+const BLOCK_MARKUP = /^[ \t>]*(?:[-+*#|=]|```|~~~)/m;
 // Day One's own additions: ++underline++ and ==highlight==.
 const EMPHASIS = /(^|[^\w\\+=])(\+\+|==)([^\s+=](?:[^\n+=]*[^\s\\+=])?)\2/g;
 // Taken for emphasis, 2*3*4 would read 234.
 const TIMES = /(\d[a-z]{0,2})\*(?=\d)/g;
 
-// The lexer's time grows with the square of some inputs, so it gets short ones.
+// The lexer's time and depth grow steeply with some inputs, so it gets short ones.
 const PIECE = 4000;
 
 // A bare address stays text: as a link it would swallow the escapes after it.
 const marked = new Marked({tokenizer: {url: () => undefined}});
 
+const unescape = (text: string) => text.replace(ESCAPE, '$1');
+
 const join = (tokens: Token[]): string =>
   tokens.map(token => renderToken(token as MarkedToken)).join('');
 
-/** A block, followed by the line ends that followed it in the source. */
-const block = (words: string, {raw}: Token) =>
-  words.trimEnd() + raw.slice(raw.trimEnd().length);
-
-function listOf({items, ordered, start}: Tokens.List) {
-  const lines = items.map((item, index) => {
-    const mark = ordered ? `${Number(start) + index}. ` : BULLET;
-    const words = join(item.tokens)
-      .trim()
-      .replace(/\n(?=.)/g, '\n  ');
-    return block((item.task ? checkbox(item.checked) : mark) + words, item);
-  });
-  return lines.join('');
-}
-
-function linkOf({tokens, href, raw}: Tokens.Link | Tokens.Image) {
-  if (!/^!?\[/.test(raw)) return raw.replace(ESCAPE, '$1');
+function linkOf({tokens, href, title, raw}: Tokens.Link | Tokens.Image) {
+  if (!/^!?\[/.test(raw)) return unescape(raw);
   const words = join(tokens);
-  if (href.startsWith('dayone') || words === href) return words;
-  return words ? `${words} (${href})` : href;
+  const address = href.startsWith('dayone') || words === href ? '' : href;
+  const aside = [title, address].filter(Boolean).join(', ');
+  return words && aside ? `${words} (${aside})` : words || aside;
 }
 
 function renderToken(token: MarkedToken): string {
   switch (token.type) {
-    case 'heading':
-    case 'paragraph':
-    case 'blockquote':
-      return block(join(token.tokens), token);
-    case 'list':
-      return block(listOf(token), token);
-    case 'code':
-      return block(token.text.replace(ESCAPE, '$1'), token);
-    case 'table':
-      return block(
-        [token.header, ...token.rows]
-          .map(row => row.map(cell => join(cell.tokens)).join(' | '))
-          .join('\n'),
-        token,
-      );
     case 'strong':
     case 'em':
       return join(token.tokens);
@@ -70,44 +44,67 @@ function renderToken(token: MarkedToken): string {
     case 'image':
       return linkOf(token);
     case 'text':
-      return token.tokens ? block(join(token.tokens), token) : token.raw;
-    case 'escape':
-      return token.text;
+      return token.raw;
     case 'codespan':
       return token.text.replace(/\\\*(?=\d)/g, '*');
     case 'br':
       return '\n';
-    case 'checkbox':
-      return '';
     default:
-      return token.raw.replace(ESCAPE, '$1');
+      return unescape(token.raw);
   }
 }
 
-function pieceToText(markdown: string) {
+function inlineToText(markdown: string) {
   // Most paragraphs are only prose, for which the lexer is many times slower.
-  if (!MARKUP.test(markdown.replace(ESCAPE, 'x')))
-    return markdown.replace(ESCAPE, '$1');
+  if (!INLINE_MARKUP.test(markdown)) return unescape(markdown);
   return splitText(markdown, PIECE)
     .map(piece => piece.replace(EMPHASIS, '$1$3').replace(TIMES, '$1\\*'))
-    .map(piece => join(marked.lexer(piece)))
+    .map(piece => join(marked.Lexer.lexInline(piece, marked.defaults)))
     .join('');
 }
 
-/** Plain text, with its lines, list marks and addresses. */
-function markdownToText(markdown: string) {
-  const pieces = markdown.includes('```')
-    ? [markdown]
-    : markdown.split(/\n\n(?=\S)/);
-  return tidy(pieces.map(pieceToText).join('\n\n'));
+/**
+ * A line loses only its mark. Parsed as blocks, a diary's "1999. We met" would be
+ * renumbered, "~~~ A dream ~~~" would open code, and a table would drop extra cells.
+ */
+const LINE_MARKS: [RegExp, string][] = [
+  [/^([ \t>]*)#{1,6}[ \t]+/gm, '$1'],
+  [/^([ \t>]*)[-+*][ \t]+\[ \][ \t]+/gm, `$1${checkbox(false)}`],
+  [/^([ \t>]*)[-+*][ \t]+\[x\][ \t]+/gim, `$1${checkbox(true)}`],
+  [/^([ \t>]*)[-+*][ \t]+(?![-* \t]*$)/gm, `$1${BULLET}`],
+  // What underlines a table's header, and the edges of its rows.
+  [/\n\|[-:| \t]+$/gm, ''],
+  [/^\| ?(.*?) ?\|$/gm, '$1'],
+];
+
+/** Emphasis ends with its paragraph or list item. */
+const BLOCK_START = /(?=\n\n|\n[ \t>]{0,20}(?:[•☐☑]|\d{1,9}[.)] ))/;
+
+function proseToText(markdown: string) {
+  const lines = BLOCK_MARKUP.test(markdown)
+    ? LINE_MARKS.reduce((text, [mark, to]) => text.replace(mark, to), markdown)
+    : markdown;
+  return INLINE_MARKUP.test(lines)
+    ? lines.split(BLOCK_START).map(inlineToText).join('')
+    : unescape(lines);
 }
+
+/** Words on a fence's own line stay. */
+const FENCE = /^[ \t]*```+(?![^\n]*`)[ \t]*\n?/m;
+
+/** Plain text, with its lines, list and quotation marks, and addresses. */
+const markdownToText = (markdown: string) =>
+  (markdown.includes('```') ? markdown.split(FENCE) : [markdown])
+    .map((piece, index) => (index % 2 ? unescape(piece) : proseToText(piece)))
+    .join('')
+    .trim();
 
 /** A leading "# " line is the title. */
 export function markdownToWords(markdown: string) {
   const text = tidy(markdown);
   const [heading = '', title] = /^# +(.*)/.exec(text) ?? [];
   return {
-    title: (title && markdownToText(title)) || null,
+    title: (title && inlineToText(title).trim()) || null,
     body: markdownToText(text.slice(heading.length)),
   };
 }

@@ -1,13 +1,18 @@
 import zoneAt from '@photostructure/tz-lookup';
 import {parseISO} from 'date-fns/parseISO';
 
-import {atOffset, DAY_MS, inZone} from '../../dates';
+import {atOffset, DAY_MS, inZone, MINUTE_MS, wallAtOffset} from '../../dates';
 import {LIMITS} from '../../limits';
 import type {Point} from '../../records/schemas';
 import {Unreadable} from '../../transfer/unreadable';
 
+// Date.parse is far quicker than parseISO, but lets 30 February through.
+const SURELY_VALID =
+  /^\d{4}-\d\d-([01]\d|2[0-8])T\d\d:\d\d:\d\d(\.\d{3})?(Z|[+-]\d\d:\d\d)$/;
+
 /** ISO 8601 as milliseconds, or NaN. Without a zone it is a wall time. */
 export function parseTime(text: string) {
+  if (SURELY_VALID.test(text)) return {ms: Date.parse(text), zoned: true};
   const iso = text.trim().toUpperCase();
   const zoned = /[T ].*(Z|[+-]\d\d(:?\d\d)?)$/.test(iso.slice(0, 64));
   const ms = /^\d{4}-\d\d-\d\d/.test(iso)
@@ -33,6 +38,12 @@ function inZoneQuickly(instant: number, zone: string) {
   return offset === offsetOfWeek(week + 1, zone)
     ? atOffset(instant, offset)
     : inZone(instant, zone);
+}
+
+/** The moment at which the zone's clocks showed this wall time. */
+export function wallIn(wall: number, zone: string) {
+  const nearby = wall - inZoneQuickly(wall, zone).tzOffsetMin * MINUTE_MS;
+  return wallAtOffset(wall, inZoneQuickly(nearby, zone).tzOffsetMin);
 }
 
 const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
@@ -65,6 +76,6 @@ export function whenOf(
     throw new Unreadable('Its date cannot be read.');
   return (
     (stated && inStatedZone(instant, stated)) ||
-    inZone(instant, point ? zoneOf(point, deviceZone) : deviceZone)
+    inZoneQuickly(instant, point ? zoneOf(point, deviceZone) : deviceZone)
   );
 }

@@ -1,0 +1,74 @@
+import {View} from 'react-native';
+
+import DateTimeField from '@/components/common/DateTimeField';
+import FieldError from '@/components/common/FieldError';
+import Row from '@/components/common/Row';
+import Section from '@/components/common/Section';
+import Segmented from '@/components/common/Segmented';
+import {dateOf, startOf} from '@/domain/dates';
+import {
+  FUTURE_DATE,
+  type Choices,
+  type Questions,
+} from '@/domain/import/choices';
+import {formats} from '@/services/formats';
+
+type Props = {
+  undated: number;
+  order: Questions['dateOrder'];
+  choices: Choices;
+  today: string;
+  onChange(change: Partial<Choices>): void;
+};
+
+/** Asks what a file leaves open about its dates. Nothing if it leaves nothing. */
+export default function ImportDates({
+  undated,
+  order,
+  choices: {date, monthFirst},
+  today,
+  onChange,
+}: Props) {
+  if (!undated && !order) return null;
+  return (
+    <Section label="When was it?">
+      {order && (
+        <View className="pb-3">
+          <Row
+            icon="calendar-question"
+            label="Day first, or month first?"
+            detail="The dates could be read either way. Choose the right reading of this one."
+          />
+          <Segmented<string>
+            label="Order of day and month"
+            looks={{
+              false: {label: formats.longDate(order.dayFirst)},
+              true: {label: formats.longDate(order.monthFirst)},
+            }}
+            value={String(monthFirst)}
+            onChange={value => onChange({monthFirst: value === 'true'})}
+          />
+        </View>
+      )}
+      {undated > 0 && (
+        <View className="items-start gap-1 pb-3">
+          <View className="self-stretch">
+            <Row
+              icon="calendar-question"
+              label={`${formats.entries(undated)} with no date`}
+              detail="Choose the day. You can change it later."
+            />
+          </View>
+          <DateTimeField
+            label="Date"
+            mode="date"
+            value={startOf(date)}
+            max={startOf(today)}
+            onChange={wall => onChange({date: dateOf(wall)})}
+          />
+          <FieldError message={date > today ? FUTURE_DATE : null} />
+        </View>
+      )}
+    </Section>
+  );
+}
