@@ -28,8 +28,30 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
   const numbers = new Intl.NumberFormat(locale, {maximumFractionDigits: 1});
   const number = (value: number) => numbers.format(value);
 
+  // Hermes has no formatRange.
+  const range = (options: Intl.DateTimeFormatOptions) => {
+    const whole = calendar({day: 'numeric', month: 'long', ...options});
+    const start = calendar({day: 'numeric', month: 'short'});
+    const end = calendar({day: 'numeric', month: 'short', ...options});
+    return (first: string, last: string) => {
+      if (first === last) return whole(first);
+      if (first.slice(0, 4) !== last.slice(0, 4))
+        return `${end(first)} – ${end(last)}`;
+      // Around a day that cannot be taken for a month, to find where days stand.
+      const around = whole(`${first.slice(0, 8)}28`).split(/\b28\b/);
+      return first.slice(0, 7) === last.slice(0, 7) && around.length === 2
+        ? around.join(`${Number(first.slice(8))}–${Number(last.slice(8))}`)
+        : `${start(first)} – ${end(last)}`;
+    };
+  };
+
   return {
     number,
+    /** 1–14 December 2026 */
+    dateRange: range({year: 'numeric'}),
+    /** 1–14 December */
+    dayRange: range({}),
+    weekdayAndDay: calendar({weekday: 'long', day: 'numeric', month: 'long'}),
     time: clock({
       hour: 'numeric',
       minute: '2-digit',

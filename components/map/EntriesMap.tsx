@@ -1,8 +1,8 @@
-import {useMemo, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import {hasPlace} from '@/domain/entry';
-import {WORLD, type Framing} from '@/domain/map/camera';
+import {WORLD, type Framing, type MapWindow} from '@/domain/map/camera';
 import {
   collectionOf,
   lineFeature,
@@ -15,6 +15,8 @@ import type {Timeline} from '@/domain/timeline';
 import {useOverride} from '@/hooks/common/useOverride';
 import {useEntryShapes} from '@/hooks/map/useEntryShapes';
 import {useMapSelection} from '@/hooks/map/useMapSelection';
+import {usePhotoPins} from '@/hooks/map/usePhotoPins';
+import {useRoutesInView} from '@/hooks/map/useRoutesInView';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
 
 import MapFrame, {type MapFrameProps} from './MapFrame';
@@ -38,6 +40,9 @@ type Props = Pick<
   /** In their place while a preview is open. */
   previewControls?: ReactNode;
 };
+
+/** With room for half a cluster beside them. */
+const ZOOM_BUTTONS = {left: 88, right: 88};
 
 const Corner = ({children}: {children: ReactNode}) => (
   <View
@@ -63,9 +68,15 @@ export default function EntriesMap({
   const diary = useTimeline();
   const entries = given ?? diary;
   const shapes = useEntryShapes(entries);
+  const [window, setWindow] = useState<MapWindow>();
+  const routes = useRoutesInView(shapes?.points, window);
+  const photos = usePhotoPins(shapes?.points, window);
   const points = fit ? shapes?.points : undefined;
   const [shown, zoomTo] = useOverride(
-    useMemo(() => (points ? {fit: points} : framing), [points, framing]),
+    useMemo(
+      () => (points ? {fit: points, clear: ZOOM_BUTTONS} : framing),
+      [points, framing],
+    ),
   );
   const {selected, choose, clear} = useMapSelection(entries, zoomTo);
   const sketch = useMemo(
@@ -76,6 +87,12 @@ export default function EntriesMap({
     [track],
   );
   const pin = selected.length === 1 ? selected.find(hasPlace) : raised;
+  const above = pin ? collectionOf([pinFeature(pin)]) : NO_FEATURES;
+  const pins = shapes?.pins ?? NO_FEATURES;
+  const data = useMemo(
+    () => ({routes, sketch, entries: pins, raised: above}),
+    [routes, sketch, pins, above],
+  );
 
   if (fit && !shapes) return <View className="flex-1 bg-field" />;
   return (
@@ -85,12 +102,9 @@ export default function EntriesMap({
         label="Map of entries"
         framing={shown}
         zoomButtons={!selected.length}
-        data={{
-          routes: shapes?.routes ?? NO_FEATURES,
-          sketch,
-          entries: shapes?.pins ?? NO_FEATURES,
-          raised: pin ? collectionOf([pinFeature(pin)]) : NO_FEATURES,
-        }}
+        data={data}
+        photos={photos}
+        onWindowChange={setWindow}
         onPress={() => {
           Keyboard.dismiss();
           clear();

@@ -6,12 +6,14 @@ import {
   atZoom,
   regionToFit,
   type Framing,
+  type MapWindow,
   type Region,
   type Size,
 } from '@/domain/map/camera';
 import {useOverride} from '@/hooks/common/useOverride';
 import {useScheme} from '@/hooks/common/useTheme';
 import type {MapViewProps} from '@/services/map/mapView';
+import type {PhotoPin} from '@/services/map/photoPins';
 import {sourcesFor, type MapData} from '@/services/map/sources';
 import {services} from '@/services/services';
 
@@ -23,6 +25,8 @@ export type MapFrameProps = Pick<
   'label' | 'showsPosition' | 'onPress' | 'onSourceTap' | 'onLongPress'
 > & {
   data: MapData;
+  photos?: readonly PhotoPin[];
+  moveMs?: number;
   /** The camera moves whenever this is another object. */
   framing: Framing;
   /** A picture, which takes no gestures. */
@@ -30,6 +34,8 @@ export type MapFrameProps = Pick<
   zoomButtons?: boolean;
   /** Once the camera has come to rest. */
   onRegionChange?(region: Region): void;
+  /** Then too, and as soon as it is sent somewhere. */
+  onWindowChange?(window: MapWindow): void;
 };
 
 const MOVE_MS = 600;
@@ -38,15 +44,22 @@ const AT_REST_MS = 120;
 /** The map engine, with the camera rules that every map in the app shares. */
 export default function MapFrame({
   data,
+  photos,
+  moveMs = MOVE_MS,
   framing,
   still = false,
   zoomButtons = !still,
   onRegionChange,
+  onWindowChange,
   ...props
 }: MapFrameProps) {
   const {View: MapView} = services().map;
   const scheme = useScheme();
   const reducedMotion = useReducedMotion();
+  const sources = useMemo(
+    () => sourcesFor(data, scheme, photos),
+    [data, scheme, photos],
+  );
 
   // Measured once, so that a keyboard or a growing panel moves no camera.
   const [size, setSize] = useState<Size>();
@@ -57,7 +70,11 @@ export default function MapFrame({
     useMemo(
       () =>
         'fit' in framing
-          ? regionToFit(framing.fit, size ?? Dimensions.get('window'))
+          ? regionToFit(
+              framing.fit,
+              size ?? Dimensions.get('window'),
+              framing.clear,
+            )
           : framing,
       [framing, size],
     ),
@@ -67,10 +84,17 @@ export default function MapFrame({
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(resting.current), []);
 
+  useEffect(() => {
+    if (size) onWindowChange?.({region, size});
+  }, [region, size, onWindowChange]);
+
   function follow(moved: Region) {
     viewed.current = moved;
     clearTimeout(resting.current);
-    resting.current = setTimeout(() => onRegionChange?.(moved), AT_REST_MS);
+    resting.current = setTimeout(() => {
+      onRegionChange?.(moved);
+      if (size) onWindowChange?.({region: moved, size});
+    }, AT_REST_MS);
   }
 
   function zoomBy(steps: number) {
@@ -93,9 +117,10 @@ export default function MapFrame({
         plain={plain}
         onStyleFailure={() => restart(true)}
         scheme={scheme}
-        sources={sourcesFor(data, scheme)}
+        sources={sources}
+        images={photos}
         region={region}
-        moveMs={still || reducedMotion ? 0 : MOVE_MS}
+        moveMs={still || reducedMotion ? 0 : moveMs}
         interactive={!still}
         onMove={still ? undefined : follow}
       />

@@ -54,6 +54,17 @@ export default function MapLibreView(props: MapViewProps) {
     [running, scheme, sources],
   );
 
+  useEffect(() => {
+    const map = running?.map;
+    return map?.on('styleimagemissing', async ({id}) => {
+      const src = latest().images?.find(({image}) => image === id)?.uri;
+      if (!src) return;
+      const image = Object.assign(new Image(), {src});
+      await image.decode();
+      if (!map.hasImage(id)) map.addImage(id, image);
+    }).unsubscribe;
+  }, [running]);
+
   const moveTo = useEffectEvent((to: Region) => {
     if (props.moveMs)
       running?.map.flyTo({...cameraAt(to), duration: props.moveMs});

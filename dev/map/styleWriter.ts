@@ -28,6 +28,14 @@ export function createStyleWriter(map: MapLibre) {
   let wanted: MapSource[] = [];
 
   function fill() {
+    // Photo pins come and go. MapLibre ignores a value that it already has.
+    for (const {id, type, filter, layout} of wanted.flatMap(
+      each => each.layers,
+    )) {
+      if (type !== 'symbol' || !map.getLayer(id)) continue;
+      map.setFilter(id, filter, {validate: false});
+      map.setLayoutProperty(id, 'icon-image', layout?.['icon-image']);
+    }
     for (const {id, geojson} of wanted) {
       const source = map.getSource<GeoJSONSource>(id);
       if (!source || geojson === (sent.get(source) ?? NO_FEATURES)) continue;

@@ -7,6 +7,9 @@ export type Period = string;
 
 export const ALL_TIME: Period = 'all';
 
+export const namePeriod = (period: Period) =>
+  period === ALL_TIME ? 'All time' : period;
+
 export const MONTHS = Array.from({length: 12}, (_, index) =>
   String(index + 1).padStart(2, '0'),
 );

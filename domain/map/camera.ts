@@ -23,6 +23,9 @@ export type Framing = Region | {fit: readonly Point[]; clear?: Margins};
 
 export type Size = {width: number; height: number};
 
+/** What a map shows. */
+export type MapWindow = {region: Region; size: Size};
+
 /** Pixels at the sides of a map that controls cover. */
 type Margins = Partial<Record<'top' | 'right' | 'bottom' | 'left', number>>;
 
@@ -76,6 +79,9 @@ export const zoomAround = ({lat}: Point, radiusM: number) =>
     (2 * radiusM) / (EQUATOR_M * Math.cos(lat * RADIANS)),
     PHONE.width,
   );
+
+export const metresPerPixel = ({lat, zoom}: Region) =>
+  (EQUATOR_M * Math.cos(lat * RADIANS)) / (WORLD_PIXELS * 2 ** zoom);
 
 /** The narrowest that hold the points: all but the widest gap between their longitudes. */
 export function boundsOf(points: readonly Point[]): Bounds {

@@ -1,4 +1,5 @@
 import {MOODS, type Entry, type Mood, type Point} from '../records/schemas';
+import type {Stop} from '../story/stops';
 import {linesOf} from '../walks/route';
 
 /**
@@ -32,6 +33,13 @@ export function pinFeature(pin: Pin) {
     },
   );
 }
+
+/** A story's stop, in the mood that it was reached in. */
+export const stopFeature = ({lat, lng, number, entries: [{mood}]}: Stop) =>
+  feature(
+    {type: 'Point', coordinates: [rounded(lng), rounded(lat)]},
+    {id: String(number), number, tint: TINTS.indexOf(mood)},
+  );
 
 export const dotFeature = ({lat, lng}: Point) =>
   feature({type: 'Point', coordinates: [lng, lat]}, {dot: true});

@@ -1,7 +1,9 @@
 import type {Attachment, Entry} from '../records/schemas';
 import type {Timeline} from '../timeline';
 
-export type AttachmentsByEntry = ReadonlyMap<string, readonly Attachment[]>;
+export type AttachmentsByEntry = {
+  get(entryId: string): readonly Attachment[] | undefined;
+};
 
 /** So many of the items, evenly spaced and in order. */
 const spread = <T>(items: T[], count: number) =>

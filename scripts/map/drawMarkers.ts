@@ -11,8 +11,11 @@ import {MARKERS, tintOf} from '@/services/map/markers';
 
 const FOLDER = path.join(ROOT, 'assets/map');
 const WHITE = PALETTES.light.paper;
-const {pinRadius, badgeRadius, ringRadius, ringWidth, ringSteps, density} =
-  MARKERS;
+const {pinRadius, badgeRadius, stopRadius, photoSide} = MARKERS;
+const {ringRadius, ringWidth, ringSteps, density} = MARKERS;
+
+const SOFT =
+  '<filter id="soft" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="1.5"/></filter>';
 
 /** A square picture with its origin in the middle. */
 const picture = (radius: number, content: string) =>
@@ -26,7 +29,7 @@ function icon(name: string, size: number, color: string) {
 const pin = (color: string, glyph: string) =>
   picture(
     pinRadius + 5,
-    `<filter id="soft" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="1.5"/></filter>
+    `${SOFT}
      <circle cy="1" r="${pinRadius}" opacity="0.3" filter="url(#soft)"/>
      <circle r="${pinRadius}" fill="${WHITE}"/>
      <circle r="${pinRadius - 2.5}" fill="${color}"/>${glyph}`,
@@ -37,6 +40,32 @@ const badge = (name: string) =>
     badgeRadius + 1,
     `<circle r="${badgeRadius}" fill="${INK_ON_COLOR}" stroke="${WHITE}" stroke-width="1.5"/>${icon(name, 13, WHITE)}`,
   );
+
+const stop = (color: string) =>
+  picture(
+    stopRadius,
+    `<circle r="${stopRadius - 1}" fill="${color}" stroke="${WHITE}" stroke-width="2"/>`,
+  );
+
+/** It lies over a square photo, and hides its corners. */
+function frame(color: string) {
+  const border = (
+    grownBy: number,
+    stroke: string,
+    width: number,
+    more = '',
+  ) => {
+    const half = photoSide / 2 + grownBy;
+    return `<rect x="${-half}" y="${-half}" width="${2 * half}" height="${2 * half}" rx="${9 + grownBy}" fill="none" stroke="${stroke}" stroke-width="${width}" ${more}/>`;
+  };
+  return picture(
+    photoSide / 2 + 9,
+    SOFT +
+      border(4, 'black', 3, 'opacity="0.3" filter="url(#soft)"') +
+      border(3, WHITE, 4) +
+      border(1, color, 3),
+  );
+}
 
 function arc(color: string) {
   const radius = ringRadius - ringWidth / 2;
@@ -62,6 +91,8 @@ const tints = [
 const pictures = [
   ...tints.map(({name, color, glyph}) => [`pin-${name}`, pin(color, glyph)]),
   ...tints.map(({name, color}) => [`arc-${name}`, arc(color)]),
+  ...tints.map(({name, color}) => [`stop-${name}`, stop(color)]),
+  ...tints.map(({name, color}) => [`frame-${name}`, frame(color)]),
   ...KINDS.filter(kind => kind !== 'moment').map(kind => [
     `kind-${kind}`,
     badge(KIND_LOOKS[kind].icon),

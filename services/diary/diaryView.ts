@@ -10,6 +10,7 @@ import type {
   Records,
   Version,
 } from '@/domain/records/schemas';
+import type {AttachmentsByEntry} from '@/domain/story/covers';
 import {newestFirst, reviseTimeline, type Timeline} from '@/domain/timeline';
 
 import type {Committed, LocalStore} from './localStore';
@@ -27,6 +28,8 @@ export type DiaryState = {
   unreadConflict?: Version;
   /** By entry, in order. Changed in place, so select a list and not the map. */
   attachments: Map<string, readonly Attachment[]>;
+  /** The same, but another object after each change, for what reads many entries'. */
+  albums: AttachmentsByEntry;
   /** Rises whenever that map changes, for whatever reads all of it. */
   mediaRevision: number;
 };
@@ -39,6 +42,7 @@ export const initialDiaryState = (): DiaryState => ({
   groups: [],
   versions: [],
   attachments: new Map(),
+  albums: new Map(),
   mediaRevision: 0,
 });
 
@@ -78,7 +82,7 @@ function reviseAttachments(
       all.sort((a, b) => a.order - b.order),
     );
   }
-  return byEntry;
+  return {attachments: byEntry, albums: {get: (id: string) => byEntry.get(id)}};
 }
 
 /** What the local store holds, in the order that screens show it. */
@@ -101,10 +105,7 @@ export function createDiaryView(store: LocalStore) {
     const attachments = diffRecords(changes, 'attachments');
     state.setState({
       ...(entries && {entries: reviseTimeline(shown.entries, ...entries)}),
-      ...(attachments && {
-        attachments: reviseAttachments(shown.attachments, ...attachments),
-        mediaRevision: shown.mediaRevision + 1,
-      }),
+      ...(attachments && reviseAttachments(shown.attachments, ...attachments)),
       ...(diffRecords(changes, 'groups') && {
         groups: sortGroups(store.records('groups')),
       }),
@@ -121,11 +122,7 @@ export function createDiaryView(store: LocalStore) {
       findEntry: id => store.record('entries', id),
       groups: sortGroups(store.records('groups')),
       ...listVersions(),
-      attachments: reviseAttachments(
-        new Map(),
-        [],
-        store.records('attachments'),
-      ),
+      ...reviseAttachments(new Map(), [], store.records('attachments')),
       mediaRevision: state.getState().mediaRevision + 1,
     });
 

@@ -1,11 +1,10 @@
-import {hasPlace} from '@/domain/entry';
-import {collectionOf, lineFeature, pinFeature} from '@/domain/map/features';
-import type {Entry, Point} from '@/domain/records/schemas';
+import {hasPlace, type PlacedEntry} from '@/domain/entry';
+import {collectionOf, pinFeature} from '@/domain/map/features';
+import type {Entry} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
-import {decodeRoute} from '@/domain/walks/route';
 import {inSlices, pause} from '@/services/slices';
 
-export type EntryShapes = {pins: string; routes: string; points: Point[]};
+export type EntryShapes = {pins: string; points: PlacedEntry[]};
 
 /** Long enough for a screen, or the way back from a save, to be drawn first. */
 const HEAD_START_MS = 200;
@@ -14,30 +13,17 @@ const lullMs = (entries: Timeline) => Math.min(3000, entries.length / 4);
 /** During a run, a map is redrawn each time it has grown or shrunk this much. */
 const GROWTH = 1.5;
 
-const drawnRoutes = new WeakMap<Entry, string>();
-
-function routeOf(entry: Entry) {
-  const {id, mood, route} = entry;
-  const feature =
-    drawnRoutes.get(entry) ??
-    lineFeature({id, mood, segments: decodeRoute(route)});
-  drawnRoutes.set(entry, feature);
-  return feature;
-}
-
 /** Works in short slices, and gives null once it is no longer wanted. */
 export async function shapesOf(entries: Timeline, isWanted: () => boolean) {
   const pins: string[] = [];
-  const routes: string[] = [];
-  const points: Point[] = [];
+  const points: PlacedEntry[] = [];
   function add(entry: Entry) {
     if (!hasPlace(entry)) return;
     points.push(entry);
     pins.push(pinFeature(entry));
-    if (entry.route) routes.push(routeOf(entry));
   }
   if (!(await inSlices(entries, add, isWanted))) return null;
-  return {pins: collectionOf(pins), routes: collectionOf(routes), points};
+  return {pins: collectionOf(pins), points};
 }
 
 const differMuch = (a: Timeline, b: Timeline) =>

@@ -1,13 +1,18 @@
-import type {ExpressionSpecification as Expression} from '@maplibre/maplibre-gl-style-spec';
+import type {
+  ExpressionSpecification as Expression,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
 
-import {PALETTES, type Scheme} from '@/constants/theme';
+import {INK_ON_COLOR, PALETTES, type Scheme} from '@/constants/theme';
 import {TINTS} from '@/domain/map/features';
 
 import type {MapLayer} from './mapView';
 import {MARKERS, tintOf} from './markers';
+import type {PhotoPin} from './photoPins';
 
 const IS_CLUSTER: Expression = ['has', 'point_count'];
 const COUNT: Expression = ['get', 'point_count'];
+const BOLD = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 
 // The layer shrinks the image, since an iOS release ignores an image's own scale.
 const marker = (size = 1) => ({
@@ -31,6 +36,9 @@ const byTint = (values: string[]) =>
 const tintColor = (scheme: Scheme) =>
   byTint(tints(scheme).map(({color}) => color));
 
+const tintImage = (shape: string, scheme: Scheme) =>
+  byTint(tints(scheme).map(({name}) => `${shape}-${name}`));
+
 export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
   {
     id: `${id}-city`,
@@ -50,7 +58,7 @@ export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
     filter: ['has', 'tint'],
     layout: {
       ...marker(size),
-      'icon-image': byTint(tints(scheme).map(({name}) => `pin-${name}`)),
+      'icon-image': tintImage('pin', scheme),
     },
   },
   {
@@ -64,6 +72,67 @@ export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
     },
   },
 ];
+
+const PHOTO_BADGE_SIZE = 0.6;
+
+/** Over the plain pins of the entries that have a picture. */
+export function photoLayers(pins: readonly PhotoPin[], scheme: Scheme) {
+  // A match needs one case at least: a cluster, which has no id, has no picture.
+  const image = [
+    ...['match', ['to-string', ['get', 'id']], '', ''],
+    ...pins.flatMap(pin => [pin.entryId, pin.image]),
+    '',
+  ] as Expression;
+  const corner = (MARKERS.photoSide / 2 / PHOTO_BADGE_SIZE) * MARKERS.density;
+  const layouts: Record<string, SymbolLayerSpecification['layout']> = {
+    photo: {
+      ...marker(),
+      'icon-image': image,
+    },
+    frame: {...marker(), 'icon-image': tintImage('frame', scheme)},
+    mood: {
+      ...marker(PHOTO_BADGE_SIZE),
+      'icon-image': tintImage('pin', scheme),
+      'icon-offset': [corner, corner],
+    },
+  };
+  return Object.entries(layouts).map(([name, layout]): MapLayer => ({
+    id: `entries-${name}`,
+    type: 'symbol',
+    filter: ['!=', image, ''],
+    layout,
+  }));
+}
+
+/** Where two stops meet, only the earlier shows, unless it is `raised`. */
+export const stopLayer = (
+  id: string,
+  scheme: Scheme,
+  raised = false,
+): MapLayer => {
+  const size = raised ? 1.4 : 1;
+  return {
+    id: `${id}-pin`,
+    type: 'symbol',
+    layout: {
+      ...marker(size),
+      'icon-image': tintImage('stop', scheme),
+      'icon-allow-overlap': raised,
+      'icon-padding': 0,
+      'symbol-sort-key': ['get', 'number'],
+      'text-field': ['get', 'id'],
+      'text-font': BOLD,
+      'text-size': ['case', ['<', ['get', 'number'], 100], 13 * size, 9 * size],
+      'text-allow-overlap': raised,
+      'text-padding': 0,
+    },
+    paint: {
+      'text-color': byTint(
+        TINTS.map(mood => (mood ? INK_ON_COLOR : PALETTES[scheme].paper)),
+      ),
+    },
+  };
+};
 
 // The style spec has no pie, so a ring is equal arcs. Each takes the mood that
 // lies at its middle when the cluster's entries are laid round in order.
@@ -115,7 +184,7 @@ export const clusterLayers = (scheme: Scheme): MapLayer[] => [
     filter: IS_CLUSTER,
     layout: {
       'text-field': ['to-string', ['get', 'point_count_abbreviated']],
-      'text-font': ['DIN Pro Bold', 'Arial Unicode MS Bold'],
+      'text-font': BOLD,
       'text-size': 14,
       'text-allow-overlap': true,
     },
@@ -139,6 +208,18 @@ export const lineLayers = (id: string, scheme: Scheme): MapLayer[] => [
     paint: {'line-color': tintColor(scheme), 'line-width': 4.5},
   },
 ];
+
+/** Dots, since the way between two stops is not known. */
+export const legLayer = (scheme: Scheme): MapLayer => ({
+  id: 'legs-dots',
+  type: 'line',
+  layout: ROUND,
+  paint: {
+    'line-color': PALETTES[scheme].accent,
+    'line-width': 3,
+    'line-dasharray': [0.1, 2.2],
+  },
+});
 
 export const dotLayer = (id: string, scheme: Scheme): MapLayer => ({
   id: `${id}-dot`,

@@ -45,6 +45,8 @@ export type MapViewProps = {
   scheme: Scheme;
   /** Bottom first. */
   sources: MapSource[];
+  /** Files that layers name, besides the markers. */
+  images?: readonly {image: string; uri: string}[];
   /** The camera starts here, and moves whenever this is another object. */
   region: Region;
   moveMs: number;

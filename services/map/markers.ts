@@ -6,6 +6,8 @@ import type {Mood} from '@/domain/records/schemas';
 export const MARKERS = {
   pinRadius: 19,
   badgeRadius: 10,
+  stopRadius: 13,
+  photoSide: 42,
   ringRadius: 24,
   ringWidth: 6,
   ringSteps: 24,

@@ -2,9 +2,18 @@ import type {Scheme} from '@/constants/theme';
 import {ZOOM} from '@/domain/map/camera';
 import {TINTS} from '@/domain/map/features';
 
-import {clusterLayers, dotLayer, lineLayers, pinLayers} from './layers';
+import {
+  clusterLayers,
+  dotLayer,
+  legLayer,
+  lineLayers,
+  photoLayers,
+  pinLayers,
+  stopLayer,
+} from './layers';
 import type {MapSource} from './mapView';
 import {MARKERS} from './markers';
+import type {PhotoPin} from './photoPins';
 
 const RAISED_PIN_SIZE = 1.2;
 
@@ -28,6 +37,7 @@ const CLUSTER_PROPERTIES = Object.fromEntries([
 // Bottom first.
 const define = (scheme: Scheme) =>
   [
+    {id: 'legs', layers: [legLayer(scheme)]},
     {
       id: 'routes',
       tappable: true,
@@ -56,6 +66,8 @@ const define = (scheme: Scheme) =>
       tappable: true,
       layers: pinLayers('raised', scheme, RAISED_PIN_SIZE),
     },
+    {id: 'stops', tappable: true, layers: [stopLayer('stops', scheme)]},
+    {id: 'stop', tappable: true, layers: [stopLayer('stop', scheme, true)]},
   ] as const satisfies Omit<MapSource, 'geojson'>[];
 
 const SOURCES = {light: define('light'), dark: define('dark')};
@@ -68,8 +80,17 @@ export type MapData = Partial<
   Record<(typeof SOURCES.light)[number]['id'], string>
 >;
 
-export const sourcesFor = (data: MapData, scheme: Scheme): MapSource[] =>
+export const sourcesFor = (
+  data: MapData,
+  scheme: Scheme,
+  photos: readonly PhotoPin[] = [],
+): MapSource[] =>
   SOURCES[scheme].flatMap(source => {
     const geojson = data[source.id];
-    return geojson ? {...source, geojson} : [];
+    if (!geojson) return [];
+    const layers =
+      source.id === 'entries'
+        ? [...source.layers, ...photoLayers(photos, scheme)]
+        : source.layers;
+    return {...source, geojson, layers};
   });

@@ -14,10 +14,12 @@ import {
   TINTS,
 } from '@/domain/map/features';
 import {KINDS} from '@/domain/records/schemas';
-import {sourcesFor} from '@/services/map/sources';
+import {SOURCE_IDS, sourcesFor} from '@/services/map/sources';
 
 const source = (id, scheme = 'light') =>
-  sourcesFor({[id]: NO_FEATURES}, scheme)[0];
+  sourcesFor({[id]: NO_FEATURES}, scheme, [
+    {entryId: 'pictured', image: 'harbour', uri: 'file:///harbour.jpg'},
+  ])[0];
 
 const evaluate = (expression, properties, accumulated?) =>
   createExpression(expression).value.evaluateWithoutErrorHandling(
@@ -52,9 +54,7 @@ function ringOf(moods, scheme = 'light') {
 
 describe.each(['light', 'dark'])('in the %s theme', scheme => {
   test('every source and layer is valid by the style spec', () => {
-    const sources = ['routes', 'sketch', 'entries', 'pins', 'raised'].map(id =>
-      source(id, scheme),
-    );
+    const sources = SOURCE_IDS.map(id => source(id, scheme));
     const style = {
       version: 8,
       sources: Object.fromEntries(
@@ -82,6 +82,12 @@ describe.each(['light', 'dark'])('in the %s theme', scheme => {
       images.filter(name => !existsSync(`assets/map/${name}.png`)),
     ).toEqual([]);
   });
+});
+
+test('an entry with a picture shows it, framed in its mood', () => {
+  expect(
+    imagesFor(source('entries'), propertiesOf({id: 'pictured', mood: 'calm'})),
+  ).toEqual(['pin-calm', 'harbour', 'frame-calm', 'pin-calm']);
 });
 
 test("a cluster's ring gives each mood its share", () => {

@@ -1,5 +1,5 @@
 import {Camera, Images, LocationPuck, MapView} from '@rnmapbox/maps';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 
 import {MARKER_IMAGES} from '@/assets/map';
 import {PALETTES} from '@/constants/theme';
@@ -53,6 +53,7 @@ export default function MapboxView({
   label,
   scheme,
   sources,
+  images,
   region,
   moveMs,
   interactive,
@@ -65,6 +66,16 @@ export default function MapboxView({
   onMove,
 }: MapViewProps) {
   const mapStyle = useMapStyle({scheme, plain, onStyleFailure});
+  // As objects, since iOS ignores a plain string.
+  const allImages = useMemo(
+    () => ({
+      ...MARKER_IMAGES,
+      ...Object.fromEntries(
+        (images ?? []).map(({image, uri}) => [image, {uri, scale: 1}]),
+      ),
+    }),
+    [images],
+  );
   return (
     <MapView
       accessibilityLabel={label}
@@ -88,7 +99,7 @@ export default function MapboxView({
       }
     >
       <MapboxCamera region={region} moveMs={moveMs} />
-      <Images images={MARKER_IMAGES} />
+      <Images images={allImages} />
       <Anchors />
       {sources.map(source => (
         <MapboxSource

@@ -1,0 +1,62 @@
+import pLimit from 'p-limit';
+
+import type {PlacedEntry} from '@/domain/entry';
+import type {MapWindow} from '@/domain/map/camera';
+import {createLonerFinder} from '@/domain/map/loners';
+import type {Attachment} from '@/domain/records/schemas';
+import {coverPhotos, type AttachmentsByEntry} from '@/domain/story/covers';
+import {inSlices} from '@/services/slices';
+
+/** Mapbox frees no image for as long as a map lives. */
+const MOST_PHOTOS = 200;
+
+export type PhotoPin = {entryId: string; image: string; uri: string};
+
+/** Keeps the pictures of one map's pins. Where one cannot be had, the plain pin stays. */
+export function createPhotoPins(
+  makeSquare: (photo: Attachment) => Promise<string>,
+) {
+  const squares = new Map<string, Promise<unknown>>();
+  const uris = new Map<string, string>();
+  const limit = pLimit(2);
+
+  function load(photo: Attachment) {
+    if (!squares.has(photo.id) && squares.size < MOST_PHOTOS)
+      squares.set(
+        photo.id,
+        limit(makeSquare, photo).then(
+          uri => uris.set(photo.id, uri),
+          () => squares.delete(photo.id),
+        ),
+      );
+    return squares.get(photo.id);
+  }
+
+  const pictured = new Set<string>();
+
+  /** Those that were found before, and any more that are now in view. */
+  return async function findPhotoPins(
+    entries: readonly PlacedEntry[],
+    attachments: AttachmentsByEntry,
+    window: MapWindow,
+    isWanted: () => boolean,
+  ): Promise<PhotoPin[]> {
+    const loners = createLonerFinder<PlacedEntry>(window);
+    const known: PlacedEntry[] = [];
+    function look(entry: PlacedEntry) {
+      loners.add(entry);
+      if (pictured.has(entry.id)) known.push(entry);
+    }
+    if (!(await inSlices(entries, look, isWanted))) return [];
+
+    const photos = [...new Set([...known, ...loners.list()])].flatMap(entry =>
+      coverPhotos([entry], attachments, 1),
+    );
+    await Promise.all(photos.map(load));
+    return photos.flatMap(({id: image, entryId}) => {
+      const uri = uris.get(image);
+      if (uri) pictured.add(entryId);
+      return uri ? {entryId, image, uri} : [];
+    });
+  };
+}
