@@ -71,7 +71,6 @@ const tellsPhonesApart = file =>
 
 module.exports = {
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1.5GB',
   projects: [
     inNode('unit'),
     inNode('backend'),

@@ -7,6 +7,9 @@ import {requireChromium} from './lib/prerequisites';
 import {start, stopAll, supervise} from './lib/processes';
 import {serveWebBuild} from './lib/webBuild';
 
+// The Firestore emulator does not run long enough to repay Java's slower compiler.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
+
 const reports = mkdtempSync(path.join(tmpdir(), 'inkmile-'));
 const readReport = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
@@ -15,6 +18,7 @@ async function runJest(projects: string[], shareOfCores: string) {
   const code = await start('npx', [
     'jest',
     `--maxWorkers=${shareOfCores}`,
+    '--workerIdleMemoryLimit=1.5GB',
     '--json',
     `--outputFile=${file}`,
     '--selectProjects',
