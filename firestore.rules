@@ -20,6 +20,15 @@ service cloud.firestore {
         return seq == get(head).data.seq + 1 && seq == getAfter(head).data.seq;
       }
 
+      // One for each batch, by which a device knows the history that it followed.
+      match /marks/{mark} {
+        allow get: if isOwner(uid);
+        allow create: if isOwner(uid)
+          && request.resource.data.size() == 1
+          && isOnTop(request.resource.data.seq)
+          && mark == getAfter(/databases/$(database)/documents/users/$(uid)).data.mark;
+      }
+
       // Nothing is ever deleted by a client: it writes a tombstone.
       match /{collection}/{id} {
         allow read: if isOwner(uid) && isCollection(collection);
@@ -46,10 +55,14 @@ function takesWrites(user) {
   return user.pendingDelete == false && user.diaryId != null;
 }
 
+// A batch with a mark must name the one before it.
 function movesHead(before, after) {
-  return after.diff(before).affectedKeys().hasOnly(['seq'])
-    && after.seq is int
-    && after.seq == before.seq + 1;
+  let changed = after.diff(before).affectedKeys();
+  return after.seq is int
+    && after.seq == before.seq + 1
+    && changed.hasOnly(['seq', 'mark', 'previousMark'])
+    && (changed.size() == 1
+      || isId(after.mark) && after.previousMark == before.get('mark', null));
 }
 
 function setsPreferences(before, after) {

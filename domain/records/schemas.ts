@@ -54,6 +54,9 @@ const count = whole(0, Number.MAX_SAFE_INTEGER);
 const instant = whole(LIMITS.earliest, LIMITS.latest);
 const day = v.pipe(v.string(), v.isoDate());
 
+/** Firestore keeps such ids for itself, and fails any request that names one. */
+export const isReservedId = (name: string) => /^__.*__$/.test(name);
+
 export const PointSchema = v.object({
   lat: between(-90, 90),
   lng: between(-180, 180),

@@ -14,4 +14,12 @@ export type UserRecord = Preferences & {
   diaryId: string | null;
   /** Rises by one with each batch of records, and each of them carries it. */
   seq: number;
+  /**
+   * The random name of the last batch. A server that is restored from a backup
+   * uses its numbers again, but never a mark.
+   */
+  mark?: string;
+  previousMark?: string | null;
 };
+
+export type Head = Pick<UserRecord, 'diaryId' | 'seq' | 'mark' | 'previousMark'>;

@@ -11,6 +11,8 @@ const CheckpointSchema = v.object({
   diaryId: v.nullable(v.string()),
   /** Every batch up to this seq has been merged. */
   cursor: v.number(),
+  /** No synced row comes from beyond the batch with this mark. */
+  mark: v.optional(v.nullable(v.string()), null),
   /** Where an unfinished pull had come to in each collection. */
   reached: v.record(v.picklist(COLLECTIONS), PositionSchema),
   /** Entries fetched so far, while the whole diary is being fetched. */
@@ -28,7 +30,7 @@ const CheckpointSchema = v.object({
 export type Position = v.InferOutput<typeof PositionSchema>;
 export type Checkpoint = v.InferOutput<typeof CheckpointSchema>;
 
-export const REWOUND = {cursor: 0, reached: {}, firstPullCount: null};
+export const REWOUND = {cursor: 0, mark: null, reached: {}, firstPullCount: null};
 
 const FIRST: Checkpoint = {
   ...REWOUND,

@@ -49,9 +49,9 @@ export function partRevisionOf(row: Row, part: Part): Revision {
 export const saysTheSame = (revision: Revision, other: Revision) =>
   revision.split('/')[0] === other.split('/')[0];
 
+export const everyPart = (record: Row['record']): Record<Part, Revision[]> =>
+  Object.fromEntries(partsOf(record).map(part => [part, []]));
+
 /** The parts that the server lacks. A row that does not list them lacks all. */
-export const unsentParts = (row: Row): Record<Part, Revision[]> =>
-  row.syncState === 'synced'
-    ? {}
-    : (row.unsentParts ??
-      Object.fromEntries(partsOf(row.record).map(part => [part, []])));
+export const unsentParts = (row: Row) =>
+  row.syncState === 'synced' ? {} : (row.unsentParts ?? everyPart(row.record));

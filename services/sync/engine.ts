@@ -2,13 +2,13 @@ import pLimit from 'p-limit';
 
 import type {Preferences} from '@/domain/preferences';
 import {COLLECTIONS} from '@/domain/records/schemas';
+import type {Head} from '@/domain/records/userRecord';
 import {rewindForDamage, REWOUND} from '@/domain/sync/checkpoint';
-import {TimeoutError} from '@/services/backend/timeout';
 
 import {HaltError} from './failure';
 import {pull} from './pull';
 import {push} from './push';
-import {requeueAll, requeueStuck} from './requeue';
+import {requeueAfterRemoval, requeueAfterRollback, requeueStuck} from './requeue';
 import type {Round} from './round';
 import {interceptRequests} from './server';
 
@@ -39,9 +39,17 @@ export class SyncEngine {
     const failIfStopped = () => {
       if (this.stopped) throw new Error('Sync has stopped.');
     };
-    const server = interceptRequests(options.server, async send => {
+    const server = interceptRequests(options.server, async (send, name) => {
       failIfStopped();
-      return send().finally(failIfStopped);
+      try {
+        return await send();
+      } catch (error) {
+        if (name === 'readPage' || name === 'push')
+          this.round.pace = Math.max(SLOWEST_PACE, this.round.pace / 2);
+        throw error;
+      } finally {
+        failIfStopped();
+      }
     });
     this.round = {...options, server, pace: 1};
   }
@@ -50,14 +58,8 @@ export class SyncEngine {
   sync() {
     return (this.waiting ??= this.queue(async () => {
       this.waiting = undefined;
-      try {
-        await this.run();
-        this.round.pace = 1;
-      } catch (error) {
-        if (error instanceof TimeoutError)
-          this.round.pace = Math.max(SLOWEST_PACE, this.round.pace / 2);
-        throw error;
-      }
+      await this.run();
+      this.round.pace = Math.min(1, this.round.pace * 2);
     }));
   }
 
@@ -66,7 +68,7 @@ export class SyncEngine {
   }
 
   backUpAgain() {
-    return this.syncAfter(requeueAll);
+    return this.syncAfter(requeueAfterRemoval);
   }
 
   /** No request is sent after this, and no reply is acted on. */
@@ -74,7 +76,7 @@ export class SyncEngine {
     this.stopped = true;
   }
 
-  private async syncAfter(prepare: typeof requeueAll) {
+  private async syncAfter(prepare: typeof requeueStuck) {
     await this.queue(() => prepare(this.round.store));
     await this.sync();
   }
@@ -97,18 +99,32 @@ export class SyncEngine {
   }
 
   private async exchangeRecords() {
+    const {store} = this.round;
     for (let lostRaces = 0; lostRaces < MOST_LOST_RACES;) {
       const head = await this.readHead();
       await this.options.preferences.follow(head);
-      const {cursor, firstPullCount} = this.round.store.checkpoint;
-      const behind = cursor < head.seq || firstPullCount !== null;
+      const {cursor, mark, firstPullCount} = store.checkpoint;
+      const behind =
+        cursor < head.seq ||
+        mark !== (head.mark ?? null) ||
+        firstPullCount !== null;
       if (behind) await pull(this.round, head);
 
       if (!(await push(this.round))) await this.options.pause(++lostRaces);
-      // A record that changed during a pull has moved beyond it: look again.
-      else if (!behind) return head;
+      // A record that changed during a pull has moved beyond it. Only a push
+      // that was taken shows that none did, so otherwise look again.
+      else if (!behind || store.checkpoint.cursor > head.seq) return head;
     }
     throw new Error('Another device is busy syncing.');
+  }
+
+  /** Whether every batch that this device has seen lies behind the head. */
+  private async sharesHistory(head: Head) {
+    const {store, server} = this.round;
+    const {cursor, mark} = store.checkpoint;
+    if (head.seq < cursor) return false;
+    if (!mark || mark === head.mark || mark === head.previousMark) return true;
+    return server.hasMark(mark);
   }
 
   /** The head of the diary that the cursor counts in. */
@@ -122,8 +138,11 @@ export class SyncEngine {
     if (!head?.diaryId || head.pendingDelete)
       throw new HaltError('being-deleted');
 
-    const {diaryId, cursor} = store.checkpoint;
-    if (head.diaryId === diaryId && head.seq >= cursor) return head;
+    const {diaryId} = store.checkpoint;
+    if (head.diaryId === diaryId) {
+      if (!(await this.sharesHistory(head))) await requeueAfterRollback(store);
+      return head;
+    }
     if (diaryId && COLLECTIONS.some(name => store.records(name).length))
       throw new HaltError('diary-removed');
     await store.saveCheckpoint({

@@ -19,22 +19,34 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 
-import type {Collection} from '@/domain/records/schemas';
+import {isReservedId, type Collection} from '@/domain/records/schemas';
 import type {UserRecord} from '@/domain/records/userRecord';
-import {withTimeout} from '@/services/backend/timeout';
+import {withFreshToken} from '@/services/backend/freshToken';
+import {TimeoutError, withTimeout} from '@/services/backend/timeout';
 
+import {abortRequests, makeRequestsAbortable} from './abortRequests';
 import {HaltError} from './failure';
-import type {SyncServer} from './server';
+import type {Range, SyncServer} from './server';
 
 const SMALL_MS = 20_000;
 const LARGE_MS = 60_000;
 const IDS_PER_QUERY = 30;
-const REFUSALS = ['permission-denied', 'invalid-argument', 'not-found'];
+// The SDK calls any HTTP 400 a failed precondition.
+const REFUSALS = ['permission-denied', 'invalid-argument', 'not-found', 'failed-precondition'];
 
 // Otherwise a failed request goes to the system log whole, diary and all.
 setLogLevel('silent');
 
+const within = ({cursor, head, after}: Range) => [
+  where('seq', '>', cursor),
+  where('seq', '<=', head),
+  orderBy('seq'),
+  orderBy(documentId()),
+  ...(after ? [startAfter(after.seq, after.id)] : []),
+];
+
 export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
+  makeRequestsAbortable();
   const firestore = getFirestore(auth.app);
   const user = doc(firestore, 'users', uid);
 
@@ -43,10 +55,20 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
       auth.authStateReady().then(() => {
         if (auth.currentUser?.uid !== uid)
           throw new HaltError('session-invalid');
-        return send();
+        return withFreshToken(auth, send);
       }),
       timeoutMs,
+    ).catch(error => {
+      if (error instanceof TimeoutError) abortRequests();
+      throw error;
+    });
+
+  async function count(name: Collection, ...constraints: QueryConstraint[]) {
+    const snapshot = await request(SMALL_MS, () =>
+      getCount(query(collection(user, name), ...constraints)),
     );
+    return snapshot.data().count;
+  }
 
   async function read(name: Collection, ...constraints: QueryConstraint[]) {
     const {docs} = await request(LARGE_MS, () =>
@@ -64,18 +86,15 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
       return snapshot.data() as UserRecord | undefined;
     },
 
-    readPage: ({collection: name, cursor, head, after, size}) =>
-      read(
-        name,
-        where('seq', '>', cursor),
-        where('seq', '<=', head),
-        orderBy('seq'),
-        orderBy(documentId()),
-        ...(after ? [startAfter(after.seq, after.id)] : []),
-        limit(size),
-      ),
+    hasMark: async mark =>
+      (await request(SMALL_MS, () => getDoc(doc(user, 'marks', mark)))).exists(),
 
-    async readDocuments(name, ids) {
+    readPage: page => read(page.collection, ...within(page), limit(page.size)),
+
+    countRange: range => count(range.collection, ...within(range)),
+
+    async readDocuments(name, wanted) {
+      const ids = wanted.filter(id => !isReservedId(id));
       const reads = [];
       for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
         const some = ids.slice(start, start + IDS_PER_QUERY);
@@ -84,17 +103,12 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
       return (await Promise.all(reads)).flat();
     },
 
-    async countEntries() {
-      const live = query(
-        collection(user, 'entries'),
-        where('deleted', '==', false),
-      );
-      return (await request(SMALL_MS, () => getCount(live))).data().count;
-    },
+    countEntries: () => count('entries', where('deleted', '==', false)),
 
     push: (head, documents) =>
       request(LARGE_MS, async () => {
         const batch = writeBatch(firestore).update(user, head);
+        if (head.mark) batch.set(doc(user, 'marks', head.mark), {seq: head.seq});
         for (const {collection: name, id, data} of documents)
           batch.set(doc(user, name, id), {...data, seq: head.seq});
         await batch.commit();

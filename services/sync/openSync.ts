@@ -16,9 +16,13 @@ import {initialSyncState, type SyncState} from './syncState';
 const POLL_MS = 15_000;
 const RETRY = {firstMs: 2000, mostMs: 60_000};
 const RACE_JITTER_MS = 200;
+/** Automatic writes wait for one another, the longer the more of them come. */
+const GATHER = {firstMs: 250, mostMs: POLL_MS};
 
 const isNewWork = ({before, after}: Committed) =>
   after?.syncState === 'pending' && after.record !== before?.record;
+
+const isByHand = ({after}: Committed) => after?.origin !== 'automatic';
 
 const isNewConflict = ({before, after}: Committed) =>
   after?.unread && !before?.unread;
@@ -31,6 +35,9 @@ export function openSync(context: AccountContext, checkIn: CheckIn) {
   let runs = 0;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
+
+  let gathering: typeof timer;
+  let gathered = {times: 0, at: -Infinity};
 
   function publish(fields: Partial<SyncState> = {}) {
     const {diaryId, firstPullCount, damaged, damageDismissed} =
@@ -50,6 +57,7 @@ export function openSync(context: AccountContext, checkIn: CheckIn) {
   const engine = new SyncEngine({
     store,
     server: services.syncServer(uid),
+    newId: services.newId,
     openAccount: checkIn.send,
     pause: lostRaces => pause(Math.random() * RACE_JITTER_MS * lostRaces),
     onFirstPullProgress: firstPullProgress =>
@@ -85,15 +93,30 @@ export function openSync(context: AccountContext, checkIn: CheckIn) {
   const syncNow = () => run('sync');
   const retry = () => run('retryStuck');
 
+  /** A push for each finished upload would make other devices lose every race. */
+  function syncAfterGathering() {
+    if (gathering) return;
+    const wasQuiet = Math.abs(services.now() - gathered.at) > POLL_MS;
+    const times = wasQuiet ? 1 : gathered.times + 1;
+    gathering = setTimeout(() => {
+      gathering = undefined;
+      gathered = {times, at: services.now()};
+      void syncNow();
+    }, backoffMs(times, GATHER));
+  }
+
   function followCommit(changes: Committed[]) {
-    if (changes.some(isNewWork)) void syncNow();
-    else publish();
+    const work = changes.filter(isNewWork);
+    if (work.some(isByHand)) void syncNow();
+    else if (work.length) syncAfterGathering();
+    publish();
     const conflict = changes.find(isNewConflict)?.after;
     if (conflict) context.onConflict(conflict.record as Version);
   }
 
   lifetime.onEnd(() => {
     engine.stop();
+    clearTimeout(gathering);
     clearTimeout(timer);
   });
   context.afterLoad(() => {

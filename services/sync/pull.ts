@@ -46,7 +46,7 @@ export async function applyPulled(
 async function pullCollection(
   {store, server, pace}: Round,
   collection: Collection,
-  head: number,
+  {head, left}: {head: number; left: number},
   onCounted: (count: number) => void,
 ) {
   const {cursor, reached} = store.checkpoint;
@@ -69,14 +69,9 @@ async function pullCollection(
   }
 
   try {
-    for (;;) {
-      const page = await server.readPage({
-        collection,
-        cursor,
-        head,
-        after,
-        size,
-      });
+    while (left > 0) {
+      const range = {collection, cursor, head};
+      const page = await server.readPage({...range, after, size});
       const last = page.at(-1);
       if (last) after = {seq: last.seq, id: last.id};
       held.push(...page);
@@ -84,7 +79,13 @@ async function pullCollection(
         firstPullCount += page.filter(({data}) => !data.deleted).length;
         onCounted(firstPullCount);
       }
-      if (page.length < size) return;
+      left -= page.length;
+      if (left > 0 && page.length < size) {
+        // Either the rest has been rewritten since, or the reply was cut short.
+        left = await server.countRange({...range, after});
+        if (left && !page.length)
+          throw new Error("The server's answer was cut short.");
+      }
       if (held.length >= stored * COMMIT_GROWTH) await storeHeld();
     }
   } finally {
@@ -92,21 +93,24 @@ async function pullCollection(
   }
 }
 
-/** Brings the device up to `head`: rows first, and the cursor last. */
-export async function pull(
-  round: Round,
-  {seq: head, lastActiveAt}: UserRecord,
-) {
+/** Brings the device up to the head: its mark first, then the rows, and the cursor last. */
+export async function pull(round: Round, user: UserRecord) {
   const {store, server, onFirstPullProgress} = round;
-  await store.saveCheckpoint({serverTime: lastActiveAt});
-  const {firstPullCount} = store.checkpoint;
-  const total = firstPullCount === null ? 0 : await server.countEntries();
+  const {seq: head, mark = null, lastActiveAt} = user;
+  await store.saveCheckpoint({mark, serverTime: lastActiveAt});
+  const {cursor, reached, firstPullCount} = store.checkpoint;
+  const [total, ...counts] = await Promise.all([
+    firstPullCount === null ? 0 : server.countEntries(),
+    ...COLLECTIONS.map(collection =>
+      server.countRange({collection, cursor, head, after: reached[collection]}),
+    ),
+  ]);
   const report = (done: number) =>
     onFirstPullProgress({done: Math.min(done, total), total});
 
   if (firstPullCount !== null) report(firstPullCount);
-  for (const collection of COLLECTIONS)
-    await pullCollection(round, collection, head, report);
+  for (const [index, collection] of COLLECTIONS.entries())
+    await pullCollection(round, collection, {head, left: counts[index]}, report);
   await store.saveCheckpoint({cursor: head, reached: {}, firstPullCount: null});
   if (firstPullCount !== null) onFirstPullProgress(null);
 }

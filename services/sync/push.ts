@@ -31,10 +31,11 @@ function* pendingRows({unsynced: {pending}}: LocalStore) {
   for (const row of last) yield toChange('versions', row);
 }
 
-function nextBatch({store, pace}: Round) {
+function nextBatch({store, pace}: Round, mayWait: (row: Row) => boolean) {
   const batch: Outgoing[] = [];
   let length = 0;
   for (const next of pendingRows(store)) {
+    if (mayWait(next.row)) continue;
     const text = documentText(next.row);
     batch.push({...next, data: JSON.parse(text)});
     length += text.length;
@@ -73,16 +74,21 @@ async function send(
 ): Promise<boolean> {
   if (!batch.length) return true;
   const {store, server} = round;
-  const {diaryId, cursor} = store.checkpoint;
-  if (await server.push({diaryId, seq: cursor + 1}, batch)) {
+  const {diaryId, cursor, mark: previousMark} = store.checkpoint;
+  const [seq, mark] = [cursor + 1, round.newId()];
+  if (await server.push({diaryId, seq, mark, previousMark}, batch)) {
+    // The mark first, or a kill would leave synced rows that no mark vouches for.
+    await store.saveCheckpoint({cursor: seq, mark});
     await settle(store, batch, markSynced);
-    await store.saveCheckpoint({cursor: cursor + 1});
     return true;
   }
 
   const head = await server.readHead();
-  if (head?.seq !== cursor || head.diaryId !== diaryId || head.pendingDelete)
-    return false;
+  const isUnmoved =
+    head?.seq === cursor &&
+    head.diaryId === diaryId &&
+    (head.mark ?? null) === previousMark;
+  if (!isUnmoved || head.pendingDelete) return false;
   if (batch.length === 1 && refusedBefore) {
     await settle(store, batch, markRefused);
     return true;
@@ -115,7 +121,10 @@ async function withoutDeleted({store, server}: Round, batch: Outgoing[]) {
 /** Sends all that is pending. False if the head moved, so that a pull is due. */
 export async function push(round: Round) {
   const {store} = round;
-  for (let batch; (batch = nextBatch(round)).length;) {
+  // Automatic writes can come without end, and other devices need their turn.
+  const due = new Set(Array.from(pendingRows(store), ({row}) => row));
+  const mayWait = (row: Row) => row.origin === 'automatic' && !due.has(row);
+  for (let batch; (batch = nextBatch(round, mayWait)).length;) {
     // Words that this app cannot read could not be kept as a version.
     const blind = batch.filter(row => store.isUnreadable(row));
     if (blind.length) await settle(store, blind, markRefused);

@@ -1,7 +1,8 @@
 import {toChange, tombstoneOf, type Row} from '@/domain/records/rows';
-import {COLLECTIONS, type Collection} from '@/domain/records/schemas';
+import {COLLECTIONS, type Version} from '@/domain/records/schemas';
 import {REWOUND} from '@/domain/sync/checkpoint';
 import {readDocument} from '@/domain/sync/documents';
+import {everyPart, revisionOf} from '@/domain/sync/revisions';
 import type {LocalStore} from '@/services/diary/localStore';
 
 import {applyPulled} from './pull';
@@ -18,38 +19,73 @@ export async function requeueStuck(store: LocalStore) {
   );
 }
 
-function markPending(collection: Collection, row: Row) {
-  const {record} = row;
-  return toChange(collection, {
-    ...row,
-    record: 'remotePath' in record ? {...record, remotePath: null} : record,
-    syncState: 'pending',
-    origin: row.imported ? 'import' : 'edit',
-  });
-}
+/** The server may lack any part of it. Each keeps the time of its last edit. */
+const markPending = (row: Row): Row => ({
+  ...row,
+  syncState: 'pending',
+  origin: row.imported ? 'import' : 'edit',
+  unsentParts: row.unsentParts && {
+    ...everyPart(row.record),
+    ...row.unsentParts,
+  },
+});
 
-/** The server expires a deleted entry's versions only if it has the tombstone. */
+const isOfDelete = ({reason}: Version) => reason === 'deleted';
+
+/**
+ * The tombstones that were dropped, as the versions imply them. One that no
+ * delete's version dates yields to any entry that the server has.
+ */
 const droppedTombstones = (store: LocalStore) =>
   store
     .records('versions')
     .filter(({entry}) => !store.row('entries', entry.id))
-    .map(({entry}) =>
+    .sort(
+      (a, b) =>
+        Number(isOfDelete(a)) - Number(isOfDelete(b)) ||
+        a.updatedAt - b.updatedAt,
+    )
+    .map(version =>
       toChange('entries', {
-        record: tombstoneOf(entry),
+        record: tombstoneOf({...version.entry, updatedAt: version.updatedAt}),
         syncState: 'pending',
-        origin: 'automatic',
+        origin: isOfDelete(version) ? 'edit' : 'automatic',
+        baseRevisions: [revisionOf(version.entry)],
       }),
     );
 
-/** Makes the device's whole diary new to the server, whose copy was removed. */
-export async function requeueAll(store: LocalStore) {
+async function requeueAll(store: LocalStore, revise: (row: Row) => Row) {
   await store.commit(() => [
     ...COLLECTIONS.flatMap(collection =>
-      store.rows(collection).map(row => markPending(collection, row)),
+      store.rows(collection).map(row => toChange(collection, revise(row))),
     ),
     ...droppedTombstones(store),
   ]);
   await store.quarantine([], store.unreadable());
+}
+
+/**
+ * The server has lost batches that this device saw. All is merged again, and
+ * what the server turns out to lack goes up.
+ */
+export async function requeueAfterRollback(store: LocalStore) {
+  const {firstPullCount} = store.checkpoint;
+  await requeueAll(store, markPending);
+  // Last, so that after a crash the loss is noticed again.
+  await store.saveCheckpoint({
+    ...REWOUND,
+    firstPullCount: firstPullCount === null ? null : 0,
+  });
+}
+
+/** Makes the device's whole diary new to the server, whose copy was removed. */
+export async function requeueAfterRemoval(store: LocalStore) {
+  await requeueAll(store, ({record, ...row}) =>
+    markPending({
+      ...row,
+      record: 'remotePath' in record ? {...record, remotePath: null} : record,
+    }),
+  );
   // Last, so that after a crash the diarist is simply asked again.
   await store.saveCheckpoint({...REWOUND, diaryId: null});
 }

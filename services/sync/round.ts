@@ -9,6 +9,7 @@ export type PullProgress = {done: number; total: number};
 export type Round = {
   store: LocalStore;
   server: SyncServer;
+  newId(): string;
   /** The share of a full page or batch to ask of a slow link, up to 1. */
   pace: number;
   /** Hears how the fetching of the whole diary goes, and null at its end. */

@@ -1,23 +1,28 @@
 import type {Preferences} from '@/domain/preferences';
 import type {Collection} from '@/domain/records/schemas';
-import type {UserRecord} from '@/domain/records/userRecord';
+import type {Head, UserRecord} from '@/domain/records/userRecord';
 import type {Position} from '@/domain/sync/checkpoint';
 import type {ServerDocument} from '@/domain/sync/documents';
 
-type PageRequest = {
+/** Documents with `cursor < seq <= head`, by seq and then by id. */
+export type Range = {
   collection: Collection;
-  /** Documents with `cursor < seq <= head`, by seq and then by id. */
   cursor: number;
   head: number;
   /** One batch shares one seq, so a page goes on from a document. */
   after?: Position;
-  size: number;
 };
 
 /** One account's diary on the server. */
 export type SyncServer = {
   readHead(): Promise<UserRecord | undefined>;
-  readPage(request: PageRequest): Promise<(ServerDocument & Position)[]>;
+  /** Whether the batch with this mark is in the diary's history. */
+  hasMark(mark: string): Promise<boolean>;
+  /** It may end early with no error: only `countRange` tells what is left. */
+  readPage(
+    request: Range & {size: number},
+  ): Promise<(ServerDocument & Position)[]>;
+  countRange(range: Range): Promise<number>;
   /** Those of the documents that exist. */
   readDocuments(
     collection: Collection,
@@ -25,13 +30,10 @@ export type SyncServer = {
   ): Promise<ServerDocument[]>;
   countEntries(): Promise<number>;
   /**
-   * Moves the head to `head.seq` and writes the documents, or does neither.
-   * False if refused, which is so of a lost race and of a bad record alike.
+   * Moves the head and writes the documents, or does neither. False if refused,
+   * which is so of a lost race and of a bad record alike.
    */
-  push(
-    head: Pick<UserRecord, 'diaryId' | 'seq'>,
-    documents: ServerDocument[],
-  ): Promise<boolean>;
+  push(head: Head, documents: ServerDocument[]): Promise<boolean>;
   savePreferences(preferences: Partial<Preferences>): Promise<void>;
 };
 
@@ -41,7 +43,9 @@ export const interceptRequests = (
   relay: <T>(send: () => Promise<T>, name: keyof SyncServer) => Promise<T>,
 ): SyncServer => ({
   readHead: () => relay(server.readHead, 'readHead'),
+  hasMark: mark => relay(() => server.hasMark(mark), 'hasMark'),
   readPage: request => relay(() => server.readPage(request), 'readPage'),
+  countRange: range => relay(() => server.countRange(range), 'countRange'),
   readDocuments: (...ids) =>
     relay(() => server.readDocuments(...ids), 'readDocuments'),
   countEntries: () => relay(server.countEntries, 'countEntries'),

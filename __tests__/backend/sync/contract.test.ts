@@ -83,6 +83,33 @@ describe.each([
     expect(await ids({head: 1})).toBe('Bcd');
     expect(await ids({cursor: 1})).toBe('ae');
     expect(await ids({after: {seq: 1, id: 'c'}, size: 2})).toBe('da');
+    const range = {collection: 'entries', cursor: 0, head: 2};
+    expect([
+      await server.countRange(range),
+      await server.countRange({...range, head: 1, after: {seq: 1, id: 'c'}}),
+    ]).toEqual([5, 1]);
+  });
+
+  test('takes a marked batch only on top of the last mark, and remembers each', async () => {
+    const pushMarked = (seq, mark, previousMark) =>
+      server.push({diaryId, seq, mark, previousMark}, []);
+    expect([
+      await pushMarked(1, 'first', null),
+      await pushMarked(2, 'stale', null),
+      await pushMarked(2, 'stale', 'lost'),
+      await pushMarked(2, 'second', 'first'),
+    ]).toEqual([true, false, false, true]);
+    expect(
+      await Promise.all(['first', 'second', 'stale'].map(server.hasMark)),
+    ).toEqual([true, true, false]);
+  });
+
+  test('refuses alone an imported record whose id is __x__', async () => {
+    const {diary, store, sync} = await aDevice(server, server);
+    await diary.addImported('entries', [entry('__x__'), entry('fine')]);
+    await sync();
+    expect(await ids()).toBe('fine');
+    expect(store.row('entries', '__x__').syncState).toBe('error');
   });
 
   test('lets three racing devices agree, around one bad record', async () => {

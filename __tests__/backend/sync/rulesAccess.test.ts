@@ -51,6 +51,32 @@ describe.each([
     });
   });
 
+  test(`a mark ${may ? 'can' : 'cannot'} be made with its batch and read, and never be made alone`, async () => {
+    const {user, firestore} = await diarySeenBy(who);
+    const mark = user.collection('marks').doc('mark');
+    const batch = (name, data) =>
+      firestore
+        .batch()
+        .update(user, {seq: 6, mark: name, previousMark: null})
+        .set(mark, data)
+        .commit();
+    expect({
+      alone: await isAllowed(mark.set({seq: 6})),
+      ofAnother: await isAllowed(batch('another', {seq: 6})),
+      withWords: await isAllowed(batch('mark', {seq: 6, body: 'Words'})),
+      create: await isAllowed(batch('mark', {seq: 6})),
+      get: await isAllowed(mark.get()),
+      delete: await isAllowed(mark.delete()),
+    }).toEqual({
+      alone: false,
+      ofAnother: false,
+      withWords: false,
+      create: may,
+      get: may,
+      delete: false,
+    });
+  });
+
   test('every other path is closed', async () => {
     const {uid, user, firestore, push} = await diarySeenBy(who);
     const marker = firestore.doc(`deletions/${uid}`);

@@ -73,7 +73,7 @@ test.each([...COLLECTIONS, 'tombstones'])(
         ? ['entries', TombstoneSchema, tombstoneOf(aRecord('entries', uid))]
         : [kind, SCHEMAS[kind], aRecord(kind, uid)];
 
-    const valid = [{...sample, imported: true}];
+    const valid = [{...sample, imported: true, editTimes: '1,words=2'}];
     for (const [name, field] of Object.entries(schema.entries)) {
       for (const value of BOUND.includes(name)
         ? [undefined, 1]
@@ -93,6 +93,8 @@ test.each([...COLLECTIONS, 'tombstones'])(
     expect(await push(collection, [{...sample, imported: 'words'}])).toBe(
       false,
     );
+    for (const editTimes of [1, 'Some words', '1'.repeat(601)])
+      expect(await push(collection, [{...sample, editTimes}])).toBe(false);
     expect(await push(collection, valid)).toBe(true);
   },
   180_000,
@@ -147,7 +149,7 @@ test('each list in the rules is one of the schemas, no longer and no shorter', (
     PreferencesSchema,
   ];
   const inApp = [
-    ['seq'],
+    ['seq', 'mark', 'previousMark'],
     COLLECTIONS,
     ...schemas.flatMap(({entries}) => [
       Object.keys(entries),

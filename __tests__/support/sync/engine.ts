@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import type {Diary} from '@/services/diary/diary';
 import {SyncEngine} from '@/services/sync/engine';
 import type {SyncServer} from '@/services/sync/server';
@@ -13,6 +15,7 @@ export const anEngine = (
   new SyncEngine({
     store,
     server,
+    newId: randomUUID,
     openAccount: async () => {},
     pause: async () => {},
     onFirstPullProgress() {},

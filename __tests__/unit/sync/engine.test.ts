@@ -53,6 +53,21 @@ test('a first pull of 1,200 that is cut after 500 goes on from there', async () 
   ]);
 });
 
+test('on a link that is cut after 300 entries, all arrive and the unsent one goes up', async () => {
+  const server = await serverWith(many(600));
+  const device = await aDevice(server);
+  await device.diary.saveEntry(anEntry(), null);
+  device.relay = async send => {
+    const reply = await send();
+    if (reply.length > 300) throw new Error('Connection reset');
+    return reply;
+  };
+  await expect(device.sync()).rejects.toThrow('reset');
+  await device.sync();
+  expect(device.store.records('entries')).toHaveLength(601);
+  expect(await server.countEntries()).toBe(601);
+});
+
 test('an edit made during a push goes up after it', async () => {
   const {a, b} = await twoDevices();
   await a.edit('entry', {body: 'First'});
