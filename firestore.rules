@@ -73,11 +73,13 @@ function setsPreferences(before, after) {
 }
 
 function isRecord(d, collection, uid, id) {
-  let keys = d.keys().removeAll(['seq', 'imported', 'editTimes']);
+  let keys = d.keys().removeAll(['seq', 'imported', 'editTimes', 'expiresAt']);
   return d.id == id
     && isOwned(d, uid)
     && d.get('imported', true) == true
     && d.get('editTimes', '').matches('[\\w=,-]{0,600}')
+    // Only the server sets it. The released app sends back what it pulled.
+    && (!('expiresAt' in d) || d.expiresAt == resource.data.expiresAt)
     && (d.deleted ? isTombstone(d, keys)
       : collection == 'entries' ? isEntry(d, keys)
       : collection == 'attachments' ? isAttachment(d, keys)
@@ -90,8 +92,9 @@ function isOwned(d, uid) {
 }
 
 function isTombstone(d, keys) {
-  return keys.hasOnly(['id', 'userId', 'updatedAt', 'deleted', 'undone', 'removedAt'])
+  return keys.hasOnly(['id', 'userId', 'updatedAt', 'deleted', 'undone', 'entryId', 'removedAt'])
     && d.get('undone', true) == true
+    && isId(d.get('entryId', 'none'))
     && isInstant(d.get('removedAt', 0));
 }
 

@@ -43,6 +43,16 @@ export const CALLS = {
   },
   signMediaDownload: {request: mediaRequest({}), answer: v.string()},
   removeMedia: {request: mediaRequest({}), answer: v.unknown()},
+  listMedia: {
+    request: mediaRequest({
+      after: v.nullable(v.pipe(v.string(), v.maxLength(2048))),
+    }),
+    answer: v.object({
+      files: v.array(v.object({name: v.string(), bytes: v.number()})),
+      next: v.nullable(v.string()),
+    }),
+  },
+  endDeleted: {request: v.nullish(v.unknown()), answer: v.unknown()},
   fetchPlaceCells: {request: CellRequestSchema, answer: v.array(CellSchema)},
   searchPlaces: {
     request: SearchRequestSchema,

@@ -37,8 +37,8 @@ export function createNodeServices(overrides = {}) {
 export const connectTo = server => ({
   syncServer: () => server,
   call: name =>
-    name === 'openAccount'
-      ? server.openAccount()
+    ['openAccount', 'endDeleted'].includes(name)
+      ? server[name]()
       : Promise.reject(new Error(`No ${name} here.`)),
 });
 

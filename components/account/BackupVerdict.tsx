@@ -6,6 +6,7 @@ import Panel from '@/components/common/Panel';
 import type {OnlyHere} from '@/services/account/backup';
 import {formats} from '@/services/formats';
 import {useSyncStore} from '@/store/syncStore';
+import {useUploadStore} from '@/store/uploadStore';
 
 /** Whether signing out would lose anything. */
 export default function BackupVerdict({
@@ -13,7 +14,8 @@ export default function BackupVerdict({
 }: {
   onlyHere?: OnlyHere | null;
 }) {
-  const failure = useSyncStore(state => state.failure);
+  const checkFailure = useUploadStore(state => state.checkFailure);
+  const failure = useSyncStore(state => state.failure) ?? checkFailure;
   if (onlyHere === undefined)
     return <Loading label="Backing up before you go…" />;
   if (!onlyHere)
@@ -25,12 +27,16 @@ export default function BackupVerdict({
       />
     );
 
-  const {unsent, deletes} = onlyHere;
+  const {unsent, deletes, unconfirmed} = onlyHere;
   return (
     <Panel
       icon="cloud-alert-outline"
       tone="alert"
-      title="Only on this device"
+      title={
+        unsent.length || deletes
+          ? 'Only on this device'
+          : 'Backup not confirmed'
+      }
       detail={
         unsent.length
           ? 'If you sign out now, what is listed here is lost for good.'
@@ -49,6 +55,12 @@ export default function BackupVerdict({
       {deletes > 0 && (
         <Text className="text-label text-ink">
           {`Your backup has not heard of ${formats.count(deletes, 'delete')}. If you sign out now, what you deleted stays in it.`}
+        </Text>
+      )}
+      {unconfirmed && (
+        <Text className="text-label text-ink">
+          The media server has not confirmed that it still holds the photos and
+          videos from this device. Signing out removes them here.
         </Text>
       )}
       {failure && <Text className="text-label text-ink">{failure}</Text>}

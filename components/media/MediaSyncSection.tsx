@@ -14,7 +14,7 @@ export default function MediaSyncSection() {
 
   return (
     <Section
-      label="Photos and videos"
+      label="Uploads"
       note={
         waiting || failed
           ? 'Until they go up, they are only on this device. Your words sync without them.'

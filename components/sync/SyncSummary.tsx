@@ -4,8 +4,10 @@ import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import {useBusy} from '@/hooks/common/useBusy';
 import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
+import {checkBackup} from '@/services/account/backup';
 import {haptics} from '@/services/haptics';
-import {retrySync, useSyncStore} from '@/store/syncStore';
+import {currentAccount} from '@/store/accountStore';
+import {useSyncStore} from '@/store/syncStore';
 import {retryUploads} from '@/store/uploadStore';
 
 import {describeSync, SYNC_LOOKS} from './describeSync';
@@ -24,7 +26,7 @@ export default function SyncSummary() {
 
   const [asked, ask] = useBusy(async () => {
     retryUploads();
-    await retrySync();
+    await checkBackup(currentAccount());
     haptics[useSyncStore.getState().failure ? 'refuse' : 'succeed']();
   });
 

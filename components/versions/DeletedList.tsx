@@ -3,7 +3,6 @@ import {useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 import {Text} from 'react-native';
 
-import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
@@ -43,16 +42,7 @@ export default function DeletedList({items}: {items: DeletedItem[]}) {
         ListHeaderComponent={
           <Text className="px-4 pb-4 text-label text-soft">{PROMISE}</Text>
         }
-        ListFooterComponent={
-          <SafeArea bottom>
-            <Button
-              look="danger"
-              label="Delete all for good"
-              className="m-4"
-              onPress={() => eraseDeleted(items)}
-            />
-          </SafeArea>
-        }
+        ListFooterComponent={<SafeArea bottom />}
       />
       {open && !open.attachment && (
         <VersionSheet

@@ -10,6 +10,7 @@ const kept = (path: string): FilePath => `documents/fake-media-server/${path}`;
 export function createFakeMediaStore(
   files: Files,
   failure: () => Error | undefined = () => undefined,
+  listElsewhere: MediaStore['list'] = async () => [],
 ): MediaStore {
   function failIfTold() {
     const error = failure();
@@ -38,6 +39,16 @@ export function createFakeMediaStore(
     async remove(path) {
       failIfTold();
       await files.remove(kept(path));
+    },
+    async list(folder) {
+      failIfTold();
+      const listed = await listElsewhere(folder);
+      for (const name of await files.list(kept(folder.replace(/\/$/, ''))))
+        listed.push({
+          name,
+          bytes: (await files.size(kept(folder + name))) ?? 0,
+        });
+      return listed;
     },
   };
 }

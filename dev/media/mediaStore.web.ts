@@ -3,6 +3,7 @@ import type {Files} from '@/services/files/files';
 import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 
 import {createFakeMediaStore} from './fakeMediaStore';
+import {sentElsewhere} from './sentElsewhere';
 
 /** Set localStorage.mediaStore to 'failing', or to 'real' and reload. */
 const choice = () => localStorage.getItem('mediaStore');
@@ -15,4 +16,4 @@ function failure() {
 export const chooseMediaStore = (api: FunctionsApi, files: Files) =>
   choice() === 'real'
     ? createSignedMediaStore(api, files)
-    : createFakeMediaStore(files, failure);
+    : createFakeMediaStore(files, failure, sentElsewhere(files));

@@ -1,4 +1,4 @@
-import type {Collection, Records, Tombstone} from './schemas';
+import type {Attachment, Collection, Records, Tombstone} from './schemas';
 import type {Part} from '../sync/parts';
 import type {Revision} from '../sync/revisions';
 
@@ -21,8 +21,10 @@ export type Row<C extends Collection = Collection> = {
   imported?: true;
   /** When the server will end the record. Only the server sets it. */
   expiresAt?: number;
-  /** An attachment back from Recently deleted, of which the server knows nothing. */
-  restored?: true;
+  /** An attachment's tombstone, whose files may still be on this device. */
+  unswept?: true;
+  /** The attachment that such a tombstone ended, in case its entry is back. */
+  returnable?: Attachment;
   /** A version that the diarist has yet to be told of. */
   unread?: true;
 };
@@ -51,3 +53,7 @@ export const tombstoneOf = ({
   updatedAt,
   deleted: true,
 });
+
+/** As opposed to undone with its import, or gone with its entry. */
+export const wasDeletedByHand = ({undone, entryId}: Partial<Tombstone>) =>
+  !undone && !entryId;

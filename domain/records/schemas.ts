@@ -138,7 +138,9 @@ export const TombstoneSchema = v.looseObject({
   deleted: v.literal(true),
   /** Left by undoing an import, so the same file may bring the record back. */
   undone: v.optional(v.literal(true)),
-  /** Set while the server still holds an undone attachment's files. */
+  /** Set if the record went with this entry, and was not deleted on its own. */
+  entryId: v.optional(id),
+  /** The released app's undo set it, to keep an attachment's files for 30 days. */
   removedAt: v.optional(instant),
 });
 

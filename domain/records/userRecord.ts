@@ -20,6 +20,11 @@ export type UserRecord = Preferences & {
    */
   mark?: string;
   previousMark?: string | null;
+  /** The server has dated or ended all that was deleted up to this batch. */
+  reviewedSeq?: number;
 };
 
-export type Head = Pick<UserRecord, 'diaryId' | 'seq' | 'mark' | 'previousMark'>;
+export type Head = Pick<
+  UserRecord,
+  'diaryId' | 'seq' | 'mark' | 'previousMark'
+>;

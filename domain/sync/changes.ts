@@ -104,16 +104,20 @@ export function planEdit(
   );
 }
 
-/** Deletes records for good. */
+/** Deletes records for good. `entryId` names the entry that they go with, if they do. */
 export const planRemoval = (
   replica: Replica,
   collection: Collection,
   ids: readonly string[],
+  entryId?: string,
 ) =>
   ids.flatMap(id => {
     const record = liveRecord(replica.row(collection, id));
     if (!record) return [];
-    const change = planEdit(replica, collection, tombstoneOf(record));
+    const change = planEdit(replica, collection, {
+      ...tombstoneOf(record),
+      ...(entryId && {entryId}),
+    });
     // Not dated now, so that it loses to a restore that has yet to arrive.
     if (collection === 'attachments')
       change.row.record.updatedAt = record.updatedAt + 1;
@@ -146,17 +150,25 @@ export function keepAsVersion(
   ];
 }
 
+/** An imported record's tombstone is kept, to tell the next import what became of it. */
+const tellsOfImport = (collection: Collection, {record}: Row) =>
+  collection !== 'versions' && (isSourceId(record.id) || 'undone' in record);
+
 /**
- * The row once the server is known to hold it. A tombstone is then dropped,
- * but for an imported record's, which stops the next import reviving it.
+ * The row once the server is known to hold it. A tombstone is then dropped, but
+ * an attachment's only after its files.
  */
 export function markSynced({collection, id, row}: RowChange): Change {
-  const {origin, baseRevisions, unsentParts: sent, restored, ...lasting} = row;
+  const {origin, baseRevisions, unsentParts: sent, ...lasting} = row;
+  const synced: Row = {...lasting, syncState: 'synced'};
+  if (row.record.deleted && collection === 'attachments') synced.unswept = true;
   const stays =
-    !row.record.deleted || (collection !== 'versions' && isSourceId(id));
-  return {
-    collection,
-    id,
-    row: stays ? {...lasting, syncState: 'synced'} : null,
-  };
+    !row.record.deleted || synced.unswept || tellsOfImport(collection, row);
+  return {collection, id, row: stays ? synced : null};
 }
+
+export const markSwept = ({unswept, returnable, ...row}: Row): Change => ({
+  collection: 'attachments',
+  id: row.record.id,
+  row: tellsOfImport('attachments', row) ? row : null,
+});

@@ -18,6 +18,8 @@ const CheckpointSchema = v.object({
   /** Entries fetched so far, while the whole diary is being fetched. */
   firstPullCount: v.nullable(v.number()),
   syncedAt: v.nullable(v.number()),
+  /** When the records were last held against what the media server has. */
+  filesCheckedAt: v.optional(v.number(), 0),
   /** A time that the server's clock has passed. */
   serverTime: v.optional(v.number(), 0),
   /** The pages that have been written, so that a lost one is noticed. */
@@ -30,7 +32,13 @@ const CheckpointSchema = v.object({
 export type Position = v.InferOutput<typeof PositionSchema>;
 export type Checkpoint = v.InferOutput<typeof CheckpointSchema>;
 
-export const REWOUND = {cursor: 0, mark: null, reached: {}, firstPullCount: null};
+export const REWOUND = {
+  cursor: 0,
+  mark: null,
+  reached: {},
+  firstPullCount: null,
+  filesCheckedAt: 0,
+};
 
 const FIRST: Checkpoint = {
   ...REWOUND,

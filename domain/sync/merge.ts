@@ -10,10 +10,16 @@ import {
 import {losesAnything} from './losses';
 import {isOnTopOf, mergeParts, unseenParts} from './mergeParts';
 import {takeParts, type Part} from './parts';
-import {unsentParts} from './revisions';
+import {isWhollyUnsent, unsentParts} from './revisions';
 import {isLater} from './times';
-import {findSparedByUndo, isUndone} from './undo';
-import {toChange, type Change, type RowChange, type Row} from '../records/rows';
+import {findSparedGroup, isUndone} from './undo';
+import {
+  liveRecord,
+  toChange,
+  type Change,
+  type RowChange,
+  type Row,
+} from '../records/rows';
 import type {Collection} from '../records/schemas';
 
 /** Keeps the merged entry as it would be with the loser's parts, if they held words. */
@@ -73,7 +79,6 @@ function oursStands(
     );
   if (ours.origin === 'automatic') return false;
   if (ours.origin === 'import') return isUndone(theirs);
-  // Its file went with it, so there is nothing to bring back.
   if (collection === 'attachments' && theirs.record.deleted) return false;
   return (
     theirs.imported ||
@@ -95,8 +100,29 @@ function mergeDeleted(replica: Replica, ours: Row, pulled: RowChange) {
   ];
 }
 
+/**
+ * An attachment's tombstone always stands at first, since its files are gone. But
+ * if it only went with its entry, or either has been restored here, ours is noted
+ * beside it for the sweeper.
+ */
+function noteReturnable(replica: Replica, pulled: RowChange): RowChange {
+  const {collection, id, row} = pulled;
+  if (collection !== 'attachments' || !row.record.deleted) return pulled;
+  const ours = replica.row(collection, id);
+  const returnable = liveRecord(ours) ?? ours?.returnable;
+  if (!ours || returnable?.removedAt !== null) return pulled;
+  const entry = replica.row('entries', returnable.entryId);
+  const mayReturn =
+    row.record.entryId ||
+    ours.unsentParts?.removedAt?.length ||
+    (entry?.origin === 'edit' && isWhollyUnsent(entry)) ||
+    dequal(ours.record, row.record);
+  return mayReturn ? {...pulled, row: {...row, returnable}} : pulled;
+}
+
 /** What to store for a row that came from the server. */
-export function planMerge(replica: Replica, pulled: RowChange): Change[] {
+export function planMerge(replica: Replica, arrived: RowChange): Change[] {
+  const pulled = noteReturnable(replica, arrived);
   const {collection, id, row: theirs} = pulled;
   const ours = replica.row(collection, id);
   if (ours && dequal(ours.record, theirs.record)) {
@@ -104,7 +130,7 @@ export function planMerge(replica: Replica, pulled: RowChange): Change[] {
     const row = {...theirs, record: ours.record};
     return dequal(row, ours) ? [] : [markSynced({...pulled, row})];
   }
-  const spared = findSparedByUndo(replica, pulled);
+  const spared = findSparedGroup(replica, pulled);
   if (spared) return [planEdit(replica, collection, spared)];
   if (!ours || ours.syncState === 'synced') return [markSynced(pulled)];
   return ours.record.deleted || theirs.record.deleted

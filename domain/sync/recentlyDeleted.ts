@@ -1,49 +1,60 @@
 import {DAY_MS} from '../dates';
 import {LIMITS} from '../limits';
+import {liveRecord, type Row} from '../records/rows';
 import type {Attachment, Version} from '../records/schemas';
 
-const KEPT_MS = LIMITS.recentlyDeletedDays * DAY_MS;
+export const KEPT_MS = LIMITS.recentlyDeletedDays * DAY_MS;
 
 export type DeletedItem = {id: string; deletedAt: number} & (
   {versions: Version[]; attachment?: undefined} | {attachment: Attachment}
 );
 
-/** What was deleted at or before this has had its time. */
-export const expiryCutoff = (now: number) => now - KEPT_MS;
-
 export const daysLeft = (deletedAt: number, now: number) =>
   Math.min(
     LIMITS.recentlyDeletedDays,
-    Math.max(0, Math.ceil((deletedAt - expiryCutoff(now)) / DAY_MS)),
+    Math.max(0, Math.ceil((deletedAt + KEPT_MS - now) / DAY_MS)),
   );
 
+/** The server's clock counts the days. Until it has spoken, the device's will do. */
+const startOfStay = ({expiresAt}: Row, byDevice: number) =>
+  expiresAt === undefined ? byDevice : expiresAt - KEPT_MS;
+
 /**
- * Newest first. `versions` are those whose entries are gone: each entry's stay
- * together, for as long as the newest of them.
+ * Newest first. The versions of an entry that is gone stay together, for as
+ * long as the newest of them.
  */
 export function recentlyDeleted(
-  versions: readonly Version[],
-  attachments: readonly Attachment[],
+  versions: readonly Row<'versions'>[],
+  attachments: readonly Row<'attachments'>[],
+  isGone: (entryId: string) => boolean,
 ): DeletedItem[] {
-  const items: DeletedItem[] = [];
-  const byEntry = new Map<string, Version[]>();
-  for (const version of [...versions].sort((a, b) => b.keptAt - a.keptAt)) {
+  const byEntry = new Map<string, DeletedItem & {versions: Version[]}>();
+  for (const row of versions) {
+    const version = liveRecord(row);
+    if (!version || !isGone(version.entry.id)) continue;
     const {id} = version.entry;
-    const ofEntry = byEntry.get(id) ?? [];
-    if (!ofEntry.length)
-      items.push({id, deletedAt: version.keptAt, versions: ofEntry});
-    ofEntry.push(version);
-    byEntry.set(id, ofEntry);
+    const item = byEntry.get(id) ?? {id, deletedAt: -Infinity, versions: []};
+    item.deletedAt = Math.max(item.deletedAt, startOfStay(row, version.keptAt));
+    item.versions.push(version);
+    byEntry.set(id, item);
   }
-  for (const attachment of attachments) {
-    const {id, removedAt} = attachment;
-    if (removedAt !== null) items.push({id, deletedAt: removedAt, attachment});
+
+  const items: DeletedItem[] = [...byEntry.values()];
+  for (const row of attachments) {
+    const attachment = liveRecord(row);
+    if (!attachment || attachment.removedAt === null) continue;
+    const deletedAt = startOfStay(row, attachment.removedAt);
+    items.push({id: attachment.id, deletedAt, attachment});
   }
   return items.sort((a, b) => b.deletedAt - a.deletedAt);
 }
 
+const wasReplaced = ({reason}: Version) =>
+  Number(reason === 'edited' || reason === 'replaced');
+
 /** The version that holds a deleted entry's last words. */
 export const lastWritten = (versions: Version[]) =>
-  versions.reduce((last, version) =>
-    version.entry.updatedAt > last.entry.updatedAt ? version : last,
-  );
+  [...versions].sort(
+    (a, b) =>
+      wasReplaced(a) - wasReplaced(b) || b.entry.updatedAt - a.entry.updatedAt,
+  )[0];

@@ -55,3 +55,9 @@ export const everyPart = (record: Row['record']): Record<Part, Revision[]> =>
 /** The parts that the server lacks. A row that does not list them lacks all. */
 export const unsentParts = (row: Row) =>
   row.syncState === 'synced' ? {} : (row.unsentParts ?? everyPart(row.record));
+
+/** As it is of a record that is new, or back from a delete. */
+export function isWhollyUnsent(row: Row) {
+  const unsent = unsentParts(row);
+  return partsOf(row.record).every(part => part in unsent);
+}

@@ -3,7 +3,6 @@ import {losesAnything, losesMuch} from './losses';
 import {differingParts, partsOf, takeParts} from './parts';
 import {hasSameContent} from './revisions';
 import {latestOf} from './times';
-import {serverRetainsFiles} from './undo';
 import {liveRecord, type Change} from '../records/rows';
 import type {Attachment, Entry} from '../records/schemas';
 
@@ -30,11 +29,9 @@ function planAttachmentSave(replica: Replica, attachment: Attachment) {
       ...takeParts(attachment, stored, ['file']),
       removedAt: attachment.removedAt ?? stored.removedAt,
     });
-  // One that was saved before and is now gone has lost its file too.
+  // Whether one that has been deleted since can return is for the sweeper to say.
   const isNew = !row && !attachment.remotePath && !attachment.removedAt;
-  return isNew || serverRetainsFiles(row)
-    ? planEdit(replica, 'attachments', attachment)
-    : [];
+  return isNew ? planEdit(replica, 'attachments', attachment) : [];
 }
 
 function keepReplaced(

@@ -11,5 +11,6 @@ export {
 } from './account/deletion';
 export {removeDormantDiaries} from './account/dormancy';
 export * from './media/mediaFunctions';
-export {expireDeleted} from './sync/expireDeleted';
+export {listMedia} from './media/listMedia';
+export {endDeleted, expireDeleted} from './sync/expireDeleted';
 export {fetchPlaceCells, searchPlaces} from './places/callables';

@@ -15,7 +15,7 @@ export function useEntryMedia(entryId: string) {
         waiting: unsent.length - failures.length,
         failed: failures.length,
         cause: (failures[0] ?? unsent[0])?.lastFailure?.cause,
-        fraction: unsent
+        fraction: attachments
           .map(({id}) => state.progress[id])
           .find(each => each !== undefined),
       };

@@ -10,8 +10,8 @@ import type {soak} from './schedules';
 export const BREAKAGES = {
   'head-rule': {
     file: '__tests__/support/sync/memoryServer.ts',
-    safeguard: 'seq === head.seq + 1',
-    instead: '(seq = head.seq + 1)',
+    safeguard: 'isOnTop(moved, head)',
+    instead: 'true',
   },
   'keep-loser': {
     file: 'domain/sync/merge.ts',

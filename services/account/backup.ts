@@ -1,8 +1,13 @@
 import {dormancyCutoff} from '@/domain/account/dormancy';
+import {MINUTE_MS} from '@/domain/dates';
+import {idOfFile} from '@/domain/media/names';
 import type {Row} from '@/domain/records/rows';
 import {byCollection} from '@/services/diary/unsyncedIndex';
+import {OWN_FOLDER} from '@/services/media/ownFiles';
 
 import type {Account} from './openAccount';
+
+const CHECK_HOLDS_MS = 15 * MINUTE_MS;
 
 /** Rows marked as synced say nothing once the server may have let them go. */
 function backupMayBeGone({sync, services}: Account) {
@@ -14,11 +19,25 @@ function backupMayBeGone({sync, services}: Account) {
   );
 }
 
+/** Whether originals would go on the word of records that the media server has not just borne out. */
+async function hasUnconfirmedFiles({uid, diary, media, services}: Account) {
+  const {store} = diary;
+  const age = Math.abs(services.now() - store.checkpoint.filesCheckedAt);
+  if (age < CHECK_HOLDS_MS && !media.state.getState().checkFailure)
+    return false;
+  const names = await services.files.list(`${OWN_FOLDER}/${uid}`);
+  return names.some(
+    name => store.record('attachments', idOfFile(name) ?? '')?.remotePath,
+  );
+}
+
 export type OnlyHere = {
   /** What signing out would lose, as phrases such as "2 entries". */
   unsent: string[];
   /** Signing out would only take these back. */
   deletes: number;
+  /** Some files have gone up, but the media server did not say that it still has them. */
+  unconfirmed?: true;
 };
 
 const isDelete = ({record}: Row) =>
@@ -63,27 +82,32 @@ export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
   const unsent = counts
     .filter(([amount]) => amount > 0)
     .map(count => formats.count(...count));
+  if (!gone && (await hasUnconfirmedFiles(account)))
+    return {unsent, deletes, unconfirmed: true};
   return unsent.length || deletes ? {unsent, deletes} : null;
 }
 
-/** Gives all that is only on this device one more try. */
-export async function backUpEverything({sync, media}: Account) {
+/** Syncs, and holds the records against what the media server really has. */
+export async function checkBackup({sync, media}: Account) {
   await sync.retry();
+  // A file goes up again only once its corrected record has.
+  if (await media.checkFiles()) await sync.syncNow();
+}
+
+/** Gives all that is only on this device one more try. */
+export async function backUpEverything(account: Account) {
+  const {sync, media} = account;
+  await checkBackup(account);
   await media.flushUploads();
   // Each finished upload has changed its record.
   await sync.syncNow();
 }
 
 /** For a diary that the server has removed and this device still holds. */
-export async function backUpAgain({sync, media, preferences, report}: Account) {
+export async function backUpAgain({sync, preferences, report}: Account) {
   // The server's new user record has the defaults, which must not replace the diarist's.
   await preferences
     .sendAgain()
     .catch(report('Your settings were not backed up.'));
-  // Media first: the offer stands until the rows are queued, so a kill in
-  // between leaves no file out.
-  await media
-    .uploadAllAgain()
-    .catch(report('Some photos or videos were not backed up.'));
   await sync.backUpAgain();
 }

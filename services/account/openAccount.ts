@@ -34,7 +34,7 @@ async function openEngines(context: AccountContext) {
   const atlas = openAtlas(context);
   const transfers = openTransfers(context);
   const checkIn = openCheckIn(context);
-  const sync = openSync(context, checkIn);
+  const sync = openSync(context, checkIn, media);
   const backupAlarm = openBackupAlarm(context, sync, media);
   const naming = openNaming(context, sync, drafts);
 

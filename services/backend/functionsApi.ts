@@ -45,6 +45,12 @@ export function createFunctionsApi(send: SendCall) {
       call('signMediaUpload', {path, bytes}),
     signMediaDownload: (path: string) => call('signMediaDownload', {path}),
     removeMedia: (path: string) => call('removeMedia', {path}),
+    /** `after` is the `next` of the page before. */
+    listMedia: (path: string, after: string | null) =>
+      call('listMedia', {path, after}),
+
+    /** Has the server end the media of what was deleted for good. */
+    endDeleted: () => call('endDeleted', undefined),
 
     /** A cell for each corner, in order. */
     fetchPlaceCells: (corners: Corner[]) => call('fetchPlaceCells', {corners}),

@@ -1,6 +1,5 @@
 import {LIMITS} from '@/domain/limits';
 import {toChange} from '@/domain/records/rows';
-import type {Attachment} from '@/domain/records/schemas';
 import {planEdit, planRemoval} from '@/domain/sync/changes';
 import {recentlyDeleted, type DeletedItem} from '@/domain/sync/recentlyDeleted';
 import {restorePlanner} from '@/domain/sync/save';
@@ -16,19 +15,6 @@ const idOf = ({id}: {id: string}) => id;
 export function createRestoreCommands(store: LocalStore) {
   const isGone = (entryId: string) => !store.record('entries', entryId);
 
-  const attachmentsOn = (entryIds: Set<string>) =>
-    store
-      .records('attachments')
-      .filter(
-        ({entryId, removedAt}) => entryIds.has(entryId) && removedAt === null,
-      );
-
-  /** Written anew, so that it stands against a deletion made without knowing. */
-  function planReturn(attachment: Attachment) {
-    const {row} = planEdit(store, 'attachments', attachment);
-    return toChange('attachments', {...row, restored: true});
-  }
-
   const deleteVersions = (ids: readonly string[]) =>
     store.commit(() => planRemoval(store, 'versions', ids));
 
@@ -37,22 +23,19 @@ export function createRestoreCommands(store: LocalStore) {
 
     listDeleted: () =>
       recentlyDeleted(
-        store.records('versions').filter(({entry}) => isGone(entry.id)),
-        store.records('attachments'),
+        store.rows('versions'),
+        store.rows('attachments'),
+        isGone,
       ),
 
     /** At most one version of each entry. */
     async restoreVersions(ids: readonly string[]) {
-      await store.commit(async () => {
+      await store.commit(() => {
         const entries = ids.flatMap(
           id => store.record('versions', id)?.entry ?? [],
         );
         if (!entries.length) throw new Error(GONE);
-        const returning = new Set(entries.map(idOf).filter(isGone));
-        return [
-          ...attachmentsOn(returning).map(planReturn),
-          ...(await planInPieces(entries, restorePlanner(store))),
-        ];
+        return planInPieces(entries, restorePlanner(store));
       });
       // Only now, so that a crash leaves the words in two places and not in none.
       await deleteVersions(ids);
@@ -67,38 +50,41 @@ export function createRestoreCommands(store: LocalStore) {
         if (isGone(entryId))
           throw new Error('Its entry is deleted too. Restore that first.');
 
-        const orders = attachmentsOn(new Set([entryId])).map(
-          other => other.order,
-        );
+        const orders = store
+          .records('attachments')
+          .filter(other => other.entryId === entryId && !other.removedAt)
+          .map(other => other.order);
         if (orders.length >= LIMITS.attachments)
           throw new Error(
             `Its entry already has ${LIMITS.attachments} photos and videos, which is the limit. Remove one first.`,
           );
         const order = Math.max(-1, ...orders) + 1;
-        return [planReturn({...attachment, removedAt: null, order})];
+        return [
+          planEdit(store, 'attachments', {
+            ...attachment,
+            removedAt: null,
+            order,
+          }),
+        ];
       }),
 
-    /** Spares whatever has been restored since the items were listed. */
-    async deleteForGood(items: readonly DeletedItem[]) {
-      const listed = new Set(items.map(idOf));
-      const goes = (entryId: string) => listed.has(entryId) && isGone(entryId);
-
-      // Attachments go first: without the versions, nothing would lead to them.
-      const attachments = store
-        .records('attachments')
-        .filter(
-          ({id, entryId, removedAt}) =>
-            goes(entryId) || (listed.has(id) && removedAt !== null),
-        );
-      await store.commit(() =>
-        planRemoval(store, 'attachments', attachments.map(idOf)),
-      );
-      await deleteVersions(
-        items.flatMap(item =>
-          !item.attachment && goes(item.id) ? item.versions.map(idOf) : [],
-        ),
-      );
-    },
+    /**
+     * Spares whatever has been restored since the items were listed. An entry's
+     * media is left to the server, which alone knows whether the entry lives.
+     */
+    deleteForGood: (items: readonly DeletedItem[]) =>
+      store.commit(() =>
+        planInPieces(items, item => {
+          const {id} = item;
+          if (item.attachment)
+            return store.record('attachments', id)?.removedAt
+              ? planRemoval(store, 'attachments', [id])
+              : [];
+          return isGone(id)
+            ? planRemoval(store, 'versions', item.versions.map(idOf), id)
+            : [];
+        }),
+      ),
 
     /** Notes that the diarist has been told of these entries' conflicts. */
     dismissConflicts: (entryIds: readonly string[]) =>

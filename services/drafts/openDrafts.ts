@@ -9,7 +9,6 @@ import {
 } from '@/domain/draft';
 import {createEntry} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
-import {serverRetainsFiles, withRemotePath} from '@/domain/sync/undo';
 import type {AccountContext} from '@/services/account/context';
 
 import {createDraftStorage} from './draftStorage';
@@ -136,16 +135,12 @@ export async function openDrafts(context: AccountContext) {
     /** Stores the entry. The draft stays until it is dropped. */
     async save(draft: Draft) {
       await view.ready;
-      // Its import was undone on another device while the editor was open.
-      const undone = draft.attachments.flatMap((each, order) =>
-        serverRetainsFiles(diary.store.row('attachments', each.id))
-          ? withRemotePath({...each, order})
-          : [],
-      );
+      // Tidied alike, so that only what the diarist changed differs.
+      const opened = finishEntry({...draft, ...draft.opened});
       await diary.saveEntry(
         finishEntry(draft),
-        draft.isNew ? null : draft.opened.entry,
-        [...changedAttachments(draft, services.now()), ...undone],
+        draft.isNew ? null : opened,
+        changedAttachments(draft, services.now()),
       );
     },
 

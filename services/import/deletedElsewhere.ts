@@ -1,4 +1,5 @@
 import type {Plan} from '@/domain/import/plan';
+import {wasDeletedByHand} from '@/domain/records/rows';
 import {isSourceId} from '@/domain/sourceId';
 import type {Job} from '@/domain/transfer/job';
 import type {Diary} from '@/services/diary/diary';
@@ -33,7 +34,7 @@ export async function deletedElsewhere(
       );
       if (!documents) return deleted;
       for (const {id, data} of documents)
-        if (data.deleted && !data.undone) deleted.push(id);
+        if (data.deleted && wasDeletedByHand(data)) deleted.push(id);
     }
   }
   return deleted;

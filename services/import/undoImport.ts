@@ -1,4 +1,5 @@
 import type {Collection} from '@/domain/records/schemas';
+import {isUndone} from '@/domain/sync/undo';
 import type {Job} from '@/domain/transfer/job';
 import type {Diary} from '@/services/diary/diary';
 
@@ -40,10 +41,17 @@ export async function undoImport(diary: Diary, importedAt: number, job: Job) {
       .map(({id}) => id),
   );
   const groupIds = new Set(staying.map(({groupId}) => groupId));
+  // What has gone up waits with its undone entry, as with a deleted one, in case
+  // an edit is on its way. The server ends it.
   await undo(
     'attachments',
     untouched('attachments').filter(
-      ({entryId}) => !ids.has(entryId) || older.has(entryId),
+      ({entryId, remotePath}) =>
+        older.has(entryId) ||
+        !(
+          ids.has(entryId) ||
+          (remotePath && isUndone(store.row('entries', entryId)))
+        ),
     ),
   );
   await undo(

@@ -9,8 +9,14 @@ import type {FetchedFiles} from './fetchedFiles';
 import {ownPath, type OwnFiles} from './ownFiles';
 import {prepareMedia, type Source} from './prepare';
 import type {Sweeper} from './sweeper';
+import type {UploadQueue} from './uploadQueue';
 
-type Folders = {own: OwnFiles; fetched: FetchedFiles; sweeper: Sweeper};
+type Folders = {
+  own: OwnFiles;
+  fetched: FetchedFiles;
+  sweeper: Sweeper;
+  queue: UploadQueue;
+};
 
 type Request = Source & Pick<Attachment, 'id' | 'entryId' | 'order'>;
 
@@ -38,7 +44,7 @@ export function createAttachmentFiles(
       order,
       ...source
     }: Request): Promise<Attachment> {
-      const {own, sweeper} = await whenStarted();
+      const {own, sweeper, queue} = await whenStarted();
       const {kind, keepSource} = source;
       sweeper.sweepLater(id);
       const measures = await prepareMedia(services, source, made =>
@@ -49,6 +55,8 @@ export function createAttachmentFiles(
         throw error;
       });
       if (!keepSource) await files.remove(source.file);
+      // An archive may bring the file of a record that is here already.
+      queue.review(id);
       return {
         ...measures,
         id,

@@ -13,7 +13,12 @@ export type MediaStore = {
   getUrl(path: string): Promise<string>;
   /** A file that is not there is no error. */
   remove(path: string): Promise<void>;
+  /** Every file in the folder. It rejects if it cannot tell of them all. */
+  list(folder: string): Promise<{name: string; bytes: number}[]>;
 };
+
+/** The account may store no more, whichever file it sends. */
+export class StoreFull extends Error {}
 
 /** Our own back end is out of reach, which says nothing of the media server. */
 export class OutOfReach extends Error {

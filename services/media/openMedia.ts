@@ -1,8 +1,9 @@
+import pLimit from 'p-limit';
 import * as v from 'valibot';
 import {createStore} from 'zustand/vanilla';
 
-import {fileName} from '@/domain/media/names';
-import {MediaRefusal} from '@/domain/media/refusal';
+import {DAY_MS, MINUTE_MS} from '@/domain/dates';
+import {causeOf} from '@/domain/failure';
 import type {AccountContext} from '@/services/account/context';
 import type {Drafts} from '@/services/drafts/openDrafts';
 import {TEMPORARY_FOLDER} from '@/services/files/files';
@@ -11,32 +12,46 @@ import {inSlices} from '@/services/slices';
 import {createAttachmentFiles} from './attachmentFiles';
 import {openFetchedFiles} from './fetchedFiles';
 import {openOwnFiles} from './ownFiles';
-import {prepareMedia} from './prepare';
+import {correctRemotePaths} from './remotePaths';
+import {createFileSecurer} from './secureFile';
 import {createSweeper} from './sweeper';
+import {openUploadFailures} from './uploadFailures';
 import {UploadQueue} from './uploadQueue';
 import {initialUploadState, noteProgress, noteUnsent} from './uploadState';
 
+const RECHECK_AFTER_FAILURE_MS = 15 * MINUTE_MS;
+
 /** A diary's files on this device, and the work that keeps them in step with it. */
-export function openMedia(context: AccountContext, drafts: Drafts) {
+export function openMedia(
+  context: AccountContext,
+  drafts: Pick<Drafts, 'state'>,
+) {
   const {uid, services, diary, view, presence, lifetime, report} = context;
   const {store} = diary;
   const state = createStore(initialUploadState);
   // Kept on the device, since each has its own data plan.
   const wifiOnlySetting = context.storedValue('media/wifiOnly', v.boolean());
+  const checks = pLimit(1);
+  let checkFailedAt = -Infinity;
+
+  const isQueued = (id: string) => state.getState().unsent.has(id);
 
   async function start() {
     await view.ready;
-    const [own, fetched, wifiOnly = false] = await Promise.all([
+    const [own, fetched, failures, wifiOnly = false] = await Promise.all([
       openOwnFiles(uid, services),
       openFetchedFiles(uid, services),
+      openUploadFailures(context),
       wifiOnlySetting.read(),
     ]);
     if (!lifetime.isAlive()) throw new Error('The diary is closed.');
     state.setState({wifiOnly});
 
+    const secureFile = createFileSecurer(services, own, fetched);
     const queue = new UploadQueue({
       diary,
-      own,
+      failures,
+      secureFile,
       mediaStore: services.mediaStore,
       seemsOnline: () => presence.state.getState().online,
       mayUpload: () =>
@@ -50,29 +65,23 @@ export function openMedia(context: AccountContext, drafts: Drafts) {
       queue.stop();
       return Promise.all([own.close(), fetched.close()]);
     });
-    if (own.isDamaged) await own.relist(store.records('attachments'));
 
-    const review = (id: string) => queue.review(id);
-    const sweeper = createSweeper(context, {
-      drafts,
-      own,
-      fetched,
-      onSwept: review,
-    });
+    const sweeper = createSweeper(context, {drafts, own, fetched, secureFile});
     presence.onWake(() => queue.wake());
     store.subscribe(changes => {
       for (const {collection, id} of changes)
-        if (collection === 'attachments') review(id);
+        if (collection === 'attachments') queue.review(id);
     });
-
-    /** Resolves once every file has been looked at, and the counts are whole. */
-    const counted = inSlices(
-      own.all(),
-      ({id}) => review(id),
-      lifetime.isAlive,
-    ).then(sweeper.sweepOrphans);
-    return {own, fetched, queue, sweeper, counted};
+    sweeper.sweepOrphans();
+    return {own, fetched, queue, sweeper, listed: reviewAll(queue)};
   }
+
+  const reviewAll = (queue: UploadQueue) =>
+    inSlices(
+      store.records('attachments').filter(({remotePath}) => !remotePath),
+      ({id}) => queue.review(id),
+      lifetime.isAlive,
+    );
 
   let starting: ReturnType<typeof start> | undefined;
   /** A start that failed is tried again by whatever needs it next. */
@@ -82,16 +91,36 @@ export function openMedia(context: AccountContext, drafts: Drafts) {
       throw error;
     }));
 
-  async function listUnsent() {
-    await (
-      await whenStarted()
-    ).counted;
-    return [...state.getState().unsent.keys()];
-  }
+  /** True if a record was corrected. It never rejects: a failure goes into `state`. */
+  const checkFiles = () =>
+    checks(async () => {
+      try {
+        const corrected = await correctRemotePaths(
+          diary,
+          services.mediaStore,
+          isQueued,
+        );
+        await store.saveCheckpoint({filesCheckedAt: services.now()});
+        state.setState({checkFailure: undefined});
+        return corrected;
+      } catch (error) {
+        checkFailedAt = services.now();
+        state.setState({checkFailure: causeOf(error)});
+        return false;
+      }
+    });
 
-  async function retry(ids?: string[]) {
-    const {queue} = await whenStarted();
-    await queue.retry(ids ?? (await listUnsent()));
+  function checkFilesIfDue() {
+    const since = (time: number) => Math.abs(services.now() - time);
+    const isDue =
+      since(store.checkpoint.filesCheckedAt) > DAY_MS ||
+      state.getState().checkFailure;
+    if (
+      isDue &&
+      !checks.activeCount &&
+      since(checkFailedAt) > RECHECK_AFTER_FAILURE_MS
+    )
+      void checkFiles();
   }
 
   services.files
@@ -104,17 +133,34 @@ export function openMedia(context: AccountContext, drafts: Drafts) {
   return {
     state,
     ...createAttachmentFiles(context, whenStarted),
+    checkFiles,
 
-    countUnsent: async () => (await listUnsent()).length,
+    /** For sync to call, and wait for, each time the device has caught up. */
+    async followSync() {
+      await (await whenStarted()).sweeper.sweepDeleted();
+      checkFilesIfDue();
+    },
+
+    async countUnsent() {
+      const {queue, listed} = await whenStarted();
+      await listed;
+      await queue.reviewed;
+      return state.getState().unsent.size;
+    },
 
     /** Of the given attachments, or of all that are unsent. */
     retryUploads: (ids?: string[]) =>
-      void retry(ids).catch(report('The upload was not retried.')),
+      void whenStarted().then(
+        ({queue}) => queue.retry(ids),
+        report('The upload was not retried.'),
+      ),
 
     /** Resolves once each file whose entry has synced has had one more try. */
     async flushUploads() {
-      await retry();
-      await (await whenStarted()).queue.settled();
+      const {queue} = await whenStarted();
+      await reviewAll(queue);
+      queue.retry();
+      await queue.settled();
     },
 
     async setWifiOnly(wifiOnly: boolean) {
@@ -122,28 +168,6 @@ export function openMedia(context: AccountContext, drafts: Drafts) {
       await wifiOnlySetting.write(wifiOnly);
       state.setState({wifiOnly});
       queue.wake();
-    },
-
-    /**
-     * For a diary that was removed from the server. What this device had fetched
-     * may be the last copy, so it becomes its own, and goes up with the rest.
-     */
-    async uploadAllAgain() {
-      const {own, fetched, queue} = await whenStarted();
-      for (const attachment of store.records('attachments')) {
-        const name = fileName(attachment, 'full');
-        const file = await fetched.find(name);
-        if (!file) continue;
-        const source = {file, kind: attachment.kind, keepBytes: true};
-        await prepareMedia(services, source, made =>
-          own.add(attachment, made),
-        ).catch(error => {
-          if (!(error instanceof MediaRefusal)) throw error;
-        });
-        await fetched.forget([name]);
-        queue.review(attachment.id);
-      }
-      await retry();
     },
   };
 }

@@ -4,7 +4,6 @@ import {
   type Named,
   type Variant,
 } from '@/domain/media/names';
-import type {OwnFile} from '@/domain/media/uploads';
 import type {FilePath, FileRef, Files} from '@/services/files/files';
 import type {KeyValueStore} from '@/services/storage/keys';
 
@@ -18,67 +17,63 @@ export const ownPath = (
   variant: Variant,
 ): FilePath => `${OWN_FOLDER}/${uid}/${fileName(named, variant)}`;
 
+/** A tombstone does not say which kind it was. The thumbnail comes last. */
+export const possibleFileNames = (id: string) => [
+  fileName({id, kind: 'photo'}, 'full'),
+  fileName({id, kind: 'video'}, 'full'),
+  fileName({id, kind: 'photo'}, 'thumbnail'),
+];
+
 /**
- * The files that this device made. They are never evicted. A row is written
- * before its files and dropped after them, so a crash leaves none unlisted.
+ * The files that this device made. They are never evicted. Those that have yet
+ * to get a record are listed, since only they may go without a tombstone.
  */
 export async function openOwnFiles(
   uid: string,
   {storage, files}: {storage: KeyValueStore; files: Files},
 ) {
-  const {change, ...ledger} = await openLedger<OwnFile>(storage, uid, 'own');
+  const unsaved = await openLedger<{id: string}>(storage, uid, 'own');
+  const isUnsaved = (id: string) => unsaved.get(id) !== undefined;
 
   return {
-    ...ledger,
+    isUnsaved,
+    listUnsaved: () => unsaved.all().map(({id}) => id),
+    close: unsaved.close,
+
+    /** Null if the file is not here. */
+    size: (named: Named) => files.size(ownPath(uid, named, 'full')),
+
+    async findNames(id: string) {
+      const found = [];
+      for (const name of possibleFileNames(id))
+        if (await files.size(`${OWN_FOLDER}/${uid}/${name}`)) found.push(name);
+      return found;
+    },
 
     add: ({id, kind}: Named, made: Record<Variant, FileRef>) =>
-      change(async write => {
-        await write([[id, {id, kind, tried: ledger.get(id)?.tried}]]);
+      unsaved.change(async write => {
+        await write([[id, {id}]]);
         for (const variant of VARIANTS)
           await files.move(made[variant], ownPath(uid, {id, kind}, variant));
       }),
 
-    /** Finds on the disk the files whose rows could not be read. */
-    relist: (attachments: Named[]) =>
-      change(async write => {
-        const found: [string, OwnFile][] = [];
-        for (const {id, kind} of attachments)
-          if (
-            !ledger.get(id) &&
-            (await files.size(ownPath(uid, {id, kind}, 'full')))
-          )
-            found.push([id, {id, kind, tried: true}]);
-        await write(found);
-      }),
+    markSaved: (ids: string[]) =>
+      unsaved.change(write => write(ids.map(id => [id, null]))),
 
-    /** Skips a row that has changed since `before` was read. */
-    replace: (pairs: [before: OwnFile, after: OwnFile | null][]) =>
-      change(write =>
-        write(
-          pairs
-            .filter(([before]) => ledger.get(before.id) === before)
-            .map(([before, after]) => [before.id, after]),
-        ),
-      ),
-
-    /** `isNeeded` is asked at the last moment. */
-    discard: (ids: string[], isNeeded: (id: string) => boolean) =>
-      change(async write => {
-        const gone: OwnFile[] = [];
+    /** `isNeeded` is asked at the last moment. Resolves to the ids that went. */
+    async remove(ids: string[], isNeeded: (id: string) => boolean) {
+      const gone: string[] = [];
+      await unsaved.change(async write => {
         for (const id of ids) {
-          const file = ledger.get(id);
-          if (!file || file.discarded || isNeeded(id)) continue;
-          for (const variant of VARIANTS)
-            await files.remove(ownPath(uid, file, variant));
-          gone.push(file);
+          if (isNeeded(id)) continue;
+          for (const name of possibleFileNames(id))
+            await files.remove(`${OWN_FOLDER}/${uid}/${name}`);
+          gone.push(id);
         }
-        await write(
-          gone.map(({id, kind, tried}) => [
-            id,
-            tried ? {id, kind, tried, discarded: true} : null,
-          ]),
-        );
-      }),
+        await write(gone.map(id => [id, null]));
+      });
+      return gone;
+    },
   };
 }
 

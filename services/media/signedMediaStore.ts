@@ -1,17 +1,20 @@
+import type {CallAnswer} from '@/domain/calls';
 import {fileType} from '@/domain/media/names';
 import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {Files} from '@/services/files/files';
 
-import {OutOfReach, type MediaStore} from './mediaStore';
+import {OutOfReach, StoreFull, type MediaStore} from './mediaStore';
 
 /** The codes with which the functions themselves say no. */
 const REFUSALS =
-  /^functions\/(failed-precondition|permission-denied|invalid-argument|not-found)$/;
+  /^functions\/(failed-precondition|permission-denied|invalid-argument|not-found|resource-exhausted)$/;
 
 function explainRefusal(error: Error & {code?: string}): never {
   if (!REFUSALS.test(error.code ?? '')) throw new OutOfReach();
   // The SDK appends the HTTP status to the function's sentence.
-  throw new Error(error.message.replace(/ \[\d+\]$/, ''));
+  const sentence = error.message.replace(/ \[\d+\]$/, '');
+  const isFull = error.code === 'functions/resource-exhausted';
+  throw isFull ? new StoreFull(sentence) : new Error(sentence);
 }
 
 /** Plain HTTPS to URLs that our Cloud Functions sign for an S3-compatible server. */
@@ -35,5 +38,17 @@ export function createSignedMediaStore(
     getUrl: path => api.signMediaDownload(path).catch(explainRefusal),
     remove: async path =>
       void (await api.removeMedia(path).catch(explainRefusal)),
+    async list(folder) {
+      const listed = [];
+      let after: string | null = null;
+      do {
+        const page: CallAnswer<'listMedia'> = await api
+          .listMedia(folder, after)
+          .catch(explainRefusal);
+        listed.push(...page.files);
+        after = page.next;
+      } while (after);
+      return listed;
+    },
   };
 }

@@ -1,19 +1,19 @@
-import {fileName, idOfFile, VARIANTS} from '@/domain/media/names';
-import {isSoundRow} from '@/domain/records/damage';
-import {liveRecord, type Row} from '@/domain/records/rows';
+import {idOfFile, remoteFolder} from '@/domain/media/names';
 import type {Attachment} from '@/domain/records/schemas';
+import {markSwept, planEdit} from '@/domain/sync/changes';
+import {isUndone} from '@/domain/sync/undo';
 import type {AccountContext} from '@/services/account/context';
 import type {Committed} from '@/services/diary/localStore';
 import type {Drafts, DraftsState} from '@/services/drafts/openDrafts';
 
 import type {FetchedFiles} from './fetchedFiles';
-import type {OwnFiles} from './ownFiles';
+import {possibleFileNames, type OwnFiles} from './ownFiles';
 
 type Parts = {
-  drafts: Drafts;
+  drafts: Pick<Drafts, 'state'>;
   own: OwnFiles;
   fetched: FetchedFiles;
-  onSwept(id: string): void;
+  secureFile(attachment: Attachment): Promise<number | null>;
 };
 
 const attachmentIdsIn = ({drafts}: DraftsState) =>
@@ -21,71 +21,142 @@ const attachmentIdsIn = ({drafts}: DraftsState) =>
     draft => draft?.attachments.map(({id}) => id) ?? [],
   );
 
-/** Removes the files that neither the diary nor a draft names any more. */
+/**
+ * Removes the files that were never saved, and those whose tombstone the server
+ * holds. One that merely has no record stays: it may be the last copy.
+ */
 export function createSweeper(
-  {diary, report}: AccountContext,
-  {drafts, own, fetched, onSwept}: Parts,
+  {uid, services, diary, view, report}: AccountContext,
+  {drafts, own, fetched, secureFile}: Parts,
 ) {
   const {store} = diary;
+  const rowOf = (id: string) => store.row('attachments', id);
+  const unswept = new Set(
+    store
+      .rows('attachments')
+      .flatMap(row => (row.unswept ? row.record.id : [])),
+  );
   const undecided = new Set<string>();
   let adding = 0;
 
   const isInDiary = (id: string) => !!store.record('attachments', id);
+  const wasSaved = (id: string) => isInDiary(id) || !!rowOf(id)?.returnable;
+
+  const isInDraft = (id: string) =>
+    attachmentIdsIn(drafts.state.getState()).includes(id);
+  const reportLeft = report('Discarded media is still on this device.');
 
   function isNeeded(id: string) {
-    if (isInDiary(id) || attachmentIdsIn(drafts.state.getState()).includes(id))
-      return true;
+    if (isInDiary(id) || isInDraft(id)) return true;
     // Its record may be about to be written, so it is judged afterwards.
-    if (adding) undecided.add(id);
-    return adding > 0;
+    const isArriving = adding > 0 && own.isUnsaved(id);
+    if (isArriving) undecided.add(id);
+    return isArriving;
   }
 
-  function sweep(ids: string[], fetchedNames: string[] = []) {
-    const reportFailure = report('Deleted media is still on this device.');
-    if (ids.length)
-      own
-        .discard(ids, isNeeded)
-        .then(() => ids.forEach(onSwept), reportFailure);
-    if (fetchedNames.length) fetched.forget(fetchedNames).catch(reportFailure);
+  async function removeFiles(ids: string[], mustStay = isNeeded) {
+    const gone = await own.remove(ids, mustStay);
+    await fetched.forget(gone.flatMap(possibleFileNames));
+    return gone;
   }
 
-  /** The server let it go before it heard of the restore, but the file is here. */
-  const canReturn = (row: Row, {id, entryId}: Attachment) =>
-    row.restored && own.get(id) && store.record('entries', entryId);
+  function markSaved(ids: string[]) {
+    const saved = ids.filter(id => own.isUnsaved(id) && wasSaved(id));
+    // If this fails, the next launch does it.
+    if (saved.length) own.markSaved(saved).catch(() => {});
+  }
+
+  function sweepUnsaved(ids: string[]) {
+    markSaved(ids);
+    const unsaved = ids.filter(id => own.isUnsaved(id) && !wasSaved(id));
+    if (unsaved.length) removeFiles(unsaved).catch(reportLeft);
+  }
+
+  /** An import's files are no originals, so undoing it here frees them at once. */
+  function sweepUndone(changes: Committed[]) {
+    const {attachments} = view.state.getState();
+    const ids = changes
+      .filter(({after}) => isUndone(after) && after?.origin === 'automatic')
+      .flatMap(({collection, id}) =>
+        collection === 'attachments'
+          ? id
+          : (attachments.get(id) ?? []).map(each => each.id),
+      );
+    if (ids.length) removeFiles(ids, isInDraft).catch(reportLeft);
+  }
+
+  /** The server does the same for a tombstone, but an upload may have landed after it. */
+  async function withdraw(names: string[]) {
+    for (const name of names)
+      if (!isInDiary(idOfFile(name)!))
+        await services.mediaStore.remove(remoteFolder(uid) + name);
+  }
 
   function followDiary(changes: Committed[]) {
-    const gone: Attachment[] = [];
-    for (const {collection, id, before} of changes) {
-      if (collection !== 'attachments' || !before || isInDiary(id)) continue;
-      // A damaged row has gone only until it is fetched again.
-      if (!isSoundRow(collection, before)) continue;
-      const attachment = liveRecord(before as Row<'attachments'>);
-      if (attachment && canReturn(before, attachment))
-        diary
-          .put('attachments', [{...attachment, remotePath: null}])
-          .catch(report('A photo or video was not restored.'));
-      else if (attachment) gone.push(attachment);
-    }
-    sweep(
-      gone.map(({id}) => id),
-      gone.flatMap(each => VARIANTS.map(variant => fileName(each, variant))),
+    sweepUndone(changes);
+    const rows = changes.filter(({collection}) => collection === 'attachments');
+    for (const {id, after} of rows)
+      if (after?.unswept) unswept.add(id);
+      else unswept.delete(id);
+    markSaved(rows.map(({id}) => id));
+  }
+
+  /** Tells whether an entry lives or can be restored, and whether the server knows it. */
+  function findStanding() {
+    const rows = store.rows('versions');
+    const byEntry = new Map(
+      rows.flatMap(row =>
+        row.record.deleted ? [] : [[row.record.entry.id, row]],
+      ),
     );
+    return (entryId: string) => {
+      const entry = store.row('entries', entryId);
+      const row = entry && !entry.record.deleted ? entry : byEntry.get(entryId);
+      return row?.syncState;
+    };
   }
 
   store.subscribe(followDiary);
   drafts.state.subscribe((now, before) => {
     const staying = attachmentIdsIn(now);
-    sweep(attachmentIdsIn(before).filter(id => !staying.includes(id)));
+    sweepUnsaved(attachmentIdsIn(before).filter(id => !staying.includes(id)));
   });
 
   return {
     /** For what a crash left behind. What cannot be read may name any file. */
     sweepOrphans() {
       if (store.damage.length || drafts.state.getState().unreadable) return;
-      sweep(
-        own.all().flatMap(({id}) => (isInDiary(id) ? [] : id)),
-        fetched.names().filter(name => !isInDiary(idOfFile(name) ?? '')),
-      );
+      sweepUnsaved(own.listUnsaved());
+    },
+
+    /**
+     * Acts on the tombstones that the server holds. Call it only when the device
+     * has caught up, since until then it cannot tell which entries live.
+     */
+    async sweepDeleted() {
+      if (!unswept.size) return;
+      const standingOf = findStanding();
+      const returning: Attachment[] = [];
+      const unwanted: string[] = [];
+      for (const id of [...unswept]) {
+        const attachment = rowOf(id)?.returnable;
+        const standing = attachment && standingOf(attachment.entryId);
+        if (!standing || !(await secureFile(attachment))) unwanted.push(id);
+        // The server ended it before it heard that its entry is back.
+        else if (standing === 'synced') returning.push(attachment);
+      }
+      const sent = await Promise.all(unwanted.map(own.findNames));
+      const gone = await removeFiles(unwanted);
+      // The server's own sweep finds whatever this leaves.
+      if (gone.length) withdraw(sent.flat()).catch(() => {});
+      await store.commit(() => [
+        ...gone.flatMap(id => (unswept.has(id) ? markSwept(rowOf(id)!) : [])),
+        ...returning
+          .filter(({id}) => unswept.has(id))
+          .map(each =>
+            planEdit(store, 'attachments', {...each, remotePath: null}),
+          ),
+      ]);
     },
 
     async whileAdding<T>(work: () => Promise<T>) {
@@ -94,7 +165,7 @@ export function createSweeper(
         return await work();
       } finally {
         if (!--adding) {
-          sweep([...undecided]);
+          sweepUnsaved([...undecided]);
           undecided.clear();
         }
       }

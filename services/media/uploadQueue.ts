@@ -1,33 +1,40 @@
-import pLimit from 'p-limit';
-
+import {backoffMs} from '@/domain/backoff';
+import {MINUTE_MS} from '@/domain/dates';
 import {causeOf} from '@/domain/failure';
-import {remotePathOf, VARIANTS} from '@/domain/media/names';
+import {LIMITS} from '@/domain/limits';
+import {remotePathOf} from '@/domain/media/names';
 import {
   countFailure,
   hasFailed,
   timeToRetry,
-  clearFailure,
-  type OwnFile,
+  type UnsentFile,
 } from '@/domain/media/uploads';
-import {liveRecord} from '@/domain/records/rows';
+import type {Attachment} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
 
-import {OutOfReach, type MediaStore} from './mediaStore';
-import {ownPath, type OwnFiles} from './ownFiles';
+import {OutOfReach, StoreFull, type MediaStore} from './mediaStore';
+import {sendFile} from './sendFile';
+import type {UploadFailures} from './uploadFailures';
 
 const AT_ONCE = 2;
-const BACKOFF_MS = 30_000;
+const BACKOFF = {firstMs: 30_000, mostMs: 15 * MINUTE_MS};
+/** Each write of a remotePath costs a page, so finished uploads share one. */
+const GATHER_MS = 2000;
+
+type Timer = ReturnType<typeof setTimeout>;
 
 type Parts = {
   diary: Diary;
-  own: OwnFiles;
   mediaStore: MediaStore;
+  failures: UploadFailures;
+  /** Resolves to the size of this device's copy, or null if it has none. */
+  secureFile(attachment: Attachment): Promise<number | null>;
   /** Only a hint: it excuses a failure, and never prevents a try. */
   seemsOnline(): boolean;
   /** False while uploads wait for Wi-Fi. */
   mayUpload(): boolean;
   /** `file` is undefined once nothing of it waits to go up. */
-  onFile(id: string, file?: OwnFile): void;
+  onFile(id: string, file?: UnsentFile): void;
   /** `fraction` is undefined when the try has ended. */
   onProgress(id: string, fraction?: number): void;
   /** Why the whole queue backs off, or undefined when it goes on. */
@@ -35,43 +42,41 @@ type Parts = {
 };
 
 /**
- * Sends each own file whose attachment has no remotePath, and takes discarded
- * ones off the server. The work follows from stored rows, so it outlasts a
- * relaunch.
+ * Sends each attachment that has no remotePath and whose file is on the disk.
+ * It needs no list of its own, so there is none to lose.
  */
 export class UploadQueue {
-  private limit = pLimit(AT_ONCE);
-  private busy = new Map<string, Promise<void>>();
+  /** Resolves once the disk has been asked for each file that is under review. */
+  reviewed = Promise.resolve();
+
+  /** The size of each unsent file. */
+  private unsent = new Map<string, number>();
+  private ready = new Set<string>();
+  private retryTimers = new Map<string, Timer>();
   private sending = new Map<string, AbortController>();
-  private timers = new Map<string, ReturnType<typeof setTimeout>>();
-  /** Waiting for a connection, or for Wi-Fi. */
-  private held = new Set<string>();
-  private backoff?: ReturnType<typeof setTimeout>;
+  /** Sent, as the record then was, and yet to get its remotePath. */
+  private landed = new Map<string, Attachment>();
+  private gathering?: Timer;
+  /** These two count since an upload last went well. */
+  private failing = new Set<string>();
+  private backoffs = 0;
+  private backoff?: Timer;
+  private underWay = new Set<Promise<void>>();
   private stopped = false;
 
   constructor(private parts: Parts) {}
 
-  /** Call it when a file's row or its attachment may have changed. */
+  /** Call it when an attachment or its file may have changed. */
   review(id: string) {
-    if (this.stopped) return;
-    const unsent = this.unsent(id);
-    this.parts.onFile(id, unsent);
-    if (!unsent) this.sending.get(id)?.abort();
-    if (this.busy.has(id) || !this.nextStep(id)) return;
-
-    // Decided again when its turn comes, which may be hours later.
-    const turn = this.limit(async () => {
-      try {
-        return await this.nextStep(id)?.();
-      } catch (error) {
-        this.backOff(error);
-      }
-    }).then(outcome => {
-      this.busy.delete(id);
-      if (outcome === 'held') this.held.add(id);
-      else this.review(id);
+    const record = this.findUnsentRecord(id);
+    if (!record) return this.forget(id);
+    const look = this.track(async () => {
+      const bytes = await this.parts.secureFile(record);
+      if (!bytes || !this.findUnsentRecord(id)) return this.forget(id);
+      this.unsent.set(id, bytes);
+      this.schedule(id);
     });
-    this.busy.set(id, turn);
+    this.reviewed = this.reviewed.then(() => look);
   }
 
   /** Call it when the connection or the Wi-Fi setting has changed. */
@@ -81,120 +86,157 @@ export class UploadQueue {
     this.backoff = undefined;
     this.parts.onBackoff();
     if (!this.parts.mayUpload()) this.sending.forEach(each => each.abort());
-    const ids = [...this.held];
-    this.held.clear();
-    ids.forEach(id => this.review(id));
+    void this.track(() => this.recordLanded());
   }
 
   /** Gives the files their retries back, and sends them now. */
-  async retry(ids: string[]) {
-    const {own} = this.parts;
-    const failing = ids.flatMap(id => {
-      const file = own.get(id);
-      return file?.lastFailure ? file : [];
-    });
-    await own.replace(failing.map(file => [file, clearFailure(file)]));
+  retry(ids = [...this.unsent.keys()]) {
+    this.parts.failures.clear(ids);
+    ids.forEach(id => this.schedule(id));
     this.wake();
-    failing.forEach(({id}) => this.review(id));
   }
 
   async settled() {
-    while (this.busy.size) await Promise.all(this.busy.values());
+    while (this.underWay.size) await Promise.all(this.underWay);
   }
 
   stop() {
     this.stopped = true;
-    clearTimeout(this.backoff);
-    this.timers.forEach(timer => clearTimeout(timer));
+    for (const timer of [
+      this.backoff,
+      this.gathering,
+      ...this.retryTimers.values(),
+    ])
+      clearTimeout(timer);
     this.sending.forEach(each => each.abort());
   }
 
-  private unsent(id: string) {
-    const file = this.parts.own.get(id);
-    const record = liveRecord(this.parts.diary.store.row('attachments', id));
-    return record?.remotePath === null && !file?.discarded ? file : undefined;
+  private findUnsentRecord(id: string) {
+    const record = this.parts.diary.store.record('attachments', id);
+    return record?.remotePath === null ? record : undefined;
   }
 
-  /** What can be done now. For what must wait, it arranges a later review. */
-  private nextStep(id: string): (() => Promise<'held' | void>) | undefined {
-    const {own, diary, mayUpload} = this.parts;
-    const file = own.get(id);
-    clearTimeout(this.timers.get(id));
-    this.timers.delete(id);
-    if (!file || this.stopped) return;
-    if (file.discarded)
-      return this.backoff ? void this.held.add(id) : () => this.withdraw(file);
+  /** A fault that no one file is blamed for holds up the whole queue. */
+  private track(work: () => Promise<void>) {
+    const tracked: Promise<void> = work()
+      .catch(error => this.backOff(error))
+      .then(() => {
+        this.underWay.delete(tracked);
+        this.startUploads();
+      });
+    this.underWay.add(tracked);
+    return tracked;
+  }
 
-    if (!this.unsent(id) || hasFailed(file)) return;
-    // The record goes first, so the server holds no file that nothing names.
-    if (diary.store.row('attachments', id)?.syncState !== 'synced') return;
-    if (this.backoff || !mayUpload()) return void this.held.add(id);
+  private forget(id: string) {
+    if (!this.unsent.delete(id)) return;
+    this.ready.delete(id);
+    this.landed.delete(id);
+    this.sending.get(id)?.abort();
+    this.parts.failures.clear([id]);
+    this.parts.onFile(id);
+  }
+
+  private schedule(id: string) {
+    clearTimeout(this.retryTimers.get(id));
+    this.retryTimers.delete(id);
+    if (this.stopped || !this.unsent.has(id)) return;
+    const file = {lastFailure: this.parts.failures.get(id)};
+    this.parts.onFile(id, file);
+    if (hasFailed(file) || this.sending.has(id) || this.landed.has(id)) return;
+
     const wait = timeToRetry(file, Date.now());
-    if (wait <= 0) return () => this.upload(file);
-    this.timers.set(
+    if (wait <= 0) return void this.ready.add(id);
+    this.retryTimers.set(
       id,
       setTimeout(() => this.review(id), wait),
     );
   }
 
-  private async upload(listed: OwnFile) {
-    const {own, diary, mediaStore, seemsOnline, onProgress} = this.parts;
-    const {uid} = diary.store;
-    const {id} = listed;
-    const file: OwnFile = listed.tried ? listed : {...listed, tried: true};
+  private startUploads() {
+    const {diary, mayUpload} = this.parts;
+    // After a backoff, one file finds out whether the trouble is over.
+    const most = this.backoffs ? 1 - this.landed.size : AT_ONCE;
+    for (const id of this.ready) {
+      if (this.stopped || this.backoff || !mayUpload()) return;
+      if (this.sending.size >= most) return;
+      this.ready.delete(id);
+      const record = this.findUnsentRecord(id);
+      // The record goes first, so the server holds no file that nothing names.
+      if (record && diary.store.row('attachments', id)?.syncState === 'synced')
+        void this.track(() => this.upload(record));
+    }
+  }
+
+  private async upload(record: Attachment) {
+    const {diary, mediaStore, onProgress} = this.parts;
+    const {id} = record;
+    const bytes = this.unsent.get(id);
     const control = new AbortController();
     const {signal} = control;
     this.sending.set(id, control);
     onProgress(id, 0);
     try {
-      if (file !== listed) await own.replace([[listed, file]]);
-      for (const variant of VARIANTS) {
-        if (signal.aborted) return;
-        await mediaStore.upload(
-          ownPath(uid, file, variant),
-          remotePathOf(uid, file, variant),
-          fraction => {
-            if (variant === 'full' && !signal.aborted) onProgress(id, fraction);
-          },
-          signal,
-        );
-      }
-      if (signal.aborted) return;
-      await diary.amend('attachments', [id], () => ({
-        remotePath: remotePathOf(uid, file, 'full'),
-      }));
-      if (file.lastFailure) await own.replace([[file, clearFailure(file)]]);
-    } catch (error) {
-      if (signal.aborted) return;
-      if (!seemsOnline()) throw new OutOfReach();
-      if (error instanceof OutOfReach || own.get(id) !== file) throw error;
-      await own.replace([
-        [file, countFailure(file, causeOf(error), Date.now())],
-      ]);
+      // Two devices that import one photo make files of different sizes.
+      if (bytes !== record.bytes)
+        return await diary.amend('attachments', [id], () => ({bytes}));
+      await sendFile(mediaStore, record, {
+        signal,
+        onProgress: fraction => onProgress(id, fraction),
+      }).then(
+        () => (signal.aborted ? undefined : this.noteLanded(record)),
+        error => (signal.aborted ? undefined : this.noteFailure(id, error)),
+      );
     } finally {
       this.sending.delete(id);
       if (!this.stopped) onProgress(id);
+      this.schedule(id);
     }
   }
 
-  /** The server does the same for a tombstone, but an upload may land after it. */
-  private async withdraw(file: OwnFile) {
-    const {own, diary, mediaStore} = this.parts;
-    try {
-      for (const variant of VARIANTS)
-        await mediaStore.remove(remotePathOf(diary.store.uid, file, variant));
-    } catch (error) {
-      if (error instanceof OutOfReach) throw error;
-      // Tried again at the next wake, without holding up the uploads.
-      return own.get(file.id) === file ? 'held' : undefined;
-    }
-    await own.replace([[file, null]]);
+  private noteFailure(id: string, error: unknown) {
+    const {failures, seemsOnline} = this.parts;
+    if (!seemsOnline()) throw new OutOfReach();
+    if (error instanceof OutOfReach || error instanceof StoreFull) throw error;
+    failures.set(
+      id,
+      countFailure(failures.get(id), causeOf(error), Date.now()),
+    );
+    // When more fail than one entry holds, the fault is not theirs.
+    if (this.failing.add(id).size > LIMITS.attachments) throw error;
   }
 
-  /** For a fault that is no one file's, so it uses up nobody's retries. */
+  private async noteLanded(record: Attachment) {
+    this.landed.set(record.id, record);
+    const isLast = !this.ready.size && this.sending.size === 1;
+    if (isLast || this.backoffs) return this.recordLanded();
+    this.gathering ??= setTimeout(
+      () => this.track(() => this.recordLanded()),
+      GATHER_MS,
+    );
+  }
+
+  /** On a full disk this alone is tried again, and no file is sent twice. */
+  private async recordLanded() {
+    clearTimeout(this.gathering);
+    this.gathering = undefined;
+    const sent = new Map(this.landed);
+    if (!sent.size) return;
+    // A record that has been written anew may have lost its file in between.
+    await this.parts.diary.amend('attachments', [...sent.keys()], record =>
+      record.updatedAt === sent.get(record.id)?.updatedAt
+        ? {remotePath: remotePathOf(record.userId, record, 'full')}
+        : null,
+    );
+    this.backoffs = 0;
+    this.failing.clear();
+    for (const id of sent.keys()) if (this.landed.delete(id)) this.schedule(id);
+  }
+
   private backOff(error: unknown) {
     if (this.stopped || this.backoff) return;
-    this.backoff = setTimeout(() => this.wake(), BACKOFF_MS);
+    const wait = backoffMs(++this.backoffs, BACKOFF);
+    this.backoff = setTimeout(() => this.wake(), wait);
     this.parts.onBackoff(causeOf(error));
   }
 }

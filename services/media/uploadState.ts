@@ -1,14 +1,18 @@
-import {hasFailed, type OwnFile} from '@/domain/media/uploads';
+import {dequal} from 'dequal';
+
+import {hasFailed, type UnsentFile} from '@/domain/media/uploads';
 
 export type UploadState = {
   /** Saved attachments that only this device has. Changed in place. */
-  unsent: Map<string, OwnFile>;
+  unsent: Map<string, UnsentFile>;
   waiting: number;
   failed: number;
   /** The last failure of a file that is still unsent. */
   cause?: string;
   /** Why nothing is being sent, such as no connection. */
   backoffCause?: string;
+  /** Why the media server did not say what it holds, when it was last asked. */
+  checkFailure?: string;
   /** From 0 to 1, for each file on its way. */
   progress: Partial<Record<string, number>>;
   wifiOnly: boolean;
@@ -26,14 +30,14 @@ export const initialUploadState = (): UploadState => ({
 export function noteUnsent(
   state: UploadState,
   id: string,
-  file?: OwnFile,
+  file?: UnsentFile,
 ): Partial<UploadState> {
   const before = state.unsent.get(id);
-  if (before === file) return state;
+  if (dequal(before, file)) return state;
   if (file) state.unsent.set(id, file);
   else state.unsent.delete(id);
 
-  const count = (each?: OwnFile) => (each && hasFailed(each) ? 1 : 0);
+  const count = (each?: UnsentFile) => (each && hasFailed(each) ? 1 : 0);
   const failed = state.failed - count(before) + count(file);
   const mended = before?.lastFailure && !failed;
   return {

@@ -8,7 +8,11 @@ import {rewindForDamage, REWOUND} from '@/domain/sync/checkpoint';
 import {HaltError} from './failure';
 import {pull} from './pull';
 import {push} from './push';
-import {requeueAfterRemoval, requeueAfterRollback, requeueStuck} from './requeue';
+import {
+  requeueAfterRemoval,
+  requeueAfterRollback,
+  requeueStuck,
+} from './requeue';
 import type {Round} from './round';
 import {interceptRequests} from './server';
 
@@ -22,6 +26,8 @@ type Options = Omit<Round, 'pace'> & {
   openAccount(): Promise<unknown>;
   /** Waits a random while, so that two racing devices fall out of step. */
   pause(lostRaces: number): Promise<void>;
+  /** No pull runs until it has ended. */
+  onCaughtUp(): Promise<void>;
   preferences: {
     unsent(): Partial<Preferences>;
     follow(account: Preferences): Promise<void>;
@@ -96,6 +102,7 @@ export class SyncEngine {
     const {syncedAt} = store.checkpoint;
     if (syncedAt === null || Math.abs(store.now() - syncedAt) > STAMP_EVERY_MS)
       await store.saveCheckpoint({syncedAt: store.now()});
+    await this.options.onCaughtUp();
   }
 
   private async exchangeRecords() {

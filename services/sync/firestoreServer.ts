@@ -32,7 +32,12 @@ const SMALL_MS = 20_000;
 const LARGE_MS = 60_000;
 const IDS_PER_QUERY = 30;
 // The SDK calls any HTTP 400 a failed precondition.
-const REFUSALS = ['permission-denied', 'invalid-argument', 'not-found', 'failed-precondition'];
+const REFUSALS = [
+  'permission-denied',
+  'invalid-argument',
+  'not-found',
+  'failed-precondition',
+];
 
 // Otherwise a failed request goes to the system log whole, diary and all.
 setLogLevel('silent');
@@ -87,7 +92,9 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
     },
 
     hasMark: async mark =>
-      (await request(SMALL_MS, () => getDoc(doc(user, 'marks', mark)))).exists(),
+      (
+        await request(SMALL_MS, () => getDoc(doc(user, 'marks', mark)))
+      ).exists(),
 
     readPage: page => read(page.collection, ...within(page), limit(page.size)),
 
@@ -108,7 +115,8 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
     push: (head, documents) =>
       request(LARGE_MS, async () => {
         const batch = writeBatch(firestore).update(user, head);
-        if (head.mark) batch.set(doc(user, 'marks', head.mark), {seq: head.seq});
+        if (head.mark)
+          batch.set(doc(user, 'marks', head.mark), {seq: head.seq});
         for (const {collection: name, id, data} of documents)
           batch.set(doc(user, name, id), {...data, seq: head.seq});
         await batch.commit();

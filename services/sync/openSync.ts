@@ -6,6 +6,7 @@ import type {Version} from '@/domain/records/schemas';
 import type {CheckIn} from '@/services/account/checkIn';
 import type {AccountContext} from '@/services/account/context';
 import type {Committed} from '@/services/diary/localStore';
+import type {Media} from '@/services/media/openMedia';
 import {pause} from '@/services/slices';
 
 import {SyncEngine} from './engine';
@@ -24,16 +25,24 @@ const isNewWork = ({before, after}: Committed) =>
 
 const isByHand = ({after}: Committed) => after?.origin !== 'automatic';
 
+const isSentDeleteForGood = ({collection, before, after}: Committed) =>
+  collection === 'versions' && !after && !!before && 'entryId' in before.record;
+
 const isNewConflict = ({before, after}: Committed) =>
   after?.unread && !before?.unread;
 
 /** Decides when the engine runs, and keeps the status that screens show. */
-export function openSync(context: AccountContext, checkIn: CheckIn) {
+export function openSync(
+  context: AccountContext,
+  checkIn: CheckIn,
+  media: Media,
+) {
   const {uid, services, preferences, presence, view, lifetime} = context;
   const {store} = context.diary;
   const state = createStore(initialSyncState);
   let runs = 0;
   let failures = 0;
+  let hasDeletedForGood = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   let gathering: typeof timer;
@@ -62,8 +71,15 @@ export function openSync(context: AccountContext, checkIn: CheckIn) {
     pause: lostRaces => pause(Math.random() * RACE_JITTER_MS * lostRaces),
     onFirstPullProgress: firstPullProgress =>
       publish({firstPullProgress, failure: null}),
+    onCaughtUp: media.followSync,
     preferences,
   });
+
+  /** If this never gets through, the server's daily run does the same. */
+  function askServerToEnd() {
+    hasDeletedForGood = false;
+    services.api.endDeleted().then(syncNow, () => (hasDeletedForGood = true));
+  }
 
   async function run(job: 'sync' | 'retryStuck' | 'backUpAgain') {
     if (!lifetime.isAlive()) return;
@@ -83,6 +99,7 @@ export function openSync(context: AccountContext, checkIn: CheckIn) {
 
     if (outcome.halt === 'session-invalid' || outcome.halt === 'being-deleted')
       context.onTurnedAway();
+    if (hasDeletedForGood && !outcome.failure) askServerToEnd();
     failures = outcome.failure ? failures + 1 : 0;
     clearTimeout(timer);
     timer = setTimeout(
@@ -98,14 +115,18 @@ export function openSync(context: AccountContext, checkIn: CheckIn) {
     if (gathering) return;
     const wasQuiet = Math.abs(services.now() - gathered.at) > POLL_MS;
     const times = wasQuiet ? 1 : gathered.times + 1;
-    gathering = setTimeout(() => {
-      gathering = undefined;
-      gathered = {times, at: services.now()};
-      void syncNow();
-    }, backoffMs(times, GATHER));
+    gathering = setTimeout(
+      () => {
+        gathering = undefined;
+        gathered = {times, at: services.now()};
+        void syncNow();
+      },
+      backoffMs(times, GATHER),
+    );
   }
 
   function followCommit(changes: Committed[]) {
+    hasDeletedForGood ||= changes.some(isSentDeleteForGood);
     const work = changes.filter(isNewWork);
     if (work.some(isByHand)) void syncNow();
     else if (work.length) syncAfterGathering();

@@ -110,7 +110,12 @@ export async function pull(round: Round, user: UserRecord) {
 
   if (firstPullCount !== null) report(firstPullCount);
   for (const [index, collection] of COLLECTIONS.entries())
-    await pullCollection(round, collection, {head, left: counts[index]}, report);
+    await pullCollection(
+      round,
+      collection,
+      {head, left: counts[index]},
+      report,
+    );
   await store.saveCheckpoint({cursor: head, reached: {}, firstPullCount: null});
   if (firstPullCount !== null) onFirstPullProgress(null);
 }

@@ -1,3 +1,5 @@
+import {getAuth} from 'firebase/auth';
+
 import {anEntry} from '@/__tests__/support/entries';
 import {aDevice} from '@/__tests__/support/sync/devices';
 import {createEmulatorServer} from '@/__tests__/support/sync/emulatorServer';
@@ -40,14 +42,15 @@ test('a reply that ends early in an error is not taken for the end of the diary'
   expect(b.store.records('entries')).toHaveLength(40);
 });
 
-test.each(['readHead', 'openAccount'])(
+test.each(['readHead'])(
   'after a 401, %s refreshes the token once before the session counts as ended',
   async request => {
-    let refreshes = 0;
+    const {currentUser} = getAuth(server.firestore.app);
+    const {mock} = jest.spyOn(currentUser, 'getIdToken');
+    const refreshes = () => mock.calls.filter(([forced]) => forced).length;
     let needed = 1;
     link = async (url, options) => {
-      if (url.includes('securetoken')) refreshes++;
-      else if (refreshes < needed)
+      if (refreshes() < needed)
         return Response.json(
           {error: {status: 'UNAUTHENTICATED'}},
           {status: 401},
@@ -59,7 +62,7 @@ test.each(['readHead', 'openAccount'])(
     await expect(server[request]()).rejects.toMatchObject({
       code: expect.stringContaining('unauthenticated'),
     });
-    expect(refreshes).toBe(2);
+    expect(refreshes()).toBe(2);
   },
 );
 

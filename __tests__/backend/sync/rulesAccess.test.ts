@@ -100,6 +100,8 @@ test.each([
   {email: 'b@example.com'},
   {uid: 'stranger'},
   {diaryId: 'another'},
+  {reviewedSeq: 6},
+  {expiresAt: 1},
 ])('the owner cannot write %j', async fields => {
   const {uid, user, push} = await diarySeenBy();
   expect([
@@ -108,6 +110,16 @@ test.each([
     await push('entries', [], {...fields, seq: 6}),
     await push('groups', [{...aRecord('groups', uid), ...fields}]),
   ]).not.toContain(true);
+});
+
+test('only the server says when a record expires', async () => {
+  const {uid, seed, push} = await diarySeenBy();
+  const record = aRecord('attachments', uid);
+  const attempt = expiresAt => push('attachments', [{...record, expiresAt}]);
+  await seed('/attachments/record', {...record, seq: 5});
+  expect(await attempt(100)).toBe(false);
+  await seed('/attachments/record', {...record, seq: 5, expiresAt: 100});
+  expect([await attempt(99), await attempt(100)]).toEqual([false, true]);
 });
 
 test.each(COLLECTIONS)('%s are taken only on top of the head', async name => {

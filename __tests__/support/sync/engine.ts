@@ -19,6 +19,7 @@ export const anEngine = (
     openAccount: async () => {},
     pause: async () => {},
     onFirstPullProgress() {},
+    onCaughtUp: async () => {},
     preferences: {unsent: () => ({}), follow: async () => {}},
     ...options,
   });

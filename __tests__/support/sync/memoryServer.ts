@@ -1,18 +1,30 @@
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
-import type {Collection} from '@/domain/records/schemas';
-import type {UserRecord} from '@/domain/records/userRecord';
+import {isReservedId} from '@/domain/records/schemas';
+import type {Head, UserRecord} from '@/domain/records/userRecord';
 import type {Position} from '@/domain/sync/checkpoint';
 import {readDocument, type ServerDocument} from '@/domain/sync/documents';
-import {byCollection} from '@/services/diary/unsyncedIndex';
-import {interceptRequests, type SyncServer} from '@/services/sync/server';
+import {planEndings, type StoredDocument} from '@/domain/sync/endings';
+import {
+  interceptRequests,
+  type Range,
+  type SyncServer,
+} from '@/services/sync/server';
 
-type Stored = Position & {json: string};
-type Contents = {user?: UserRecord; documents?: (ServerDocument & Position)[]};
+type Stored = ServerDocument & StoredDocument;
 
-const opened = (collection: Collection, {json, ...position}: Stored) => ({
+type Options = {
+  user?: UserRecord;
+  documents?: (ServerDocument & Position)[];
+  now?(): number;
+};
+
+const copyOf = <T>(value: T): T => JSON.parse(JSON.stringify(value));
+
+const served = ({collection, id, seq, data}: Stored) => ({
   collection,
-  ...position,
-  data: JSON.parse(json),
+  id,
+  seq,
+  data: copyOf(data),
 });
 
 const inOrder = (a: Position, b: Position) =>
@@ -21,53 +33,89 @@ const inOrder = (a: Position, b: Position) =>
 /** One account's server. The contract tests hold it to what Firestore does. */
 export function createMemoryServer(
   uid: string,
-  {user, documents: initial = []}: Contents = {},
+  {user, documents: initial = [], now = () => Date.now()}: Options = {},
 ) {
-  const tables = byCollection(() => new Map<string, Stored>());
+  let stored = new Map<string, Stored>();
+  let marks = new Set<string | undefined>();
   let head = user;
-  let diaries = 0;
-  for (const {collection, id, seq, data} of initial)
-    tables[collection].set(id, {id, seq, json: JSON.stringify(data)});
+  let names = 0;
+  const triggers: ((document: ServerDocument) => void)[] = [];
+
+  function store({collection, id, data}: ServerDocument, seq: number) {
+    const document = {
+      collection,
+      id,
+      seq,
+      writtenAt: now(),
+      data: copyOf(data),
+    };
+    stored.set(`${collection}/${id}`, document as Stored);
+    triggers.forEach(trigger => trigger(document));
+  }
+  initial.forEach(document => store(document, document.seq));
 
   /** Writes past the rules and moves the head, as a Cloud Function can. */
-  function write(documents: ServerDocument[], seq = head!.seq + 1) {
-    head!.seq = seq;
-    for (const {collection, id, data} of documents)
-      tables[collection].set(id, {id, seq, json: JSON.stringify(data)});
+  function write(documents: ServerDocument[], moved?: Head) {
+    const {seq, mark: previousMark = null} = head!;
+    const mark = `mark-${++names}`;
+    head = {...head!, ...(moved ?? {mark, previousMark}), seq: seq + 1};
+    marks.add(head.mark);
+    documents.forEach(document => store(document, seq + 1));
   }
+
+  const within = ({collection, cursor, head: last, after}: Range) =>
+    [...stored.values()].filter(
+      each =>
+        each.collection === collection &&
+        each.seq > cursor &&
+        each.seq <= last &&
+        (!after || inOrder(each, after) > 0),
+    );
+
+  const isOnTop = ({seq, mark, previousMark}: Head, top: UserRecord) =>
+    seq === top.seq + 1 && (!mark || previousMark === (top.mark ?? null));
+
+  const isValid = (document: ServerDocument) =>
+    document.data.userId === uid &&
+    !isReservedId(document.id) &&
+    !('expiresAt' in document.data) &&
+    readDocument(document);
 
   const server: SyncServer = {
     readHead: async () => head && {...head},
-    readPage: async ({collection, cursor, head, after, size}) =>
-      [...tables[collection].values()]
-        .filter(({seq}) => seq > cursor && seq <= head)
-        .filter(position => !after || inOrder(position, after) > 0)
-        .sort(inOrder)
-        .slice(0, size)
-        .map(stored => opened(collection, stored)),
+    hasMark: async mark => marks.has(mark),
+    readPage: async page =>
+      within(page).sort(inOrder).slice(0, page.size).map(served),
+    countRange: async range => within(range).length,
     readDocuments: async (collection, ids) =>
-      ids
-        .flatMap(id => tables[collection].get(id) ?? [])
-        .map(stored => opened(collection, stored)),
+      ids.flatMap(id => stored.get(`${collection}/${id}`) ?? []).map(served),
     countEntries: async () =>
-      [...tables.entries.values()].filter(({json}) => !JSON.parse(json).deleted)
-        .length,
-    async push({diaryId, seq}, documents) {
+      [...stored.values()].filter(
+        ({collection, data}) => collection === 'entries' && !data.deleted,
+      ).length,
+    async push(moved, documents) {
       const accepted =
-        head?.diaryId === diaryId &&
+        head?.diaryId === moved.diaryId &&
         !head.pendingDelete &&
-        seq === head.seq + 1 &&
-        documents.every(each => each.data.userId === uid && readDocument(each));
-      if (accepted) write(documents, seq);
+        isOnTop(moved, head) &&
+        documents.every(isValid);
+      if (accepted) write(documents, moved);
       return accepted;
     },
-    savePreferences: async preferences =>
-      void Object.assign(head!, preferences),
+    async savePreferences(preferences) {
+      head = {...head!, ...preferences};
+    },
   };
 
   return {
     ...server,
     write,
+    /** As a Firestore trigger would, `trigger` hears of each document written. */
+    onWrite: (trigger: (typeof triggers)[number]) =>
+      void triggers.push(trigger),
+    peek: (collection: string, id: string) =>
+      stored.get(`${collection}/${id}`)?.data,
+
     async openAccount() {
       head ??= {
         ...DEFAULT_PREFERENCES,
@@ -76,23 +124,48 @@ export function createMemoryServer(
         createdAt: 0,
         lastActiveAt: 0,
         pendingDelete: false,
-        diaryId: `diary-${++diaries}`,
+        diaryId: `diary-${++names}`,
         seq: 0,
       };
+      head = {...head, lastActiveAt: now()};
       return {absence: null};
     },
-    markForDeletion: () => void (head!.pendingDelete = true),
+
+    /** What the function of this name does, and the daily run. */
+    async endDeleted() {
+      const endings = planEndings([...stored.values()], now());
+      if (endings.length)
+        write(
+          endings.map(({document, tombstone, expiresAt}) => ({
+            ...document,
+            data: tombstone ?? {...document.data, expiresAt},
+          })),
+        );
+    },
+
+    /** Returns what rolls the server back to this moment. */
+    takeBackup() {
+      const backup = {head, stored: [...stored], marks: [...marks]};
+      return () => {
+        head = backup.head;
+        stored = new Map(backup.stored);
+        marks = new Set(backup.marks);
+      };
+    },
+
+    markForDeletion: () => void (head = {...head!, pendingDelete: true}),
     removeDiary() {
       head = undefined;
-      Object.values(tables).forEach(table => table.clear());
+      stored.clear();
+      marks.clear();
     },
     /** All that it stores, to look for words in. */
     text: () =>
-      Object.values(tables)
-        .flatMap(table => [...table.values()].map(({json}) => json))
-        .join(),
+      [...stored.values()].map(({data}) => JSON.stringify(data)).join(),
   };
 }
+
+export type MemoryServer = ReturnType<typeof createMemoryServer>;
 
 export const createOfflineServer = (uid: string) =>
   interceptRequests(createMemoryServer(uid), () =>

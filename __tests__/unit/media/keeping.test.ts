@@ -1,5 +1,7 @@
 import {tombstoneOf} from '@/domain/records/rows';
 import {sourceId} from '@/domain/sourceId';
+import {undoImport} from '@/services/import/undoImport';
+import {createJob} from '@/services/slices';
 
 import {anEntry, UID} from '../../support/entries';
 import {anAttachment} from '../../support/fakeMedia';
@@ -108,14 +110,13 @@ test('an import that is undone under an open editor keeps its photo on Save', as
   const account = await anAccount();
   const {diary, drafts} = account;
   const records = {
-    entries: anEntry({id: 'entry'}),
+    entries: anEntry({id: 'entry', updatedAt: 0}),
     attachments: anAttachment({entryId: 'entry', remotePath: 'up'}),
   };
   for (const [name, record] of Object.entries(records))
     await diary.addImported(name, [record]);
   drafts.beginEdit(records.entries);
-  for (const [name, {id, updatedAt}] of Object.entries(records))
-    await diary.undoImported(name, [id], updatedAt);
+  expect(await undoImport(diary, 0, createJob())).toBe(1);
   await saveDraft(account, 'entry');
   expect(diary.store.records('attachments')).toHaveLength(1);
 });
@@ -174,7 +175,7 @@ test('after a dormant diary was removed, even a fetched copy goes up again', asy
 
   server.removeDiary();
   await files.remove(FAKE_SERVER);
-  void sync.syncNow().then(sync.backUpAgain).then(media.uploadAllAgain);
+  void sync.syncNow().then(sync.backUpAgain);
   await settle(SYNCED_MS);
   expect(await files.list(FAKE_SERVER)).toHaveLength(2);
 });

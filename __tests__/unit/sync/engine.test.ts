@@ -154,9 +154,10 @@ test('a reply that comes after the stop writes nothing', async () => {
   const {a, b} = await twoDevices();
   await a.edit('entry', {body: 'Too late'});
   await a.sync();
-  const before = storedText(b);
+  let before;
   b.relay = async send => {
     const reply = await send();
+    before = storedText(b);
     if (reply.length) b.engine.stop();
     return reply;
   };

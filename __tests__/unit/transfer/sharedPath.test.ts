@@ -1,3 +1,4 @@
+import {KEPT_MS} from '@/domain/sync/recentlyDeleted';
 import {undoImport} from '@/services/import/undoImport';
 import {createJob} from '@/services/slices';
 
@@ -180,7 +181,8 @@ describe('Undo', () => {
   test.each(BOTH_ORDERS)(
     'leaves the photo and group of an entry edited offline elsewhere, when %s',
     async (_, syncBoth) => {
-      const server = createMemoryServer(UID);
+      let now = Date.now();
+      const server = createMemoryServer(UID, {now: () => now});
       const [a, b] = [await aDevice(server), await aDevice(server)];
       const done = await importFile(THREE, {diary: a.diary});
       await syncInTurn(a, b);
@@ -192,7 +194,9 @@ describe('Undo', () => {
 
       await undo(done);
       await syncBoth(a, b);
-      await a.sync();
+      now += KEPT_MS;
+      await server.endDeleted();
+      await syncInTurn(a, b);
       for (const {diary, store} of [a, b]) {
         expect(counts(diary)).toEqual([1, 1, 1]);
         expect(store.records('attachments')).toMatchObject([

@@ -1,6 +1,8 @@
+import Button from '@/components/common/Button';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import DeletedList from '@/components/versions/DeletedList';
+import {eraseDeleted} from '@/components/versions/versionActions';
 import {useRecentlyDeleted} from '@/hooks/versions/useRecentlyDeleted';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -10,7 +12,18 @@ export default function RecentlyDeletedRoute() {
   const partial = useSyncStore(state => state.firstPull === 'running');
 
   return (
-    <StackScreen title="Recently deleted">
+    <StackScreen
+      title="Recently deleted"
+      actions={
+        items?.length && !partial ? (
+          <Button
+            look="link"
+            label="Empty"
+            onPress={() => eraseDeleted(items)}
+          />
+        ) : null
+      }
+    >
       {items && !partial ? (
         <DeletedList items={items} />
       ) : (

@@ -2,6 +2,7 @@ import AccountBanner from '@/components/account/AccountBanner';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import MediaSyncSection from '@/components/media/MediaSyncSection';
+import BackedUpSection from '@/components/sync/BackedUpSection';
 import ConflictBanner from '@/components/sync/ConflictBanner';
 import DamageBanner from '@/components/sync/DamageBanner';
 import StuckSection from '@/components/sync/StuckSection';
@@ -16,6 +17,7 @@ export default function SyncRoute() {
         <ConflictBanner />
         <SyncSummary />
         <StuckSection />
+        <BackedUpSection />
         <MediaSyncSection />
       </ScrollBody>
     </StackScreen>
