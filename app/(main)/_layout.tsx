@@ -1,5 +1,6 @@
 import {Stack} from 'expo-router';
 
+import SkippedReport from '@/components/choosing/SkippedReport';
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
 import {withErrorBoundary} from '@/components/launch/ScreenError';
 import {useRecoveredDrafts} from '@/hooks/editor/useRecoveredDrafts';
@@ -22,9 +23,12 @@ export default function SignedInLayout() {
   return failed ? (
     <DiaryUnreadable />
   ) : (
-    <Stack screenOptions={SCREENS} screenLayout={withErrorBoundary}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="media/[id]" options={{animation: 'fade'}} />
-    </Stack>
+    <>
+      <Stack screenOptions={SCREENS} screenLayout={withErrorBoundary}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="media/[id]" options={{animation: 'fade'}} />
+      </Stack>
+      <SkippedReport />
+    </>
   );
 }

@@ -42,7 +42,7 @@ export default function Segmented<Value extends string>({
           }}
         >
           <View
-            className={`grow items-center justify-center rounded-lg border px-3 ${option === value ? 'border-divider bg-thumb' : 'border-transparent'}`}
+            className={`grow items-center justify-center rounded-lg border ${compact ? 'px-2' : 'px-3'} ${option === value ? 'border-divider bg-thumb' : 'border-transparent'}`}
           >
             <Text
               maxFontSizeMultiplier={BAR_TEXT_SCALE}

@@ -17,11 +17,19 @@ type Props = {
   onClose(): void;
   /** It may open while another sheet is still closing. */
   topmost?: boolean;
+  /** Buttons in a row, which stay in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A modal question or choice at the foot of the screen. Mount it to open it. */
-export default function Sheet({title, onClose, topmost, children}: Props) {
+export default function Sheet({
+  title,
+  onClose,
+  topmost,
+  footer,
+  children,
+}: Props) {
   return (
     <Overlay
       topmost={topmost}
@@ -52,8 +60,15 @@ export default function Sheet({title, onClose, topmost, children}: Props) {
                   keyboardShouldPersistTaps="handled"
                   alwaysBounceVertical={false}
                 >
-                  <View className="gap-3 px-4 pb-5 pt-1">{children}</View>
+                  <View className={`gap-3 px-4 pt-1 ${footer ? '' : 'pb-5'}`}>
+                    {children}
+                  </View>
                 </ScrollView>
+                {footer && (
+                  <View className="flex-row gap-3 px-4 pb-5 pt-3">
+                    {footer}
+                  </View>
+                )}
               </SafeArea>
             </Rise>
           </SafeArea>

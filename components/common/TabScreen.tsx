@@ -6,7 +6,8 @@ import {BAR_TEXT_SCALE} from '@/constants/theme';
 import SafeArea from './SafeArea';
 
 type Props = {
-  title: string;
+  /** None where the controls need its room. */
+  title?: string;
   /** Beside the title. */
   actions?: ReactNode;
   /** Between the title and the sheet. */
@@ -18,16 +19,18 @@ type Props = {
 export default function TabScreen({title, actions, controls, children}: Props) {
   return (
     <SafeArea top className="flex-1 bg-paper">
-      <View className="min-h-16 flex-row items-center pl-4 pr-2 pt-2">
-        <Text
-          role="heading"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
-          className="flex-1 text-title font-bold tracking-tight text-ink"
-        >
-          {title}
-        </Text>
-        {actions}
-      </View>
+      {title && (
+        <View className="min-h-16 flex-row items-center pl-4 pr-2 pt-2">
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="flex-1 text-title font-bold tracking-tight text-ink"
+          >
+            {title}
+          </Text>
+          {actions}
+        </View>
+      )}
       {controls}
       <View className="flex-1 overflow-hidden rounded-t-sheet bg-wash">
         {children}

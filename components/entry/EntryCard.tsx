@@ -1,4 +1,4 @@
-import {memo, type ReactNode} from 'react';
+import {memo} from 'react';
 import {Text, View} from 'react-native';
 
 import Card from '@/components/common/Card';
@@ -9,27 +9,38 @@ import {UPLOAD_FAILED} from '@/components/media/RetryBadge';
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
+import type {Term} from '@/domain/search/terms';
 import {excerpt} from '@/domain/text';
 import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
 
 import {DESCRIBE_WHEN, describeKind, dotted} from './describeEntry';
+import Mark from './Mark';
 import MoodBadge from './MoodBadge';
+import Passage from './Passage';
 
 export type EntryCardProps = {
   entry: Entry;
   when?: keyof typeof DESCRIBE_WHEN;
-  /** Picks the passage of a text to show, and may mark words in it. */
-  present?(text: string, lines: number): ReactNode;
+  /** A search's words, at which the card shows its texts. */
+  terms?: readonly Term[];
+  /** Names that the search found, which the texts do not hold. */
+  reasons?: readonly string[];
+  /** Undefined unless entries are being chosen. */
+  chosen?: boolean;
   onPress?(id: string): void;
+  onLongPress?(id: string): void;
 };
 
 export default memo(function EntryCard({
   entry,
   when = 'date',
-  present = excerpt,
+  terms,
+  reasons = [],
+  chosen,
   onPress = showEntry,
+  onLongPress,
 }: EntryCardProps) {
   const {title, body, mood, weather} = entry;
   const {attachments, failed} = useEntryMedia(entry.id);
@@ -43,6 +54,8 @@ export default memo(function EntryCard({
     kind,
     place,
     time,
+    ...reasons,
+    entry.starred && 'Starred',
     weather && WEATHER_LOOKS[weather].label,
     attachments.length > 0 && formats.count(attachments.length, 'attachment'),
     failed > 0 && UPLOAD_FAILED,
@@ -52,9 +65,19 @@ export default memo(function EntryCard({
     <Tap
       aria-label={spoken}
       testID="entry-card"
+      {...(chosen !== undefined && {role: 'checkbox', 'aria-checked': chosen})}
+      className="flex-row items-center gap-2.5"
       onPress={() => onPress(entry.id)}
+      onLongPress={onLongPress && (() => onLongPress(entry.id))}
     >
-      <Card className="flex-row items-center gap-3 p-3.5">
+      {chosen !== undefined && (
+        <Icon
+          name={chosen ? 'check-circle' : 'circle-outline'}
+          size={24}
+          tone={chosen ? 'accent' : 'soft'}
+        />
+      )}
+      <Card className="flex-1 flex-row items-center gap-3 p-3.5">
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-2">
             <MoodBadge mood={mood} />
@@ -62,12 +85,12 @@ export default memo(function EntryCard({
               numberOfLines={1}
               className="flex-1 text-base font-semibold text-ink"
             >
-              {present(title ?? place, 1)}
+              <Passage text={title ?? place} terms={terms} />
             </Text>
           </View>
           {body ? (
             <Text numberOfLines={2} className="text-label text-ink">
-              {present(body, 2)}
+              <Passage tagged text={body} terms={terms} lines={2} />
             </Text>
           ) : null}
           <View className="flex-row items-center gap-1">
@@ -82,7 +105,7 @@ export default memo(function EntryCard({
               <Text numberOfLines={1} className="shrink text-caption text-soft">
                 {kind}
                 {kind && title ? ' · ' : null}
-                {title ? present(place, 1) : null}
+                {title ? <Passage text={place} terms={terms} /> : null}
               </Text>
             ) : null}
             <Text className="shrink-0 text-caption text-soft">
@@ -91,7 +114,16 @@ export default memo(function EntryCard({
             {weather && (
               <Icon name={WEATHER_LOOKS[weather].icon} size={15} tone="soft" />
             )}
+            {entry.starred && <Icon name="star" size={15} tone="accent" />}
           </View>
+          {reasons.length > 0 && (
+            <View className="flex-row items-center gap-1">
+              <Icon name="magnify" size={15} tone="soft" />
+              <Text className="shrink text-caption">
+                <Mark>{dotted(...reasons)}</Mark>
+              </Text>
+            </View>
+          )}
         </View>
         <EntryThumbnail entryId={entry.id} />
       </Card>

@@ -17,6 +17,7 @@ import type {Entry} from '@/domain/records/schemas';
 import {formats} from '@/services/formats';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
+import BodyText from './BodyText';
 import {describeKind, dotted} from './describeEntry';
 
 const describeDate = (entry: Entry) =>
@@ -55,11 +56,7 @@ export default function EntryPage({entry}: {entry: Entry}) {
           {group && <Tag {...groupLook(group)} />}
         </View>
       )}
-      {body ? (
-        <Text selectable className="text-body text-ink">
-          {body}
-        </Text>
-      ) : null}
+      {body ? <BodyText body={body} /> : null}
       <View className="gap-2 pt-2">
         <MiniMap entry={entry} className="h-40" />
         <View className="flex-row items-center gap-1.5">

@@ -14,11 +14,18 @@ import {groupLook} from './groupLook';
 
 type Props = {
   chosenId?: string;
+  /** It is for several entries, so no choice is marked. */
+  unmarked?: boolean;
   onChoose(id: string | null): void;
   onClose(): void;
 };
 
-export default function GroupPicker({chosenId, onChoose, onClose}: Props) {
+export default function GroupPicker({
+  chosenId,
+  unmarked,
+  onChoose,
+  onClose,
+}: Props) {
   const groups = useDiaryStore(state => state.groups);
   const loading = useDiaryIsLoading();
   const [creating, setCreating] = useState(false);
@@ -32,7 +39,7 @@ export default function GroupPicker({chosenId, onChoose, onClose}: Props) {
       >
         <Chip
           label="No group"
-          selected={!chosenId}
+          selected={!chosenId && !unmarked}
           onPress={() => onChoose(null)}
         />
         {groups.map(group => (

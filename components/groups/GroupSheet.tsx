@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 
 import IconButton from '@/components/common/IconButton';
@@ -8,6 +9,7 @@ import {useDiaryStore} from '@/store/diaryStore';
 
 import {askToDeleteGroup, moveGroup} from './groupActions';
 import GroupForm from './GroupForm';
+import MergeChoices from './MergeChoices';
 
 type Props = {
   /** None for a new group. */
@@ -18,6 +20,13 @@ type Props = {
 export default function GroupSheet({group, onClose}: Props) {
   const groups = useDiaryStore(state => state.groups);
   const position = groups.findIndex(({id}) => id === group?.id);
+  const [merging, setMerging] = useState(false);
+  if (group && merging)
+    return (
+      <Sheet title="Merge into" onClose={onClose}>
+        <MergeChoices group={group} onChosen={onClose} />
+      </Sheet>
+    );
   return (
     <Sheet title={group ? 'Edit group' : 'New group'} onClose={onClose}>
       <GroupForm group={group} onSaved={onClose} />
@@ -40,6 +49,13 @@ export default function GroupSheet({group, onClose}: Props) {
               onPress={() => moveGroup(group.id, position + 1)}
             />
           </Row>
+          {groups.length > 1 && (
+            <Row
+              icon="call-merge"
+              label="Merge into another group"
+              onPress={() => setMerging(true)}
+            />
+          )}
           <Row
             danger
             icon="trash-can-outline"

@@ -1,3 +1,4 @@
+import {tellOutcome} from '@/components/choosing/bulkActions';
 import type {Group} from '@/domain/records/schemas';
 import {currentAccount} from '@/store/accountStore';
 import {confirmLoss} from '@/store/dialogStore';
@@ -9,6 +10,15 @@ export const moveGroup = (id: string, position: number) =>
     .diary.moveGroup(id, position)
     .then(() => true, reportFailure('The new order was not saved.'))
     .then(Boolean);
+
+export const mergeGroup = (group: Group, into: Group) =>
+  currentAccount()
+    .diary.mergeGroup(group.id, into.id)
+    .then(
+      outcome =>
+        tellOutcome(outcome, entries => `Moved ${entries} to “${into.name}”.`),
+      reportFailure('The groups were not merged.'),
+    );
 
 export async function askToDeleteGroup({id, name}: Group) {
   const confirmed = await confirmLoss({

@@ -5,6 +5,7 @@ import Icon, {type IconName} from '@/components/common/Icon';
 import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
+import {useIsChoosing} from '@/store/choiceStore';
 
 const TABS: {name: string; label: string; icon: IconName}[] = [
   {name: 'index', label: 'Map', icon: 'map-outline'},
@@ -14,6 +15,9 @@ const TABS: {name: string; label: string; icon: IconName}[] = [
 ];
 
 export default function TabBar({state, navigation}: BottomTabBarProps) {
+  const open = state.routes[state.index].name;
+  // Search then has a bar of its own.
+  if (useIsChoosing() && open === 'search') return null;
   return (
     <SafeArea
       bottom
@@ -21,7 +25,7 @@ export default function TabBar({state, navigation}: BottomTabBarProps) {
       className="flex-row border-t border-divider bg-paper"
     >
       {TABS.map(({name, label, icon}) => {
-        const selected = state.routes[state.index].name === name;
+        const selected = open === name;
         return (
           <Tap
             key={name}

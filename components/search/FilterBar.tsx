@@ -1,83 +1,123 @@
-import {memo, useState} from 'react';
-import {Keyboard, ScrollView, View} from 'react-native';
+import {dequal} from 'dequal';
+import {memo, useState, type ReactElement} from 'react';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import Chip from '@/components/common/Chip';
 import Sheet from '@/components/common/Sheet';
+import Tag from '@/components/common/Tag';
+import Tap from '@/components/common/Tap';
 import {dotted} from '@/components/entry/describeEntry';
-import type {SearchFilter} from '@/domain/search/filter';
-import {formats} from '@/services/formats';
+import {NO_GROUP, type Facets} from '@/domain/search/filter';
+import {haptics} from '@/services/haptics';
+import {useDiaryStore} from '@/store/diaryStore';
 import {changeFilter} from '@/store/searchStore';
 
-import ChoiceFilter, {CHOICE_LABELS} from './ChoiceFilter';
 import DatesFilter from './DatesFilter';
+import {describeFacets} from './describeFacets';
+import {
+  FixedChips,
+  FlagChips,
+  GroupChips,
+  TagChips,
+  YearChips,
+} from './FacetChips';
 
-const FACETS = ['moods', 'weathers', 'dates', 'groupIds', 'kinds'] as const;
-const LABELS = {...CHOICE_LABELS, dates: 'Dates'};
+type Name = keyof ReturnType<typeof describeFacets>;
+type Choices = {chips: ReactElement; clear(facets: Facets): Partial<Facets>};
 
-type Facet = (typeof FACETS)[number];
-type Facets = Omit<SearchFilter, 'text'>;
+const SHEETS: Record<Name, Choices> = {
+  Mood: {chips: <FixedChips facet="moods" />, clear: () => ({moods: []})},
+  Weather: {
+    chips: <FixedChips facet="weathers" />,
+    clear: () => ({weathers: []}),
+  },
+  Dates: {
+    chips: (
+      <>
+        <DatesFilter />
+        <YearChips />
+      </>
+    ),
+    clear: () => ({from: null, to: null, years: []}),
+  },
+  Group: {chips: <GroupChips />, clear: () => ({groupIds: []})},
+  More: {
+    chips: (
+      <>
+        <FlagChips />
+        <FixedChips facet="kinds" label="Kind" />
+        <YearChips />
+        <TagChips />
+      </>
+    ),
+    clear: ({groupIds}) => ({
+      starred: false,
+      withPhotos: false,
+      noPlace: false,
+      groupIds: groupIds.filter(id => id !== NO_GROUP),
+      kinds: [],
+      years: [],
+      tags: [],
+    }),
+  },
+};
 
-function describeDates({from, to}: Facets) {
-  if (from && to)
-    return `${formats.shortDate(from)} – ${formats.shortDate(to)}`;
-  if (from) return `from ${formats.shortDate(from)}`;
-  return to && `until ${formats.shortDate(to)}`;
-}
+/** On a narrower screen, the five chips share a line only without More's icon. */
+const ROOM_FOR_ICON = 360;
 
-/** A chip for each filter but the text, which opens its choices. */
+/** A chip for each filter but the text. It shows what is set, and opens the choices. */
 export default memo(function FilterBar(facets: Facets) {
-  const [open, setOpen] = useState<Facet>();
+  const {width} = useWindowDimensions();
+  const groups = useDiaryStore(state => state.groups);
+  const [open, setOpen] = useState<Name>();
   const close = () => setOpen(undefined);
-  const summaryOf = (facet: Facet) =>
-    facet === 'dates'
-      ? describeDates(facets)
-      : String(facets[facet].length || '');
+  const cleared = {...facets, ...(open && SHEETS[open].clear(facets))};
 
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View className="flex-row gap-1.5 px-4">
-          {FACETS.map(facet => (
-            <Chip
-              key={facet}
-              opens
-              label={dotted(LABELS[facet], summaryOf(facet))}
-              selected={!!summaryOf(facet)}
-              onPress={() => {
-                Keyboard.dismiss();
-                setOpen(facet);
-              }}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <View className="max-w-md flex-row flex-wrap gap-x-1 px-4">
+      {Object.entries(describeFacets(facets, groups)).map(([name, values]) => (
+        <Tap
+          key={name}
+          aria-label={dotted(name, values.join(', '))}
+          className="max-w-full grow justify-center py-1"
+          onPress={() => {
+            Keyboard.dismiss();
+            haptics.select();
+            setOpen(name as Name);
+          }}
+        >
+          <Tag
+            snug
+            label={values[0] ?? name}
+            note={values.length > 1 ? `+${values.length - 1}` : undefined}
+            icon={
+              name === 'More' && !values.length && width >= ROOM_FOR_ICON
+                ? 'tune-variant'
+                : undefined
+            }
+            selected={values.length > 0}
+          />
+        </Tap>
+      ))}
       {open && (
-        <Sheet title={LABELS[open]} onClose={close}>
-          {open === 'dates' ? (
-            <DatesFilter />
-          ) : (
-            <ChoiceFilter facet={open} chosen={facets[open]} />
-          )}
-          <View className="flex-row gap-3">
-            <Button
-              look="plain"
-              label="Clear"
-              disabled={!summaryOf(open)}
-              onPress={() =>
-                changeFilter(
-                  open === 'dates' ? {from: null, to: null} : {[open]: []},
-                )
-              }
-            />
-            <Button label="Done" className="grow" onPress={close} />
-          </View>
+        <Sheet
+          title={open === 'More' ? 'More filters' : open}
+          onClose={close}
+          footer={
+            <>
+              <Button
+                look="plain"
+                label="Clear"
+                disabled={dequal(cleared, facets)}
+                onPress={() => changeFilter(cleared)}
+              />
+              <Button label="Done" className="grow" onPress={close} />
+            </>
+          }
+        >
+          {SHEETS[open].chips}
         </Sheet>
       )}
-    </>
+    </View>
   );
 });

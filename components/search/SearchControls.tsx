@@ -1,61 +1,113 @@
+import {router} from 'expo-router';
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import IconButton from '@/components/common/IconButton';
 import Segmented from '@/components/common/Segmented';
+import Tap from '@/components/common/Tap';
 import TextField from '@/components/common/TextField';
-import {
-  isFiltering,
-  QUERY_LIMIT,
-  type SearchFilter,
-} from '@/domain/search/filter';
+import TagCompletions from '@/components/tags/TagCompletions';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
+import {isFiltering, QUERY_LIMIT} from '@/domain/search/filter';
+import {completeTag, tagBefore} from '@/domain/tags';
 import {formats} from '@/services/formats';
+import {showStory} from '@/services/navigation';
 import {
   changeFilter,
   clearFilter,
+  prepareForTyping,
   showResultsAs,
   useSearchStore,
 } from '@/store/searchStore';
 
 import FilterBar from './FilterBar';
 
-const VIEWS = {list: {label: 'List'}, map: {label: 'Map'}};
-
-type Props = {
-  filter: SearchFilter;
-  /** Null while it is being counted. */
-  count: number | null;
+const VIEWS = {
+  list: {label: 'List'},
+  photos: {label: 'Photos'},
+  map: {label: 'Map'},
 };
 
-export default function SearchControls({filter, count}: Props) {
+type Props = {
+  /** Of entries, or in the grid of photos. Null while they are being counted. */
+  count: number | null;
+  canRead: boolean;
+};
+
+export default function SearchControls({count, canRead}: Props) {
   const view = useSearchStore(state => state.view);
+  const filter = useSearchStore(state => state.filter);
   const {text, ...facets} = filter;
+  const typedTag = tagBefore(text, text.length);
+  const describe = (amount: number) =>
+    view === 'photos'
+      ? formats.count(amount, 'photo')
+      : formats.entries(amount);
+
   return (
-    <View className="gap-1 pb-2.5">
-      <View className="px-4">
-        <TextField
-          clearable
-          icon="magnify"
-          label="Search your diary"
-          returnKeyType="search"
-          autoCapitalize="none"
-          autoCorrect={false}
-          maxLength={QUERY_LIMIT}
-          value={text}
-          onChangeText={typed => changeFilter({text: typed})}
-        />
+    <View className="gap-1 pb-2.5 pt-3">
+      <View className="flex-row items-center gap-1 pl-4 pr-2">
+        <View className="min-w-[50%] flex-1">
+          <TextField
+            clearable
+            icon="magnify"
+            label="Search your diary"
+            returnKeyType="search"
+            autoCapitalize="none"
+            autoCorrect={false}
+            maxLength={QUERY_LIMIT}
+            value={text}
+            onFocus={prepareForTyping}
+            onChangeText={typed => changeFilter({text: typed})}
+          />
+        </View>
+        {isFiltering(filter) ? (
+          <Button
+            look="link"
+            label="Clear filters"
+            className="shrink px-2"
+            onPress={clearFilter}
+          />
+        ) : (
+          <IconButton
+            icon="calendar-month-outline"
+            label="Calendar"
+            onPress={() => router.push('/calendar')}
+          />
+        )}
       </View>
+      {typedTag && (
+        <TagCompletions
+          typed={typedTag}
+          className="px-4"
+          onChoose={tag =>
+            changeFilter({text: completeTag(text, text.length, tag).text})
+          }
+        />
+      )}
       <FilterBar {...facets} />
-      <View className="flex-row items-center gap-2 px-4">
+      <View className="flex-row items-center gap-1 px-4">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
           <Text
             role="status"
             accessibilityLiveRegion="polite"
-            className="text-label text-soft"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="text-sm text-soft"
           >
-            {count === null ? 'Searching…' : formats.entries(count)}
+            {count === null ? 'Searching…' : describe(count)}
           </Text>
-          {isFiltering(filter) && (
-            <Button look="link" label="Clear filters" onPress={clearFilter} />
+          {canRead && (
+            <Tap
+              className="-my-3 justify-center"
+              onPress={() => showStory('search')}
+            >
+              <Text
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                className="text-label font-semibold text-accent"
+              >
+                Read
+              </Text>
+            </Tap>
           )}
         </View>
         <Segmented

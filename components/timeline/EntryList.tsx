@@ -1,9 +1,10 @@
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
-import SectionLabel from '@/components/common/SectionLabel';
 import EntryCard, {type EntryCardProps} from '@/components/entry/EntryCard';
 import {formats} from '@/services/formats';
 
+import PeriodHeading from './PeriodHeading';
 import TimelineList, {type TimelineListProps} from './TimelineList';
 
 const PERIODS = {
@@ -12,12 +13,18 @@ const PERIODS = {
 } as const;
 
 type Props = Omit<TimelineListProps, 'period' | 'renderEntry'> &
-  Pick<EntryCardProps, 'present' | 'onPress'> & {period?: keyof typeof PERIODS};
+  Pick<EntryCardProps, 'onPress'> & {
+    period?: keyof typeof PERIODS;
+    /** Beside the first heading. */
+    actions?: ReactNode;
+    renderCard?(card: EntryCardProps): ReactElement;
+  };
 
 /** Cards under a heading for each month, or each day. */
 export default function EntryList({
   period = 'month',
-  present,
+  actions,
+  renderCard = card => <EntryCard {...card} />,
   onPress,
   ...list
 }: Props) {
@@ -29,16 +36,12 @@ export default function EntryList({
       renderEntry={(entry, opensPeriod) => (
         <View className="px-4 pb-2">
           {opensPeriod && (
-            <View accessible role="heading" className="pb-2 pt-1.5">
-              <SectionLabel>{heading(entry.localDate)}</SectionLabel>
-            </View>
+            <PeriodHeading
+              label={heading(entry.localDate)}
+              actions={entry === list.entries[0] && actions}
+            />
           )}
-          <EntryCard
-            entry={entry}
-            when={when}
-            present={present}
-            onPress={onPress}
-          />
+          {renderCard({entry, when, onPress})}
         </View>
       )}
     />

@@ -1,25 +1,41 @@
 import type {Entry} from '../records/schemas';
 import {newestFirst, type Timeline} from '../timeline';
 import {fold} from './fold';
+import {foldCountry} from './names';
 
-/** Parts the title from the place. No term holds it, so none runs across. */
+/** Parts two names. No term holds it, so none runs across. */
 export const FIELD_BREAK = '\x1f';
 
-/** An entry's words, folded. Joining the body on would mean copying it. */
-export type Folded = {entry: Entry; labels: string; body: string};
+/** Folded, and shared by all the entries that have these three names. */
+export type FoldedPlace = {
+  /** Counts up from 0, so that an answer for it can be kept in a list. */
+  number: number;
+  name: string;
+  /** The city and the country. */
+  area: string;
+} & Pick<Entry, 'city' | 'countryCode'>;
+
+/** An entry's words, folded. Joining them would mean copying the body. */
+export type Folded = {
+  entry: Entry;
+  title: string;
+  body: string;
+  place: FoldedPlace;
+};
 
 /**
- * A timeline's words, each entry and each place's name folded only once. They
- * stand by position: a WeakMap this large slows every garbage collection.
+ * A timeline's words, each entry and each place folded only once. They stand
+ * by position: a WeakMap this large slows every garbage collection.
  */
 export class Corpus {
   private texts: (Folded | undefined)[];
-  private places = new Map<string, string>();
+  private places: {byName: Map<string | null, FoldedPlace[]>; count: number};
 
   constructor(
     readonly timeline: Timeline,
     earlier?: Corpus,
   ) {
+    this.places = earlier?.places ?? {byName: new Map(), count: 0};
     this.texts = new Array(timeline.length);
     let at = 0;
     earlier?.texts.forEach(text => {
@@ -35,20 +51,52 @@ export class Corpus {
     });
   }
 
+  /** No place's number reaches this, even once every entry is folded. */
+  get placeLimit() {
+    return this.places.count + this.timeline.length;
+  }
+
   textAt(position: number) {
     return (this.texts[position] ??= this.foldEntry(this.timeline[position]));
   }
 
   private foldEntry(entry: Entry): Folded {
-    const name = entry.placeName ?? '';
-    let place = this.places.get(name);
-    if (place === undefined) this.places.set(name, (place = fold(name)));
     return {
       entry,
-      labels: entry.title
-        ? [fold(entry.title), place].join(FIELD_BREAK)
-        : place,
+      title: entry.title ? fold(entry.title) : '',
       body: fold(entry.body),
+      place: this.foldPlace(entry),
     };
   }
+
+  private foldPlace({placeName, city, countryCode}: Entry) {
+    const {byName} = this.places;
+    let namesakes = byName.get(placeName);
+    if (!namesakes) byName.set(placeName, (namesakes = []));
+    for (const place of namesakes)
+      if (place.city === city && place.countryCode === countryCode)
+        return place;
+
+    const place = {
+      number: this.places.count++,
+      name: fold(placeName ?? ''),
+      area: [fold(city ?? ''), countryCode && foldCountry(countryCode)].join(
+        FIELD_BREAK,
+      ),
+      city,
+      countryCode,
+    };
+    namesakes.push(place);
+    return place;
+  }
+}
+
+/** Asks each place only once, since thousands of entries may share one. */
+export function oncePerPlace(
+  corpus: Corpus,
+  test: (place: FoldedPlace) => boolean,
+) {
+  const answers = new Int8Array(corpus.placeLimit);
+  return (place: FoldedPlace) =>
+    (answers[place.number] ||= test(place) ? 1 : -1) > 0;
 }

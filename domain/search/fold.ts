@@ -1,6 +1,6 @@
-// Lower case is all that ASCII, dashes, basic Cyrillic, kana, Han and Hangul need.
+// Lower case is all that ASCII, basic Cyrillic, kana, Han and Hangul need.
 const NEEDS_MORE =
-  /[^\0-~\u0430-\u044f\u2013\u2014\u3001\u3002\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
+  /[^\0-~\u0430-\u044f\u3001\u3002\u3041-\u3096\u30a1-\u30fc\u4e00-\u9fff\uac00-\ud7a3]/;
 
 /** Spellings that Unicode does not count as a plain letter plus an accent. */
 const RESPELLINGS: Partial<Record<string, string>> = {
@@ -16,16 +16,22 @@ const RESPELLINGS: Partial<Record<string, string>> = {
   ø: 'o',
   ŧ: 't',
   ς: 'σ',
-  '‘': "'",
-  '’': "'",
-  ʻ: "'",
-  ʼ: "'",
+  "'": '',
+  '‘': '',
+  '’': '',
+  ʻ: '',
+  ʼ: '',
   '“': '"',
   '”': '"',
   '„': '"',
   '«': '"',
   '»': '"',
   '‐': '-',
+  '‒': '-',
+  '–': '-',
+  '—': '-',
+  '−': '-',
+  '…': '...',
 };
 
 // Accents, the vowel points of Hebrew and Arabic, and what has no shape of its
@@ -59,9 +65,10 @@ const foldThoroughly = (text: string) =>
     .replace(LETTER, plain)
     .replace(MARK, '');
 
-/** The text without case, accents or width: "Łódź" is "lodz". */
+/** The text without case, accents, width or apostrophes: "Łódź’s" is "lodzs". */
 export function fold(text: string) {
-  const lower = text.toLowerCase();
+  // Most English has nothing else to take out, and so needs no pattern to replace.
+  const lower = text.toLowerCase().replaceAll("'", '').replaceAll('’', '');
   if (!NEEDS_MORE.test(lower)) return lower;
   const respelled = lower.replace(LETTER, plain);
   return NEEDS_MORE.test(respelled) ? foldThoroughly(lower) : respelled;

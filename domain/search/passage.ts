@@ -1,5 +1,6 @@
 import {fold} from './fold';
-import {oneLine} from './terms';
+import {endOf, isInWord, locatorOf} from './locate';
+import {oneLine, type Term} from './terms';
 
 type Piece = {text: string; marked: boolean};
 type Span = [start: number, end: number];
@@ -24,21 +25,29 @@ function foldedLength(cluster: string) {
   return length;
 }
 
-/** Where the terms stand within a passage's length of the anchor, in order. */
-function spansAround(anchor: number, folded: string, terms: readonly string[]) {
-  const spans: Span[] = [];
-  for (const term of terms) {
-    let at = folded.indexOf(term, anchor - LENGTH);
-    for (; at >= 0 && at < anchor + LENGTH; at = folded.indexOf(term, at + 1))
-      spans.push([at, at + term.length]);
+function* findSpans(folded: string, {text, kind}: Term, from = 0) {
+  const locate = locatorOf(text);
+  for (let at = from - 1; (at = locate(folded, at + 1)) >= 0;) {
+    const end = endOf(text, folded, at);
+    if (kind !== 'tag' || !isInWord(folded, end)) yield [at, end] as Span;
   }
+}
+
+/** Where the terms stand within a passage's length of the anchor, in order. */
+function spansAround(anchor: number, folded: string, terms: readonly Term[]) {
+  const spans: Span[] = [];
+  for (const term of terms)
+    for (const span of findSpans(folded, term, anchor - LENGTH)) {
+      if (span[0] >= anchor + LENGTH) break;
+      spans.push(span);
+    }
   return spans.sort(([a], [b]) => a - b);
 }
 
 /** Walks the line as it was written, since folding changes lengths: ß is ss. */
 function clustersAround(anchor: number, line: string, spans: Span[]) {
-  // As far as the line is ASCII, it folds to the same length.
-  const asciiEnd = line.search(/[^\0-~]|$/);
+  // As far as the line is ASCII with no apostrophe, it folds to the same length.
+  const asciiEnd = line.search(/[^\0-~]|'|$/);
   let at = line.lastIndexOf(' ', Math.min(asciiEnd, anchor - LENGTH)) + 1;
   let next = 0;
   const before: Piece[] = [];
@@ -64,23 +73,19 @@ function leadIn(before: Piece[], lines: number) {
 }
 
 /** The part of a text to show on so many lines, or null if no term is in it. */
-export function passageOf(
-  text: string,
-  terms: readonly string[],
-  lines: number,
-) {
+export function passageOf(text: string, terms: readonly Term[], lines: number) {
   const line = oneLine(text);
   const folded = fold(line);
-  const present = terms.filter(term => folded.includes(term));
-  if (!present.length) return null;
-
   // The longest term says most about why the entry was found.
-  const [longest] = present.sort((a, b) => b.length - a.length);
-  const anchor = folded.indexOf(longest);
+  const [anchor] = [...terms]
+    .sort((a, b) => b.text.length - a.text.length)
+    .flatMap(term => findSpans(folded, term).next().value ?? []);
+  if (anchor === undefined) return null;
+
   const {before, after} = clustersAround(
     anchor,
     line,
-    spansAround(anchor, folded, present),
+    spansAround(anchor, folded, terms),
   );
 
   const pieces: Piece[] = [];

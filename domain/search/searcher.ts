@@ -1,7 +1,9 @@
-import type {Timeline} from '../timeline';
 import {Corpus} from './corpus';
-import type {SearchFilter} from './filter';
-import {Scan} from './scan';
+import type {SearchFilter, SearchSource} from './filter';
+import {Matcher} from './matcher';
+import {listMonths, type Months} from './names';
+import {Scan, type Searchable} from './scan';
+import {termsOf} from './terms';
 
 /** Enough to backspace over a long word without reading the diary again. */
 const REMEMBERED_SCANS = 16;
@@ -11,22 +13,47 @@ const REMEMBERED_SCANS = 16;
  * keystroke reads only the matches of an earlier one.
  */
 export class Searcher {
-  private corpus = new Corpus([]);
+  private current?: {source: SearchSource; diary: Searchable};
+  private knownMonths?: Months;
   /** Latest first. */
   private scans: Scan[] = [];
 
-  corpusOf(timeline: Timeline) {
-    if (timeline !== this.corpus.timeline) {
-      this.corpus = new Corpus(timeline, this.corpus);
-      this.scans = [];
-    }
-    return this.corpus;
+  /** `nameMonth` gives a date's month in the device's language. */
+  constructor(private nameMonth?: (date: string) => string) {}
+
+  private get months() {
+    return (this.knownMonths ??= listMonths(this.nameMonth));
   }
 
-  begin(timeline: Timeline, filter: SearchFilter) {
-    const corpus = this.corpusOf(timeline);
+  /** Another source object stands for a changed diary. */
+  open(source: SearchSource) {
+    if (source !== this.current?.source) {
+      const {entries, groups, attachments} = source;
+      const earlier = this.current?.diary.corpus;
+      const corpus =
+        earlier?.timeline === entries ? earlier : new Corpus(entries, earlier);
+      const diary = {entries, groups, attachments, corpus, months: this.months};
+      this.current = {source, diary};
+      this.scans = [];
+    }
+    return this.current.diary;
+  }
+
+  matchersOf(query: string, groups: SearchSource['groups']) {
+    return termsOf(query).map(
+      term => new Matcher(term, {groups, months: this.months}),
+    );
+  }
+
+  begin(source: SearchSource, filter: SearchFilter) {
+    const diary = this.open(source);
     const finished = this.scans.filter(scan => scan.isDone);
-    const scan = new Scan(filter, corpus, finished);
+    const scan = new Scan(
+      filter,
+      this.matchersOf(filter.text, diary.groups),
+      diary,
+      finished,
+    );
     this.scans = [scan, ...finished].slice(0, REMEMBERED_SCANS);
     return scan;
   }

@@ -1,21 +1,20 @@
-import {useFocusEffect} from 'expo-router';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 
 import {
   isFiltering,
   NO_FILTER,
   type SearchFilter,
+  type SearchSource,
 } from '@/domain/search/filter';
+import {findPictured} from '@/domain/search/photoRows';
 import type {Scan} from '@/domain/search/scan';
 import type {Timeline} from '@/domain/timeline';
-import {useTimeline} from '@/hooks/timeline/useTimeline';
-import {inSlices, pause} from '@/services/slices';
+import {inSlices} from '@/services/slices';
 import {useSearchStore} from '@/store/searchStore';
 
-const ENTRIES_PER_STEP = 100;
+import {useSearchSource} from './useSearchSource';
+
 const SCREENFUL = 12;
-/** Long enough for the screen to be drawn, and over before a keyboard is up. */
-const PREPARE_AFTER_MS = 200;
 
 /** Entries, with the filter that they answer, which may trail the one being typed. */
 const answer = (filter: SearchFilter, entries: Timeline, complete = true) => ({
@@ -24,19 +23,13 @@ const answer = (filter: SearchFilter, entries: Timeline, complete = true) => ({
   complete,
 });
 
-function* stepsOf(scan: Scan) {
-  do yield scan.advance(ENTRIES_PER_STEP);
-  while (!scan.isDone);
-}
-
 /** Scans in slices, so that a keystroke never waits for a large diary. */
-export function useSearchResults(filter: SearchFilter) {
-  const timeline = useTimeline();
+function useMatches(source: SearchSource, filter: SearchFilter) {
   const searcher = useSearchStore(state => state.searcher);
-  const [results, setResults] = useState(answer(NO_FILTER, timeline));
+  const [results, setResults] = useState(answer(NO_FILTER, [], false));
 
   useEffect(() => {
-    if (!isFiltering(filter)) return setResults(answer(filter, timeline));
+    if (!isFiltering(filter)) return setResults(answer(filter, source.entries));
 
     let wanted = true;
     let previewed = false;
@@ -48,29 +41,30 @@ export function useSearchResults(filter: SearchFilter) {
       // When only the diary has changed, a shorter list would lose the reader's place.
       setResults(shown => (shown.filter === filter ? shown : preview));
     }
-    const scan = searcher.begin(timeline, filter);
-    void inSlices(stepsOf(scan), show, () => wanted);
+    const scan = searcher.begin(source, filter);
+    void inSlices(scan.steps(), show, () => wanted);
     // Most scans end within their first slice, and are never seen to be under way.
     if (!scan.isDone) setResults(shown => ({...shown, complete: false}));
     return () => void (wanted = false);
-  }, [searcher, timeline, filter]);
+  }, [searcher, source, filter]);
 
-  useFocusEffect(
-    useCallback(() => {
-      let wanted = true;
-      void pause(PREPARE_AFTER_MS).then(() => {
-        if (!wanted) return;
-        // A scan does this for itself. Done now, it spares the first keystroke.
-        const corpus = searcher.corpusOf(timeline);
-        return inSlices(
-          timeline.keys(),
-          at => corpus.textAt(at),
-          () => wanted,
-        );
-      });
-      return () => void (wanted = false);
-    }, [searcher, timeline]),
-  );
-
-  return isFiltering(filter) ? results : answer(filter, timeline);
+  return isFiltering(filter) ? results : answer(filter, source.entries);
 }
+
+/** What the Search screen shows. In the grid, that is the matches with photos. */
+export function useSearchResults() {
+  const typed = useSearchStore(state => state.filter);
+  const inGrid = useSearchStore(state => state.view === 'photos');
+  const source = useSearchSource(inGrid || typed.withPhotos);
+  const {filter, entries, complete} = useMatches(source, typed);
+  const shown = useMemo(
+    () =>
+      inGrid
+        ? findPictured(entries, source.attachments)
+        : {entries, count: entries.length},
+    [inGrid, entries, source],
+  );
+  return {source, filter, complete, matched: entries.length, ...shown};
+}
+
+export type SearchResults = ReturnType<typeof useSearchResults>;

@@ -1,3 +1,4 @@
+import {createBulkCommands} from './bulkCommands';
 import {createEntryCommands} from './entryCommands';
 import {createGroupCommands} from './groupCommands';
 import {createImportCommands} from './importCommands';
@@ -15,6 +16,7 @@ export function createDiary(uid: string, options: StoreOptions) {
     store,
     ...createRecordCommands(store),
     ...createEntryCommands(store),
+    ...createBulkCommands(store),
     ...createGroupCommands(store),
     ...createRestoreCommands(store),
     ...createImportCommands(store),

@@ -1,14 +1,26 @@
-import {isFiltering, NO_FILTER, rangeError} from '@/domain/search/filter';
+import {createFormats} from '@/domain/formats';
+import {
+  isFiltering,
+  NO_FILTER,
+  NO_GROUP,
+  rangeError,
+} from '@/domain/search/filter';
 import {fold} from '@/domain/search/fold';
+import {Matcher} from '@/domain/search/matcher';
+import {listMonths} from '@/domain/search/names';
 import {passageOf} from '@/domain/search/passage';
 import {Searcher} from '@/domain/search/searcher';
 import {termsOf} from '@/domain/search/terms';
 
 import {anEntry} from '../../support/entries';
 
-const search = (entries, filter) =>
-  new Searcher().begin(entries, {...NO_FILTER, ...filter}).advance(Infinity)
-    .matches;
+const groups = [{id: 'g', name: 'Summer Holidays'}];
+const {longMonth} = createFormats({locale: 'pt-PT'});
+
+const search = (entries, filter, attachments = new Map()) =>
+  new Searcher(longMonth)
+    .begin({entries, groups, attachments}, {...NO_FILTER, ...filter})
+    .advance(Infinity).matches;
 
 const finds = (text, fields) => search([anEntry(fields)], {text}).length === 1;
 
@@ -45,6 +57,24 @@ describe('the text', () => {
     ['(a+b)*[', 'so (a+b)*[c]'],
     ['"c:\\maps (1"', 'C:\\maps (1)'],
     ['12"', 'a 12" record'],
+    ['(a+b)*', 'so (a+b)*c'],
+    ['didnt', 'didn’t'],
+    ['didn’t', 'didnt'],
+    ['hawaii', 'Hawaiʻi'],
+    ['2019-2020', 'the winter of 2019–2020'],
+    ['coffee, river', 'Coffee by the river'],
+    ['coffee,river?', 'Coffee by the river'],
+    ['(river)', 'the river'],
+    ['1,000', '1,000 steps'],
+    ['old-town', 'the old town'],
+    ['"st louis"', 'St. Louis'],
+    ['京都、车站', KYOTO],
+    [':-)', 'Home :-)'],
+    ['#run', 'Wet. #Run!'],
+    ['#cafe', '#Café'],
+    ['#road-trip,', '#road-trip'],
+    ['#ラーメン', '今日は＃ラーメン'],
+    ['run', '#running'],
   ])('%j finds %j', (query, body) => expect(finds(query, {body})).toBe(true));
 
   test.each([
@@ -60,6 +90,13 @@ describe('the text', () => {
     ['"a .*"', 'a day'],
     ['"', 'no quotes'],
     ['12"', '12 records'],
+    ['(a+b)*', 'a+b'],
+    ['1,000', '1 of 2000'],
+    ['":D"', 'a day'],
+    ['#run', '#running'],
+    ['#run', '#run-club'],
+    ['#run', 'a run'],
+    ['#top', 'https://example.com/?a=#top'],
   ])('%j does not find %j', (query, body) =>
     expect(finds(query, {body})).toBe(false),
   );
@@ -78,6 +115,47 @@ describe('the text', () => {
     expect(finds('windy seoul kites', fields)).toBe(true);
     for (const query of ['"kites seoul"', '"seoul windy"', 'kitesseoul'])
       expect(finds(query, fields)).toBe(false);
+  });
+});
+
+describe('names that an entry does not spell out', () => {
+  const inn = {
+    at: '2025-04-12T10:00Z',
+    body: 'Ramen in bed',
+    placeName: 'The inn',
+    city: 'New Kyōto',
+    countryCode: 'JP',
+    groupId: 'g',
+  };
+
+  test.each([
+    ['japan', ['Japan']],
+    ['jap', ['Japan']],
+    ['kyoto', ['New Kyōto']],
+    ['"new kyoto"', ['New Kyōto']],
+    ['holiday', ['Summer Holidays']],
+    ['ramen 2025', ['April 2025']],
+    ['ramen april', ['April 2025']],
+    ['abril inn japan', ['April 2025', 'Japan']],
+  ])('%j finds it, because of %j', (query, reasons) => {
+    expect(finds(query, inn)).toBe(true);
+    const names = {groups, months: listMonths(longMonth)};
+    const {monthAndYear} = createFormats({locale: 'en-GB'});
+    expect(
+      termsOf(query).flatMap(term =>
+        new Matcher(term, names).explain(anEntry(inn), monthAndYear),
+      ),
+    ).toEqual(reasons);
+  });
+
+  test.each(['apan', 'yoto', 'days', 'apr', '202', '04', '2024', '"april"'])(
+    '%j does not',
+    query => expect(finds(query, inn)).toBe(false),
+  );
+
+  test('a country is also known by its short name, and a deleted group by none', () => {
+    expect(finds('usa', {countryCode: 'US'})).toBe(true);
+    expect(finds('summer', {groupId: 'deleted'})).toBe(false);
   });
 });
 
@@ -108,6 +186,22 @@ describe('filters', () => {
     );
   });
 
+  test.each([
+    [{starred: true}, {starred: true}, {}],
+    [{noPlace: true}, {lat: null, lng: null, placeName: 'Home'}, {}],
+    [{groupIds: [NO_GROUP]}, {groupId: 'deleted'}, {groupId: 'g'}],
+    [{tags: ['#run', '#swim']}, {body: '#Run'}, {body: '#running'}],
+    [{years: ['2019', '2021']}, {at: '2021-01-01'}, {at: '2020-12-31'}],
+    [{withPhotos: true}, {id: 'pictured'}, {id: 'emptied'}],
+  ])('%j keeps %j and not %j', (filter, kept, left) => {
+    const two = [anEntry(kept), anEntry(left)];
+    const attachments = new Map([
+      ['pictured', [{}]],
+      ['emptied', []],
+    ]);
+    expect(search(two, filter, attachments)).toEqual([two[0]]);
+  });
+
   test('only a reversed range is an error', () => {
     expect(rangeError({from: '2024-03-02', to: '2024-03-01'})).toBe(
       'The start date is after the end date.',
@@ -132,13 +226,20 @@ describe('a passage', () => {
     ['cafe\u0301 cafe\u0301s', 'cafe', '[cafe\u0301] [cafe\u0301]s'],
     ['今天到了京都，ＪＲ车站', 'jr 京都', '今天到了[京都]，[ＪＲ]车站'],
     ['the old\n\ntown, old', '"old town"', 'the [old town], old'],
+    ['I didn’t see Hawaiʻi', 'didnt hawaii', 'I [didn’t] see [Hawaiʻi]'],
+    [
+      'St. Louis, 2019–2020',
+      '"st louis" 2019-2020',
+      '[St. Louis], [2019–2020]',
+    ],
+    ['#running, #run', '#run', '#running, [#run]'],
     ['banana', 'ana nan', 'b[anana]'],
     ['Well… 👩‍👩‍👧 came', '👧', 'Well… [👩‍👩‍👧] came'],
   ])('of %j for %j is %j', (text, query, expected) =>
     expect(shown(text, query)).toBe(expected),
   );
 
-  test.each(['walking ', 'Straßen '])(
+  test.each(['walking ', 'Straßen ', "o'clock "])(
     'begins at a word shortly before a match that follows a thousand of %j',
     word => {
       const passage = shown(
@@ -168,6 +269,6 @@ describe('a passage', () => {
   });
 
   test('is not given for a text without the words', () => {
-    expect(passageOf('Kites', ['river'], 1)).toBeNull();
+    expect(passageOf('Kites', termsOf('river'), 1)).toBeNull();
   });
 });

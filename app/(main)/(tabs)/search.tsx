@@ -1,40 +1,31 @@
-import {router} from 'expo-router';
-
-import IconButton from '@/components/common/IconButton';
+import ChoiceBar from '@/components/choosing/ChoiceBar';
+import ChoiceHeader from '@/components/choosing/ChoiceHeader';
 import Loading from '@/components/common/Loading';
 import TabScreen from '@/components/common/TabScreen';
 import Results from '@/components/search/Results';
 import SearchControls from '@/components/search/SearchControls';
-import ExportResultsButton from '@/components/transfer/ExportResultsButton';
-import {isFiltering} from '@/domain/search/filter';
 import {useSearchResults} from '@/hooks/search/useSearchResults';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
-import {useSearchStore} from '@/store/searchStore';
+import {useIsChoosing} from '@/store/choiceStore';
 
 export default function SearchRoute() {
-  const filter = useSearchStore(state => state.filter);
   const loading = useDiaryIsLoading();
-  const {complete, ...results} = useSearchResults(filter);
-  const count = complete && !loading ? results.entries.length : null;
+  const choosing = useIsChoosing();
+  const results = useSearchResults();
+  const counted = results.complete && !loading;
 
+  const controls = choosing ? (
+    <ChoiceHeader results={counted ? results.entries : null} />
+  ) : (
+    <SearchControls
+      count={counted ? results.count : null}
+      canRead={results.matched > 0}
+    />
+  );
   return (
-    <TabScreen
-      title="Search"
-      actions={
-        <>
-          {isFiltering(filter) && results.entries.length > 0 && (
-            <ExportResultsButton />
-          )}
-          <IconButton
-            icon="calendar-month-outline"
-            label="Calendar"
-            onPress={() => router.push('/calendar')}
-          />
-        </>
-      }
-      controls={<SearchControls filter={filter} count={count} />}
-    >
+    <TabScreen controls={controls}>
       {loading ? <Loading /> : <Results {...results} />}
+      {choosing && <ChoiceBar />}
     </TabScreen>
   );
 }

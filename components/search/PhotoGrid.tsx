@@ -1,0 +1,89 @@
+import {router} from 'expo-router';
+import {memo, useCallback, type ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+
+import Tap from '@/components/common/Tap';
+import {dotted} from '@/components/entry/describeEntry';
+import {MEDIA_LOOKS} from '@/components/media/looks';
+import Thumbnail from '@/components/media/Thumbnail';
+import LongList, {isWorthScrubbing} from '@/components/timeline/LongList';
+import PeriodHeading from '@/components/timeline/PeriodHeading';
+import {
+  layOutPhotos,
+  type PhotoCell,
+  type PhotoRow,
+} from '@/domain/search/photoRows';
+import type {Timeline} from '@/domain/timeline';
+import type {SearchResults} from '@/hooks/search/useSearchResults';
+import {formats} from '@/services/formats';
+
+const FEWEST_COLUMNS = 3;
+/** A thumbnail is still sharp at this size. */
+const WIDEST_CELL = 150;
+
+const Cell = memo(function Cell({entry, attachment}: PhotoCell) {
+  return (
+    <Tap
+      testID="grid-photo"
+      aria-label={dotted(
+        MEDIA_LOOKS[attachment.kind].label,
+        entry.title ?? entry.placeName,
+        formats.shortDate(entry.localDate),
+      )}
+      className="aspect-square"
+      onPress={() =>
+        router.push({pathname: '/media/[id]', params: {id: entry.id}})
+      }
+    >
+      <Thumbnail fills attachment={attachment} />
+    </Tap>
+  );
+});
+
+function Row({row, columns}: {row: PhotoRow; columns: number}) {
+  const {cells, opensMonth, closesMonth} = row;
+  return (
+    <View className={`px-4 ${closesMonth ? 'pb-2' : 'pb-0.5'}`}>
+      {opensMonth && (
+        <PeriodHeading label={formats.monthAndYear(cells[0].entry.localDate)} />
+      )}
+      <View
+        className={`flex-row gap-0.5 overflow-hidden ${opensMonth ? 'rounded-t-card' : ''} ${closesMonth ? 'rounded-b-card' : ''}`}
+      >
+        {/* By column, so that a recycled row keeps its views. */}
+        {Array.from({length: columns}, (_, column) => (
+          <View key={column} className="flex-1">
+            {cells[column] && <Cell {...cells[column]} />}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+type Props = Pick<SearchResults, 'source' | 'filter' | 'entries'> & {
+  empty: ReactElement;
+};
+
+/** The entries' photos and videos, under a heading for each month. */
+export default function PhotoGrid({source, filter, entries, empty}: Props) {
+  const {width} = useWindowDimensions();
+  const columns = Math.max(FEWEST_COLUMNS, Math.ceil(width / WIDEST_CELL));
+  const layOut = useCallback(
+    (head: Timeline) => layOutPhotos(head, source.attachments, columns),
+    [source, columns],
+  );
+  return (
+    <LongList
+      aboveBar
+      scrubbed={isWorthScrubbing(entries)}
+      entries={entries}
+      subject={filter}
+      layOut={layOut}
+      keyOf={({cells}) => cells[0].attachment.id}
+      entryOf={({cells}) => cells[0].entry}
+      renderRow={row => <Row row={row} columns={columns} />}
+      empty={empty}
+    />
+  );
+}

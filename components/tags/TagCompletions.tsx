@@ -1,0 +1,48 @@
+import {ScrollView} from 'react-native';
+
+import Tag from '@/components/common/Tag';
+import Tap from '@/components/common/Tap';
+import {completionsOf} from '@/domain/search/tagCounts';
+import {useTags} from '@/hooks/search/useTags';
+import {formats} from '@/services/formats';
+import {haptics} from '@/services/haptics';
+
+const MOST_SHOWN = 12;
+
+type Props = {
+  /** The start of a tag, with its #. */
+  typed: string;
+  onChoose(tag: string): void;
+  className?: string;
+};
+
+/** A row of the diary's tags that go on from what is being typed. */
+export default function TagCompletions({typed, onChoose, className}: Props) {
+  const tags = completionsOf(useTags() ?? [], typed).slice(0, MOST_SHOWN);
+  if (!tags.length) return null;
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Your tags"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={{flexGrow: 0, flexShrink: 0}}
+      contentContainerClassName={`gap-1.5 ${className ?? ''}`}
+    >
+      {tags.map(({key, tag, count}) => (
+        <Tap
+          key={key}
+          aria-label={`${tag} · ${formats.entries(count)}`}
+          className="justify-center"
+          onPress={() => {
+            haptics.select();
+            onChoose(tag);
+          }}
+        >
+          <Tag label={tag} note={formats.number(count)} />
+        </Tap>
+      ))}
+    </ScrollView>
+  );
+}

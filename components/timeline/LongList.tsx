@@ -1,0 +1,166 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {Keyboard} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {countLeading} from '@/domain/binarySearch';
+import {yearsOf} from '@/domain/entrySet';
+import type {Entry} from '@/domain/records/schemas';
+import type {Timeline} from '@/domain/timeline';
+
+import ListCell from './ListCell';
+import YearScrubber, {SCRUBBER_SIZE} from './YearScrubber';
+
+// FlashList draws only what shows, but places every item that it is given. So
+// it gets the head of the timeline, and twice as much whenever the end nears.
+const FIRST_REACH = 100;
+
+/** Fewer are as quickly scrolled through. */
+const WORTH_SCRUBBING = 12;
+
+const STAY_AT_OFFSET = {disabled: true};
+
+export type LongListProps = Pick<
+  FlashListProps<unknown>,
+  'renderScrollComponent'
+> & {
+  entries: Timeline;
+  /** What the list is of. When it changes, the list returns to its top. */
+  subject?: unknown;
+  header?: ReactElement;
+  empty?: ReactElement;
+  /** A bar below it already clears the home bar. */
+  aboveBar?: boolean;
+  /** Has a handle for going to a year. */
+  scrubbed?: boolean;
+};
+
+type Props<Row> = LongListProps & {
+  /** Must be memoised. */
+  layOut(entries: Timeline): readonly Row[];
+  keyOf(row: Row): string;
+  /** The row's first entry. */
+  entryOf(row: Row): Entry;
+  renderRow(row: Row, above: Row | undefined): ReactElement;
+};
+
+const yearOf = ({localDate}: Entry) => localDate.slice(0, 4);
+
+export const isWorthScrubbing = (entries: Timeline) =>
+  entries.length >= WORTH_SCRUBBING &&
+  yearOf(entries[0]) !== yearOf(entries[entries.length - 1]);
+
+/** Virtualised rows of a timeline, as quick to open with any number of entries. */
+export default function LongList<Row>({
+  entries,
+  layOut,
+  keyOf,
+  entryOf,
+  renderRow,
+  subject,
+  header,
+  empty,
+  aboveBar,
+  scrubbed,
+  renderScrollComponent,
+}: Props<Row>) {
+  const list = useRef<FlashListRef<Row>>(null);
+  const {bottom} = useSafeAreaInsets();
+  const [grown, setGrown] = useState({subject, reach: FIRST_REACH});
+  const reach = grown.subject === subject ? grown.reach : FIRST_REACH;
+  // FlashList fills its whole window before a frame is drawn. So that a tap is
+  // answered at once, the screen opens on one entry and the rest follow.
+  // Not useDeferredValue: FlashList breaks if a render of it is interrupted.
+  const [opened, setOpened] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setOpened(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  const given = opened ? reach : 1;
+  const rows = useMemo(
+    () => layOut(entries.slice(0, given)),
+    [layOut, entries, given],
+  );
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [subject]);
+
+  const years = useMemo(
+    () => (scrubbed && opened ? yearsOf(entries) : null),
+    [scrubbed, opened, entries],
+  );
+  const [topYear, setTopYear] = useState<string>();
+  const wantedYear = useRef<string>(undefined);
+
+  function goToYear(year: string) {
+    const later = countLeading(
+      entries.length,
+      at => yearOf(entries[at]) > year,
+    );
+    wantedYear.current = year;
+    setTopYear(year);
+    setGrown({subject, reach: Math.max(reach, later + FIRST_REACH)});
+  }
+
+  // Only once the list has been given the year's rows.
+  useEffect(() => {
+    const year = wantedYear.current;
+    if (!year) return;
+    wantedYear.current = undefined;
+    void list.current?.scrollToIndex({
+      index: countLeading(rows.length, at => yearOf(entryOf(rows[at])) > year),
+      // So that rounding leaves no sliver of the later year in view.
+      viewOffset: 2,
+      animated: false,
+    });
+  });
+
+  function followScroll() {
+    const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
+    if (row) setTopYear(yearOf(entryOf(row)));
+  }
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({item, index}) => renderRow(item, rows[index - 1])}
+        onEndReached={() => {
+          if (opened && reach < entries.length)
+            setGrown({subject, reach: reach * 2});
+        }}
+        onEndReachedThreshold={4}
+        maintainVisibleContentPosition={STAY_AT_OFFSET}
+        CellRendererComponent={ListCell}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        renderScrollComponent={renderScrollComponent}
+        onScroll={scrubbed ? followScroll : undefined}
+        onScrollBeginDrag={Keyboard.dismiss}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingTop: header ? 0 : 10,
+          paddingBottom:
+            8 + (aboveBar ? 0 : bottom) + (scrubbed ? SCRUBBER_SIZE.height : 0),
+        }}
+      />
+      {years && (
+        <YearScrubber years={years} year={topYear} onChoose={goToYear} />
+      )}
+    </>
+  );
+}
