@@ -5,7 +5,10 @@ import {createAccountStore} from './accountStore';
 import {useDiaryStore} from './diaryStore';
 
 /** A change to several entries that left some out. */
-type Report = {message: string; undo?(): void} & Pick<BulkOutcome, 'skipped'>;
+type Report = {message: string | null; undo?(): void} & Pick<
+  BulkOutcome,
+  'skipped'
+>;
 
 /** The entries that are ticked in Search. */
 export const useChoiceStore = createAccountStore(() => ({

@@ -68,7 +68,7 @@ export default function SkippedReport() {
         </>
       }
     >
-      <Text className="text-label text-soft">{message}</Text>
+      {message && <Text className="text-label text-soft">{message}</Text>}
       <View>
         {skipped.slice(0, listed).map(item => (
           <SkippedRow key={item.id} {...item} />

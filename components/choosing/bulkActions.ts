@@ -31,8 +31,9 @@ export function tellOutcome(outcome: BulkOutcome, describe: Describe) {
         undone => tellOutcome(undone, entries => `Undone for ${entries}.`),
         reportFailure('That was not undone.'),
       ));
-  haptics.succeed();
-  if (skipped.length) showReport({message, skipped, undo});
+  if (count) haptics.succeed();
+  if (skipped.length)
+    showReport({message: count ? message : null, skipped, undo});
   else notify({message, action: undo && {label: 'Undo', onPress: undo}});
 }
 
@@ -71,5 +72,7 @@ export const exportChosen = () =>
 /** Opens the map on which the chosen entries, or else these, get a place. */
 export function showPlacing(entries?: Timeline) {
   if (entries) chooseEntries(entries);
+  // It would cover that screen's button.
+  notify(null);
   router.push('/place');
 }

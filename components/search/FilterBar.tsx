@@ -91,7 +91,7 @@ export default memo(function FilterBar(facets: Facets) {
             label={values[0] ?? name}
             note={values.length > 1 ? `+${values.length - 1}` : undefined}
             icon={
-              name === 'More' && !values.length && width >= ROOM_FOR_ICON
+              name === 'More' && (values.length > 0 || width >= ROOM_FOR_ICON)
                 ? 'tune-variant'
                 : undefined
             }

@@ -1,4 +1,3 @@
-import {router} from 'expo-router';
 import {memo, useCallback, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
@@ -16,10 +15,12 @@ import {
 import type {Timeline} from '@/domain/timeline';
 import type {SearchResults} from '@/hooks/search/useSearchResults';
 import {formats} from '@/services/formats';
+import {showMedia} from '@/services/navigation';
 
 const FEWEST_COLUMNS = 3;
 /** A thumbnail is still sharp at this size. */
 const WIDEST_CELL = 150;
+const CORNER = 14;
 
 const Cell = memo(function Cell({entry, attachment}: PhotoCell) {
   return (
@@ -31,14 +32,24 @@ const Cell = memo(function Cell({entry, attachment}: PhotoCell) {
         formats.shortDate(entry.localDate),
       )}
       className="aspect-square"
-      onPress={() =>
-        router.push({pathname: '/media/[id]', params: {id: entry.id}})
-      }
+      onPress={() => showMedia(attachment, 'search', 'newest')}
     >
       <Thumbnail fills attachment={attachment} />
     </Tap>
   );
 });
+
+/** A month is one block, with a card's corners. */
+function cornersOf({cells, opensMonth, closesMonth}: PhotoRow, column: number) {
+  const left = column === 0 ? CORNER : 0;
+  const right = column === cells.length - 1 ? CORNER : 0;
+  return {
+    borderTopLeftRadius: opensMonth ? left : 0,
+    borderTopRightRadius: opensMonth ? right : 0,
+    borderBottomLeftRadius: closesMonth ? left : 0,
+    borderBottomRightRadius: closesMonth ? right : 0,
+  };
+}
 
 function Row({row, columns}: {row: PhotoRow; columns: number}) {
   const {cells, opensMonth, closesMonth} = row;
@@ -47,12 +58,14 @@ function Row({row, columns}: {row: PhotoRow; columns: number}) {
       {opensMonth && (
         <PeriodHeading label={formats.monthAndYear(cells[0].entry.localDate)} />
       )}
-      <View
-        className={`flex-row gap-0.5 overflow-hidden ${opensMonth ? 'rounded-t-card' : ''} ${closesMonth ? 'rounded-b-card' : ''}`}
-      >
+      <View className="flex-row gap-0.5">
         {/* By column, so that a recycled row keeps its views. */}
         {Array.from({length: columns}, (_, column) => (
-          <View key={column} className="flex-1">
+          <View
+            key={column}
+            className="flex-1 overflow-hidden"
+            style={cornersOf(row, column)}
+          >
             {cells[column] && <Cell {...cells[column]} />}
           </View>
         ))}

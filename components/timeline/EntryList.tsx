@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import EntryCard, {type EntryCardProps} from '@/components/entry/EntryCard';
+import {useShowEntryIn} from '@/hooks/timeline/useShowEntryIn';
 import {formats} from '@/services/formats';
 
 import PeriodHeading from './PeriodHeading';
@@ -28,6 +29,7 @@ export default function EntryList({
   onPress,
   ...list
 }: Props) {
+  const showEntry = useShowEntryIn(list.entries);
   const {heading, when} = PERIODS[period];
   return (
     <TimelineList
@@ -41,7 +43,7 @@ export default function EntryList({
               actions={entry === list.entries[0] && actions}
             />
           )}
-          {renderCard({entry, when, onPress})}
+          {renderCard({entry, when, onPress: onPress ?? showEntry})}
         </View>
       )}
     />

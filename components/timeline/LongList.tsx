@@ -18,6 +18,7 @@ import {countLeading} from '@/domain/binarySearch';
 import {yearsOf} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
+import {useScrubbing} from '@/hooks/timeline/useScrubbing';
 
 import ListCell from './ListCell';
 import YearScrubber, {SCRUBBER_SIZE} from './YearScrubber';
@@ -101,35 +102,17 @@ export default function LongList<Row>({
     () => (scrubbed && opened ? yearsOf(entries) : null),
     [scrubbed, opened, entries],
   );
-  const [topYear, setTopYear] = useState<string>();
-  const wantedYear = useRef<string>(undefined);
+  const {goTo, follow, ...place} = useScrubbing(list, rows, row =>
+    yearOf(entryOf(row)),
+  );
 
   function goToYear(year: string) {
     const later = countLeading(
       entries.length,
       at => yearOf(entries[at]) > year,
     );
-    wantedYear.current = year;
-    setTopYear(year);
+    goTo(year);
     setGrown({subject, reach: Math.max(reach, later + FIRST_REACH)});
-  }
-
-  // Only once the list has been given the year's rows.
-  useEffect(() => {
-    const year = wantedYear.current;
-    if (!year) return;
-    wantedYear.current = undefined;
-    void list.current?.scrollToIndex({
-      index: countLeading(rows.length, at => yearOf(entryOf(rows[at])) > year),
-      // So that rounding leaves no sliver of the later year in view.
-      viewOffset: 2,
-      animated: false,
-    });
-  });
-
-  function followScroll() {
-    const row = rows[list.current?.getFirstVisibleIndex() ?? 0];
-    if (row) setTopYear(yearOf(entryOf(row)));
   }
 
   return (
@@ -149,7 +132,9 @@ export default function LongList<Row>({
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         renderScrollComponent={renderScrollComponent}
-        onScroll={scrubbed ? followScroll : undefined}
+        onScroll={({nativeEvent: {contentOffset}}) =>
+          follow(scrubbed ? contentOffset.y : 0)
+        }
         onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
@@ -158,9 +143,7 @@ export default function LongList<Row>({
             8 + (aboveBar ? 0 : bottom) + (scrubbed ? SCRUBBER_SIZE.height : 0),
         }}
       />
-      {years && (
-        <YearScrubber years={years} year={topYear} onChoose={goToYear} />
-      )}
+      {years && <YearScrubber years={years} {...place} onChoose={goToYear} />}
     </>
   );
 }

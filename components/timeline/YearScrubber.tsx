@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {Text, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
@@ -21,14 +21,23 @@ type Props = {
   /** Newest first. */
   years: string[];
   year?: string;
+  /** The list has been still for a while, so the handle steps aside. */
+  resting: boolean;
   onChoose(year: string): void;
 };
 
 /** A handle at a list's edge. Drag it through the years, or tap it to pick one. */
-export default function YearScrubber({years, year = '', onChoose}: Props) {
+export default function YearScrubber({
+  years,
+  year = '',
+  resting,
+  onChoose,
+}: Props) {
   const [track, setTrack] = useState(0);
   const [drag, setDrag] = useState<{from: number; to: number}>();
   const [picking, setPicking] = useState(false);
+  // A browser also takes the end of a drag for a click.
+  const dragged = useRef(false);
   const last = years.length - 1;
   const step = Math.min(SCRUBBER_SIZE.height, track / last);
   const rank = drag?.to ?? Math.max(0, years.indexOf(year));
@@ -44,6 +53,8 @@ export default function YearScrubber({years, year = '', onChoose}: Props) {
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_FROM, DRAG_FROM])
+    .onBegin(() => (dragged.current = false))
+    .onStart(() => (dragged.current = true))
     .onUpdate(({translationY}) => {
       const to = rankAfter(translationY);
       if (to === drag?.to) return;
@@ -62,11 +73,17 @@ export default function YearScrubber({years, year = '', onChoose}: Props) {
       }
     >
       <GestureDetector gesture={pan}>
-        <Animated.View style={[SCRUBBER_SIZE, position]}>
+        <Animated.View
+          style={[
+            SCRUBBER_SIZE,
+            position,
+            resting && !drag && {display: 'none'},
+          ]}
+        >
           <Tap
             aria-label={`${years[rank]} · Go to another year`}
             className="items-end justify-center"
-            onPress={() => setPicking(true)}
+            onPress={() => setPicking(!dragged.current)}
           >
             <View
               className="h-8 flex-row items-center gap-0.5 rounded-full bg-action pl-3 pr-1.5"

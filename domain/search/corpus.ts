@@ -2,6 +2,7 @@ import type {Entry} from '../records/schemas';
 import {newestFirst, type Timeline} from '../timeline';
 import {fold} from './fold';
 import {foldCountry} from './names';
+import {Vocabulary} from './vocabulary';
 
 /** Parts two names. No term holds it, so none runs across. */
 export const FIELD_BREAK = '\x1f';
@@ -21,6 +22,8 @@ export type Folded = {
   title: string;
   body: string;
   place: FoldedPlace;
+  /** In the vocabulary, or 0 until that has read it. */
+  number: number;
 };
 
 /**
@@ -28,6 +31,7 @@ export type Folded = {
  * by position: a WeakMap this large slows every garbage collection.
  */
 export class Corpus {
+  readonly vocabulary: Vocabulary;
   private texts: (Folded | undefined)[];
   private places: {byName: Map<string | null, FoldedPlace[]>; count: number};
 
@@ -35,6 +39,7 @@ export class Corpus {
     readonly timeline: Timeline,
     earlier?: Corpus,
   ) {
+    this.vocabulary = earlier?.vocabulary ?? new Vocabulary();
     this.places = earlier?.places ?? {byName: new Map(), count: 0};
     this.texts = new Array(timeline.length);
     let at = 0;
@@ -66,6 +71,7 @@ export class Corpus {
       title: entry.title ? fold(entry.title) : '',
       body: fold(entry.body),
       place: this.foldPlace(entry),
+      number: 0,
     };
   }
 

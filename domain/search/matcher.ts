@@ -45,12 +45,15 @@ export class Matcher {
       corpus,
       ({name, area}) => locate(name, 0) >= 0 || opensWord(area, locate),
     );
-    return ({body, title, place, entry}, from) => {
-      const at = from < body.length ? locate(body, from) : -1;
-      if (at >= 0) return at;
+    const isRuledOut = corpus.vocabulary.rulesOut(term.text);
+    return (text, from) => {
+      const {body, title, place, entry} = text;
+      if (!isRuledOut(text)) {
+        const at = from < body.length ? locate(body, from) : -1;
+        if (at >= 0) return at;
+        if (namesPlace(place) || locate(title, 0) >= 0) return body.length;
+      }
       const matches =
-        namesPlace(place) ||
-        (title !== '' && locate(title, 0) >= 0) ||
         (groupIds.length > 0 && groupIds.includes(entry.groupId)) ||
         (datePart !== undefined && entry.localDate.includes(datePart));
       return matches ? body.length : -1;

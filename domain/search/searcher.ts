@@ -9,7 +9,7 @@ import {termsOf} from './terms';
 const REMEMBERED_SCANS = 16;
 
 /**
- * There is no index to build or keep true. Each entry is folded once, and a
+ * There is no index to store or keep true. Each entry is folded once, and a
  * keystroke reads only the matches of an earlier one.
  */
 export class Searcher {

@@ -37,57 +37,33 @@ function compare(typed: string, word: string): Likeness {
 }
 
 /**
- * Gathers the words of folded texts that lie one slip from a typed one. A slip
- * cannot touch both sides of the middle letter, so only the words that hold one
- * of those sides are compared, and no vocabulary is needed.
+ * The words of a folded text that lie one slip from a typed one: whole, or by
+ * their start. A slip cannot touch both sides of
+ * the middle letter, so only the words that hold one of those sides are compared.
  */
-export class NearWords {
-  private seen = new Map<string, Likeness>();
-  private head: string;
-  private tail: string;
-
-  constructor(private typed: string) {
-    const middle = typed.length >> 1;
-    this.head = typed.slice(0, middle);
-    this.tail = typed.slice(middle + 1);
-  }
-
-  /** Whole words if there are any, else those that begin so. */
-  list() {
-    const having = (likeness: Likeness) =>
-      [...this.seen].flatMap(([word, its]) => (its === likeness ? word : []));
-    const whole = having('whole');
-    return whole.length ? whole : having('start');
-  }
-
-  /** False if the text cannot match any word that is ever listed. */
-  read(text: string) {
-    const {head, tail, typed} = this;
-    let possible = false;
-    for (let at = -1; (at = text.indexOf(head, at + 1)) >= 0;) {
-      possible = true;
-      this.consider(text, at);
-    }
-    for (let at = -1; (at = text.indexOf(tail, at + 1)) >= 0;) {
-      possible = true;
-      const start = at + tail.length - typed.length;
-      for (let shift = -1; shift <= 1; shift++)
-        this.consider(text, start + shift);
-    }
-    return possible;
-  }
-
-  private consider(text: string, start: number) {
+export function findNearWords(typed: string, text: string) {
+  const near = {whole: new Set<string>(), start: new Set<string>()};
+  function consider(start: number) {
     if (isInWord(text, start - 1) || !isInWord(text, start)) return;
-    let end = start + 1;
     // A hyphen within the typed length may be the slip: wifi for Wi-Fi.
-    const reach = start + this.typed.length - 1;
-    while (isInWord(text, end) || (end < reach && text[end] === '-')) end++;
+    const reach = start + typed.length - 1;
+    let end = start + 1;
+    while (
+      isInWord(text, end) ||
+      (end < reach && text[end] === '-' && isInWord(text, end + 1))
+    )
+      end++;
     const word = text.slice(start, end);
-    if (!this.seen.has(word))
-      this.seen.set(
-        word,
-        HAS_DIGIT.test(word) ? null : compare(this.typed, word),
-      );
+    const likeness = compare(typed, word);
+    if (likeness && !HAS_DIGIT.test(word)) near[likeness].add(word);
   }
+
+  const middle = typed.length >> 1;
+  const head = typed.slice(0, middle);
+  const tail = typed.slice(middle + 1);
+  for (let at = -1; (at = text.indexOf(head, at + 1)) >= 0;) consider(at);
+  for (let at = -1; (at = text.indexOf(tail, at + 1)) >= 0;)
+    for (let before = middle; before <= middle + 2; before++)
+      consider(at - before);
+  return near;
 }

@@ -1,4 +1,3 @@
-import {oncePerPlace, type Folded} from './corpus';
 import {
   hasFacets,
   NO_FILTER,
@@ -6,12 +5,12 @@ import {
   type SearchSource,
 } from './filter';
 import {fold} from './fold';
-import {Matcher} from './matcher';
 import {passageOf} from './passage';
 import {ENTRIES_PER_STEP, type Scan, type Searchable} from './scan';
 import type {Searcher} from './searcher';
-import {mayHaveSlip, NearWords} from './slips';
+import {findNearWords, mayHaveSlip} from './slips';
 import {termsOf, type Term} from './terms';
+import type {Entry} from '../records/schemas';
 
 /** A search that has matches, and how many. */
 export type Suggestion = {filter: SearchFilter; count: number};
@@ -26,71 +25,26 @@ const MOST_TERMS = 6;
 
 const mostFirst = (a: {count: number}, b: {count: number}) => b.count - a.count;
 
-/** Reads a finished scan's matches, and returns those that a near word could match. */
-function* gatherNearWords(
-  near: NearWords,
+/** Every word by which a finished scan's matches can be found, and some more. */
+function* listWords(
   {corpus, groups, months}: Searchable,
   {matches, positions}: Scan,
-): Steps<Folded[]> {
-  const groupIds = groups.flatMap(({id, name}) =>
-    near.read(fold(name)) ? id : [],
-  );
-  const dateParts = [...months].flatMap(([name, part]) =>
-    near.read(name) ? part : [],
-  );
-  const readPlace = oncePerPlace(corpus, ({name, area}) =>
-    near.read(`${name} ${area}`),
-  );
-
-  const possible: Folded[] = [];
+): Steps<string> {
   for (let index = 0; index < matches.length; index++) {
-    const text = corpus.textAt(positions[index]);
-    const {groupId, localDate} = text.entry;
-    const inBody = near.read(text.body);
-    const inTitle = near.read(text.title);
-    if (
-      readPlace(text.place) ||
-      inBody ||
-      inTitle ||
-      groupIds.some(id => id === groupId) ||
-      dateParts.some(part => localDate.includes(part))
-    )
-      possible.push(text);
+    corpus.vocabulary.read(corpus.textAt(positions[index]));
     if (index % ENTRIES_PER_STEP === 0) yield;
   }
-  return possible;
+  const names = [...months.keys(), ...groups.map(({name}) => fold(name))];
+  return corpus.vocabulary.words + names.join(' ');
 }
 
 /** With the accents and apostrophe that the diarist gave it. */
-function spell(term: Term, {entry: {title, placeName, city, body}}: Folded) {
+function spell(word: string, {title, placeName, city, body}: Entry) {
   const words = [title, placeName, city, body].join(' ');
-  const written = passageOf(words, [term], 1)?.find(({marked}) => marked)?.text;
-  return written && fold(written) === term.typed
-    ? written.toLowerCase()
-    : term.typed;
-}
-
-/** The words one slip from a term, each with how many of the scan's matches it keeps. */
-function* mend(term: Term, diary: Searchable, among: Scan) {
-  const mends: {typed: string; count: number}[] = [];
-  const hash = term.kind === 'tag' ? '#' : '';
-  const word = term.text.slice(hash.length);
-  if (term.kind === 'quoted' || !mayHaveSlip(word)) return mends;
-
-  const near = new NearWords(word);
-  const possible = yield* gatherNearWords(near, diary, among);
-  for (const other of near.list()) {
-    const [mended] = termsOf(hash + other);
-    const find = new Matcher(mended, diary).finderIn(diary.corpus);
-    const kept: Folded[] = [];
-    for (let index = 0; index < possible.length; index++) {
-      if (find(possible[index], 0) >= 0) kept.push(possible[index]);
-      if (index % ENTRIES_PER_STEP === 0) yield;
-    }
-    if (kept.length)
-      mends.push({typed: spell(mended, kept[0]), count: kept.length});
-  }
-  return mends.sort(mostFirst);
+  const written = passageOf(words, termsOf(word), 1)?.find(
+    ({marked}) => marked,
+  )?.text;
+  return written && fold(written) === word ? written.toLowerCase() : word;
 }
 
 /**
@@ -122,6 +76,30 @@ export function* suggestSearches(
     return count && wanted.text ? [{filter: wanted, count}] : [];
   }
 
+  /** The searches with a near word in a term's place. `among` holds all their matches. */
+  function* mend(
+    term: Term,
+    among: Scan,
+    searchFor: (word: string) => SearchFilter,
+  ): Steps<Suggestion[]> {
+    const hash = term.kind === 'tag' ? '#' : '';
+    const typed = term.text.slice(hash.length);
+    if (term.kind === 'quoted' || !mayHaveSlip(typed)) return [];
+
+    const {whole, start} = findNearWords(typed, yield* listWords(diary, among));
+    const mended: Suggestion[] = [];
+    for (const words of [whole, start]) {
+      for (const word of words) {
+        const {matches} = yield* search(searchFor(hash + word));
+        if (!matches.length) continue;
+        const spelled = spell(hash + word, matches[0]);
+        mended.push({filter: searchFor(spelled), count: matches.length});
+      }
+      if (mended.length) break;
+    }
+    return mended.sort(mostFirst);
+  }
+
   function* changeOneWord(): Steps<Suggestion[]> {
     const mended: Suggestion[] = [];
     const shortened: Suggestion[] = [];
@@ -130,8 +108,7 @@ export function* suggestSearches(
       const rest = yield* search(without);
       if (without.text && term.kind !== 'quoted' && rest.matches.length)
         shortened.push({filter: without, count: rest.matches.length});
-      for (const {typed, count} of yield* mend(term, diary, rest))
-        mended.push({filter: replacing(term, typed), count});
+      mended.push(...(yield* mend(term, rest, word => replacing(term, word))));
     }
     return [
       ...mended.sort(mostFirst).slice(0, MOST_MENDED),
@@ -145,11 +122,11 @@ export function* suggestSearches(
     const all = yield* search(withWords([]));
     const alone: Suggestion[] = [];
     for (const term of terms) {
-      const [asTyped] = yield* offer(withWords([term.typed]));
-      const [best] = asTyped ? [] : yield* mend(term, diary, all);
-      if (asTyped) alone.push(asTyped);
-      if (best)
-        alone.push({filter: withWords([best.typed]), count: best.count});
+      const asTyped = yield* offer(withWords([term.typed]));
+      const found = asTyped.length
+        ? asTyped
+        : yield* mend(term, all, word => withWords([word]));
+      alone.push(...found.slice(0, 1));
     }
     const together = yield* offer(withWords(alone.map(one => one.filter.text)));
     return together.length

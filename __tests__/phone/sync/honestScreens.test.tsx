@@ -35,6 +35,7 @@ test.each([
     for (const url of [
       '/',
       '/on-this-day',
+      '/search',
       '/calendar',
       '/settings/groups',
       '/settings/export',

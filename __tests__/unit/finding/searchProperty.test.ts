@@ -2,13 +2,14 @@ import fc from 'fast-check';
 
 import {NO_FILTER, NO_GROUP} from '@/domain/search/filter';
 import {Searcher} from '@/domain/search/searcher';
+import {suggestSearches} from '@/domain/search/suggestions';
 import {tagsOf} from '@/domain/tags';
 import {newestFirst, reviseTimeline} from '@/domain/timeline';
 
 import {anEntry} from '../../support/entries';
 
 // Few pieces, so that texts often match. The reference folds by this table.
-const PLAIN = {Á: 'a', ß: 'ss', '’': '', '–': '-', '\n': ' '};
+const PLAIN = {Á: 'a', á: 'a', ß: 'ss', '’': '', '–': '-', '\n': ' '};
 const PIECES = [...Object.keys(PLAIN), ...'absがか.,"# ', '#a', 'may', '2024'];
 const plain = text =>
   [...(text ?? '')]
@@ -196,6 +197,15 @@ test('search equals a plain filter through typing, edits, deletes and pulls', ()
         if (!stride) continue;
         while (!scan.isDone) scan.advance(stride);
         expect(scan.matches).toEqual(reference(entries, source, filter));
+
+        // This also fills the vocabulary, which later scans then rely on.
+        if (scan.matches.length || stride < 5) continue;
+        for (const offer of [...suggestSearches(searcher, source, filter)].at(
+          -1,
+        ))
+          expect(reference(entries, source, offer.filter)).toHaveLength(
+            offer.count,
+          );
       }
     }),
     {seed: 4, numRuns: 200},
