@@ -31,6 +31,7 @@ function createReleaseApp() {
   const backend = createBackend(
     initializeAuth(app, {persistence}),
     askGoogleForIdToken,
+    settings.FUNCTIONS_REGION,
   );
   const device = createDeviceServices({mapboxToken: settings.MAPBOX_TOKEN});
   return createApp({

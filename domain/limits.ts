@@ -14,6 +14,7 @@ export const LIMITS = {
   photoQuality: 0.8,
   photoBytes: 16 * 1024 * 1024,
   thumbnailEdge: 480,
+  thumbnailBytes: 512 * 1024,
   /** Of files that the media server also holds. */
   mediaCacheBytes: 500 * 1024 * 1024,
   remotePath: 400,

@@ -1,14 +1,5 @@
-import {buildSync} from 'esbuild';
-
+import {bundleFunctions} from './bundle';
 import {ensurePlaceIndex} from './placeIndex/ensure';
 
-buildSync({
-  absWorkingDir: __dirname,
-  entryPoints: ['src/index.ts'],
-  outfile: 'lib/index.js',
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  external: ['firebase-admin', 'firebase-functions'],
-});
+bundleFunctions('lib/index.js', process.env.EXPO_PUBLIC_FUNCTIONS_REGION);
 void ensurePlaceIndex();

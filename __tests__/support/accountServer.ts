@@ -23,8 +23,8 @@ export const mediaOwners = new Set<string>();
 export const removeAllMedia = jest.fn();
 
 jest.doMock('@/functions/src/media/bucket', () => ({
+  ...jest.requireActual('@/functions/src/media/bucket'),
   removeAllMedia,
-  MEDIA_SECRETS: [],
 }));
 jest.doMock('firebase-functions/logger');
 
@@ -33,6 +33,8 @@ export const functions = {
   ...require('@/functions/src/account/deletion'),
   ...require('@/functions/src/account/dormancy'),
   ...require('@/functions/src/account/openAccount'),
+  ...require('@/functions/src/media/leftovers'),
+  ...require('@/functions/src/media/mediaFunctions'),
 };
 
 const clients = [];

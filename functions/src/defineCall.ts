@@ -1,3 +1,5 @@
+import './options';
+
 import {
   HttpsError,
   onCall,
@@ -12,10 +14,11 @@ import {
   type CallRequest,
 } from '@/domain/calls';
 
-/** `caller` is the uid in the request's token, if it has one. */
+/** `caller` and `email` are from the request's token, if it has one. */
 type Handler<N extends CallName> = (
   request: CallRequest<N>,
   caller: string | undefined,
+  email: string | undefined,
 ) => Promise<CallAnswer<N>>;
 
 /** A callable function whose request has passed the schema that the app shares. */
@@ -26,7 +29,7 @@ export const defineCall = <N extends CallName>(
 ) =>
   onCall(options, async ({auth, data}) => {
     const result = v.safeParse(CALLS[name].request, data, {abortEarly: true});
-    if (result.success) return handle(result.output, auth?.uid);
+    if (result.success) return handle(result.output, auth?.uid, auth?.token?.email);
     throw new HttpsError('invalid-argument', result.issues[0].message);
   });
 

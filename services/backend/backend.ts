@@ -19,8 +19,9 @@ export const createCallSender =
 export const createBackend = (
   auth: Auth,
   askGoogleForIdToken: () => Promise<string>,
+  region?: string,
 ) => ({
   auth: createAuthService(auth, askGoogleForIdToken),
   syncServer: (uid: string) => createFirestoreServer(auth, uid),
-  api: createFunctionsApi(createCallSender(getFunctions(auth.app))),
+  api: createFunctionsApi(createCallSender(getFunctions(auth.app, region))),
 });

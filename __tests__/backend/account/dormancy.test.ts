@@ -1,6 +1,6 @@
 import {sub} from 'date-fns/sub';
 
-import {PAGE_SIZE} from '@/functions/src/account/forEachAccount';
+import {PAGE_SIZE} from '@/functions/src/forEachDocument';
 
 import {
   aDiarist,
@@ -43,6 +43,13 @@ test('just past 12 months there is a notice, once', async () => {
     absence: {lastActiveAt, removed: false},
   });
   expect(await call('openAccount')).toEqual({absence: null});
+});
+
+test('a launch does not ask Auth, whose requests are capped for the whole project', async () => {
+  const {uid} = await aDiarist();
+  const getUser = jest.spyOn(auth, 'getUser');
+  await openAccount.run({auth: {uid}});
+  expect(getUser).not.toHaveBeenCalled();
 });
 
 test('just short of 24 months nothing is removed', async () => {
@@ -131,6 +138,23 @@ test('the schedule works through several pages, past an account that fails', asy
   removeAllMedia.mockResolvedValue();
   await runTheSchedule();
   expect(await remaining()).toEqual([]);
+});
+
+test('an account that takes the whole run holds up no other', async () => {
+  const records = Array.from({length: PAGE_SIZE + 1}, () =>
+    firestore.collection('users').doc(),
+  );
+  await Promise.all(
+    records.map((record, lastActiveAt) => record.set({lastActiveAt})),
+  );
+  let reachLast;
+  const lastReached = new Promise(resolve => (reachLast = resolve));
+  removeAllMedia.mockImplementation(async uid => {
+    if (uid === records[0].id) await lastReached;
+    if (uid === records.at(-1).id) reachLast();
+  });
+  await runTheSchedule();
+  expect((await records[0].get()).exists).toBe(false);
 });
 
 withServer('on the real media server', () => {

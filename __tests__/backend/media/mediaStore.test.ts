@@ -37,8 +37,8 @@ async function aDiarist(createStore = signed) {
   return {
     ...{call: client.call, uid: client.uid, store, user},
     /** A synced attachment, whose file has not gone up. */
-    async attachment(kind = 'photo') {
-      const record = anAttachment({userId: client.uid, kind});
+    async attachment(kind = 'photo', bytes = 100) {
+      const record = anAttachment({userId: client.uid, kind, bytes});
       const document = user.collection('attachments').doc(record.id);
       await document.set(record);
       return {
@@ -69,7 +69,7 @@ const contract = createStore => () => {
   beforeAll(async () => (me = await aDiarist(createStore)));
 
   test('a file comes back as it went up, with progress that ends at 1', async () => {
-    const {path} = await me.attachment('video');
+    const {path} = await me.attachment('video', 2_500_000);
     const onProgress = jest.fn();
     const bytes = await me.put(path, randomBytes(2_500_000), onProgress);
     expect((await me.get(path)).equals(bytes)).toBe(true);
@@ -79,7 +79,7 @@ const contract = createStore => () => {
   test('a second upload replaces the first', async () => {
     const {path} = await me.attachment();
     await me.put(path);
-    const bytes = await me.put(path, randomBytes(40));
+    const bytes = await me.put(path);
     expect(await me.get(path)).toEqual(bytes);
   });
 
@@ -183,7 +183,7 @@ withServer('the media server', () => {
   beforeAll(async () => (me = await aDiarist()));
 
   test("it refuses a larger body, another type and another user's key", async () => {
-    const {path} = await me.attachment();
+    const {path} = await me.attachment('photo', 10);
     const url = await me.call('signMediaUpload', {path, bytes: 10});
     const put = async (to, bytes, type = 'image/jpeg') => {
       const headers = {'Content-Type': type};
@@ -228,7 +228,7 @@ withServer('the media server', () => {
 
   test("all of a user's media goes, page after page, and nobody else's", async () => {
     const uid = randomUUID();
-    const keys = Array.from({length: 130}, (_, n) => `users/${uid}/${n}.jpg`);
+    const keys = Array.from({length: 1030}, (_, n) => `users/${uid}/${n}.jpg`);
     await Promise.all(
       [...keys, `users/${uid}2/kept.jpg`].map(key =>
         askBucket('PUT', {key, body: 'x'}),

@@ -7,12 +7,10 @@ import type {DeletionStatus} from '@/domain/account/deletion';
 
 import {defineCall} from '../defineCall';
 import {deletions, dormancies, users} from './documents';
-import {forEachAccount} from './forEachAccount';
+import {forEachDocument} from '../forEachDocument';
+import {LATE_UPLOAD_MS} from '../media/bucket';
 import {removeDiary, REMOVING} from './removeDiary';
 import {allowMissingUser, requireUser} from './requireUser';
-
-// An upload that was signed before the deletion can land well after it.
-const SWEEP_AFTER_MS = 60 * 60 * 1000;
 
 const mark = (uid: string) =>
   getFirestore().runTransaction(async transaction => {
@@ -22,7 +20,7 @@ const mark = (uid: string) =>
     transaction.set(deletions().doc(uid), {
       requestedAt: now,
       finished: false,
-      sweepAt: now + SWEEP_AFTER_MS,
+      sweepAt: now + LATE_UPLOAD_MS,
     });
   });
 
@@ -79,11 +77,13 @@ export const resumeDeletion = defineCall(
 export const sweepDeletions = onSchedule(
   {...REMOVING, schedule: 'every 60 minutes'},
   () =>
-    forEachAccount(
+    forEachDocument(
       deletions().where('sweepAt', '<=', Date.now()).orderBy('sweepAt'),
-      async uid => {
+      async ({id: uid, ref}) => {
+        // To the back of the queue, lest one that uses up a run do so every time.
+        await ref.update({sweepAt: Date.now() + 1});
         await removeAccount(uid);
-        await deletions().doc(uid).update({sweepAt: null});
+        await ref.update({sweepAt: null});
       },
     ),
 );

@@ -4,7 +4,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {dormancyCutoff} from '@/domain/account/dormancy';
 
 import {dormancies, users} from './documents';
-import {forEachAccount} from './forEachAccount';
+import {forEachDocument} from '../forEachDocument';
 import {removeDiary, REMOVING} from './removeDiary';
 
 const CLAIM_MS = 2 * REMOVING.timeoutSeconds * 1000;
@@ -42,12 +42,12 @@ export async function removeIfDormant(uid: string) {
 }
 
 export const removeDormantDiaries = onSchedule(
-  {...REMOVING, schedule: 'every day 04:00'},
+  {...REMOVING, schedule: 'every 60 minutes'},
   () =>
-    forEachAccount(
+    forEachDocument(
       users()
         .where('lastActiveAt', '<=', dormancyCutoff('removal', Date.now()))
         .orderBy('lastActiveAt'),
-      removeIfDormant,
+      ({id}) => removeIfDormant(id),
     ),
 );

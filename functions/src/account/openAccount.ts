@@ -5,19 +5,21 @@ import {randomUUID} from 'node:crypto';
 import {dormancyCutoff, type Absence} from '@/domain/account/dormancy';
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
 
-import {defineCall} from '../defineCall';
+import {defineCall, requireSignIn} from '../defineCall';
 import {deletions, dormancies, users} from './documents';
 import {removeIfDormant} from './dormancy';
 import {REMOVING} from './removeDiary';
 import {requireUser} from './requireUser';
 
 /** Null, with nothing written, while a dormant diary is half removed. */
-const stamp = (uid: string, email: string) =>
+const stamp = (uid: string, email = '') =>
   getFirestore().runTransaction<{absence: Absence | null} | null>(
     async transaction => {
       const now = Date.now();
       const reference = users().doc(uid);
       const record = (await transaction.get(reference)).data();
+      // Only then, since Auth answers 500 such requests a second for the whole project.
+      if (!record) await requireUser(uid);
       const deletion = await transaction.get(deletions().doc(uid));
       if (deletion.exists || record?.pendingDelete)
         throw new HttpsError(
@@ -54,8 +56,8 @@ const stamp = (uid: string, email: string) =>
 export const openAccount = defineCall(
   'openAccount',
   REMOVING,
-  async (_request, caller) => {
-    const {uid, email = ''} = await requireUser(caller);
+  async (_request, caller, email) => {
+    const uid = requireSignIn(caller);
     const answer =
       (await stamp(uid, email)) ??
       (await removeIfDormant(uid).then(() => stamp(uid, email)));

@@ -11,7 +11,10 @@ const SECRET_KEY = defineSecret('MEDIA_SECRET_KEY');
 /** For the options of every function that reaches the media server. */
 export const MEDIA_SECRETS = [SECRET_KEY];
 
-const URL_LIFE_SECONDS = 300;
+export const URL_LIFE_SECONDS = 300;
+/** An upload need only begin within its URL's life, and can land this much later. */
+export const LATE_UPLOAD_MS = 60 * 60 * 1000;
+
 const REQUEST_TIMEOUT_MS = 20_000;
 const PRIVATE_IN_TRANSIT =
   /^(https:\/\/|http:\/\/(127\.0\.0\.1|localhost):\d+\/)/;
