@@ -10,5 +10,7 @@ export const bundleFunctions = (outfile: string, region = '') =>
     platform: 'node',
     target: 'node20',
     external: ['firebase-admin', 'firebase-functions'],
-    define: {'process.env.EXPO_PUBLIC_FUNCTIONS_REGION': JSON.stringify(region)},
+    define: {
+      'process.env.EXPO_PUBLIC_FUNCTIONS_REGION': JSON.stringify(region),
+    },
   });

@@ -1,7 +1,7 @@
 import {deviceZone, newId} from './device';
 import {formats} from './formats';
 import {haptics} from './haptics';
-import {encodeJpeg} from './media/jpeg';
+import {encodeJpeg, encodePng} from './media/jpeg';
 import {picker} from './picks/picker';
 import {watchPresence} from './presence/watchPresence';
 import type {Services} from './services';
@@ -14,6 +14,7 @@ export const expoServices = {
   formats,
   haptics,
   encodeJpeg,
+  encodePng,
   picker,
   watchPresence,
 } satisfies Partial<Services>;

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   atZoom,
   RegionSchema,
@@ -70,13 +72,27 @@ async function learnAccess(learn: () => Promise<LocationAccess>) {
   return access === 'granted';
 }
 
+const storedRefusal = () =>
+  currentAccount().storedValue('locationRefused', v.boolean());
+
 /** Whether location is permitted, without asking for it. */
-export const checkLocationAccess = () => learnAccess(readLocationAccess);
+export const checkLocationAccess = () =>
+  learnAccess(async () =>
+    readLocationAccess(Boolean(await storedRefusal().read())),
+  );
+
+async function askAndRemember() {
+  const access = await askLocationAccess();
+  storedRefusal()
+    .write(access === 'denied')
+    .catch(reportFailure('Your answer was not kept.'));
+  return access;
+}
 
 /** Asks for permission if need be. Null if it is refused or there is no fix. */
 async function locate(withinMs: number) {
   const permitted =
-    (await checkLocationAccess()) || (await learnAccess(askLocationAccess));
+    (await checkLocationAccess()) || (await learnAccess(askAndRemember));
   return permitted ? findPosition(withinMs) : null;
 }
 

@@ -1,3 +1,4 @@
+import {Image} from 'expo-image';
 import {randomUUID} from 'node:crypto';
 
 import {readPart} from '@/services/files/readPart';
@@ -13,7 +14,11 @@ export const SaveFormat = {JPEG: 'jpeg'};
 /** The native objects that are yet to be released. */
 export const unreleased = new Set();
 
+/** The long edge of each image that has been in memory. */
+export const decodedEdges = [];
+
 function held(object) {
+  if (object.width) decodedEdges.push(Math.max(object.width, object.height));
   unreleased.add(object);
   return Object.assign(object, {release: () => unreleased.delete(object)});
 }
@@ -40,8 +45,21 @@ const imageOf = ({width, height}) =>
     },
   });
 
+Image.clearDiskCache = async () => true;
+Image.loadAsync = async (uri, {maxWidth, maxHeight}) => {
+  const {width, height} = await decode(uri);
+  const scale = Math.min(1, maxWidth / width, maxHeight / height);
+  return held({
+    width: Math.round(width * scale),
+    height: Math.round(height * scale),
+    isAnimated: uri.endsWith('.gif'),
+  });
+};
+
 export const ImageManipulator = {
   manipulate(source) {
+    if (source.isAnimated)
+      throw new Error('The drawable cannot be converted to a bitmap');
     let size;
     return held({
       resize: to => (size = to),

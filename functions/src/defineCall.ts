@@ -29,7 +29,8 @@ export const defineCall = <N extends CallName>(
 ) =>
   onCall(options, async ({auth, data}) => {
     const result = v.safeParse(CALLS[name].request, data, {abortEarly: true});
-    if (result.success) return handle(result.output, auth?.uid, auth?.token?.email);
+    if (result.success)
+      return handle(result.output, auth?.uid, auth?.token?.email);
     throw new HttpsError('invalid-argument', result.issues[0].message);
   });
 

@@ -13,6 +13,6 @@ export type Documents = {
   share(file: {
     uri: string;
     name: string;
-    kind: DocumentKind | 'mp4';
+    kind: DocumentKind | 'jpg' | 'mp4';
   }): Promise<void>;
 };

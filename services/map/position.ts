@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import {Platform} from 'react-native';
 
 import type {Point} from '@/domain/records/schemas';
 import {withTimeout} from '@/services/backend/timeout';
@@ -8,8 +9,21 @@ export type LocationAccess = `${Location.PermissionStatus}`;
 
 const RECENT = {maxAge: 30_000, requiredAccuracy: 100};
 
-export const readLocationAccess = async (): Promise<LocationAccess> =>
-  (await Location.getForegroundPermissionsAsync()).status;
+/**
+ * Android reports a lapsed "Only this time" just as it does a first refusal, so
+ * there it takes the diarist's last answer to tell them apart.
+ */
+export async function readLocationAccess(
+  wasRefused: boolean,
+): Promise<LocationAccess> {
+  const {status, canAskAgain} = await Location.getForegroundPermissionsAsync();
+  const hasLapsed =
+    Platform.OS === 'android' &&
+    status === 'denied' &&
+    canAskAgain &&
+    !wasRefused;
+  return hasLapsed ? 'undetermined' : status;
+}
 
 export const askLocationAccess = async (): Promise<LocationAccess> =>
   (

@@ -5,6 +5,9 @@ import {Platform} from 'react-native';
 
 import type {DateTimeInputProps} from '@/services/services';
 
+/** Given a maximum and no minimum, Android moves any day before 1970 to then. */
+const EARLIEST_OFFERED = Date.UTC(1900, 0);
+
 export default function DateTimeInput({
   label,
   mode,
@@ -17,7 +20,7 @@ export default function DateTimeInput({
   const picker = {
     mode,
     value: new Date(value),
-    minimumDate: min === undefined ? undefined : new Date(min),
+    minimumDate: new Date(min ?? Math.min(value, EARLIEST_OFFERED)),
     maximumDate: max === undefined ? undefined : new Date(max),
     // In UTC the picker shows a wall time as it is, wherever the phone is.
     timeZoneName: 'UTC',

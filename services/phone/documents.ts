@@ -7,6 +7,7 @@ import type {Documents} from '@/services/files/documents';
 const TYPES = {
   zip: {mimeType: 'application/zip', UTI: 'public.zip-archive'},
   pdf: {mimeType: 'application/pdf', UTI: 'com.adobe.pdf'},
+  jpg: {mimeType: 'image/jpeg', UTI: 'public.jpeg'},
   mp4: {mimeType: 'video/mp4', UTI: 'public.mpeg-4'},
 };
 

@@ -7,6 +7,7 @@ import {
   type FileHandle,
 } from 'expo-file-system';
 import {Image} from 'expo-image';
+import {Platform} from 'react-native';
 
 import {newId} from '@/services/device';
 import {
@@ -100,6 +101,13 @@ async function readLent(file: FileRef): Promise<FileReader> {
   };
 }
 
+/** iOS's pickers leave chosen files and filmed videos there, beside the system's own. */
+function emptyIosTmp() {
+  const folder = new Directory(Paths.document.parentDirectory, 'tmp');
+  for (const item of folder.exists ? folder.list() : [])
+    if (!/^(com\.apple\.|TemporaryItems)/.test(item.name)) item.delete();
+}
+
 /** Nothing here calls bytes() or slice(), which read a whole file into memory. */
 export const files: Files = {
   uri: async path => uriOf(path),
@@ -173,5 +181,6 @@ export const files: Files = {
   async clearLibraryCaches() {
     for (const folder of LIBRARY_FOLDERS) await files.remove(`cache/${folder}`);
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    if (Platform.OS === 'ios') emptyIosTmp();
   },
 };

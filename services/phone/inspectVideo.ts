@@ -8,15 +8,14 @@ const LOAD_TIMEOUT_MS = 20_000;
 
 /** Asks a player, since an imported video comes from no picker. */
 export const inspectVideo: InspectVideo = async uri => {
-  const player = createVideoPlayer(null);
+  // On iOS an empty player loads its nothing in a task that would race a replace.
+  const player = createVideoPlayer(uri);
   try {
-    // On iOS replaceAsync resolves before the player has the video.
     const loaded = new Promise<number>((resolve, reject) => {
       player.addListener('sourceLoad', ({duration}) => resolve(duration));
       player.addListener('statusChange', ({status, error}) => {
         if (status === 'error') reject(new Error(error?.message));
       });
-      player.replaceAsync(uri).catch(reject);
     });
     const seconds = await withTimeout(loaded, LOAD_TIMEOUT_MS);
     const [frame] = await player.generateThumbnailsAsync([0]);

@@ -16,6 +16,16 @@ const createChannel = () =>
     importance: Notifications.AndroidImportance.DEFAULT,
   });
 
+// Without a handler, one that falls due while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 export const reminder: ReminderService = {
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
 

@@ -1,4 +1,6 @@
 import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+import {Platform} from 'react-native';
 
 import {PALETTES} from '@/constants/theme';
 import {askIfOpen} from '@/services/permission';
@@ -18,9 +20,15 @@ export const tracker: Tracker = {
       Location.requestForegroundPermissionsAsync,
     );
     if (!granted) return 'denied';
-    return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'
-      ? 'approximate'
-      : null;
+    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse')
+      return 'approximate';
+    // Refused, the walk is still recorded, but nothing shows that it is.
+    if (Platform.OS === 'android')
+      await askIfOpen(
+        Notifications.getPermissionsAsync,
+        Notifications.requestPermissionsAsync,
+      );
+    return null;
   },
   start: () =>
     Location.startLocationUpdatesAsync(WALK_TASK, {

@@ -1,9 +1,11 @@
+import * as v from 'valibot';
+
 import {causeOf} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
 import {fileExtension, kindOfFile} from '@/domain/media/names';
 import {offerFrom} from '@/domain/media/offer';
-import {FACTS_WITHIN_BYTES, readPhotoFacts} from '@/domain/media/photoFacts';
 import {
+  checkSize,
   FULL_MESSAGE,
   MediaRefusal,
   notAdded,
@@ -12,9 +14,9 @@ import {
 import type {AccountContext} from '@/services/account/context';
 import type {Drafts} from '@/services/drafts/openDrafts';
 import {TEMPORARY_FOLDER, type FilePath} from '@/services/files/files';
-import {readPart} from '@/services/files/readPart';
 import type {Media} from '@/services/media/openMedia';
 import {OWN_FOLDER} from '@/services/media/ownFiles';
+import {readFacts} from '@/services/media/readFacts';
 
 import type {Picked} from './picker';
 import type {PickStatus} from './pickState';
@@ -26,16 +28,23 @@ import type {PickStatus} from './pickState';
 export const incomingPath = (uid: string, ...names: string[]) =>
   [OWN_FOLDER, uid, 'incoming', ...names].join('/') as FilePath;
 
+/** Two, since the diarist may have closed the app the first time. */
+const MOST_CRASHES = 2;
+
+/** The file that is being prepared. One that is found at launch may have ended the app. */
+const AttemptSchema = v.object({file: v.string(), tries: v.number()});
+
 type Parts = {drafts: Drafts; media: Media; status: PickStatus};
 
 /** Turns picked files into a draft's attachments. */
 export function createIntake(
-  {uid, services, lifetime, report}: AccountContext,
+  {uid, services, lifetime, report, storedValue}: AccountContext,
   {drafts, media, status}: Parts,
 ) {
   const {files, documents, newId} = services;
   /** Where each waiting file came from. Its name never becomes part of a path. */
   const origins = new Map<string, Picked>();
+  const attempt = storedValue('media/preparing', AttemptSchema);
 
   /** Moves a draft's picked files out of the cache. */
   async function receive(id: string, picked: Picked[]) {
@@ -61,13 +70,9 @@ export function createIntake(
     if (order >= LIMITS.attachments)
       throw new MediaRefusal('tooMany', FULL_MESSAGE);
 
-    // Read first, since re-encoding drops them.
-    const facts =
-      kind === 'photo'
-        ? await readPhotoFacts(
-            await readPart(files, file, 0, FACTS_WITHIN_BYTES),
-          )
-        : {};
+    checkSize(await files.size(file));
+    // Read first, since the stored file has none.
+    const facts = await readFacts(services, file, kind);
     await media.whileAdding(async () => {
       const added = await media.createAttachment({
         id: newId(),
@@ -97,14 +102,28 @@ export function createIntake(
       });
   }
 
-  /** A minute of film can pass the size limit, and has no other copy. */
-  async function discardRefused(
-    path: FilePath,
-    {kind, isCopy}: Partial<Picked>,
-  ) {
-    if (kind !== 'video' || isCopy) return void (await files.remove(path));
+  async function addUnlessFatal(id: string, file: FilePath) {
+    const last = await attempt.read();
+    const crashes = last?.file === file ? last.tries : 0;
+    if (crashes >= MOST_CRASHES)
+      throw new MediaRefusal(
+        'tooLarge',
+        'Inkmile closed twice while adding it, so it may be too large for this device.',
+      );
+    await attempt.write({file, tries: crashes + 1});
+    try {
+      await addToDraft(id, file);
+    } finally {
+      if (lifetime.isAlive()) await attempt.remove();
+    }
+  }
 
-    const name = 'Inkmile.mp4';
+  /** What the camera made has no other copy. */
+  async function discardRefused(path: FilePath, {isCopy}: Partial<Picked>) {
+    if (isCopy) return void (await files.remove(path));
+
+    const kind = fileExtension({kind: kindOfFile(path)});
+    const name = `Inkmile.${kind}`;
     const copy: FilePath = `${TEMPORARY_FOLDER}/${newId()}/${name}`;
     await files.move(path, copy);
     const uri = await files.uri(copy);
@@ -112,7 +131,7 @@ export function createIntake(
       label: 'Save a copy',
       onPress: () =>
         documents
-          .share({uri, name, kind: 'mp4'})
+          .share({uri, name, kind})
           .catch(report('The copy was not saved.')),
     };
   }
@@ -136,7 +155,7 @@ export function createIntake(
         const path = incomingPath(uid, id, names[0]);
         const origin = {...origins.get(path), kind: kindOfFile(path)};
         origins.delete(path);
-        await addToDraft(id, path).catch(async error =>
+        await addUnlessFatal(id, path).catch(async error =>
           status.addProblem(id, {
             message: notAdded(origin, causeOf(error)),
             action:

@@ -11,7 +11,7 @@ import type {Drafts} from '@/services/drafts/openDrafts';
 import type {Media} from '@/services/media/openMedia';
 
 import {createIntake, incomingPath} from './intake';
-import type {PickResult} from './picker';
+import type {Picked, PickResult} from './picker';
 import {createPickStatus, type Problem} from './pickState';
 
 /** The camera or the library, and what to say when it gives nothing. */
@@ -21,8 +21,21 @@ export type PickSource = {
   failed: string;
 };
 
-/** The draft that a picker was opened for, since an untouched one is not stored. */
-const PickNoteSchema = v.object({entry: DraftEntrySchema, isNew: v.boolean()});
+/** Where the camera writes its shot, whether or not the app hears of it. */
+const PICKER_FOLDER = 'cache/ImagePicker';
+
+const PickNoteSchema = v.object({
+  /** The draft that a picker was opened for, since an untouched one is not stored. */
+  entry: DraftEntrySchema,
+  isNew: v.boolean(),
+  /** The names that were in the picker's folder already. */
+  earlier: v.optional(v.array(v.string()), []),
+});
+
+type PickNote = v.InferOutput<typeof PickNoteSchema>;
+
+const STUCK_MESSAGE =
+  'Android closed Inkmile behind the camera or library, which will not open again until Inkmile restarts. Your draft is kept.';
 
 /** Follows each pick from the picker to the draft, across a kill of the app. */
 export function openPicks(
@@ -38,6 +51,30 @@ export function openPicks(
   // One photo is decoded at a time, whichever draft it is for.
   const queue = pLimit(1);
   const underWay = new Set<Promise<void>>();
+  /** Set while a picker is open. */
+  let abandonPick: (() => void) | undefined;
+  let isPickerStuck = false;
+
+  /** A picker whose screen Android has destroyed never answers, now or later. */
+  const unlessAbandoned = (picking: Promise<PickResult>) =>
+    new Promise<PickResult>((resolve, reject) => {
+      picking.then(resolve, reject);
+      abandonPick = () => {
+        isPickerStuck = true;
+        resolve([]);
+      };
+    }).finally(() => (abandonPick = undefined));
+
+  function offerRestart(id: string) {
+    const onPress = () =>
+      drafts
+        .flush(id)
+        .then(services.picker.restartApp)
+        .catch(report('Inkmile did not restart.'));
+    status.set(id, {
+      problems: [{message: STUCK_MESSAGE, action: {label: 'Restart', onPress}}],
+    });
+  }
 
   function prepare(id: string, gather?: () => Promise<void>) {
     function tryAgain() {
@@ -64,12 +101,14 @@ export function openPicks(
       services.haptics.refuse();
       return status.set(id, {problems: [{message: FULL_MESSAGE}]});
     }
+    if (isPickerStuck) return offerRestart(id);
 
     status.set(id, {picking: true, problems: []});
     prepare(id, async () => {
       try {
-        await pickNote.write({entry: draft.entry, isNew: draft.isNew});
-        const picked = await open(room);
+        const earlier = await files.list(PICKER_FOLDER);
+        await pickNote.write({entry: draft.entry, isNew: draft.isNew, earlier});
+        const picked = await unlessAbandoned(open(room));
         if (!lifetime.isAlive()) return;
         if (picked !== 'denied') return await intake.receive(id, picked);
         status.addProblem(id, {
@@ -104,21 +143,30 @@ export function openPicks(
     await files.remove(incomingPath(uid, id));
   }
 
-  async function reopenDraft({
-    entry,
-    isNew,
-  }: v.InferOutput<typeof PickNoteSchema>) {
+  async function reopenDraft({entry, isNew}: PickNote) {
     await view.ready;
     const stored = view.state.getState().findEntry(entry.id);
     if (stored) drafts.reopenEditors([drafts.beginEdit(stored)]);
     else if (isNew) drafts.reopenEditors([drafts.beginNew(entry)]);
   }
 
+  async function findLostPick({earlier}: PickNote) {
+    const lost: Picked[] = await services.picker.takePending();
+    if (lost.length) return lost;
+    for (const name of await files.list(PICKER_FOLDER)) {
+      const uri = `${PICKER_FOLDER}/${name}`;
+      const kind = /\.(mov|mp4)$/i.test(name) ? 'video' : 'photo';
+      // A camera that was left without a shot leaves its file empty.
+      if (!earlier.includes(name) && (await files.size(uri)))
+        lost.push({uri, kind, name: null, isCopy: false});
+    }
+    return lost;
+  }
+
   /** Finishes the picks that the app was killed in the middle of. */
   async function recover() {
     const note = await pickNote.read();
-    if (note)
-      await intake.receive(note.entry.id, await services.picker.takePending());
+    if (note) await intake.receive(note.entry.id, await findLostPick(note));
 
     for (const id of await files.list(incomingPath(uid))) {
       const folder = incomingPath(uid, id);
@@ -133,10 +181,11 @@ export function openPicks(
     }
     if (note && !underWay.size) await pickNote.remove();
   }
+  // Abandoned last, since that lets go of the note and of an untouched draft's files.
   const resume = () =>
-    void recover().catch(
-      report('Your last photo or video could not be brought back.'),
-    );
+    void recover()
+      .catch(report('Your last photo or video could not be brought back.'))
+      .finally(abandonPick);
 
   drafts.state.subscribe((now, before) => {
     for (const id of Object.keys(status.state.getState()))

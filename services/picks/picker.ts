@@ -1,3 +1,4 @@
+import {reloadAppAsync} from 'expo';
 import {getDocumentAsync} from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import {PermissionsAndroid, Platform} from 'react-native';
@@ -104,6 +105,9 @@ async function pickMany(room: number): Promise<PickResult> {
   }));
 }
 
+/** An iPhone films 130 MB a minute, and its next quality down is 640 by 480. */
+const FILMING_SECONDS = Platform.OS === 'ios' ? 45 : LIMITS.videoSeconds;
+
 async function pickFromCamera(kind?: MediaKind): Promise<PickResult> {
   const {granted} = await askIfOpen(
     ImagePicker.getCameraPermissionsAsync,
@@ -113,12 +117,12 @@ async function pickFromCamera(kind?: MediaKind): Promise<PickResult> {
   return launch(() =>
     ImagePicker.launchCameraAsync({
       mediaTypes: kind ? [MEDIA_TYPES[kind]] : BOTH,
-      videoMaxDuration: LIMITS.videoSeconds,
+      videoMaxDuration: FILMING_SECONDS,
     }),
   );
 }
 
-/** What was picked while Android had destroyed the app behind the picker. */
+/** What was picked while Android had destroyed the app, if the library has heard of it. */
 async function takePending() {
   const result = await ImagePicker.getPendingResultAsync();
   if (result && 'code' in result) throw new Error(result.message);
@@ -131,4 +135,6 @@ export const picker = {
   pickFromLibrary,
   pickMany,
   takePending,
+  /** Nothing less frees a native picker that still waits for a lost answer. */
+  restartApp: () => reloadAppAsync(),
 };

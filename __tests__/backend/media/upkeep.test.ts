@@ -88,7 +88,9 @@ describe('the quota', () => {
     for (const path of ['usage/media', 'leftovers/a']) {
       const asOwner = doc(diarist.firestore, `${diarist.record.path}/${path}`);
       const refused = {code: 'permission-denied'};
-      await expect(setDoc(asOwner, {quotaGb: 2})).rejects.toMatchObject(refused);
+      await expect(setDoc(asOwner, {quotaGb: 2})).rejects.toMatchObject(
+        refused,
+      );
       await expect(getDoc(asOwner)).rejects.toMatchObject(refused);
     }
     await diarist.record.collection('usage').doc('media').update({quotaGb: 2});

@@ -108,3 +108,11 @@ test('an editor that stays open past midnight says Yesterday', async () => {
   await settle(61_000);
   expect(screen.getByText('Yesterday, 23:59')).toBeOnTheScreen();
 });
+
+test("a day before 1970 is not moved to then by Android's clamp", async () => {
+  await startEntry('2019-06-13T20:00Z');
+  await press(/^Date and time:/);
+  const {minimumDate = 0, maximumDate} = await openPicker('Date');
+  const day = Date.UTC(1962, 4, 7);
+  expect(Math.min(Math.max(day, minimumDate), maximumDate)).toBe(day);
+});

@@ -18,6 +18,7 @@ let mockSystem;
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {DEFAULT: 5},
   SchedulableTriggerInputTypes: {DAILY: 'daily'},
+  setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: async id => mockSystem.channels.add(id),
   getPermissionsAsync: async () => ({
     granted: mockSystem.granted,
@@ -173,3 +174,11 @@ test.each([
     expect(screen.getByLabelText('Body')).toHaveDisplayValue('Half a thought');
   },
 );
+
+test('a reminder that falls due while the app is open is shown', async () => {
+  const [[handler]] = Notifications.setNotificationHandler.mock.calls;
+  expect(await handler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});

@@ -28,7 +28,7 @@ const drawn = id =>
 function locationIs(status, answer = status) {
   Location.getForegroundPermissionsAsync.mockResolvedValue({
     status,
-    canAskAgain: true,
+    canAskAgain: status !== 'denied',
   });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({
     status: answer,

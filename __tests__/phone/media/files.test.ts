@@ -1,6 +1,7 @@
 import {File, Paths} from 'expo-file-system';
 import {Image} from 'expo-image';
 import {createVideoPlayer} from 'expo-video';
+import {Platform} from 'react-native';
 
 import {LIMITS} from '@/domain/limits';
 import {createFunctionsApi} from '@/services/backend/functionsApi';
@@ -13,7 +14,8 @@ import {files} from '@/services/phone/files';
 import {inspectVideo} from '@/services/phone/inspectVideo';
 import {services, provideServices} from '@/services/services';
 
-import {unreleased} from '../../support/fakeManipulator';
+import {decodedEdges, unreleased} from '../../support/fakeManipulator';
+import {jpegOf} from '../../support/fakeMedia';
 
 jest.mock('expo-image-manipulator', () =>
   require('../../support/fakeManipulator'),
@@ -33,7 +35,7 @@ async function write(path, ...chunks: string[]) {
   await writer.close();
 }
 
-/** Like iOS's, it has the video only some time after replaceAsync resolves. */
+/** Like iOS's, it loads the source that it was made with in a later task, even none. */
 function aPlayer(event, payload) {
   const listeners = {};
   const frame = {width: 1080, height: 1920, release: jest.fn()};
@@ -41,15 +43,16 @@ function aPlayer(event, payload) {
   const player = {
     frame,
     addListener: (name, listener) => (listeners[name] = listener),
-    replaceAsync: async () =>
-      void setTimeout(() => {
-        loaded = true;
-        listeners[event](payload);
-      }),
     generateThumbnailsAsync: async () => (loaded ? [frame] : []),
     release: jest.fn(),
   };
-  createVideoPlayer.mockReturnValueOnce(player);
+  createVideoPlayer.mockImplementationOnce(source => {
+    setTimeout(() => {
+      loaded = source !== null;
+      listeners[event](loaded ? payload : {duration: 0});
+    });
+    return player;
+  });
   return player;
 }
 
@@ -99,6 +102,41 @@ test("signing out clears the pickers' copies and the image caches", async () => 
   expect(await files.size('cache/ImagePicker/left.jpg')).toBeNull();
   expect([memory.mock.calls, disk.mock.calls]).toEqual([[[]], [[]]]);
 });
+
+test('on iOS it also clears what the pickers left in tmp', async () => {
+  const tmp = Paths.join(Paths.document.parentDirectory, 'tmp');
+  const left = [
+    'app.inkmile.diary-Inbox/Journal.zip',
+    'capturedvideo.MOV',
+    'com.apple.dyld/app',
+  ].map(name => `${tmp}/${name}`);
+  for (const uri of left) await write(uri, 'x');
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  await files.clearLibraryCaches();
+  expect(await Promise.all(left.map(files.size))).toEqual(
+    Platform.select({ios: [null, null, 1], android: [1, 1, 1]}),
+  );
+});
+
+test.each([
+  ['huge.jpg', '12000x9000', false, 2048],
+  ['huge.jpg', '12000x9000', true, 2048],
+  ['ours.jpg', '2048x1536', true, 2048],
+  ['animated.gif', '500x400', false, 500],
+])(
+  '%s of %s is never in memory at more than the stored size',
+  async (name, size, keepBytes, width) => {
+    const file = `cache/${name}`;
+    await write(file, jpegOf(size));
+    const keep = jest.fn();
+    decodedEdges.length = 0;
+    expect(
+      await prepareMedia(services(), {file, kind: 'photo', keepBytes}, keep),
+    ).toMatchObject({width});
+    expect(Math.max(...decodedEdges)).toBeLessThanOrEqual(LIMITS.photoEdge + 1);
+    expect(keep.mock.calls[0][0].full === file).toBe(name === 'ours.jpg');
+  },
+);
 
 test.each([403, 503])(
   'an upload that resolves with HTTP %i has failed',

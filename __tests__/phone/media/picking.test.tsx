@@ -68,7 +68,7 @@ test("Android's camera is told which kind, and iOS's offers both", async () => {
       ios: ['images', 'videos'],
       android: ['videos'],
     }),
-    videoMaxDuration: 60,
+    videoMaxDuration: Platform.select({ios: 45, android: 60}),
   });
 });
 
@@ -147,9 +147,8 @@ test('a shot outlasts the app being destroyed behind the camera, even with nothi
   const app = await openEditor();
   ImagePicker.launchCameraAsync.mockReturnValueOnce(NEVER);
   await openCamera();
-  ImagePicker.getPendingResultAsync.mockResolvedValueOnce({
-    assets: [anAsset()],
-  });
+  // The camera writes its file, and the library never hears of it.
+  anAsset();
   await relaunch(app);
   await settle();
   expect(tiles()).toHaveLength(1);

@@ -8,9 +8,9 @@ import type {DeletionStatus} from '@/domain/account/deletion';
 import {defineCall} from '../defineCall';
 import {deletions, dormancies, users} from './documents';
 import {forEachDocument} from '../forEachDocument';
-import {LATE_UPLOAD_MS} from '../media/bucket';
 import {removeDiary, REMOVING} from './removeDiary';
 import {allowMissingUser, requireUser} from './requireUser';
+import {LATE_UPLOAD_MS} from '../media/bucket';
 
 const mark = (uid: string) =>
   getFirestore().runTransaction(async transaction => {

@@ -6,7 +6,11 @@ import {users} from './documents';
 import {MEDIA_SECRETS, removeAllMedia} from '../media/bucket';
 
 /** The options of every function that may remove a diary. */
-export const REMOVING = {secrets: MEDIA_SECRETS, timeoutSeconds: 540, memory: '512MiB' as const};
+export const REMOVING = {
+  secrets: MEDIA_SECRETS,
+  timeoutSeconds: 540,
+  memory: '512MiB' as const,
+};
 
 const DELETES_PER_SECOND = 2000;
 

@@ -1,13 +1,8 @@
 import {HttpsError} from 'firebase-functions/https';
 
 import {BAD_SIZE_MESSAGE} from '@/domain/calls';
-import {
-  fileName,
-  fileType,
-  idOfFile,
-  remoteFolder,
-} from '@/domain/media/names';
 import {LIMITS} from '@/domain/limits';
+import {fileName, fileType, idOfFile, remoteFolder} from '@/domain/media/names';
 import type {Attachment} from '@/domain/records/schemas';
 
 import {defineCall, requireSignIn} from '../defineCall';
@@ -56,7 +51,10 @@ export const signMediaUpload = defineCall(
     if (attachment.get('deleted') !== false)
       throw new HttpsError('not-found', 'The file belongs to no synced entry.');
     if (!isFileOf(attachment.data() as Attachment, name, bytes))
-      throw new HttpsError('invalid-argument', 'The file is not the one that its entry describes.');
+      throw new HttpsError(
+        'invalid-argument',
+        'The file is not the one that its entry describes.',
+      );
     await reserveRoom(uid, key, bytes);
 
     return signUrl('PUT', key, {
