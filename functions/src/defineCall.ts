@@ -1,5 +1,3 @@
-import './options';
-
 import {
   HttpsError,
   onCall,

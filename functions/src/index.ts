@@ -1,3 +1,6 @@
+// First, since a function reads the shared options as it is defined.
+import './options';
+
 import {initializeApp} from 'firebase-admin/app';
 
 initializeApp();
@@ -10,6 +13,7 @@ export {
   sweepDeletions,
 } from './account/deletion';
 export {removeDormantDiaries} from './account/dormancy';
+export {removeDeletedMedia, sweepLeftovers} from './media/leftovers';
 export * from './media/mediaFunctions';
 export {listMedia} from './media/listMedia';
 export {endDeleted, expireDeleted} from './sync/expireDeleted';

@@ -2,6 +2,7 @@ import {doc, getDoc, setDoc} from 'firebase/firestore/lite';
 
 import {causeOf} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
+import {URL_LIFE_SECONDS} from '@/functions/src/media/bucket';
 
 import {aDiarist, functions} from '../../support/accountServer';
 import {serveFakeBucket} from '../../support/fakeBucket';
@@ -30,9 +31,17 @@ async function signVideo(id, bytes = 100 * MB) {
   return sign(`${id}.mp4`, bytes);
 }
 
-function skipMinutes(minutes) {
-  const later = Date.now() + minutes * 60_000;
-  jest.spyOn(Date, 'now').mockReturnValue(later);
+/** Ages the account's sums, since gRPC takes a moved clock for a missed deadline. */
+async function skipMinutes(minutes) {
+  const usage = diarist.record.collection('usage').doc('media');
+  const {countedIn, signed} = (await usage.get()).data();
+  const earlier = period => period - (60 * minutes) / URL_LIFE_SECONDS;
+  await usage.update({
+    countedIn: earlier(countedIn),
+    signed: Object.fromEntries(
+      Object.entries(signed).map(([period, bytes]) => [earlier(period), bytes]),
+    ),
+  });
 }
 
 test("only a record's own kind and size are signed, and a small thumbnail", async () => {
@@ -59,7 +68,7 @@ describe('the quota', () => {
       'rejected',
     ]);
 
-    skipMinutes(5);
+    await skipMinutes(5);
     const refusal = await signVideo('d').catch(error => error);
     expect(causeOf(refusal)).toMatch(/its 1 GB .* stay on this device/);
   });
@@ -68,11 +77,11 @@ describe('the quota', () => {
     bucket.files.set(keyOf('old.mp4'), 900 * MB);
     await signVideo('a');
     await expect(signVideo('b')).rejects.toMatchObject(FULL);
-    skipMinutes(10);
+    await skipMinutes(10);
     await signVideo('b');
 
     bucket.files.set(keyOf('b.mp4'), 100 * MB).delete(keyOf('old.mp4'));
-    skipMinutes(5);
+    await skipMinutes(5);
     await signVideo('c');
   });
 

@@ -78,5 +78,3 @@ export const removeMedia = defineCall(
     return removeIfDeleted(uid, id, [key]);
   },
 );
-
-export {removeDeletedMedia, sweepLeftovers} from './leftovers';
