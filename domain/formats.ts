@@ -71,6 +71,7 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
     monthAndYear: calendar({month: 'long', year: 'numeric'}),
     month: calendar({month: 'short'}),
     longMonth: calendar({month: 'long'}),
+    monthLetter: calendar({month: 'narrow'}),
     weekdayLetter: calendar({weekday: 'narrow'}),
     count: (amount: number, one: string, many = `${one}s`) =>
       `${number(amount)} ${amount === 1 ? one : many}`,

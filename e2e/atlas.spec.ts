@@ -45,6 +45,7 @@ test('the Atlas sums up a diary offline, and each row and bar opens its entries'
 
   await button(page, 'Atlas').click();
   await context.setOffline(true);
+  await chip(page, 'All time').click();
   await expect(text(page, '2 cities in 2 countries')).toBeVisible();
   await expectOpens(/^Portugal.*1 May 2023 – 20 May 2024/, [
     'Overland',

@@ -23,6 +23,7 @@ test('acceptance 6: deleting a group leaves its entries, ungrouped', async ({
 
   await openGroups(page);
   await button(page, 'Food · 2 entries').click();
+  await button(page, 'Edit group').click();
   await button(page, 'Delete group').click();
   await button(page, 'Delete').click();
   await expect(text(page, 'No groups yet')).toBeVisible();
@@ -64,11 +65,13 @@ test('a group is made in the editor, then renamed and reordered, and reaches a s
   await button(page, 'Group Trips').click();
   await button(page, 'Manage groups').click();
   await button(page, 'Trips · 0 entries').click();
+  await button(page, 'Edit group').click();
   await button(page, 'Move up').click();
   await expect(text(page, 'Position 2 of 3')).toBeVisible();
   await field(page, 'Group name').fill('Travel');
   await page.getByRole('radio', {name: 'Blue'}).click();
   await button(page, 'Save').click();
+  await button(page, 'Back').click();
   await expect(page.getByTestId('group')).toHaveText([
     /Food/,
     /Travel/,
@@ -102,5 +105,6 @@ test('a group is made in the editor, then renamed and reordered, and reaches a s
     /Food/,
   ]);
   await button(second, /^Travel/).click();
+  await button(second, 'Edit group').click();
   await expect(second.getByRole('radio', {name: 'Blue'})).toBeChecked();
 });

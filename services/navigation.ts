@@ -27,3 +27,6 @@ export const showEditor = (id: string) =>
 
 export const showStory = (of: EntrySet) =>
   router.push({pathname: '/story', params: {of}});
+
+export const playStory = (of: EntrySet) =>
+  router.push({pathname: '/story/play', params: {of}});

@@ -18,6 +18,7 @@ test('a question that follows a sheet is no modal on iOS, which is still dismiss
     groups: groupsNamed('Food'),
   });
   await press(/^Food/);
+  await press('Edit group');
   await press(/Delete group/);
 
   const layer = Platform.OS === 'ios' ? FullWindowOverlay : Modal;

@@ -1,13 +1,19 @@
 import {FlatList, View} from 'react-native';
 
 import SafeArea from '@/components/common/SafeArea';
+import SectionLabel from '@/components/common/SectionLabel';
+import TripCard from '@/components/trips/TripCard';
+import YourYear from '@/components/year/YourYear';
 import {WEATHER_LOOKS} from '@/constants/looks';
 import type {Atlas} from '@/domain/atlas/atlas';
-import type {Period} from '@/domain/atlas/period';
+import {ALL_TIME, type Period} from '@/domain/atlas/period';
 import {visitedPlaces} from '@/domain/atlas/places';
+import {setOfTrip} from '@/domain/entrySet';
 import {WEATHERS} from '@/domain/records/schemas';
+import {tripsIn} from '@/domain/trips/trips';
+import {useTrips} from '@/hooks/trips/useTrips';
 
-import BarChart from './BarChart';
+import BarChart, {type Bar} from './BarChart';
 import MonthChart from './MonthChart';
 import Overview from './Overview';
 import PlaceSection, {PLACES_SHOWN} from './PlaceSection';
@@ -30,28 +36,37 @@ export default function AtlasSections({
       : [];
   });
 
+  const trips = tripsIn(useTrips(), period);
+  const moodChart = (label: string, bars: Bar[]) =>
+    bars.some(({tally}) => tally.hasMoods()) && (
+      <BarChart key={label} label={label} bars={bars} />
+    );
+
   const sections = [
-    <Overview key="overview" period={period} page={page} cities={cities} />,
+    period !== ALL_TIME && (
+      <YourYear key="year" atlas={atlas} year={period} trips={trips.length} />
+    ),
+    ...trips.map((trip, index) => (
+      <View key={setOfTrip(trip)} className="gap-2">
+        {index === 0 && <SectionLabel>Trips</SectionLabel>}
+        <TripCard trip={trip} />
+      </View>
+    )),
+    <Overview key="overview" {...{period, page, countries, cities}} />,
     countries.length > 0 && <PlaceSection key="countries" places={countries} />,
     cities.length > 0 && <PlaceSection key="cities" places={cities} />,
-    <MonthChart key="byMonth" period={period} page={page} />,
-    weathers.length > 0 && (
-      <BarChart key="byWeather" label="Mood by weather" bars={weathers} />
+    page.all.hasMoods() && (
+      <MonthChart key="byMonth" period={period} page={page} />
     ),
-    cities.length > 0 && (
-      <BarChart
-        key="byCity"
-        label="Mood by city"
-        bars={cities.slice(0, PLACES_SHOWN)}
-      />
-    ),
+    moodChart('Mood by weather', weathers),
+    moodChart('Mood by city', cities.slice(0, PLACES_SHOWN)),
   ].filter(section => section !== false);
 
   // A list, so that the charts' hundreds of stripes wait until the screen is open.
   return (
     <FlatList
       data={sections}
-      initialNumToRender={2}
+      initialNumToRender={period === ALL_TIME ? 2 : 1}
       maxToRenderPerBatch={1}
       renderItem={({item}) => <View className="px-4 pb-4">{item}</View>}
       className="rounded-t-sheet bg-wash"

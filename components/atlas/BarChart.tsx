@@ -13,7 +13,7 @@ import {formats} from '@/services/formats';
 import {describeTally} from './describeAtlas';
 import MoodBar from './MoodBar';
 
-type Bar = Selection & {name: string; icon?: IconName; tally: Tally};
+export type Bar = Selection & {name: string; icon?: IconName; tally: Tally};
 
 function BarRow({bar, most}: {bar: Bar; most: number}) {
   const {name, icon, tally} = bar;
@@ -32,14 +32,12 @@ function BarRow({bar, most}: {bar: Bar; most: number}) {
             · {formats.number(tally.entries)}
           </Text>
         </Text>
-        {mood && (
-          <>
-            <Text className="text-caption text-soft">
-              {MOOD_LOOKS[mood].label}
-            </Text>
-            <MoodBadge mood={mood} />
-          </>
+        {tally.hasMoods() && (
+          <Text className="text-caption text-soft">
+            {mood ? MOOD_LOOKS[mood].label : 'Mixed'}
+          </Text>
         )}
+        {mood && <MoodBadge mood={mood} />}
       </View>
       <MoodBar tally={tally} most={most} />
     </Tap>

@@ -3,7 +3,7 @@ import {Text, View} from 'react-native';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import {formats} from '@/services/formats';
 
-const counted = (amount: number, one: string, many: string) => ({
+export const counted = (amount: number, one: string, many = `${one}s`) => ({
   value: formats.number(amount),
   unit: amount === 1 ? one : many,
 });

@@ -16,17 +16,9 @@ export default function MoodKey({
   period: Period;
   tally: Tally;
 }) {
-  const moods = tally.moods();
-  if (!moods.length)
-    return (
-      <Text className="py-3 text-caption text-soft">
-        Choose a mood as you write, and these bars take its colour.
-      </Text>
-    );
-
   return (
     <View className="flex-row flex-wrap gap-x-4 py-1.5">
-      {moods.map(({mood, entries}) => (
+      {tally.moods().map(({mood, entries}) => (
         <Tap
           key={mood}
           aria-label={`${MOOD_LOOKS[mood].label}: ${formats.entries(entries)}`}

@@ -8,8 +8,8 @@ import type {VisitedPlace} from '@/domain/atlas/places';
 import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
-import DottedWorld from './DottedWorld';
 import Figure, {figuresOf, spoken} from './Figure';
+import VisitedWorld from './VisitedWorld';
 
 const LINKS = [
   {figure: 'entries', facet: 'all', key: ''},
@@ -17,9 +17,14 @@ const LINKS = [
   {figure: 'walked', facet: 'kind', key: 'walk'},
 ] as const;
 
-type Props = {period: Period; page: AtlasPage; cities: VisitedPlace[]};
+type Props = {
+  period: Period;
+  page: AtlasPage;
+  countries: VisitedPlace[];
+  cities: VisitedPlace[];
+};
 
-export default function Overview({period, page, cities}: Props) {
+export default function Overview({period, page, countries, cities}: Props) {
   const figures = figuresOf(page);
   return (
     <Card className="gap-1 px-2 pt-4">
@@ -34,7 +39,7 @@ export default function Overview({period, page, cities}: Props) {
           still to be looked up, which needs a connection.
         </Text>
       )}
-      <DottedWorld cities={cities} />
+      <VisitedWorld countries={countries} cities={cities} />
       <View className="mx-2 flex-row flex-wrap border-t border-divider">
         {LINKS.map(({figure, ...selection}) => (
           <Tap

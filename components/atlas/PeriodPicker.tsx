@@ -1,7 +1,7 @@
 import {FlatList, View} from 'react-native';
 
 import Chip from '@/components/common/Chip';
-import {ALL_TIME, type Period} from '@/domain/atlas/period';
+import {ALL_TIME, namePeriod, type Period} from '@/domain/atlas/period';
 
 type Props = {years: Period[]; period: Period; onChange(period: Period): void};
 
@@ -19,7 +19,7 @@ export default function PeriodPicker({years, period, onChange}: Props) {
       renderItem={({item}) => (
         <View className="pr-1.5">
           <Chip
-            label={item === ALL_TIME ? 'All time' : item}
+            label={namePeriod(item)}
             selected={item === period}
             onPress={() => onChange(item)}
           />

@@ -17,7 +17,9 @@ export default function TotalsCard() {
   return (
     <Tap
       aria-label={`Atlas: ${atlas ? figures.map(spoken).join(', ') : 'still counting'}`}
-      onPress={() => router.navigate('/atlas')}
+      onPress={() =>
+        router.navigate({pathname: '/atlas', params: {period: ALL_TIME}})
+      }
     >
       <Card className="flex-row flex-wrap gap-y-2 px-2 py-3">
         {figures.map(({value, unit}) => (

@@ -2,6 +2,7 @@ import {dotted} from '@/components/entry/describeEntry';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import type {Atlas} from '@/domain/atlas/atlas';
 import {ALL_TIME, type Period} from '@/domain/atlas/period';
+import {nameCity} from '@/domain/atlas/places';
 import type {Selection} from '@/domain/atlas/selection';
 import type {PlaceTally, Tally} from '@/domain/atlas/tally';
 import {countryName} from '@/domain/countries';
@@ -30,21 +31,26 @@ export function describeSelection(
     return period === ALL_TIME
       ? `Every ${formats.longMonth(dayIn(key))}`
       : formats.monthAndYear(`${period}-${key}-01`);
+  const city = atlas.cities.get(key);
   const subject =
     facet === 'country'
       ? countryName(key)
-      : (atlas.cities.get(key)?.name ?? LOOKS[key]?.label);
+      : city
+        ? nameCity(atlas, city)
+        : LOOKS[key]?.label;
   return during(subject ?? 'Entries', period);
 }
 
-/** "12 entries · most often calm" */
-export function describeTally(tally: Tally) {
+/** Empty where no entry has a mood. */
+export function describeMoods(tally: Tally) {
   const mood = tally.commonestMood();
-  return dotted(
-    formats.entries(tally.entries),
-    mood && `most often ${MOOD_LOOKS[mood].label.toLowerCase()}`,
-  );
+  if (mood) return `most often ${MOOD_LOOKS[mood].label.toLowerCase()}`;
+  return tally.hasMoods() ? 'mixed moods' : '';
 }
+
+/** "12 entries · most often calm" */
+export const describeTally = (tally: Tally) =>
+  dotted(formats.entries(tally.entries), describeMoods(tally));
 
 export function describeVisits(tally: PlaceTally) {
   const visits = tally.visits();

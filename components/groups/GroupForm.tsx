@@ -13,11 +13,12 @@ import {haptics} from '@/services/haptics';
 type Props = {
   /** None for a new group. */
   group?: Group;
+  suggestedName?: string;
   onSaved(id: string): void;
 };
 
-export default function GroupForm({group, onSaved}: Props) {
-  const form = useGroupForm(group, onSaved);
+export default function GroupForm({group, suggestedName, onSaved}: Props) {
+  const form = useGroupForm(group, onSaved, suggestedName);
   return (
     <>
       <View className="gap-1.5">

@@ -13,6 +13,7 @@ import type {Group} from '@/domain/records/schemas';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
+import {showStory} from '@/services/navigation';
 
 import {moveGroup} from './groupActions';
 import {groupLook} from './groupLook';
@@ -46,9 +47,9 @@ function GroupCard({group, count, onPress}: CardProps) {
   );
 }
 
-type Props = {groups: readonly Group[]; onOpen(id: string): void};
+type Props = {groups: readonly Group[]};
 
-export default function GroupList({groups, onOpen}: Props) {
+export default function GroupList({groups}: Props) {
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const timeline = useTimeline();
   const counts = useMemo(() => countByGroup(timeline), [timeline]);
@@ -78,12 +79,12 @@ export default function GroupList({groups, onOpen}: Props) {
             <GroupCard
               group={item}
               count={formats.entries(counts.get(item.id) ?? 0)}
-              onPress={() => onOpen(item.id)}
+              onPress={() => showStory(`group:${item.id}`)}
             />
           )}
         />
         <Text className="text-caption text-soft">
-          Drag a handle to reorder. Tap a group to rename, move or delete it.
+          Drag a handle to reorder. Tap a group to read it, or to edit it.
         </Text>
       </View>
     </Animated.ScrollView>

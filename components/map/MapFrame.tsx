@@ -22,7 +22,12 @@ import ZoomButtons from './ZoomButtons';
 
 export type MapFrameProps = Pick<
   MapViewProps,
-  'label' | 'showsPosition' | 'onPress' | 'onSourceTap' | 'onLongPress'
+  | 'label'
+  | 'coveredBelow'
+  | 'showsPosition'
+  | 'onPress'
+  | 'onSourceTap'
+  | 'onLongPress'
 > & {
   data: MapData;
   photos?: readonly PhotoPin[];

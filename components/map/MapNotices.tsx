@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import AccountBanner from '@/components/account/AccountBanner';
@@ -42,11 +43,12 @@ function DiaryState() {
 }
 
 /** The column at the top of the Map. */
-export default function MapNotices() {
+export default function MapNotices({chips}: {chips?: ReactNode}) {
   return (
     <SafeArea top pointerEvents="box-none" className="absolute inset-0">
       <View pointerEvents="box-none" className="shrink gap-2 p-4 pt-3">
         <PlaceSearch />
+        {chips}
         <AccountBanner />
         <RecordingBar />
         <SyncBanners />

@@ -1,4 +1,4 @@
-import {memo, useEffect, useMemo, useState} from 'react';
+import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
@@ -8,11 +8,9 @@ import {ZOOM} from '@/domain/map/camera';
 import type {Pin} from '@/domain/map/features';
 import type {Entry} from '@/domain/records/schemas';
 import {decodeRoute} from '@/domain/walks/route';
+import {useScreenOpened} from '@/hooks/common/useScreenOpened';
 
 import MapCanvas from './MapCanvas';
-
-/** Starting a map is slow, so it waits until its screen has slid in. */
-const SCREEN_OPEN_MS = 450;
 
 const Picture = memo(function Picture({
   lat,
@@ -21,12 +19,7 @@ const Picture = memo(function Picture({
   kind,
   route,
 }: Pin & Pick<Entry, 'route'>) {
-  const [opened, setOpened] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setOpened(true), SCREEN_OPEN_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const opened = useScreenOpened();
   const segments = useMemo(
     () => decodeRoute(opened ? route : null),
     [opened, route],

@@ -14,7 +14,7 @@ import {useLinkedSet} from '@/hooks/timeline/useLinkedSet';
 import {showMedia} from '@/services/navigation';
 
 import {DiscButton} from './Disc';
-import {describeAttachment, FILL} from './looks';
+import {describeAttachment, FILL, frameFor} from './looks';
 import Pager from './Pager';
 import Slide from './Slide';
 
@@ -24,10 +24,6 @@ const AT_REST = 0.03;
 /** Leaves an upward swipe to the page. */
 const sidewaysOnly = (pan: CarouselPanGesture) =>
   void pan.activeOffsetX([-10, 10]);
-
-/** The first picture's shape, short of a tower or a ribbon. */
-const frameFor = ({width, height}: Attachment) =>
-  Math.min(16 / 9, Math.max(4 / 5, width / height || 1));
 
 type Props = {attachments: readonly Attachment[]};
 

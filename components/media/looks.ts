@@ -12,6 +12,10 @@ export const FILL = {
   height: '100%',
 } as const;
 
+/** A picture's aspect ratio, short of a tower or a ribbon. */
+export const frameFor = ({width, height}: Attachment) =>
+  Math.min(16 / 9, Math.max(4 / 5, width / height || 1));
+
 export const MEDIA_LOOKS = {
   photo: {label: 'Photo', icon: 'image-outline'},
   video: {label: 'Video', icon: 'video-outline'},

@@ -39,6 +39,9 @@ export default function MapLibreView(props: MapViewProps) {
     const {map, giveBack} = borrowMap(host.current, interactive);
     map.jumpTo(cameraAt(latest().region));
     Object.assign(map.getCanvas(), {role: 'img', ariaLabel: label});
+    host.current
+      .querySelector<HTMLElement>('.maplibregl-ctrl-bottom-right')
+      ?.style.setProperty('bottom', `${latest().coveredBelow ?? 0}px`);
     const stopListening = listenTo(map, () => latest());
     const style = createStyleWriter(map);
     setRunning({map, style});

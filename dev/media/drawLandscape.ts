@@ -3,14 +3,44 @@ const HEIGHT = 540;
 const HEADER_BYTES = 54;
 
 /** The top of the sky, the horizon, the sun and the nearest hills. */
-const SCENES = [
-  [0x8fd3e0, 0xf5deb0, 0xfffbe8, 0x6b7f5a],
-  [0x5b4b8a, 0xf4a261, 0xffe8c2, 0x3d2c4d],
-  [0xb8cbe8, 0xf3f6fb, 0xffffff, 0x64789c],
-  [0xa9cdb0, 0xf1efd0, 0xfffff0, 0x35573f],
-  [0xf3c38d, 0xf9e7cf, 0xfff6e5, 0x9a523c],
-  [0x14213d, 0x4a6fa5, 0xf1f5ff, 0x0b132b],
-].map(colors => colors.map(rgb => [rgb & 255, (rgb >> 8) & 255, rgb >> 16]));
+const LIGHTS = {
+  day: [0x6cc3dc, 0xf5e9c4, 0xfffbe8, 0x2f6f6b],
+  dusk: [0x5b4b8a, 0xf4a261, 0xffe8c2, 0x3d2c4d],
+  frost: [0x9fbbe6, 0xf3f6fb, 0xffffff, 0x4a5f8a],
+  mist: [0xa9cdb0, 0xf1efd0, 0xfffff0, 0x2b4d37],
+  gold: [0xf0b070, 0xfbe9c8, 0xfff6e5, 0x9a472f],
+  rose: [0xe9838b, 0xfcd9c4, 0xfff1e6, 0x7d2a3c],
+  night: [0x14213d, 0x4a6fa5, 0xf1f5ff, 0x0b132b],
+};
+
+const zigzag = (x: number) => Math.asin(Math.sin(x));
+const scatter = (x: number) =>
+  Math.abs(Math.sin(Math.floor(x) * 12.99) * 437) % 1;
+
+/** How high each of three rows stands at x, the farthest first. */
+const SKYLINES = {
+  hills: (x: number, row: number) =>
+    250 - row * 76 + 38 * Math.sin(x / (95 + row * 35)) + 11 * Math.sin(x / 37),
+  peaks: (x: number, row: number) =>
+    290 - row * 100 + 52 * zigzag(x / (52 + row * 24)) + 9 * zigzag(x / 13),
+  forest: (x: number, row: number) =>
+    260 -
+    row * 85 +
+    30 * Math.sin(x / 130) +
+    (6 + row * 9) * zigzag(x / (2 + row * 2.4)),
+  town: (x: number, row: number) => {
+    const house = x / (34 + row * 26);
+    const gable =
+      scatter(house + 7) > 0.45 ? 0.5 - Math.abs((house % 1) - 0.5) : 0;
+    return 220 - row * 88 + 75 * scatter(house) + gable * (34 + row * 22);
+  },
+  sea: (x: number, row: number) =>
+    row
+      ? 300 - row * 105 + row ** 2 * 1.5 * Math.sin(x / (9 * row ** 2))
+      : Math.max(200, 170 + 130 * Math.sin(x / 120) + 8 * Math.sin(x / 19)),
+};
+
+export type Landscape = `${keyof typeof LIGHTS} ${keyof typeof SKYLINES}`;
 
 function bitmapFile() {
   const bytes = new Uint8Array(HEADER_BYTES + WIDTH * HEIGHT * 3);
@@ -23,9 +53,17 @@ function bitmapFile() {
   return bytes;
 }
 
-/** Hills under a sun, as a BMP file, which every platform decodes. */
-export function drawLandscape(seed: number) {
-  const [sky, horizon, sun, hills] = SCENES[seed % SCENES.length];
+/** A skyline under a sun, as a BMP file, which every platform decodes. */
+export function drawLandscape(landscape: Landscape, seed: number) {
+  const [light, skyline] = landscape.split(' ') as [
+    keyof typeof LIGHTS,
+    keyof typeof SKYLINES,
+  ];
+  const [sky, horizon, sun, hills] = LIGHTS[light].map(rgb => [
+    rgb & 255,
+    (rgb >> 8) & 255,
+    rgb >> 16,
+  ]);
   const bytes = bitmapFile();
   const sunX = WIDTH * (0.5 + 0.3 * Math.sin(seed * 2.4 + 1));
 
@@ -37,11 +75,8 @@ export function drawLandscape(seed: number) {
   }
 
   for (let x = 0; x < WIDTH; x++) {
-    const ridges = [0, 1, 2].map(
-      ridge =>
-        HEIGHT * (0.46 - ridge * 0.14) +
-        38 * Math.sin(x / (95 + ridge * 35) + seed * 1.7 + ridge * 2) +
-        11 * Math.sin(x / 37 + seed + ridge * 5),
+    const ridges = [0, 1, 2].map(row =>
+      SKYLINES[skyline](x + seed * 331 + row * 540, row),
     );
     // A bitmap's rows run upwards.
     for (let y = 0; y < HEIGHT; y++) {

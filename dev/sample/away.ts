@@ -3,7 +3,7 @@ import type {Town} from './page';
 // prettier-ignore
 export const AWAY: Town[] = [
   {city: 'Berlin', countryCode: 'DE', zone: 'Europe/Berlin', pages: [
-    ['-1 15:10', ['Mitte, Berlin', 52.5244, 13.4021], 'happy', 'snowy', 'First snow of the year', 'Everyone in the office went to the window at once. Then a run for the airport.', {group: 'Work'}],
+    ['-1 15:10', ['Mitte, Berlin', 52.5244, 13.4021], 'happy', 'snowy', 'First snow of the year', 'Everyone in the office went to the window at once. Then a run for the airport.', {group: 'Work', pictures: ['frost town']}],
     ['2018-10-01 19:00', ['Neukölln, Berlin', 52.4862, 13.4337], 'anxious', 'rainy', 'A room for the autumn', 'Fourth floor, no lift, a tiled stove. I know eleven words of German and two of them are Straße.', {nights: 75}],
     ['2018-10-21 14:30', ['Tempelhofer Feld, Berlin', 52.4736, 13.4034], 'happy', 'windy', 'Cycling down a runway', 'Tailwind all the way out. Learned about the headwind afterwards.'],
     ['2018-11-18 16:05', ['Kreuzberg, Berlin', 52.4958, 13.4203], 'lonely', 'cloudy', 'Dark at four', 'Along the canal to have somewhere to be. Swans, all in pairs.', {corners: [[52.4966, 13.4141], [52.4957, 13.4083], [52.4979, 13.4006], [52.4973, 13.3917]]}],
@@ -14,17 +14,13 @@ export const AWAY: Town[] = [
     ['2019-05-11 20:30', ['Île Saint-Louis, Paris', 48.8519, 2.3563], 'loved', 'sunny', 'Bridge after bridge', 'We meant to turn back at each one.', {corners: [[48.8553, 2.3502], [48.8572, 2.3413], [48.8599, 2.3296], [48.8636, 2.3136], [48.8634, 2.3017], [48.8598, 2.2921]]}],
     ['2019-05-12 11:10', ['Gare du Nord, Paris', 48.8809, 2.3553], 'angry', 'rainy', 'Wallet', 'Gone between two stops. It was the photograph in it that I minded.'],
   ]},
-  {city: 'Bern', countryCode: 'CH', zone: 'Europe/Zurich', group: 'Travel', pages: [
-    ['2026-06-21 15:20', ['Marzili, Bern', 46.9424, 7.4449], 'happy', 'sunny', 'First swim', 'The river was colder than it looked, and a great deal faster. People commute like this.'],
-    ['2026-06-22 19:30', ['Rosengarten, Bern', 46.9514, 7.4604], 'calm', 'cloudy', null, 'Bread, cheese and all the roofs.'],
-  ]},
   {city: 'Edinburgh', countryCode: 'GB', zone: 'Europe/London', group: 'Travel', pages: [
     ['2023-08-12 22:00', ['Old Town, Edinburgh', 55.9486, -3.1899], 'excited', 'rainy', 'Five shows in a day', 'The best was in a cellar, for an audience of six.'],
     ['2023-08-14 05:15', ['Holyrood Park, Edinburgh', 55.9514, -3.1707], 'proud', 'windy', 'Up for the sunrise', 'Saw it for nearly a minute before the cloud came back.', {corners: [[55.9503, -3.1641], [55.9471, -3.1598], [55.9441, -3.1618]]}],
   ]},
   {city: 'Tromsø', countryCode: 'NO', zone: 'Europe/Oslo', group: 'Travel', pages: [
     ['2024-02-08 14:00', ['Tromsø', 69.6492, 18.9553], 'calm', 'snowy', 'A cabin by the harbour', 'Blue light until two, then lamps. Everyone leaves their curtains open.', {nights: 4}],
-    ['2024-02-11 23:35', ['Kvaløya, Tromsø', 69.6951, 18.6172], 'grateful', null, 'On the last night', 'Three nights of cloud, and then the whole sky moved. I forgot that I had a camera.'],
+    ['2024-02-11 23:35', ['Kvaløya, Tromsø', 69.6951, 18.6172], 'grateful', null, 'On the last night', 'Three nights of cloud, and then the whole sky moved. I forgot that I had a camera.', {pictures: ['night peaks']}],
   ]},
   {city: 'Bergen', countryCode: 'NO', zone: 'Europe/Oslo', group: 'Travel', pages: [
     ['2024-02-13 11:15', ['Bryggen, Bergen', 60.3975, 5.3242], 'calm', 'rainy', 'Between two planes', 'Five hours, one cinnamon bun, and the loan of an umbrella from a man who said that everyone has three.'],
@@ -36,7 +32,7 @@ export const AWAY: Town[] = [
     ['2023-06-17 23:20', ['Shandon, Cork', 51.9033, -8.4763], 'loved', 'cloudy', "My cousin's wedding", 'They let the guests ring the church bells. The whole town now knows that I cannot count to eight.'],
   ]},
   {city: 'Barcelona', countryCode: 'ES', zone: 'Europe/Madrid', group: 'Work', pages: [
-    ['2026-04-23 12:45', ['Gràcia, Barcelona', 41.4026, 2.1567], 'proud', 'sunny', 'Books and roses', 'Found ours on a stall, and moved it to the front when nobody was looking.'],
+    ['2026-04-23 12:45', ['Gràcia, Barcelona', 41.4026, 2.1567], 'proud', 'sunny', 'Books and roses', 'Found ours on a stall, and moved it to the front when nobody was looking.', {pictures: ['rose town']}],
   ]},
   {city: 'Naples', countryCode: 'IT', zone: 'Europe/Rome', pages: [
     ['2022-09-09 20:15', ['Centro Storico, Naples', 40.8506, 14.2572], 'happy', 'sunny', 'Ticket number 84', 'An hour in the street for a pizza that took sixty seconds. No complaints.', {group: 'Food'}],
@@ -53,20 +49,12 @@ export const AWAY: Town[] = [
   {city: 'Marrakesh', countryCode: 'MA', zone: 'Africa/Casablanca', group: 'Travel', pages: [
     ['2020-01-24 18:30', ['Medina, Marrakesh', 31.6295, -7.9867], 'anxious', 'sunny', 'Lost, twice', 'The door had no number. Behind it were a fountain and complete silence.', {nights: 3}],
   ]},
-  {city: 'Hakone', countryCode: 'JP', zone: 'Asia/Tokyo', group: 'Travel', pages: [
-    ['-2 17:30', ['Hakone', 35.2324, 139.1069], 'grateful', 'foggy', 'The inn above the pass', 'Soup, a stove, and no signal at all.', {nights: 3}],
-  ]},
-  {city: 'Kyoto', countryCode: 'JP', zone: 'Asia/Tokyo', group: 'Travel', pages: [
-    ['2026-10-23 06:20', ['Fushimi, Kyoto', 34.9671, 135.7727], 'calm', 'foggy', '京都, early', 'Had the red gates to ourselves, but for a man sweeping each step.'],
-    ['2026-10-24 15:00', ['Sakyō, Kyoto', 35.0268, 135.7953], 'calm', 'rainy', "The philosopher's path", 'Thought mainly about lunch.', {corners: [[35.0236, 135.7951], [35.0211, 135.7941], [35.0184, 135.7957], [35.0155, 135.7956]]}],
-  ]},
-  {city: 'Tokyo', countryCode: 'JP', zone: 'Asia/Tokyo', group: 'Travel', pages: [
-    ['2026-10-26 21:40', ['Shinjuku, Tokyo', 35.6931, 139.6995], 'tired', 'rainy', 'Exit B14', 'Thirty thousand steps, a third of them inside the station.'],
-    ['2026-10-27 12:10', ['Yanaka, Tokyo', 35.7276, 139.7665], 'happy', 'sunny', 'Seven seats', 'He has made the same noodles for forty years, and says that he is getting close.', {group: 'Food'}],
+  {city: 'Andermatt', countryCode: 'CH', zone: 'Europe/Zurich', group: 'Travel', pages: [
+    ['-2 17:30', ['Andermatt', 46.6356, 8.5939], 'grateful', 'foggy', 'The inn above the pass', 'Soup, a stove, and no signal at all.', {nights: 3, pictures: ['frost peaks']}],
   ]},
   {city: 'Seoul', countryCode: 'KR', zone: 'Asia/Seoul', group: 'Travel', pages: [
-    ['2026-10-17 16:00', ['Bukchon, Seoul', 37.5826, 126.9836], 'excited', 'sunny', '서울', 'A warm floor to sleep on, and a persimmon tree in the yard.', {nights: 5}],
-    ['2026-10-18 16:45', ['Yeouido, Seoul', 37.5284, 126.9341], 'happy', 'windy', 'Kites', 'A boy lent us his, and we ran the whole length of the river bank before it lifted.'],
+    ['2025-10-17 16:00', ['Bukchon, Seoul', 37.5826, 126.9836], 'excited', 'sunny', '서울', 'A warm floor to sleep on, and a persimmon tree in the yard.', {nights: 5}],
+    ['2025-10-18 16:45', ['Yeouido, Seoul', 37.5284, 126.9341], 'happy', 'windy', 'Kites', 'A boy lent us his, and we ran the whole length of the river bank before it lifted.', {pictures: ['day town']}],
   ]},
   {city: 'Da Nang', countryCode: 'VN', zone: 'Asia/Ho_Chi_Minh', group: 'Travel', pages: [
     ['2019-12-07 21:00', ['Đà Nẵng', 16.0612, 108.2272], 'excited', 'cloudy', 'The bridge breathes fire', 'And then water, which nobody had mentioned.'],
@@ -89,15 +77,10 @@ export const AWAY: Town[] = [
     ['2022-05-28 11:30', ['Santiago de Compostela', 42.8571, -8.5712], 'proud', 'rainy', 'The last hour', 'Eleven days from my own front door. I slowed down when I saw the towers, because I did not want it to be over.', {corners: [[42.8642, -8.5631], [42.8709, -8.5562], [42.8766, -8.5472], [42.8805, -8.5457]]}],
     ['2022-05-29 13:45', ['Mercado de Abastos, Santiago de Compostela', 42.8798, -8.5412], 'lonely', 'cloudy', null, 'Everyone I walked with has gone home. Octopus for one.', {group: 'Food'}],
   ]},
-  {city: 'Cape Town', countryCode: 'ZA', zone: 'Africa/Johannesburg', group: 'Travel', pages: [
-    ['2026-02-13 12:00', ['Cape Town', -33.9249, 18.4241], 'excited', 'windy', 'Summer in February', 'The mountain is at the end of every street, with a cloud poured over it.', {kind: 'city'}],
-    ['2026-02-15 18:10', ["Lion's Head, Cape Town", -33.9369, 18.3949], 'anxious', 'sunny', 'Nobody mentioned the ladders', 'Did not look down until the top, and then could not stop.', {corners: [[-33.9382, 18.3911], [-33.9366, 18.3872], [-33.9336, 18.3879], [-33.9351, 18.3892]]}],
-    ['2026-02-17 09:30', ['Boulders Beach, Cape Town', -34.1975, 18.4512], 'happy', 'sunny', 'Penguins', 'They bray like donkeys. One sat on my towel and I waited for it to finish.'],
-  ]},
   {city: 'São Paulo', countryCode: 'BR', zone: 'America/Sao_Paulo', pages: [
     ['2025-09-06 15:30', ['São Paulo', -23.5614, -46.6559], 'proud', 'cloudy', 'The book fair', 'A stranger asked me to sign her copy. It had a cracked spine and a coffee ring.', {kind: 'city', group: 'Work'}],
   ]},
   {city: 'Rio de Janeiro', countryCode: 'BR', zone: 'America/Sao_Paulo', group: 'Travel', pages: [
-    ['2025-09-10 17:40', ['Arpoador, Rio de Janeiro', -22.9899, -43.1913], 'grateful', 'sunny', 'They applaud the sunset', 'Every evening, apparently. So did I.'],
+    ['2025-09-10 17:40', ['Arpoador, Rio de Janeiro', -22.9899, -43.1913], 'grateful', 'sunny', 'They applaud the sunset', 'Every evening, apparently. So did I.', {pictures: ['dusk sea']}],
   ]},
 ];

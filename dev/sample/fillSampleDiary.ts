@@ -5,21 +5,7 @@ import {flyTo} from '@/store/mapStore';
 
 import {addSamplePictures} from '../media/samplePictures';
 import {SAMPLE_EMAIL} from '../testLogins';
-import {sampleEntries, sampleGroups, sampleId} from './records';
-
-// By each page's date. One that is named again gets a second picture.
-const PICTURED = [
-  '2026-11-14 09:40',
-  '2026-11-14 09:40',
-  '-1 15:10',
-  '-2 17:30',
-  '-5 10:20',
-  '2026-10-18 16:45',
-  '2026-10-23 06:20',
-  '2026-06-21 15:20',
-  '2025-09-10 17:40',
-  '2024-02-11 23:35',
-];
+import {SAMPLE_PICTURES, sampleEntries, sampleGroups} from './records';
 
 /** From Marrakesh to Bergen, where most of the sample was written. */
 const FIRST_VIEW = {lat: 46.5, lng: 5.3, zoom: 3.01};
@@ -46,7 +32,7 @@ async function fill(account: Account) {
         : [];
     });
   await diary.put('entries', anniversaries);
-  await addSamplePictures(account, PICTURED.map(sampleId));
+  await addSamplePictures(account, SAMPLE_PICTURES);
 }
 
 /** Fills the sample login's diary each time it opens. */

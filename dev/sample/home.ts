@@ -6,9 +6,9 @@ const STUDIO: Page[1] = ['The studio', 41.1489, -8.6035];
 // prettier-ignore
 export const AT_HOME: Town[] = [
   {city: 'Porto', countryCode: 'PT', zone: 'Europe/Lisbon', pages: [
-    ['2026-11-14 09:40', ['Ribeira, Porto', 41.1406, -8.6131], 'calm', 'sunny', 'Before the tour boats', 'The river was flat and nobody had put the chairs out yet. Stayed until the shade reached the table.'],
+    ['2026-11-14 09:40', ['Ribeira, Porto', 41.1406, -8.6131], 'calm', 'sunny', 'Before the tour boats', 'The river was flat and nobody had put the chairs out yet. Stayed until the shade reached the table.', {pictures: ['gold town', 'day sea']}],
     ['-1 18:05', ['Cedofeita, Porto', 41.1473, -8.6161], 'tired', 'cloudy', 'The long way home', 'The trams had stopped, so I went down to the water and followed it. Every kitchen window was lit.', {corners: [[41.1457, -8.6166], [41.1442, -8.6189], [41.1433, -8.6218], [41.1449, -8.6268], [41.1467, -8.6322], [41.1479, -8.6391]]}],
-    ['-5 10:20', ['Bonfim, Porto', 41.1497, -8.5951], 'nostalgic', 'rainy', 'Back in the old street', 'The bakery is still there. They have painted our door green, and it looks better than it ever did.'],
+    ['-5 10:20', ['Bonfim, Porto', 41.1497, -8.5951], 'nostalgic', 'rainy', 'Back in the old street', 'The bakery is still there. They have painted our door green, and it looks better than it ever did.', {pictures: ['mist town']}],
     ['2019-09-02 21:15', HOME, 'excited', 'sunny', 'Keys', 'One mattress, one lamp and forty boxes. Ate dinner on the floor and could not stop opening the shutters.'],
     ['2020-03-28 16:30', HOME, 'anxious', 'cloudy', null, 'The street is so quiet that I can hear the traffic lights click. Rang my parents twice.'],
     ['2020-04-19 11:00', HOME, 'proud', 'rainy', 'A loaf with holes in it', 'Sixth try. It sang as it cooled, which I had thought was something that books made up.', {group: 'Food'}],
@@ -16,7 +16,7 @@ export const AT_HOME: Town[] = [
     ['2021-12-24 23:30', HOME, 'loved', 'foggy', 'Nine round a table for six', 'Cod, cabbage and the ironing board for a sideboard. Grandmother fell asleep holding her cards and still won.', {group: 'Family'}],
     ['2023-02-11 22:10', HOME, 'sad', 'rainy', 'The call', 'She went in her sleep, a little after four. I have her handwriting on every jam jar in the cupboard.', {group: 'Family', resurface: false}],
     ['2024-05-05 08:10', HOME, 'happy', 'sunny', 'One lemon', 'Four years of watering, and the balcony tree has produced a lemon the size of a walnut.'],
-    ['2026-12-31 23:20', HOME, 'grateful', 'cloudy', 'Twelve raisins', 'Ran out of wishes at seven, which seems a good sign.', {group: 'Family'}],
+    ['2026-12-31 23:20', HOME, 'grateful', 'cloudy', 'Twelve raisins', 'Ran out of wishes at seven, which seems a good sign.', {group: 'Family', pictures: ['night town']}],
     ['2021-06-14 09:05', STUDIO, 'anxious', 'sunny', 'First day', 'Arrived forty minutes early and walked round the block three times.', {group: 'Work'}],
     ['2022-10-21 19:40', STUDIO, 'proud', 'windy', 'It went to print', 'Two hundred and twelve pages. Found a typo on the first one within a minute, and do not care.', {group: 'Work'}],
     ['2024-01-17 17:25', STUDIO, 'angry', 'rainy', null, 'Three weeks of drawings dropped in a meeting that I was not asked to. Wrote the email. Did not send it.', {group: 'Work'}],
@@ -27,7 +27,7 @@ export const AT_HOME: Town[] = [
     ['2025-01-26 16:00', ['Foz do Douro, Porto', 41.1468, -8.6771], 'excited', 'windy', 'Waves over the lighthouse', 'Half the town came out to watch. Soaked to the waist from what I took for a safe distance.', {group: 'Outdoors'}],
     ['2025-11-02 11:48', ['Parque da Cidade, Porto', 41.1687, -8.6789], 'proud', 'foggy', 'Ten kilometres', 'Fifty-eight minutes. Overtaken at the end by a man dressed as a bottle of port.', {group: 'Outdoors'}],
     ['2026-03-08 13:30', ['Batalha, Porto', 41.1452, -8.6063], 'tired', 'rainy', 'Francesinha', 'Finished it, on principle. No plans for the rest of the day.', {group: 'Food'}],
-    ['2026-07-18 21:05', ['Virtudes, Porto', 41.1443, -8.6181], 'loved', 'sunny', null, 'Cherries on the grass while the sun went down behind the bridge. Neither of us said much.'],
+    ['2026-07-18 21:05', ['Virtudes, Porto', 41.1443, -8.6181], 'loved', 'sunny', null, 'Cherries on the grass while the sun went down behind the bridge. Neither of us said much.', {pictures: ['dusk town']}],
     ['2026-10-03 07:10', ['Miragaia, Porto', 41.1432, -8.6205], 'calm', 'foggy', 'Before anyone was up', 'Could hear the river but not see it.', {group: 'Outdoors', corners: [[41.1412, -8.6172], [41.1403, -8.6142], [41.1407, -8.6098], [41.1402, -8.6031], [41.1409, -8.5968]]}],
     ['2026-12-12 18:20', ['São Bento, Porto', 41.1456, -8.6105], null, null, null, 'Chestnuts in a paper cone. Train late.'],
   ]},

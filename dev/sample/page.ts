@@ -1,9 +1,12 @@
 import type {Entry, Mood, Weather} from '@/domain/records/schemas';
 
+import type {Landscape} from '../media/drawLandscape';
+
 export type GroupName = 'Travel' | 'Food' | 'Family' | 'Outdoors' | 'Work';
 
-export type Extras = Partial<Pick<Entry, 'kind' | 'resurface'>> & {
+export type Extras = Partial<Pick<Entry, 'kind' | 'resurface' | 'starred'>> & {
   group?: GroupName;
+  pictures?: Landscape[];
   nights?: number;
   /** A walk's corners after its start, as latitude and longitude. */
   corners?: [number, number][];

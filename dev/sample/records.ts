@@ -7,6 +7,9 @@ import {encodeRoute} from '@/domain/walks/route';
 import {AWAY} from './away';
 import {AT_HOME} from './home';
 import type {GroupName} from './page';
+import {TRIPS} from './trips';
+
+const TOWNS = [...AT_HOME, ...AWAY, ...TRIPS];
 
 const COLORS: Record<GroupName, Group['color']> = {
   Travel: GROUP_COLORS.Blue,
@@ -42,33 +45,49 @@ export const sampleEntries = (
   createdAt: number,
   today: string,
 ) =>
-  [...AT_HOME, ...AWAY].flatMap(
-    ({city, countryCode, zone, pages, group: townGroup}) =>
-      pages.map(
-        ([at, [placeName, lat, lng], mood, weather, title, body, extras]) => {
-          const {group = townGroup, nights, corners, ...fields} = extras ?? {};
-          const [date, time] = at.split(' ');
-          const when = wallInZone(
-            Date.parse(`${dateFor(date, today)}T${time}Z`),
-            zone,
-          );
-          return createEntry({
-            id: sampleId(at),
-            ...{userId, createdAt, ...when, title, body, mood, weather},
-            ...{lat, lng, placeName, city, countryCode, lookedUp: true},
-            groupId: group ? sampleId(group) : null,
-            ...(nights && {
-              kind: 'stay',
-              lastDate: shiftDate(when.localDate, nights),
-            }),
-            ...(corners && {
-              kind: 'walk',
-              ...encodeRoute([
-                [[lat, lng], ...corners].map(([lat, lng]) => ({lat, lng})),
-              ]),
-            }),
-            ...fields,
-          });
-        },
-      ),
+  TOWNS.flatMap(({city, countryCode, zone, pages, group: townGroup}) =>
+    pages.map(
+      ([at, [placeName, lat, lng], mood, weather, title, body, extras]) => {
+        const {
+          group = townGroup,
+          nights,
+          corners,
+          pictures,
+          ...fields
+        } = extras ?? {};
+        const [date, time] = at.split(' ');
+        const when = wallInZone(
+          Date.parse(`${dateFor(date, today)}T${time}Z`),
+          zone,
+        );
+        return createEntry({
+          id: sampleId(at),
+          ...{userId, createdAt, ...when, title, body, mood, weather},
+          ...{lat, lng, placeName, city, countryCode, lookedUp: true},
+          groupId: group ? sampleId(group) : null,
+          ...(nights && {
+            kind: 'stay',
+            lastDate: shiftDate(when.localDate, nights),
+          }),
+          ...(corners && {
+            kind: 'walk',
+            ...encodeRoute([
+              [[lat, lng], ...corners].map(([lat, lng]) => ({lat, lng})),
+            ]),
+          }),
+          ...fields,
+        });
+      },
+    ),
+  );
+
+/** Newest first, which is the order in which they are first looked at. */
+export const SAMPLE_PICTURES = TOWNS.flatMap(town => town.pages)
+  .sort(([a], [b]) => (a.replace(/^-/, '9') < b.replace(/^-/, '9') ? 1 : -1))
+  .flatMap(page =>
+    (page[6]?.pictures ?? []).map((landscape, order) => ({
+      entryId: sampleId(page[0]),
+      order,
+      landscape,
+    })),
   );

@@ -3,7 +3,7 @@ import {metresBetween} from '../geo';
 import type {Entry, Point} from '../records/schemas';
 
 /** The point is that of one of its entries. */
-type City = Point & {
+export type City = Point & {
   key: string;
   name: string;
   countryCode: string | null;
@@ -19,25 +19,27 @@ export function createCityRegister() {
 
   return {
     get: (key: string) => byKey.get(key),
+    allNamed: (name: string) => namesakes.get(name) ?? [],
     count: () => byKey.size,
     of(entry: Entry) {
       if (!entry.city || !hasPlace(entry)) return undefined;
       const {city: name, countryCode, lat, lng} = entry;
-      const fullName = `${countryCode}:${name}`;
-      const known = namesakes.get(fullName) ?? [];
+      const known = namesakes.get(name) ?? [];
       const near = known.find(
-        city => metresBetween(city, entry) < WIDEST_CITY_M,
+        city =>
+          city.countryCode === countryCode &&
+          metresBetween(city, entry) < WIDEST_CITY_M,
       );
       if (near) return near;
 
       const city = {
-        key: `${fullName}:${known.length}`,
+        key: `${countryCode}:${name}:${known.length}`,
         name,
         countryCode,
         lat,
         lng,
       };
-      namesakes.set(fullName, [...known, city]);
+      namesakes.set(name, [...known, city]);
       byKey.set(city.key, city);
       return city;
     },

@@ -43,3 +43,7 @@ export function visitIn(period: Period, entry: Entry) {
   if (staysOn) last = `${period}-12-31`;
   return {first, last, nights: daysBetween(first, last) + (staysOn ? 1 : 0)};
 }
+
+/** Of the years, which are newest first, the latest. In January, the one that has just ended. */
+export const yearToReview = (years: Period[], today: string) =>
+  years.find(year => `${year}-02` < today) ?? years.at(0) ?? ALL_TIME;

@@ -1,6 +1,8 @@
 import {countryName} from '../countries';
 import type {Atlas} from './atlas';
-import type {Period} from './period';
+import {wrapLongitude} from '../geo';
+import type {City} from './cities';
+import {ALL_TIME, type Period} from './period';
 import type {PlaceTally} from './tally';
 import type {Point} from '../records/schemas';
 
@@ -17,6 +19,35 @@ export type VisitedPlace = {
   tally: PlaceTally;
 };
 
+/** Entries hold no state or province, so namesakes go by where they lie. */
+function locateAmong(city: City, others: City[]) {
+  const [other] = others;
+  const north = city.lat - other.lat;
+  const east = wrapLongitude(city.lng - other.lng);
+  if (others.length > 1)
+    return `${city.lat.toFixed(1)}, ${city.lng.toFixed(1)}`;
+  if (Math.abs(north) > Math.abs(east)) return north > 0 ? 'north' : 'south';
+  return east > 0 ? 'east' : 'west';
+}
+
+/** With what tells it from any other city of that name in the diary. */
+export function nameCity(atlas: Atlas, city: City) {
+  const {name, countryCode} = city;
+  const others = atlas.cities
+    .allNamed(name)
+    .filter(
+      other => other !== city && atlas.page(ALL_TIME).city.has(other.key),
+    );
+  const compatriots = others.filter(other => other.countryCode === countryCode);
+  const marks = [
+    compatriots.length < others.length &&
+      countryCode &&
+      countryName(countryCode),
+    compatriots.length > 0 && locateAmong(city, compatriots),
+  ].filter(Boolean);
+  return marks.length ? `${name} (${marks.join(', ')})` : name;
+}
+
 /** A period's countries or cities, the most written about first. */
 export function visitedPlaces(atlas: Atlas, period: Period, facet: PlaceFacet) {
   const places: VisitedPlace[] = [];
@@ -26,7 +57,7 @@ export function visitedPlaces(atlas: Atlas, period: Period, facet: PlaceFacet) {
       period,
       facet,
       key,
-      name: city?.name ?? countryName(key),
+      name: city ? nameCity(atlas, city) : countryName(key),
       countryCode: city ? city.countryCode : key,
       point: city,
       tally,
@@ -36,3 +67,9 @@ export function visitedPlaces(atlas: Atlas, period: Period, facet: PlaceFacet) {
     (a, b) => b.tally.entries - a.tally.entries || (a.name < b.name ? -1 : 1),
   );
 }
+
+/** The cities that were first written in during the year. */
+export const newCitiesIn = (atlas: Atlas, year: Period) =>
+  visitedPlaces(atlas, year, 'city').filter(({key}) =>
+    atlas.page(ALL_TIME).city.get(key)?.visits()?.first.startsWith(year),
+  );

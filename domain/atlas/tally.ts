@@ -15,16 +15,30 @@ export class Tally {
 
   /** Those that occur, in the editor's order. */
   moods() {
-    return MOODS.map(mood => ({mood, entries: this.byMood[mood] ?? 0})).filter(
+    return MOODS.map(mood => ({mood, entries: this.countOf(mood)})).filter(
       ({entries}) => entries > 0,
     );
   }
 
-  commonestMood() {
-    const count = (mood: Mood) => this.byMood[mood] ?? 0;
-    const top = MOODS.reduce((a, b) => (count(b) > count(a) ? b : a));
-    return count(top) ? top : null;
+  countOf(mood: Mood) {
+    return this.byMood[mood] ?? 0;
   }
+
+  hasMoods() {
+    return MOODS.some(mood => this.countOf(mood));
+  }
+
+  /** Null if there is none, or no one mood came more often than every other. */
+  commonestMood() {
+    const [top, second] = this.moods().sort((a, b) => b.entries - a.entries);
+    return top && top.entries !== second?.entries ? top.mood : null;
+  }
+}
+
+export function tallyOf(entries: readonly {mood: Mood | null}[]) {
+  const tally = new Tally();
+  for (const {mood} of entries) tally.count(mood, 1);
+  return tally;
 }
 
 type Span = {first: string; last: string};

@@ -103,14 +103,18 @@ export function beginTripSearch(timeline: Timeline, today: string) {
   };
 }
 
+/** A trip is listed under the year in which it began. */
+export const yearOfTrip = ({first}: Trip) => first.slice(0, 4);
+
 export const tripsIn = (trips: readonly Trip[], year: string) =>
-  trips.filter(({first, last}) => first <= `${year}-12-31` && last >= year);
+  trips.filter(trip => yearOfTrip(trip) === year);
 
 /** How many of the year's days lie in one of the trips, which are newest first. */
 export function daysAwayIn(trips: readonly Trip[], year: string) {
   let days = 0;
   let counted = `${Number(year) + 1}-01-01`;
-  for (const {first, last} of tripsIn(trips, year)) {
+  for (const {first, last} of trips) {
+    if (first >= counted || last < year) continue;
     const from = first < year ? `${year}-01-01` : first;
     days += Math.min(daysBetween(from, last) + 1, daysBetween(from, counted));
     counted = from;

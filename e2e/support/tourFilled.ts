@@ -40,6 +40,9 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await openTab(page, 'Map');
   await stop('Map, location denied', text(page, 'Location is off.'));
   await press('Atlas');
+  await chip(page, '2026').click();
+  await stop('Atlas, a year', text(page, 'Month by month'));
+  await chip(page, 'All time').click();
   await stop('Atlas', text(page, 'Mood by city'));
   await press(/^All \d+ countries/);
   await stop('Atlas, countries', text(page, /^Countries$/));
@@ -100,7 +103,7 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await stop('Deleted entry', sheet('Deleted entry'));
   await press('Close', 'Back', /^Groups/);
   await stop('Groups', page.getByTestId('group'));
-  await press(/^Travel/);
+  await press(/^Travel/, 'Edit group');
   await stop('Edit group', sheet('Edit group'));
   await press('Close', 'Back', /^Import and export/, /^Export an archive/);
   await stop('Export', button(page, 'Make the archive'));

@@ -12,9 +12,10 @@ import {useDiaryStore} from '@/store/diaryStore';
 export function useGroupForm(
   existing: Group | undefined,
   onSaved: (id: string) => void,
+  suggestedName = '',
 ) {
   const groups = useDiaryStore(state => state.groups);
-  const [name, setName] = useState(existing?.name ?? '');
+  const [name, setName] = useState(existing?.name ?? suggestedName);
   const [color, setColor] = useState(
     () => existing?.color ?? freshColor(groups),
   );

@@ -51,6 +51,8 @@ export type MapViewProps = {
   region: Region;
   moveMs: number;
   interactive: boolean;
+  /** Points of its foot that lie under something else. The credits stand above them. */
+  coveredBelow?: number;
   /** Draws the device's position. Only once that is permitted. */
   showsPosition?: boolean;
   /** Draws the sources on bare ground, which needs no network. */

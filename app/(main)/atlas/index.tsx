@@ -1,4 +1,4 @@
-import {router} from 'expo-router';
+import {router, useLocalSearchParams} from 'expo-router';
 import {useState} from 'react';
 
 import AtlasSections from '@/components/atlas/AtlasSections';
@@ -7,13 +7,17 @@ import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
-import {ALL_TIME} from '@/domain/atlas/period';
+import NothingInDiary from '@/components/sync/NothingInDiary';
+import {ALL_TIME, yearToReview} from '@/domain/atlas/period';
 import {useAtlas} from '@/hooks/atlas/useAtlas';
+import {useToday} from '@/hooks/common/useToday';
 
 export default function AtlasRoute() {
   const atlas = useAtlas();
   const years = atlas?.years() ?? [];
-  const [chosen, choose] = useState(ALL_TIME);
+  const today = useToday();
+  const linked = useLocalSearchParams<{period?: string}>().period;
+  const [chosen = yearToReview(years, today), choose] = useState(linked);
   const period = years.includes(chosen) ? chosen : ALL_TIME;
 
   return (
@@ -23,19 +27,21 @@ export default function AtlasRoute() {
       ) : years.length ? (
         <>
           <PeriodPicker years={years} period={period} onChange={choose} />
-          <AtlasSections atlas={atlas} period={period} />
+          <AtlasSections key={period} atlas={atlas} period={period} />
         </>
       ) : (
         <ScrollBody>
-          <EmptyState
-            icon="earth"
-            title="Your atlas is still blank"
-            hint="Each entry adds its city and country here, with the nights you stayed and the way you walked."
-            action={{
-              label: 'Go to the map',
-              onPress: () => router.dismissTo('/'),
-            }}
-          />
+          <NothingInDiary>
+            <EmptyState
+              icon="earth"
+              title="Your atlas is still blank"
+              hint="Each entry adds its city and country here, with the nights you stayed and the way you walked."
+              action={{
+                label: 'Go to the map',
+                onPress: () => router.dismissTo('/'),
+              }}
+            />
+          </NothingInDiary>
         </ScrollBody>
       )}
     </StackScreen>

@@ -11,19 +11,17 @@ import {GROUP_ICON} from '@/components/groups/groupLook';
 import GroupSheet from '@/components/groups/GroupSheet';
 import NothingInDiary from '@/components/sync/NothingInDiary';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
-import {selectGroup, useDiaryStore} from '@/store/diaryStore';
+import {useDiaryStore} from '@/store/diaryStore';
 
 export default function GroupsRoute() {
   const groups = useDiaryStore(state => state.groups);
   const loading = useDiaryIsLoading();
   const [creating, setCreating] = useState(false);
-  const [openId, setOpenId] = useState<string | null>(null);
-  const opened = useDiaryStore(selectGroup(openId));
 
   return (
     <StackScreen title="Groups">
       {groups.length ? (
-        <GroupList groups={groups} onOpen={setOpenId} />
+        <GroupList groups={groups} />
       ) : (
         <ScrollBody aboveBar>
           {loading ? (
@@ -49,7 +47,6 @@ export default function GroupsRoute() {
         />
       </SafeArea>
       {creating && <GroupSheet onClose={() => setCreating(false)} />}
-      {opened && <GroupSheet group={opened} onClose={() => setOpenId(null)} />}
     </StackScreen>
   );
 }

@@ -10,10 +10,10 @@ import Anchors from './Anchors';
 import MapboxSource from './MapboxSource';
 import {useMapStyle} from './mapStyle';
 
-const CREDITS = {
-  logoPosition: {bottom: 4, left: 8},
-  attributionPosition: {bottom: 4, left: 96},
-};
+const creditsAbove = (covered: number) => ({
+  logoPosition: {bottom: covered + 4, left: 8},
+  attributionPosition: {bottom: covered + 4, left: 96},
+});
 /** A mini map may be no wider than the logo. */
 const STILL_CREDITS = {
   logoPosition: {bottom: 2, left: 4},
@@ -57,6 +57,7 @@ export default function MapboxView({
   region,
   moveMs,
   interactive,
+  coveredBelow = 0,
   showsPosition,
   plain,
   onStyleFailure,
@@ -89,7 +90,7 @@ export default function MapboxView({
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
-      {...(interactive ? CREDITS : STILL_CREDITS)}
+      {...(interactive ? creditsAbove(coveredBelow) : STILL_CREDITS)}
       tintColor={PALETTES[scheme].soft}
       onPress={({geometry}) => onPress?.(pointAt(geometry.coordinates))}
       onLongPress={({geometry}) => onLongPress?.(pointAt(geometry.coordinates))}

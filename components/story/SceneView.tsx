@@ -1,0 +1,69 @@
+import {Text, View} from 'react-native';
+
+import Tap from '@/components/common/Tap';
+import {dotted} from '@/components/entry/describeEntry';
+import MoodBadge from '@/components/entry/MoodBadge';
+import Photo from '@/components/media/Photo';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
+import {placeLabel} from '@/domain/entry';
+import type {Attachment} from '@/domain/records/schemas';
+import type {Scene} from '@/domain/story/scenes';
+import {excerpt} from '@/domain/text';
+import {formats} from '@/services/formats';
+
+import Dissolve from './Dissolve';
+
+type Props = Scene & {
+  /** The photos around this one, which are kept ready to fade from and to. */
+  photos: Attachment[];
+  onPress(): void;
+};
+
+/** A photo over its entry's opening words, or those words alone and large. */
+export default function SceneView({entry, photo, photos, onPress}: Props) {
+  const when = dotted(formats.longDate(entry.localDate), entry.city);
+  const name = entry.title ?? placeLabel(entry);
+  const words = excerpt(entry.body);
+  const isCut = words.length < entry.body.trim().replace(/\s+/g, ' ').length;
+  return (
+    <Tap
+      testID="scene"
+      aria-label={dotted(name, when, words)}
+      className="flex-1 justify-center overflow-hidden"
+      onPress={onPress}
+    >
+      <View className={`overflow-hidden ${photo ? 'flex-1' : 'h-0'}`}>
+        {photos.map(each => (
+          <Dissolve key={each.id} shown={each === photo}>
+            <Photo large attachment={each} />
+          </Dissolve>
+        ))}
+      </View>
+      <View className={photo ? 'gap-1 px-4 pt-3' : 'gap-3 px-6'}>
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-sm font-bold text-accent"
+        >
+          {when}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <MoodBadge mood={entry.mood} size={photo ? 24 : 32} />
+          <Text
+            numberOfLines={photo ? 1 : 2}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className={`flex-1 font-bold tracking-tight text-ink ${photo ? 'text-xl' : 'text-title'}`}
+          >
+            {name}
+          </Text>
+        </View>
+        <Text
+          numberOfLines={photo ? 2 : 6}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className={`text-ink ${photo ? 'min-h-[42px] text-label' : 'text-lg'}`}
+        >
+          {isCut ? `${words}…` : words}
+        </Text>
+      </View>
+    </Tap>
+  );
+}

@@ -1,0 +1,72 @@
+import {memo} from 'react';
+import {Text, View} from 'react-native';
+
+import Icon from '@/components/common/Icon';
+import Tap from '@/components/common/Tap';
+import {
+  DESCRIBE_WHEN,
+  describeKind,
+  dotted,
+} from '@/components/entry/describeEntry';
+import MoodBadge from '@/components/entry/MoodBadge';
+import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import {placeLabel} from '@/domain/entry';
+import type {EntrySet} from '@/domain/entrySet';
+import type {Entry} from '@/domain/records/schemas';
+import {showEntry} from '@/services/navigation';
+
+import PhotoMosaic from './PhotoMosaic';
+
+type Props = {
+  entry: Entry;
+  set: EntrySet;
+  /** On the first entry of each day. */
+  heading?: string;
+};
+
+export default memo(function StoryEntry({entry, set, heading}: Props) {
+  const {id, title, body, mood, weather, starred, placeName} = entry;
+  const name = title ?? placeLabel(entry);
+  const facts = dotted(
+    DESCRIBE_WHEN.time(entry),
+    title && placeName,
+    describeKind(entry),
+    weather && WEATHER_LOOKS[weather].label,
+  );
+  return (
+    <View testID="story-entry" className="gap-1.5 px-4 pb-5">
+      {heading && (
+        <View className="border-t border-divider pt-4">
+          <Text role="heading" className="text-sm font-bold text-accent">
+            {heading}
+          </Text>
+        </View>
+      )}
+      <Tap
+        aria-label={dotted(
+          name,
+          mood && MOOD_LOOKS[mood].label,
+          starred && 'Starred',
+          facts,
+        )}
+        className="flex-row items-center gap-2.5"
+        onPress={() => showEntry(id, set)}
+      >
+        <MoodBadge mood={mood} size={30} />
+        <View className="flex-1">
+          <Text className="text-xl font-bold leading-6 tracking-tight text-ink">
+            {name}
+          </Text>
+          <Text className="text-caption text-soft">{facts}</Text>
+        </View>
+        {starred && <Icon name="star" tone="accent" />}
+      </Tap>
+      {body ? (
+        <Text selectable className="text-body text-ink">
+          {body}
+        </Text>
+      ) : null}
+      <PhotoMosaic entryId={id} set={set} />
+    </View>
+  );
+});

@@ -1,0 +1,68 @@
+import {router} from 'expo-router';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import IconButton from '@/components/common/IconButton';
+import Row from '@/components/common/Row';
+import Sheet from '@/components/common/Sheet';
+import {GROUP_ICON} from '@/components/groups/groupLook';
+import type {EntrySet} from '@/domain/entrySet';
+import type {Story} from '@/domain/story/story';
+
+import EditGroupButton from './EditGroupButton';
+import KeepAsGroup from './KeepAsGroup';
+
+type Props = {set: EntrySet; story: Story};
+
+/** What can be made of a story. */
+export default function StoryMenu({set, story}: Props) {
+  // One sheet for both, since iOS opens no modal while another is closing.
+  const [shown, show] = useState<'menu' | 'keep'>();
+  const close = () => show(undefined);
+  const leaveFor = (open: () => void) => () => {
+    close();
+    open();
+  };
+
+  return (
+    <>
+      <EditGroupButton set={set} />
+      <IconButton
+        icon="dots-horizontal"
+        label="More"
+        onPress={() => show('menu')}
+      />
+      {shown && (
+        <Sheet
+          title={shown === 'keep' ? 'Keep as a group' : story.title}
+          onClose={close}
+        >
+          {shown === 'keep' ? (
+            <KeepAsGroup story={story} onDone={close} />
+          ) : (
+            <View>
+              {set.startsWith('trip:') && (
+                <Row
+                  icon={GROUP_ICON}
+                  label="Keep as a group"
+                  detail="To name it, and to add or take out entries"
+                  onPress={() => show('keep')}
+                />
+              )}
+              <Row
+                icon="export-variant"
+                label="Export these entries"
+                onPress={leaveFor(() =>
+                  router.push({
+                    pathname: '/settings/export',
+                    params: {of: set},
+                  }),
+                )}
+              />
+            </View>
+          )}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import {dotted} from '@/components/entry/describeEntry';
+import {yearOf} from '@/domain/calendar';
+import {daysBetween} from '@/domain/dates';
+import type {EntrySet} from '@/domain/entrySet';
+import type {Entry} from '@/domain/records/schemas';
+import type {Story} from '@/domain/story/story';
+import {formats} from '@/services/formats';
+
+/** A trip, or a group that was written in on most days, as one kept from a trip is. */
+export const isJourney = ({days, daysWritten}: Story, set: EntrySet) =>
+  set.startsWith('trip:') ||
+  (set.startsWith('group:') && days > 1 && daysWritten * 2 >= days);
+
+/** "Day 5 · Saturday 5 December · Hakone" */
+export function describeDay(
+  story: Story,
+  set: EntrySet,
+  {localDate, city}: Entry,
+) {
+  const numbered = isJourney(story, set);
+  return dotted(
+    numbered && `Day ${daysBetween(story.first, localDate) + 1}`,
+    numbered || yearOf(story.first) === yearOf(story.last)
+      ? formats.weekdayAndDay(localDate)
+      : formats.fullDate(localDate),
+    city,
+  );
+}

@@ -1,0 +1,74 @@
+import {memo} from 'react';
+import {Text, View} from 'react-native';
+
+import {describeMoods} from '@/components/atlas/describeAtlas';
+import MoodBar from '@/components/atlas/MoodBar';
+import Card from '@/components/common/Card';
+import Tap from '@/components/common/Tap';
+import {dotted} from '@/components/entry/describeEntry';
+import Photo from '@/components/media/Photo';
+import {tallyOf} from '@/domain/atlas/tally';
+import {setOfTrip} from '@/domain/entrySet';
+import {coverPhotos} from '@/domain/story/covers';
+import {summarise} from '@/domain/story/summary';
+import {nameTrip} from '@/domain/trips/nameTrip';
+import type {Trip} from '@/domain/trips/trips';
+import {useAttachments} from '@/hooks/media/useAttachments';
+import {formats} from '@/services/formats';
+import {showStory} from '@/services/navigation';
+
+import RouteCover from './RouteCover';
+
+export default memo(function TripCard({trip}: {trip: Trip}) {
+  const {first, last, entries} = trip;
+  const attachments = useAttachments();
+  const [lead, ...others] = coverPhotos(entries, attachments, 3);
+  const {cities} = summarise(entries, attachments);
+  const tally = tallyOf(entries);
+  const name = nameTrip(trip);
+  const facts = dotted(
+    formats.dayRange(first, last),
+    cities > 2 && formats.count(cities, 'city', 'cities'),
+    formats.entries(entries.length),
+  );
+
+  return (
+    <Tap
+      testID="trip"
+      aria-label={dotted(name, facts, describeMoods(tally))}
+      onPress={() => showStory(setOfTrip(trip))}
+    >
+      <Card className="overflow-hidden">
+        {lead ? (
+          <View className="w-full flex-row gap-0.5" style={{aspectRatio: 2.2}}>
+            <View className="flex-[2]">
+              <Photo large attachment={lead} />
+            </View>
+            {others.length > 0 && (
+              <View className="flex-1 gap-0.5">
+                {others.map((photo, at) => (
+                  <Photo key={at} attachment={photo} />
+                ))}
+              </View>
+            )}
+          </View>
+        ) : (
+          <RouteCover entries={entries} />
+        )}
+        <View className="px-3.5 py-3">
+          <View className="flex-row items-center gap-3">
+            <Text className="flex-1 text-body font-semibold text-ink">
+              {name}
+            </Text>
+            {tally.hasMoods() && (
+              <View className="h-1.5 w-20 justify-center overflow-hidden rounded-full">
+                <MoodBar tally={tally} most={tally.entries} />
+              </View>
+            )}
+          </View>
+          <Text className="text-caption text-soft">{facts}</Text>
+        </View>
+      </Card>
+    </Tap>
+  );
+});

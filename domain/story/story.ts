@@ -1,0 +1,23 @@
+import type {TitledEntries} from '../entrySet';
+import {oldestFirst} from '../timeline';
+import type {AttachmentsByEntry} from './covers';
+import {metresTravelled, stopsOf} from './stops';
+import {summarise} from './summary';
+
+/** Some entries as they are read, oldest first. Undefined if there are none. */
+export function composeStory(
+  {title, entries}: TitledEntries,
+  attachments: AttachmentsByEntry,
+) {
+  if (!entries.length) return undefined;
+  const stops = stopsOf(entries);
+  return {
+    title,
+    entries: oldestFirst(entries),
+    stops,
+    metres: metresTravelled(stops),
+    ...summarise(entries, attachments),
+  };
+}
+
+export type Story = NonNullable<ReturnType<typeof composeStory>>;
