@@ -17,11 +17,6 @@ export default function MapControls({onWrite}: {onWrite(at: Point): void}) {
   return (
     <>
       <FloatingBar>
-        <IconButton
-          icon="earth"
-          label="Atlas"
-          onPress={() => router.push('/atlas')}
-        />
         <RecordButton />
         <LocateButton />
       </FloatingBar>

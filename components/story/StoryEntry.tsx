@@ -8,6 +8,7 @@ import {
   describeKind,
   dotted,
 } from '@/components/entry/describeEntry';
+import BodyText from '@/components/entry/BodyText';
 import MoodBadge from '@/components/entry/MoodBadge';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
@@ -61,11 +62,7 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
         </View>
         {starred && <Icon name="star" tone="accent" />}
       </Tap>
-      {body ? (
-        <Text selectable className="text-body text-ink">
-          {body}
-        </Text>
-      ) : null}
+      {body ? <BodyText body={body} /> : null}
       <PhotoMosaic entryId={id} set={set} />
     </View>
   );

@@ -3,6 +3,8 @@ import {View} from 'react-native';
 import FloatingBar from '@/components/common/FloatingBar';
 import EntriesMap from '@/components/map/EntriesMap';
 import LocateButton from '@/components/map/LocateButton';
+import {useMapPeriod} from '@/hooks/map/useMapPeriod';
+import MapChips from '@/components/map/MapChips';
 import MapControls from '@/components/map/MapControls';
 import MapNotices from '@/components/map/MapNotices';
 import {useDraftPin} from '@/hooks/map/useDraftPin';
@@ -13,12 +15,13 @@ import {rememberRegion} from '@/store/mapStore';
 export default function MapRoute() {
   const {target, showsPosition} = useMapCamera();
   const {pin, writeAt} = useDraftPin();
+  const {period, setPeriod, entries} = useMapPeriod(pin !== undefined);
   const track = useLiveRoute();
 
   return (
     <View className="flex-1 bg-field">
       {target && (
-        <EntriesMap
+        <EntriesMap entries={entries}
           framing={target}
           raised={pin}
           track={track}
@@ -33,7 +36,7 @@ export default function MapRoute() {
           onRegionChange={rememberRegion}
         />
       )}
-      <MapNotices />
+      <MapNotices chips={<MapChips period={period} onChange={setPeriod} />} />
     </View>
   );
 }
