@@ -1,8 +1,5 @@
-import {router} from 'expo-router';
-
 import Button from '@/components/common/Button';
 import FloatingBar from '@/components/common/FloatingBar';
-import IconButton from '@/components/common/IconButton';
 import RecordButton from '@/components/walks/RecordButton';
 import type {Point} from '@/domain/records/schemas';
 import {useBusy} from '@/hooks/common/useBusy';

@@ -3,12 +3,12 @@ import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
+import BodyText from '@/components/entry/BodyText';
 import {
   DESCRIBE_WHEN,
   describeKind,
   dotted,
 } from '@/components/entry/describeEntry';
-import BodyText from '@/components/entry/BodyText';
 import MoodBadge from '@/components/entry/MoodBadge';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';

@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import FloatingBar from '@/components/common/FloatingBar';
 import EntriesMap from '@/components/map/EntriesMap';
 import LocateButton from '@/components/map/LocateButton';
-import {useMapPeriod} from '@/hooks/map/useMapPeriod';
 import MapChips from '@/components/map/MapChips';
 import MapControls from '@/components/map/MapControls';
 import MapNotices from '@/components/map/MapNotices';
 import {useDraftPin} from '@/hooks/map/useDraftPin';
 import {useMapCamera} from '@/hooks/map/useMapCamera';
+import {useMapPeriod} from '@/hooks/map/useMapPeriod';
 import {useLiveRoute} from '@/hooks/walks/useLiveRoute';
 import {rememberRegion} from '@/store/mapStore';
 
@@ -21,7 +21,8 @@ export default function MapRoute() {
   return (
     <View className="flex-1 bg-field">
       {target && (
-        <EntriesMap entries={entries}
+        <EntriesMap
+          entries={entries}
           framing={target}
           raised={pin}
           track={track}
