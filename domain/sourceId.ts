@@ -1,6 +1,6 @@
-import {v5} from 'uuid';
+import {parse, v5} from 'uuid';
 
-const NAMESPACE = '7c1f0a52-3b8e-4d6a-9f41-5e2c8b90d7a3';
+const NAMESPACE = parse('7c1f0a52-3b8e-4d6a-9f41-5e2c8b90d7a3');
 
 /** An imported record's id: the same for the same source on every device. */
 export const sourceId = (key: string) => v5(key, NAMESPACE);

@@ -1,9 +1,10 @@
+import * as v from 'valibot';
+
 import {atOffset, DAY_MS, startOf, wallInZone, type When} from '../dates';
 import {createEntry} from '../entry';
 import {LIMITS} from '../limits';
 import {checkDuration, checkSize, MediaRefusal} from '../media/refusal';
 import {EntrySchema, type Attachment, type Entry} from '../records/schemas';
-import {hasTag, toTag} from '../tags';
 import {excerpt, wellFormed} from '../text';
 import {
   idFrom,
@@ -14,6 +15,7 @@ import {
 } from './found';
 import {parseOrRefuse} from './readers/fields';
 import {shorten, splitText} from './splitText';
+import {tagLine} from './tagLine';
 
 export type PlannedMedia = Pick<Attachment, 'id' | 'kind'> & {
   name: string;
@@ -70,20 +72,13 @@ function whyLeftOut({kind, file, durationSec}: FoundMedia) {
   }
 }
 
-// One with no letter, such as 2019, is no tag of ours, but search still finds it.
-const hashtagOf = (tag: string) =>
-  toTag(tag) ?? `#${tag.trim().replace(/^#/, '')}`;
-
 /** A title or place that is too long for its field stays whole in the text. */
 function textOf({fields: {title, placeName, body = ''}, tags = []}: Found) {
-  const hashtags = [...new Set(tags.map(hashtagOf))].filter(
-    tag => tag !== '#' && !hasTag(body, tag),
-  );
   return [
     title && title.length > LIMITS.title && title,
     body,
     placeName && placeName.length > LIMITS.placeName && placeName,
-    hashtags.join(' '),
+    tagLine(tags, body),
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -99,8 +94,59 @@ function titleOfPart(title: string | null | undefined, index: number) {
 }
 
 // A millisecond apart, by which a timeline knows the parts and their order.
-const whenOfPart = ({occurredAt, tzOffsetMin}: When, index: number) =>
-  atOffset(occurredAt + index, tzOffsetMin);
+const whenOfPart = (when: When, index: number) =>
+  index ? atOffset(when.occurredAt + index, when.tzOffsetMin) : when;
+
+/** A walk's length and a stay's nights must count once. */
+const CONTINUATION: Partial<Entry> = {
+  kind: 'moment',
+  lastDate: null,
+  route: null,
+  distanceM: null,
+  riddenM: 0,
+};
+
+/** What a reader can get wrong and nothing here mends. The rest is typed, or cut to fit. */
+const UncheckedSchema = v.pick(v.object(EntrySchema.entries), [
+  'id',
+  'occurredAt',
+  'tzOffsetMin',
+  'lat',
+  'lng',
+  'distanceM',
+]);
+
+function entryOfPart(
+  {id, fields}: Found,
+  {
+    userId,
+    when,
+    body,
+    index,
+  }: {userId: string; when: When; body: string; index: number},
+) {
+  const {occurredAt, tzOffsetMin, localDate} = whenOfPart(when, index);
+  const own = {
+    id: index ? idFrom(id, 'part', index) : id,
+    userId,
+    occurredAt,
+    tzOffsetMin,
+    localDate,
+    createdAt: fields.createdAt ?? when.occurredAt,
+    title: titleOfPart(fields.title, index),
+    placeName: fitted(fields.placeName, LIMITS.placeName),
+    city: fitted(fields.city, LIMITS.placeName),
+    body,
+  };
+  const entry: Entry = Object.assign(
+    createEntry(own),
+    fields,
+    index && CONTINUATION,
+    own,
+  );
+  parseOrRefuse(UncheckedSchema, entry);
+  return entry;
+}
 
 /** By name and not by position, which a later export may have changed. */
 function withIds(entryId: string, media: FoundMedia[]) {
@@ -114,7 +160,7 @@ function withIds(entryId: string, media: FoundMedia[]) {
 
 /** Fits an entry to the diary's limits without losing any of it. */
 export function planEntry(found: Found, userId: string): Planned {
-  const {id, fields, media = [], details, optional, moodName} = found;
+  const {id, media = [], details, optional, moodName} = found;
   const undatedIn =
     'undatedIn' in found.when ? found.when.undatedIn : undefined;
   const when = 'undatedIn' in found.when ? UNDATED : found.when;
@@ -127,25 +173,7 @@ export function planEntry(found: Found, userId: string): Planned {
   while (bodies.length * LIMITS.attachments < kept.length) bodies.push('');
 
   const parts = bodies.map((body, index) => {
-    const entry = createEntry({
-      createdAt: when.occurredAt,
-      ...fields,
-      ...whenOfPart(when, index),
-      // A walk's length must count once.
-      ...(index > 0 && {
-        kind: 'moment',
-        route: null,
-        distanceM: null,
-        riddenM: 0,
-      }),
-      id: index ? idFrom(id, 'part', index) : id,
-      userId,
-      title: titleOfPart(fields.title, index),
-      placeName: fitted(fields.placeName, LIMITS.placeName),
-      city: fitted(fields.city, LIMITS.placeName),
-      body,
-    });
-    parseOrRefuse(EntrySchema, entry);
+    const entry = entryOfPart(found, {userId, when, body, index});
     const first = index * LIMITS.attachments;
     return {entry, media: kept.slice(first, first + LIMITS.attachments)};
   });

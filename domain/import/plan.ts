@@ -52,39 +52,26 @@ export function planEntries(
     unread: leftOut,
   };
   for (const [index, found] of entries.entries())
-    addEntry(
-      plan,
-      userId,
-      () => found,
-      () => `Entry ${index + 1}`,
-    );
+    try {
+      plan.entries.push(planEntry(found, userId));
+    } catch (error) {
+      skipEntry(plan, `Entry ${index + 1}`, causeOf(error));
+    }
   return withoutRepeats(plan);
 }
 
-/** If `read` throws, only that entry is skipped. */
-export function addEntry(
-  plan: Plan,
-  userId: string,
-  read: () => Found | undefined,
-  name: () => string,
-) {
-  try {
-    const found = read();
-    const planned = found && planEntry(found, userId);
-    if (planned) plan.entries.push(planned);
-    return planned;
-  } catch (error) {
-    plan.skipped.push({kind: 'entry', name: name(), cause: causeOf(error)});
-  }
-}
+export const skipEntry = (
+  {skipped}: Pick<Plan, 'skipped'>,
+  name: string,
+  cause: string,
+) => void skipped.push({kind: 'entry', name, cause});
 
 export function withoutRepeats(plan: Plan): Plan {
   const ids = new Set<string>();
   const skipped = [...plan.skipped];
   const entries = plan.entries.filter(({parts: [{entry}]}) => {
     if (!ids.has(entry.id)) return ids.add(entry.id);
-    const cause = 'The file holds it more than once.';
-    skipped.push({kind: 'entry', name: labelOf(entry), cause});
+    skipEntry({skipped}, labelOf(entry), 'The file holds it more than once.');
   });
   return {...plan, entries, skipped};
 }

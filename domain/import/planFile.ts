@@ -1,11 +1,11 @@
 import {Bundle} from './bundle';
 import {openDocument, type Document} from './document';
-import {mediaNamed, type Found} from './found';
+import {mediaNamed} from './found';
+import {createIntake} from './intake';
 import {looksLikeJson, readJson} from './json';
-import {addEntry, emptyPlan, withoutRepeats, type Plan} from './plan';
-import type {Intake, Reader, Surroundings} from './reader';
+import {emptyPlan, withoutRepeats} from './plan';
+import type {Reader, Surroundings} from './reader';
 import {READERS} from './readers';
-import {measureVideos, needsMeasuring} from './videoLength';
 import {MB} from '../transfer/limits';
 import {extensionOf, nameOf, type Bytes} from '../transfer/member';
 import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
@@ -25,61 +25,6 @@ function unrecognised({members}: Bundle) {
   if (hasFiles('txt', 'md', 'csv', 'pdf', 'doentry'))
     return 'The ZIP holds no diary that Inkmile reads. A note needs a date in its name or front matter. If it comes from a diary app, export it again as JSON.';
   return 'It is not an export from Day One, Daylio, Google Timeline, Journey, Polarsteps, Strava or Inkmile, a GPX file or a dated note.';
-}
-
-function createIntake(plan: Plan, bundle: Bundle, options: Options) {
-  const numbers = new Map<string, number>();
-  const held = {entries: 0, characters: 0};
-  /** Entries that wait for their videos to be measured. */
-  const waiting: {found: Found; name(): string}[] = [];
-
-  function add(read: () => Found | undefined, name: () => string) {
-    const parts = addEntry(plan, options.userId, read, name)?.parts ?? [];
-    for (const {entry} of parts)
-      held.characters += entry.body.length + (entry.route?.length ?? 0);
-    checkLimit('characters', held.characters);
-  }
-
-  const intake: Intake = {
-    ...options,
-    bundle,
-    group: group => void plan.groups.push(group),
-    pin: pin => void plan.pins.push(pin),
-    omit: omission =>
-      void plan[omission.kind === 'entry' ? 'skipped' : 'unread'].push(
-        omission,
-      ),
-    entry(path, read, number = (numbers.get(path) ?? 0) + 1) {
-      checkLimit('entries', ++held.entries);
-      numbers.set(path, number);
-      const name = () => `Entry ${number} of ${nameOf(path)}`;
-      add(() => {
-        const found = read();
-        for (const {file} of found.media ?? []) if (file) bundle.use(file);
-        if (!needsMeasuring(found)) return found;
-        waiting.push({found, name});
-      }, name);
-    },
-  };
-
-  /** Nothing of the work is kept unless all of it succeeds. */
-  async function allOrNothing(work: () => unknown) {
-    const lists = [plan.entries, plan.groups, plan.skipped, plan.unread];
-    const lengths = lists.map(({length}) => length);
-    try {
-      await work();
-      for (const {found, name} of waiting) {
-        const measured = await measureVideos(found, options.job);
-        add(() => measured, name);
-      }
-    } catch (error) {
-      lists.forEach((list, index) => (list.length = lengths[index]));
-      throw error;
-    } finally {
-      waiting.length = 0;
-    }
-  }
-  return {intake, allOrNothing};
 }
 
 /** Rejects with Unreadable if nothing in the file can be imported. */

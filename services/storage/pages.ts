@@ -12,8 +12,17 @@ export type Packing<T> = {pack(row: T): unknown; unpack(stored: unknown): T};
 type Content<T> = {rows: T[]; size: number};
 
 const NOT_ASCII = /[\u0080-\uffff]/g;
-const ASCII_RUN = /[^\u0080-\uffff]+/g;
 const WORTH_ESCAPING = 0.1;
+
+const SAMPLES = 1000;
+
+function shareNotAscii(text: string) {
+  const step = Math.ceil(text.length / SAMPLES);
+  let count = 0;
+  for (let at = 0; at < text.length; at += step)
+    if (text.charCodeAt(at) > 0x7f) count++;
+  return (count * step) / text.length;
+}
 
 const escapeUnit = (unit: string) =>
   `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -24,8 +33,9 @@ const escapeUnit = (unit: string) =>
  */
 export function encodePage(rows: string[]) {
   const json = `{"format":${FORMAT},"rows":[${rows.join(',')}]}`;
-  const share = json.replace(ASCII_RUN, '').length / json.length;
-  return share < WORTH_ESCAPING ? json.replace(NOT_ASCII, escapeUnit) : json;
+  return shareNotAscii(json) < WORTH_ESCAPING
+    ? json.replace(NOT_ASCII, escapeUnit)
+    : json;
 }
 
 async function readPage<T>(

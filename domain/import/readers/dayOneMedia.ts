@@ -51,6 +51,8 @@ export function mediaOf(
   text: string,
   findFile: (stem: string) => FoundMedia['file'],
 ) {
+  if (!text.includes('](') && KINDS.every(([list]) => !lists[list].length))
+    return [];
   const fileOf = (kind: string, stem?: string) =>
     stem ? findFile(`${kind}s/${stem}`) : undefined;
 

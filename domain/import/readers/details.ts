@@ -20,11 +20,10 @@ export function createDetailNamer(
   }
 
   return (item: unknown) => {
-    const details = new Set<string>();
-    for (const [key, value] of Object.entries(Object(item))) {
-      const name = nameOf(key);
-      if (name && !isBlank(value)) details.add(name);
-    }
-    return [...details];
+    const values = Object(item);
+    const details = Object.keys(values)
+      .filter(key => nameOf(key) && !isBlank(values[key]))
+      .map(key => nameOf(key)!);
+    return details.length > 1 ? [...new Set(details)] : details;
   };
 }

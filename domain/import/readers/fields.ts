@@ -1,13 +1,18 @@
 import * as v from 'valibot';
 
-import {PointSchema} from '../../records/schemas';
 import {Unreadable} from '../../transfer/unreadable';
 
 /** A detail that is not worth losing an entry over: if odd, it is absent. */
 export const maybe = <S extends v.GenericSchema>(schema: S) =>
   v.fallback(v.optional(schema), undefined);
 
-export const maybeText = maybe(v.pipe(v.string(), v.trim()));
+/** Without the cost of a failed check, which a large file would pay for each field. */
+const lenient = <T>(read: (value: unknown) => T) =>
+  v.pipe(v.unknown(), v.transform(read));
+
+export const maybeText = v.optional(
+  lenient(value => (typeof value === 'string' ? value.trim() : undefined)),
+);
 
 const asNumber = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.toNumber());
 
@@ -16,17 +21,28 @@ export const numeric = v.union([v.number(), asNumber]);
 export const maybeNumber = maybe(numeric);
 
 /** True also as text or 1, which is how converters and YAML leave it. */
-export const maybeFlag = v.pipe(
-  v.optional(v.unknown(), false),
-  v.transform(
-    value => typeof value !== 'object' && /^(true|yes|1)$/i.test(`${value}`),
+export const maybeFlag = v.optional(
+  lenient(
+    value =>
+      value === true ||
+      value === 1 ||
+      (typeof value === 'string' && /^(true|yes|1)$/i.test(value)),
   ),
+  false,
 );
 
+/** Those of its items that fit. */
 export const maybeList = <S extends v.GenericSchema>(item: S) =>
-  v.pipe(
-    v.fallback(v.optional(v.array(maybe(item)), []), []),
-    v.transform(items => items.filter(Boolean) as v.InferOutput<S>[]),
+  v.optional(
+    lenient((value): v.InferOutput<S>[] =>
+      Array.isArray(value)
+        ? value
+            .map(one => v.safeParse(item, one))
+            .filter(({success}) => success)
+            .map(({output}) => output)
+        : [],
+    ),
+    null,
   );
 
 /** Throws a cause that names the field at fault. */
@@ -43,11 +59,14 @@ export function parseOrRefuse<S extends v.GenericSchema>(
 }
 
 /** Sources write 0, 0 or a huge number for "no place". */
-export function pointOf(lat?: number, lng?: number) {
-  const point = {lat, lng};
-  return (lat || lng) && v.is(PointSchema, point) ? point : undefined;
-}
+export const pointOf = (lat = NaN, lng = NaN) =>
+  (lat || lng) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180
+    ? {lat, lng}
+    : undefined;
 
 /** "Dundas Castle, Edinburgh": the first two that differ. */
-export const placeNameOf = (...names: (string | undefined)[]) =>
-  [...new Set(names.filter(Boolean))].slice(0, 2).join(', ') || null;
+export function placeNameOf(...names: (string | undefined)[]) {
+  const first = names.find(Boolean);
+  const second = names.find(name => name && name !== first);
+  return second ? `${first}, ${second}` : (first ?? null);
+}

@@ -4,6 +4,8 @@ import {splitText} from '../splitText';
 import {BULLET, checkbox, tidy} from './plainText';
 
 const ESCAPE = /\\([!-/:-@[-`{-~])/g;
+const BACKSLASH = /\\(?=[!-/:-@[-`{-~])/g;
+const ANY_MARKUP = /[*_`[<~+=#|]|\\\n|-[ \t]/;
 const INLINE_MARKUP = /[*_`[<~]|\+\+|==|\\$/m;
 const BLOCK_MARKUP = /^[ \t>]*(?:[-+*#|=]|```|~~~)/m;
 // Day One's own additions: ++underline++ and ==highlight==.
@@ -17,7 +19,11 @@ const PIECE = 4000;
 // A bare address stays text: as a link it would swallow the escapes after it.
 const marked = new Marked({tokenizer: {url: () => undefined}});
 
-const unescape = (text: string) => text.replace(ESCAPE, '$1');
+// Day One escapes every full stop, and removing is much quicker than replacing.
+const unescape = (text: string) =>
+  text.includes('\\\\')
+    ? text.replace(ESCAPE, '$1')
+    : text.replace(BACKSLASH, '');
 
 const join = (tokens: Token[]): string =>
   tokens.map(token => renderToken(token as MarkedToken)).join('');
@@ -81,6 +87,7 @@ const LINE_MARKS: [RegExp, string][] = [
 const BLOCK_START = /(?=\n\n|\n[ \t>]{0,20}(?:[•☐☑]|\d{1,9}[.)] ))/;
 
 function proseToText(markdown: string) {
+  if (!ANY_MARKUP.test(markdown)) return unescape(markdown);
   const lines = BLOCK_MARKUP.test(markdown)
     ? LINE_MARKS.reduce((text, [mark, to]) => text.replace(mark, to), markdown)
     : markdown;

@@ -22,13 +22,17 @@ export function parseTime(text: string) {
 }
 
 const WEEK_MS = 7 * DAY_MS;
-const weeklyOffsets = new Map<string, number>();
+const weeklyOffsets = new Map<string, Map<number, number>>();
 
 function offsetOfWeek(week: number, zone: string) {
-  const key = `${zone}/${week}`;
-  if (!weeklyOffsets.has(key))
-    weeklyOffsets.set(key, inZone(week * WEEK_MS, zone).tzOffsetMin);
-  return weeklyOffsets.get(key)!;
+  const known = weeklyOffsets.get(zone)?.get(week);
+  if (known !== undefined) return known;
+  const {tzOffsetMin} = inZone(week * WEEK_MS, zone);
+  weeklyOffsets.set(
+    zone,
+    (weeklyOffsets.get(zone) ?? new Map()).set(week, tzOffsetMin),
+  );
+  return tzOffsetMin;
 }
 
 /** Asking Intl is slow, and a week that ends on the offset it began with kept it. */
