@@ -5,6 +5,7 @@ import {planEntry} from './parts';
 import {skipEntry, type Plan} from './plan';
 import type {Intake, Surroundings} from './reader';
 import {measureVideos, needsMeasuring} from './videoLength';
+import {charactersOf} from '../transfer/importable';
 import {nameOf} from '../transfer/member';
 import {checkLimit} from '../transfer/unreadable';
 
@@ -24,8 +25,7 @@ export function createIntake(
   function add(found: Found) {
     const planned = planEntry(found, userId);
     plan.entries.push(planned);
-    for (const {entry} of planned.parts)
-      held.characters += entry.body.length + (entry.route?.length ?? 0);
+    for (const {entry} of planned.parts) held.characters += charactersOf(entry);
   }
 
   function skipOnFault({path, number}: Source, work: () => void) {

@@ -6,8 +6,7 @@ import {checkLimit, Unreadable} from '../transfer/unreadable';
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
 
-export const looksLikeJson = ({head}: Document) =>
-  /^\s*(\[\s*)?\{\s*"/.test(head);
+const looksLikeJson = ({head}: Document) => /^\s*(\[\s*)?\{\s*"/.test(head);
 
 /** Whether it is JSON that has one of these keys, at any depth, near its start. */
 export const hasKey = (document: Document, ...keys: string[]) =>
@@ -70,7 +69,7 @@ export async function readJson(
   });
   if (!ended)
     throw new Unreadable(
-      'The JSON is cut off or damaged. Download or export it again.',
+      'The JSON is cut off, or an edit has left it invalid. Download or export it again.',
     );
   drain(true);
   return Object(root);

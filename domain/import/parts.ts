@@ -45,7 +45,11 @@ export function labelOf({
   body,
   placeName,
 }: Entry) {
-  const words = title || excerpt(body) || placeName || 'No words';
+  const words =
+    title ||
+    excerpt(body.trimStart().slice(0, 2 * LABEL_LENGTH)) ||
+    placeName ||
+    'No words';
   const date = occurredAt === UNDATED.occurredAt ? '' : `${localDate} · `;
   return date + shorten(words, LABEL_LENGTH);
 }

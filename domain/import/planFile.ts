@@ -1,13 +1,14 @@
 import {Bundle} from './bundle';
-import {openDocument, type Document} from './document';
+import {countAhead} from './countAhead';
+import {openDocument} from './document';
 import {mediaNamed} from './found';
 import {createIntake} from './intake';
-import {looksLikeJson, readJson} from './json';
+import {readJson} from './json';
 import {emptyPlan, withoutRepeats} from './plan';
 import type {Reader, Surroundings} from './reader';
 import {READERS} from './readers';
 import {MB} from '../transfer/limits';
-import {extensionOf, nameOf, type Bytes} from '../transfer/member';
+import {extensionOf, nameOf, type Bytes, type Member} from '../transfer/member';
 import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
 
 type Options = Surroundings & {userId: string};
@@ -16,6 +17,9 @@ const EXTENSIONS = READERS.flatMap(({extensions}) => extensions);
 
 /** Larger JSON that no reader knows is not worth parsing to see if it is damaged. */
 const WORTH_CHECKING = 4 * MB;
+
+/** Also with a line of something else, such as a comment, put before it. */
+const NEARLY_JSON = /^\s*((\/\/|\/\*|```).*\s+)?(\[\s*)?\{\s*"/;
 
 function unrecognised({members}: Bundle) {
   const hasFiles = (...extensions: string[]) =>
@@ -41,14 +45,18 @@ export async function planImport(name: string, bytes: Bytes, options: Options) {
   const opened = new Map<Reader, ReturnType<Reader['open']>>();
   const sources = new Set<string>();
 
-  async function read(document: Document, size: number) {
+  async function read(member: Member) {
+    const {size} = member;
+    const document = await openDocument(member, job);
     const reader = READERS.find(each => each.recognises(document, bundle));
     if (!reader) {
-      // It may have been cut off before the key that shows its format.
-      if (looksLikeJson(document) && size <= WORTH_CHECKING)
+      // Damage may have hidden its format.
+      if (NEARLY_JSON.test(document.head) && size <= WORTH_CHECKING)
         await readJson(document.texts);
       return job.advance(Math.max(0, size - document.head.length));
     }
+    if (reader.entryMark)
+      await countAhead(member, document, reader.entryMark, job);
     if (!opened.has(reader)) opened.set(reader, reader.open(intake));
     bundle.use(document);
     await allOrNothing(() => opened.get(reader)!.read(document));
@@ -59,7 +67,7 @@ export async function planImport(name: string, bytes: Bytes, options: Options) {
   for (const member of members) {
     if (bundle.isUsed(member)) continue;
     try {
-      await read(await openDocument(member, job), member.size);
+      await read(member);
     } catch (error) {
       if (!(error instanceof Unreadable) || error instanceof OverLimit)
         throw error;

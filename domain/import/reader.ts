@@ -33,6 +33,8 @@ export type Reader = {
   source: string;
   /** Of the files in a ZIP that may be in its format. */
   extensions: string[];
+  /** A text that each entry has once, where a document can hold very many. */
+  entryMark?: string;
   recognises(document: Document, bundle: Bundle): boolean;
   /** Called once for an import, before its first document in this format. */
   open(intake: Intake): {

@@ -1,6 +1,6 @@
 export const MB = 1024 * 1024;
 
-/** Each lies well above what decades of daily writing come to. */
+/** Each lies well above what decades of daily writing come to, and fits a heap of 500 MB. */
 export const TRANSFER_LIMITS = {
   fileBytes: 256 * 1024 * MB,
   zipMembers: 250_000,
@@ -12,7 +12,7 @@ export const TRANSFER_LIMITS = {
   /** What is in memory at once: one entry, or a document that is not a list of them. */
   pieceBytes: 64 * MB,
   nesting: 100,
-  entries: 200_000,
+  entries: 120_000,
   /** Of the words and routes that a plan holds until it has run. */
   characters: 100_000_000,
   trackPoints: 500_000,

@@ -8,7 +8,7 @@ export async function openBytes(path: string) {
     async read(offset: number, length: number) {
       const bytes = new Uint8Array(length);
       const {bytesRead} = await file.read(bytes, 0, length, offset);
-      return bytes.slice(0, bytesRead);
+      return bytesRead < length ? bytes.slice(0, bytesRead) : bytes;
     },
     close: () => file.close(),
   };

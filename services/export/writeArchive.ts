@@ -12,6 +12,7 @@ import {
 import type {Omission} from '@/domain/import/found';
 import {fileExtension} from '@/domain/media/names';
 import type {Attachment, Entry} from '@/domain/records/schemas';
+import {checkImportable} from '@/domain/transfer/importable';
 import type {Job} from '@/domain/transfer/job';
 import type {Bytes} from '@/domain/transfer/member';
 import {createZip} from '@/domain/transfer/zip';
@@ -69,6 +70,7 @@ export async function writeArchive(
   const media = entries.flatMap(entry =>
     attachmentsOf(selection, entry).map(attachment => ({entry, attachment})),
   );
+  checkImportable(entries, media.length);
   job.begin(
     media.reduce(
       (sum, {attachment}) => sum + attachment.bytes,

@@ -106,6 +106,7 @@ function entryOf(
 export const dayOne: Reader = {
   source: 'Day One',
   extensions: ['json'],
+  entryMark: '"creationDate"',
   recognises: document =>
     hasKey(document, 'entries') && hasKey(document, 'creationDate', 'metadata'),
 

@@ -131,6 +131,7 @@ export const isGpx = ({head}: Document) =>
 export const gpx: Reader = {
   source: 'GPX',
   extensions: ['gpx'],
+  entryMark: '<wpt ',
   recognises: isGpx,
   open: intake => ({
     async read({path, texts}) {

@@ -42,11 +42,11 @@ export const timeline: Reader = {
       },
 
       async finish() {
-        const {visits, journeys, unreadable} = history;
+        const {visits, innerVisits, journeys, unreadable} = history;
         visits.sort((a, b) => a.start - b.start);
         intake.omit({
           kind: 'note',
-          name: `The rest of ${count(visits.length, 'visit')} and ${count(journeys, 'journey')}`,
+          name: `The rest of ${count(visits.length + innerVisits, 'visit')} and ${count(journeys, 'journey')}`,
           cause:
             'Only stays, first visits and long walks become entries. Nothing else of the history is kept.',
         });

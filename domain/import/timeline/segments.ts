@@ -29,6 +29,7 @@ export const createHistory = () => ({
   visits: [] as Visit[],
   legs: [] as Leg[],
   fixes: createFixes(),
+  innerVisits: 0,
   journeys: 0,
   unreadable: 0,
 });
@@ -159,8 +160,8 @@ export function addSegment(history: History, item: unknown) {
   const span = {start: segment.startTime ?? NaN, end: segment.endTime ?? NaN};
 
   // A visit at a deeper level lies within another, as a shop does in its mall.
-  if (visit && !visit.hierarchyLevel)
-    addVisit(history, span, visit.topCandidate?.placeLocation);
+  if (visit?.hierarchyLevel) history.innerVisits++;
+  else if (visit) addVisit(history, span, visit.topCandidate?.placeLocation);
   if (placeVisit) {
     const {duration, location} = placeVisit;
     addVisit(history, duration, readPoint(location), location?.name);

@@ -1,0 +1,24 @@
+import {TRANSFER_LIMITS} from './limits';
+import type {Entry} from '../records/schemas';
+
+/** Room for an archive's texts, of which each year has one. */
+const TEXT_FILES = 1000;
+
+export const charactersOf = ({body, route}: Entry) =>
+  body.length + (route?.length ?? 0);
+
+/** An archive that could not be imported again would be no backup. */
+export function checkImportable(entries: readonly Entry[], mediaFiles: number) {
+  const characters = entries.reduce(
+    (sum, entry) => sum + charactersOf(entry),
+    0,
+  );
+  if (
+    entries.length > TRANSFER_LIMITS.entries ||
+    characters > TRANSFER_LIMITS.characters ||
+    mediaFiles + TEXT_FILES > TRANSFER_LIMITS.zipMembers
+  )
+    throw new Error(
+      'This is more than one archive can hold and bring back. Export a year at a time.',
+    );
+}
