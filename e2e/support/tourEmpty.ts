@@ -40,6 +40,11 @@ export async function tourEmptyDiary(openDevice, inspect: Inspect) {
   await press('Back');
   await chooseFile(page, 'notes.txt', 'Not a diary');
   await stop('Import, refused', page.getByRole('alert'));
+  await chooseFile(page, 'moods.csv', 'full_date,time,mood\n1/2/2020,9:00,rad');
+  await stop('Import, choices', text(page, 'Your moods'));
+  await press(/^rad/);
+  await stop('Import, a mood', sheet(/becomes/));
+  await press('Close', 'Cancel');
   const journal = journalOf([aDayOneEntry({photos: [{md5: 'lost'}]})]);
   await chooseFile(page, 'Journal.json', journal);
   await stop('Import, preview', button(page, 'Import 1 entry'));
