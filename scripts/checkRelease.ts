@@ -6,7 +6,11 @@ import {ROOT, run, supervise} from './lib/processes';
 const DEVELOPMENT_ONLY =
   /^\/?(dev|scripts|bench|e2e|__tests__)\/|\/node_modules\/(maplibre-gl|react-native-web)\//;
 
-// Exports both phones' release bundles, and fails if a stand-in is in either.
+// React Native ships no Hermes compiler for Linux on Arm.
+const HAS_HERMES = process.platform !== 'linux' || process.arch === 'x64';
+
+// Exports both phones' release bundles, and fails if a stand-in is in either,
+// or anything that Hermes cannot compile.
 supervise(async () => {
   await run('npx', [
     'expo',
@@ -14,7 +18,7 @@ supervise(async () => {
     '--platform=ios',
     '--platform=android',
     '--source-maps',
-    '--no-bytecode',
+    ...(HAS_HERMES ? [] : ['--no-bytecode']),
   ]);
 
   for (const platform of ['ios', 'android']) {
@@ -37,7 +41,7 @@ supervise(async () => {
         `The ${platform} release holds development files:\n${strays.join('\n')}`,
       );
     console.log(
-      `The ${platform} release has ${sources.length} modules, none of them for development.`,
+      `The ${platform} release has ${sources.length} modules, none of them for development. ${HAS_HERMES ? 'Hermes compiled it.' : 'Hermes cannot run here, so it was not compiled.'}`,
     );
   }
   return 0;

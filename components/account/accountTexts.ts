@@ -33,6 +33,16 @@ export const PRIVACY_FACTS = {
       text: "A backup of your diary, with its places, your email address, your settings and when you last opened the app. Words are kept in Google's Firebase, and photos and videos on Inkmile's media server.",
     },
     {
+      icon: 'server-outline',
+      title: "In the servers' logs",
+      text: 'Firebase and the media server see your IP address, and may log it with the time and kind of each request. Logs hold none of your words or places, and can outlast your account.',
+    },
+    {
+      icon: 'cloud-remove-outline',
+      title: 'After you delete your account',
+      text: 'Its random id and the date stay for good, so that your other devices learn to clear themselves.',
+    },
+    {
       icon: 'eye-off-outline',
       title: 'Nowhere else',
       text: 'Inkmile has no analytics, advertising or crash reporting.',

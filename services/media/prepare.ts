@@ -14,6 +14,7 @@ import {readPart} from '@/services/files/readPart';
 import type {Services} from '@/services/services';
 
 import {blankPosition} from './blankPosition';
+import {copyOnWhite} from './copyOnWhite';
 
 export type Source = {
   file: FileRef;
@@ -56,10 +57,11 @@ function blameTheFile(error: unknown): never {
  * which may be the source. Throws a MediaRefusal for a bad file.
  */
 export async function prepareMedia(
-  {files, encodeJpeg, inspectVideo, newId}: Services,
+  services: Services,
   {file, kind, keepBytes, keepSource}: Source,
   keep: (made: Record<Variant, FileRef>) => Promise<void>,
 ): Promise<Measures> {
+  const {files, encodeJpeg, inspectVideo, newId} = services;
   const bytes = checkSize(await files.size(file));
   const uri = isFilePath(file) ? await files.uri(file) : file;
 
@@ -104,7 +106,14 @@ export async function prepareMedia(
   }
 
   async function photo() {
-    const {uri: full, original, ...size} = await encode(uri, LIMITS.photoEdge);
+    const onWhite = await copyOnWhite(services, uri).catch(blameTheFile);
+    if (onWhite) leftovers.push(onWhite);
+    const source = onWhite ? await files.uri(onWhite) : uri;
+    const {
+      uri: full,
+      original,
+      ...size
+    } = await encode(source, LIMITS.photoEdge);
     const thumbnail = await encode(full, LIMITS.thumbnailEdge);
     await keep({full, thumbnail: thumbnail.uri});
     return {...size, durationSec: null};

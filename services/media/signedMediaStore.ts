@@ -7,13 +7,16 @@ import {OutOfReach, StoreFull, type MediaStore} from './mediaStore';
 
 /** The codes with which the functions themselves say no. */
 const REFUSALS =
-  /^functions\/(failed-precondition|permission-denied|invalid-argument|not-found|resource-exhausted)$/;
+  /^functions\/(failed-precondition|permission-denied|invalid-argument|not-found)$/;
 
-function explainRefusal(error: Error & {code?: string}): never {
-  if (!REFUSALS.test(error.code ?? '')) throw new OutOfReach();
+function explainRefusal(
+  error: Error & {code?: string; details?: unknown},
+): never {
+  // Functions that are at their cap of instances give the same code, bare.
+  const isFull = error.code === 'functions/resource-exhausted' && error.details;
+  if (!isFull && !REFUSALS.test(error.code ?? '')) throw new OutOfReach();
   // The SDK appends the HTTP status to the function's sentence.
   const sentence = error.message.replace(/ \[\d+\]$/, '');
-  const isFull = error.code === 'functions/resource-exhausted';
   throw isFull ? new StoreFull(sentence) : new Error(sentence);
 }
 

@@ -7,7 +7,7 @@ import {LIMITS} from '@/domain/limits';
 import {createFunctionsApi} from '@/services/backend/functionsApi';
 import {readPart} from '@/services/files/readPart';
 import {encodeJpeg} from '@/services/media/jpeg';
-import {OutOfReach} from '@/services/media/mediaStore';
+import {OutOfReach, StoreFull} from '@/services/media/mediaStore';
 import {prepareMedia} from '@/services/media/prepare';
 import {createSignedMediaStore} from '@/services/media/signedMediaStore';
 import {files} from '@/services/phone/files';
@@ -158,8 +158,8 @@ test('an unset server, a server that is down and no connection are told apart', 
       'a.jpg',
       () => {},
     );
-  const failing = (code, message) => () =>
-    Promise.reject(Object.assign(new Error(message), {code}));
+  const failing = (code, message, details?) => () =>
+    Promise.reject(Object.assign(new Error(message), {code, details}));
 
   await expect(
     uploadBy(failing('functions/failed-precondition', 'No server')),
@@ -170,6 +170,13 @@ test('an unset server, a server that is down and no connection are told apart', 
   await expect(
     uploadBy(failing('functions/internal', 'internal')),
   ).rejects.toThrow(OutOfReach);
+  const exhausted = 'functions/resource-exhausted';
+  await expect(uploadBy(failing(exhausted, 'Rate exceeded.'))).rejects.toThrow(
+    OutOfReach,
+  );
+  await expect(
+    uploadBy(failing(exhausted, 'Full', {quotaGb: 1})),
+  ).rejects.toThrow(StoreFull);
 });
 
 test('a 100 MB video is taken in, sent and fetched without being read whole', async () => {

@@ -106,6 +106,22 @@ test('the splash is white on a light device and black on a dark one', () => {
   expect(plist).toContain('UIUserInterfaceStyle</key><string>Automatic<');
 });
 
+test('iOS starts by a scene, without which iOS 27 ends the app at launch', () => {
+  expect(plist).toContain('<string>EXExpoAppSceneDelegate</string>');
+  const delegate = read('ios/Inkmile/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+  // The scene hands links on to these.
+  expect(delegate.match(/RCTLinkingManager\.application/g)).toHaveLength(2);
+});
+
+test('a right-to-left phone does not mirror the English screens', () => {
+  expect(read(`${MAIN}/res/values/strings.xml`)).toMatch(
+    /supportsRTL".*>false</,
+  );
+  expect(plist).toContain('supportsRTL</key><false/>');
+});
+
 test('iOS asks only for what Inkmile uses, each with its own sentence', () => {
   // A build phase of the development client strips its own from a release.
   const {LocalNetwork, ...sentences} = Object.fromEntries(
@@ -120,6 +136,8 @@ test('iOS asks only for what Inkmile uses, each with its own sentence', () => {
     FaceID: about('Face ID'),
     LocationWhenInUse: about('map.*walk'),
     Microphone: about('video'),
+    // Never asked for, but App Store Connect refuses an app that links CoreMotion without it.
+    Motion: about('motion'),
     PhotoLibrary: about('photos'),
   });
   expect(plist).toContain(

@@ -79,5 +79,6 @@ export async function reserveRoom(uid: string, key: string, bytes: number) {
   throw new HttpsError(
     'resource-exhausted',
     `Your backup has reached its ${verdict.quotaGb} GB of photos and videos. New ones stay on this device until you delete some for good. Your words are still backed up.`,
+    {quotaGb: verdict.quotaGb},
   );
 }
