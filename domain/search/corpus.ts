@@ -33,14 +33,22 @@ export type Folded = {
 export class Corpus {
   readonly vocabulary: Vocabulary;
   private texts: (Folded | undefined)[];
-  private places: {byName: Map<string | null, FoldedPlace[]>; count: number};
+  private places: {
+    byName: Map<string | null, FoldedPlace[]>;
+    areas: Map<string, string>;
+    count: number;
+  };
 
   constructor(
     readonly timeline: Timeline,
     earlier?: Corpus,
   ) {
     this.vocabulary = earlier?.vocabulary ?? new Vocabulary();
-    this.places = earlier?.places ?? {byName: new Map(), count: 0};
+    this.places = earlier?.places ?? {
+      byName: new Map(),
+      areas: new Map(),
+      count: 0,
+    };
     this.texts = new Array(timeline.length);
     let at = 0;
     earlier?.texts.forEach(text => {
@@ -61,6 +69,11 @@ export class Corpus {
     return this.places.count + this.timeline.length;
   }
 
+  /** Those of the entries folded so far. */
+  get areas() {
+    return this.places.areas.values();
+  }
+
   textAt(position: number) {
     return (this.texts[position] ??= this.foldEntry(this.timeline[position]));
   }
@@ -76,19 +89,24 @@ export class Corpus {
   }
 
   private foldPlace({placeName, city, countryCode}: Entry) {
-    const {byName} = this.places;
+    const {byName, areas} = this.places;
     let namesakes = byName.get(placeName);
     if (!namesakes) byName.set(placeName, (namesakes = []));
     for (const place of namesakes)
       if (place.city === city && place.countryCode === countryCode)
         return place;
 
+    const key = [countryCode, city].join();
+    const area =
+      areas.get(key) ??
+      [fold(city ?? ''), countryCode && foldCountry(countryCode)].join(
+        FIELD_BREAK,
+      );
+    areas.set(key, area);
     const place = {
       number: this.places.count++,
       name: fold(placeName ?? ''),
-      area: [fold(city ?? ''), countryCode && foldCountry(countryCode)].join(
-        FIELD_BREAK,
-      ),
+      area,
       city,
       countryCode,
     };

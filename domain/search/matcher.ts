@@ -10,7 +10,7 @@ import {isSameTerm, type Term} from './terms';
 /** The names that a word can mean, beside those that an entry holds. */
 export type Names = {groups: readonly Group[]; months: Months};
 
-/** Where a term next stands in the body; its end if it matches otherwise; else -1. */
+/** -1 if the entry does not match. Else the term stands in its body no earlier than this. */
 export type Finder = (folded: Folded, from: number) => number;
 
 const datePartOf = (word: string, months: Months) =>
@@ -45,15 +45,19 @@ export class Matcher {
       corpus,
       ({name, area}) => locate(name, 0) >= 0 || opensWord(area, locate),
     );
-    const isRuledOut = corpus.vocabulary.rulesOut(term.text);
+    const [opening, ...rest] = term.text.split(' ');
+    const holdsOpening = corpus.vocabulary.lookUp(opening);
     return (text, from) => {
       const {body, title, place, entry} = text;
-      if (!isRuledOut(text)) {
+      const holds = holdsOpening(text);
+      if (holds && !rest.length) return from;
+      if (holds !== false) {
         const at = from < body.length ? locate(body, from) : -1;
         if (at >= 0) return at;
-        if (namesPlace(place) || locate(title, 0) >= 0) return body.length;
+        if (locate(title, 0) >= 0) return body.length;
       }
       const matches =
+        namesPlace(place) ||
         (groupIds.length > 0 && groupIds.includes(entry.groupId)) ||
         (datePart !== undefined && entry.localDate.includes(datePart));
       return matches ? body.length : -1;

@@ -19,7 +19,7 @@ export class Scan {
   /** Where each match stands in the timeline. */
   readonly positions: Int32Array;
 
-  /** Where the last term first stands in each match. */
+  /** In each match's body, the last term stands no earlier than this. */
   private offsets: Int32Array;
   /** A finished scan whose matches are read in the timeline's place. */
   private wider?: Scan;

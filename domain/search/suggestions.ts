@@ -34,8 +34,12 @@ function* listWords(
     corpus.vocabulary.read(corpus.textAt(positions[index]));
     if (index % ENTRIES_PER_STEP === 0) yield;
   }
-  const names = [...months.keys(), ...groups.map(({name}) => fold(name))];
-  return corpus.vocabulary.words + names.join(' ');
+  const names = [
+    ...corpus.areas,
+    ...months.keys(),
+    ...groups.map(({name}) => fold(name)),
+  ];
+  return corpus.vocabulary.joined + names.join(' ');
 }
 
 /** With the accents and apostrophe that the diarist gave it. */

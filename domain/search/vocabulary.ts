@@ -1,59 +1,89 @@
+import {countLeading} from '../binarySearch';
 import type {Folded} from './corpus';
 
 /** A shorter term is in so many words that reading the texts is quicker. */
-const SHORTEST_TERM = 4;
+const SHORTEST_TERM = 3;
+const SPACE = 32;
+/** Keeps a hash among the small integers, which a Map finds fastest. */
+const HASH_BITS = 0x1fffffff;
+
+type Word = {
+  text: string;
+  /** Where it stands in `joined`. */
+  start: number;
+  /** The numbers of the texts that hold it, rising. */
+  holders: number[];
+};
 
 /**
  * The distinct words of the texts that it has read, with the texts that hold
- * each. It only ever rules texts out, so it need not be complete, and an edited
- * entry is simply a text that it has not read.
+ * each. It need never be complete or corrected: an edited entry is simply a
+ * text that it has not read.
  */
 export class Vocabulary {
-  private holders = new Map<string, number[]>();
-  private textsRead = 0;
-  private joined = ' ';
-  private unjoined: string[] = [];
+  /** Each word, with whatever punctuation clung to it, and a space. */
+  joined = '';
 
-  /** Each between spaces, with whatever punctuation clung to it. */
-  get words() {
-    if (this.unjoined.length)
-      this.joined += `${this.unjoined.splice(0).join(' ')} `;
-    return this.joined;
-  }
+  private words: Word[] = [];
+  private byHash = new Map<number, Word>();
+  private textsRead = 0;
 
   read(text: Folded) {
     if (text.number) return;
-    const number = (text.number = ++this.textsRead);
-    this.addWords(text.body, number);
-    this.addWords(text.title, number);
-    this.addWords(text.place.name, number);
-    this.addWords(text.place.area, number);
+    text.number = ++this.textsRead;
+    this.addWords(text.body);
+    this.addWords(text.title);
+    this.addWords(text.place.name);
   }
 
-  /** A test for the texts whose words and place are known not to hold the term. */
-  rulesOut(term: string): (text: Folded) => boolean {
-    const [longest] = term.split(' ').sort((a, b) => b.length - a.length);
-    const known = longest.length < SHORTEST_TERM ? 0 : this.textsRead;
-    const holds = new Uint8Array(known + 1);
-    // It stands for every unread text.
-    holds[0] = 1;
-    const words = known ? this.words : '';
-    for (let at = 0; (at = words.indexOf(longest, at)) >= 0;) {
-      const start = words.lastIndexOf(' ', at) + 1;
-      at = words.indexOf(' ', at);
-      for (const number of this.holders.get(words.slice(start, at)) ?? [])
-        holds[number] = 1;
+  /** Whether a text's body, title or place name holds these letters, if that is known. */
+  lookUp(letters: string): (text: Folded) => boolean | undefined {
+    const {joined, words, textsRead} = this;
+    if (!textsRead || letters.length < SHORTEST_TERM) return () => undefined;
+
+    const holds = new Uint8Array(textsRead + 1);
+    for (let at = -1; (at = joined.indexOf(letters, at + 1)) >= 0;) {
+      const next = countLeading(
+        words.length,
+        index => words[index].start <= at,
+      );
+      for (const number of words[next - 1].holders) holds[number] = 1;
     }
-    return ({number}) => number <= known && !holds[number];
+    return ({number}) =>
+      number && number <= textsRead ? holds[number] === 1 : undefined;
   }
 
-  private addWords(text: string, number: number) {
-    for (const word of text.split(' ')) {
-      const holders = this.holders.get(word);
-      if (!holders) {
-        this.holders.set(word, [number]);
-        this.unjoined.push(word);
-      } else if (holders[holders.length - 1] !== number) holders.push(number);
+  // Hashed in place: cutting each word out would take four times as long.
+  private addWords(text: string) {
+    let start = 0;
+    let hash = 0;
+    for (let end = 0; end <= text.length; end++) {
+      const code = end < text.length ? text.charCodeAt(end) : SPACE;
+      if (code !== SPACE) hash = ((hash << 5) - hash + code) & HASH_BITS;
+      else {
+        const {holders} = this.findWord(text, start, end, hash);
+        if (holders[holders.length - 1] !== this.textsRead)
+          holders.push(this.textsRead);
+        start = end + 1;
+        hash = 0;
+      }
     }
+  }
+
+  /** Adds it if it is new. Words whose hashes collide take the next free one. */
+  private findWord(text: string, start: number, end: number, hash: number) {
+    for (let word; (word = this.byHash.get(hash)); hash++)
+      if (word.text.length === end - start && text.startsWith(word.text, start))
+        return word;
+
+    const word = {
+      text: text.slice(start, end),
+      start: this.joined.length,
+      holders: [this.textsRead],
+    };
+    this.byHash.set(hash, word);
+    this.words.push(word);
+    this.joined += `${word.text} `;
+    return word;
   }
 }
