@@ -15,7 +15,6 @@ const ADDRESS_OR_TAG = new RegExp(
 );
 const NAMES = new RegExp(NAME, 'gu');
 const UNFINISHED_TAG = new RegExp(`(?<![\\w&/])[#＃](?:${NAME}-?)?$`, 'u');
-const REST_OF_TAG = new RegExp(`^(?:${NAME})? ?`, 'u');
 const LETTER = /\p{L}/u;
 
 /** Longer than any tag that is worth completing. */
@@ -108,12 +107,26 @@ export const tagBefore = (text: string, cursor: number) =>
     text.slice(Math.max(0, cursor - TAG_REACH), cursor),
   )?.[0] ?? null;
 
-/** Puts a whole tag and a space in the place of the one at the cursor. */
-export function completeTag(text: string, cursor: number, tag: string) {
-  const start = cursor - (tagBefore(text, cursor)?.length ?? 0);
-  const before = `${text.slice(0, start)}${tag} `;
+/** Writes a # at the cursor, apart from the word before it. */
+export function beginTag(text: string, cursor: number) {
+  const start = text.slice(0, cursor);
+  const hash = start.endsWith('#')
+    ? ''
+    : /\S/.test(start.slice(-1))
+      ? ' #'
+      : '#';
   return {
-    text: before + text.slice(cursor).replace(REST_OF_TAG, ''),
+    text: start + hash + text.slice(cursor),
+    cursor: start.length + hash.length,
+  };
+}
+
+/** Puts a whole tag and a space in the place of the one before the cursor. */
+export function completeTag(text: string, cursor: number, tag: string) {
+  const typed = tagBefore(text, cursor) ?? '';
+  const before = `${text.slice(0, cursor - typed.length)}${tag} `;
+  return {
+    text: before + text.slice(cursor).replace(/^ /, ''),
     cursor: before.length,
   };
 }

@@ -1,15 +1,16 @@
-import type {Ref} from 'react';
+import type {RefObject} from 'react';
 import type {TextInput} from 'react-native';
 
 import Input from '@/components/common/Input';
 import {LIMITS} from '@/domain/limits';
+import {useBodyCursor} from '@/hooks/editor/useBodyCursor';
 import {useDraft, useEntryFields} from '@/hooks/editor/useDraft';
 import {changeEntry} from '@/store/draftStore';
 
 import LengthCounter from './LengthCounter';
 
 type Props = {
-  ref: Ref<TextInput>;
+  ref: RefObject<TextInput | null>;
   readOnly: boolean;
   /** It fills the spare room, so that a tap anywhere on the page writes. */
   fills: boolean;
@@ -18,9 +19,11 @@ type Props = {
 export default function BodyField({ref, readOnly, fills}: Props) {
   const {id, body} = useEntryFields('body');
   const isNew = useDraft(draft => draft.isNew);
+  const cursor = useBodyCursor(id, ref);
   return (
     <>
       <Input
+        {...cursor}
         ref={ref}
         multiline
         autoFocus={isNew}

@@ -8,8 +8,11 @@ import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {useEntryFields} from '@/hooks/editor/useDraft';
 import {haptics} from '@/services/haptics';
+import {insertHash} from '@/store/cursorStore';
 import {changeEntry} from '@/store/draftStore';
 import {attachFrom} from '@/store/pickStore';
+
+import TagOffers from './TagOffers';
 
 export const TOOLBAR_HEIGHT = 60;
 
@@ -44,25 +47,34 @@ export default function EditorToolbar() {
               changeEntry(id, {starred: !starred});
             }}
           />
-          <View className="flex-1 flex-row justify-end gap-1.5">
-            {SOURCES.map(({source, label, icon}) => (
-              <Tap
-                key={source}
-                aria-label={label}
-                onPress={() => {
-                  // What is picked appears where the keyboard is.
-                  Keyboard.dismiss();
-                  attachFrom(source, id);
-                }}
-                className="flex-row items-center justify-center gap-1.5 rounded-full bg-field px-3"
-              >
-                <Icon name={icon} size={20} />
-                {worded && (
-                  <Text className="text-sm font-medium text-ink">{label}</Text>
-                )}
-              </Tap>
-            ))}
-          </View>
+          <IconButton
+            icon="pound"
+            label="Add a tag"
+            onPress={() => insertHash(id)}
+          />
+          <TagOffers>
+            <View className="flex-1 flex-row justify-end gap-1.5">
+              {SOURCES.map(({source, label, icon}) => (
+                <Tap
+                  key={source}
+                  aria-label={label}
+                  onPress={() => {
+                    // What is picked appears where the keyboard is.
+                    Keyboard.dismiss();
+                    attachFrom(source, id);
+                  }}
+                  className="flex-row items-center justify-center gap-1.5 rounded-full bg-field px-3"
+                >
+                  <Icon name={icon} size={20} />
+                  {worded && (
+                    <Text className="text-sm font-medium text-ink">
+                      {label}
+                    </Text>
+                  )}
+                </Tap>
+              ))}
+            </View>
+          </TagOffers>
         </View>
       </SafeArea>
     </KeyboardStickyView>

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 
 import Tag from '@/components/common/Tag';
@@ -13,13 +14,20 @@ type Props = {
   /** The start of a tag, with its #. */
   typed: string;
   onChoose(tag: string): void;
+  /** Shown while there are none. */
+  otherwise?: ReactNode;
   className?: string;
 };
 
 /** A row of the diary's tags that go on from what is being typed. */
-export default function TagCompletions({typed, onChoose, className}: Props) {
+export default function TagCompletions({
+  typed,
+  onChoose,
+  otherwise,
+  className,
+}: Props) {
   const tags = completionsOf(useTags() ?? [], typed).slice(0, MOST_SHOWN);
-  if (!tags.length) return null;
+  if (!tags.length) return otherwise;
   return (
     <ScrollView
       horizontal
@@ -27,7 +35,7 @@ export default function TagCompletions({typed, onChoose, className}: Props) {
       aria-label="Your tags"
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={{flexGrow: 0, flexShrink: 0}}
+      style={{flexGrow: 0}}
       contentContainerClassName={`gap-1.5 ${className ?? ''}`}
     >
       {tags.map(({key, tag, count}) => (

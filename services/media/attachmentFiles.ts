@@ -78,13 +78,19 @@ export function createAttachmentFiles(
       if (await files.size(path)) return path;
 
       const name = fileName(attachment, variant);
-      return (
-        (await fetched.find(name)) ??
-        downloads[variant](async () => {
-          if (signal?.aborted) throw new Error('The file is no longer wanted.');
-          return (await fetched.find(name)) ?? fetched.fetch(name);
-        })
-      );
+      const kept = await fetched.find(name);
+      if (kept) return kept;
+
+      // Ahead of the queue, so that a screenful is signed in one call. A whole
+      // file may wait there for longer than its URL lasts.
+      const url =
+        variant === 'thumbnail' && !signal?.aborted
+          ? await fetched.sign(name)
+          : undefined;
+      return downloads[variant](async () => {
+        if (signal?.aborted) throw new Error('The file is no longer wanted.');
+        return (await fetched.find(name)) ?? fetched.fetch(name, url);
+      });
     },
   };
 }

@@ -55,10 +55,12 @@ export async function openFetchedFiles(
     return names;
   }
 
-  async function download(name: string) {
+  const sign = (name: string) => mediaStore.getUrl(remoteFolder(uid) + name);
+
+  async function download(name: string, signed?: string) {
     // Only a whole file takes its name.
     const partial: FilePath = `${TEMPORARY_FOLDER}/media/${name}`;
-    const url = await mediaStore.getUrl(remoteFolder(uid) + name);
+    const url = signed ?? (await sign(name));
     try {
       await files.fetch(url, partial, closing.signal).catch(error => {
         // The library's own message may spell out the signed URL.
@@ -83,6 +85,7 @@ export async function openFetchedFiles(
 
   return {
     forget,
+    sign,
     names: () => ledger.all().map(row => row.id),
 
     /** The system may have emptied the cache, so the disk is asked too. */
@@ -100,10 +103,11 @@ export async function openFetchedFiles(
       return pathOf(name);
     },
 
-    fetch(name: string) {
+    /** `url` is from `sign`, if that has been asked already. */
+    fetch(name: string, url?: string) {
       const shared =
         underWay.get(name) ??
-        download(name).finally(() => underWay.delete(name));
+        download(name, url).finally(() => underWay.delete(name));
       underWay.set(name, shared);
       return shared;
     },

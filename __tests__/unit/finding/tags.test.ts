@@ -2,6 +2,7 @@ import {LIMITS} from '@/domain/limits';
 import {completionsOf, countTags} from '@/domain/search/tagCounts';
 import {
   appendTag,
+  beginTag,
   completeTag,
   splitBody,
   tagBefore,
@@ -39,7 +40,7 @@ test('tags are counted by entry, whatever their case, and complete from their st
 test.each([
   ['Lunch #fo|', '#fo', 'Lunch #food |'],
   ['#| later', '#', '#food |later'],
-  ['A #f|oo day', '#f', 'A #food |day'],
+  ['A #f|good day', '#f', 'A #food |good day'],
   ['#done |', null, '#done #food |'],
 ])('in %j the tag being typed is %j', (marked, typed, completed) => {
   const [text, at] = [marked.replace('|', ''), marked.indexOf('|')];
@@ -49,6 +50,15 @@ test.each([
     cursor: completed.indexOf('|'),
   });
 });
+
+test.each([
+  ['', '#'],
+  ['Lunch', 'Lunch #'],
+  ['Lunch\n', 'Lunch\n#'],
+  ['Lunch #', 'Lunch #'],
+])('a tag begun after %j gives %j', (before, text) =>
+  expect(beginTag(before, before.length)).toEqual({text, cursor: text.length}),
+);
 
 test.each([
   ['', '#food'],
