@@ -7,24 +7,38 @@ import {Vocabulary} from './vocabulary';
 /** Parts two names. No term holds it, so none runs across. */
 export const FIELD_BREAK = '\x1f';
 
-/** Folded, and shared by all the entries that have these three names. */
-export type FoldedPlace = {
+/** Folded, and shared by all the entries that have it. */
+type FoldedName = {
+  text: string;
   /** Counts up from 0, so that an answer for it can be kept in a list. */
   number: number;
-  name: string;
-  /** The city and the country. */
-  area: string;
-} & Pick<Entry, 'city' | 'countryCode'>;
+};
 
 /** An entry's words, folded. Joining them would mean copying the body. */
 export type Folded = {
   entry: Entry;
   title: string;
   body: string;
-  place: FoldedPlace;
+  place: FoldedName;
+  /** The city and the country. */
+  area: FoldedName;
   /** In the vocabulary, or 0 until that has read it. */
   number: number;
 };
+
+function foldOnce(
+  known: Map<string, FoldedName>,
+  key: string,
+  foldKey: (key: string) => string,
+) {
+  let name = known.get(key);
+  if (!name) known.set(key, (name = {text: foldKey(key), number: known.size}));
+  return name;
+}
+
+/** From a country's code, or two spaces, followed by a city. */
+const foldArea = (key: string) =>
+  fold(key.slice(2)) + FIELD_BREAK + foldCountry(key.slice(0, 2));
 
 /**
  * A timeline's words, each entry and each place folded only once. They stand
@@ -33,22 +47,14 @@ export type Folded = {
 export class Corpus {
   readonly vocabulary: Vocabulary;
   private texts: (Folded | undefined)[];
-  private places: {
-    byName: Map<string | null, FoldedPlace[]>;
-    areas: Map<string, string>;
-    count: number;
-  };
+  private names: Record<'places' | 'areas', Map<string, FoldedName>>;
 
   constructor(
     readonly timeline: Timeline,
     earlier?: Corpus,
   ) {
     this.vocabulary = earlier?.vocabulary ?? new Vocabulary();
-    this.places = earlier?.places ?? {
-      byName: new Map(),
-      areas: new Map(),
-      count: 0,
-    };
+    this.names = earlier?.names ?? {places: new Map(), areas: new Map()};
     this.texts = new Array(timeline.length);
     let at = 0;
     earlier?.texts.forEach(text => {
@@ -64,63 +70,32 @@ export class Corpus {
     });
   }
 
-  /** No place's number reaches this, even once every entry is folded. */
-  get placeLimit() {
-    return this.places.count + this.timeline.length;
-  }
-
-  /** Those of the entries folded so far. */
+  /** The cities and countries of the entries folded so far. */
   get areas() {
-    return this.places.areas.values();
+    return Array.from(this.names.areas.values(), ({text}) => text);
   }
 
   textAt(position: number) {
     return (this.texts[position] ??= this.foldEntry(this.timeline[position]));
   }
 
+  /** Tests each place, or each area, only once: thousands of entries may share one. */
+  oncePer(kind: keyof Corpus['names'], test: (name: string) => boolean) {
+    const answers = new Int8Array(this.names[kind].size + this.timeline.length);
+    return ({text, number}: FoldedName) =>
+      (answers[number] ||= test(text) ? 1 : -1) > 0;
+  }
+
   private foldEntry(entry: Entry): Folded {
+    const {title, body, placeName, city, countryCode} = entry;
+    const {places, areas} = this.names;
     return {
       entry,
-      title: entry.title ? fold(entry.title) : '',
-      body: fold(entry.body),
-      place: this.foldPlace(entry),
+      title: title ? fold(title) : '',
+      body: fold(body),
+      place: foldOnce(places, placeName ?? '', fold),
+      area: foldOnce(areas, `${countryCode ?? '  '}${city ?? ''}`, foldArea),
       number: 0,
     };
   }
-
-  private foldPlace({placeName, city, countryCode}: Entry) {
-    const {byName, areas} = this.places;
-    let namesakes = byName.get(placeName);
-    if (!namesakes) byName.set(placeName, (namesakes = []));
-    for (const place of namesakes)
-      if (place.city === city && place.countryCode === countryCode)
-        return place;
-
-    const key = [countryCode, city].join();
-    const area =
-      areas.get(key) ??
-      [fold(city ?? ''), countryCode && foldCountry(countryCode)].join(
-        FIELD_BREAK,
-      );
-    areas.set(key, area);
-    const place = {
-      number: this.places.count++,
-      name: fold(placeName ?? ''),
-      area,
-      city,
-      countryCode,
-    };
-    namesakes.push(place);
-    return place;
-  }
-}
-
-/** Asks each place only once, since thousands of entries may share one. */
-export function oncePerPlace(
-  corpus: Corpus,
-  test: (place: FoldedPlace) => boolean,
-) {
-  const answers = new Int8Array(corpus.placeLimit);
-  return (place: FoldedPlace) =>
-    (answers[place.number] ||= test(place) ? 1 : -1) > 0;
 }

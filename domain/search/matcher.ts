@@ -1,7 +1,7 @@
 import {countryName} from '../countries';
 import type {Entry, Group} from '../records/schemas';
 import {hasTag} from '../tags';
-import {oncePerPlace, type Corpus, type Folded} from './corpus';
+import type {Corpus, Folded} from './corpus';
 import {fold} from './fold';
 import {locatorOf, opensWord, type Locator} from './locate';
 import {foldCountry, type Months} from './names';
@@ -41,23 +41,21 @@ export class Matcher {
       };
 
     const groupIds = this.groups.map((group): string | null => group.id);
-    const namesPlace = oncePerPlace(
-      corpus,
-      ({name, area}) => locate(name, 0) >= 0 || opensWord(area, locate),
-    );
+    const isInPlace = corpus.oncePer('places', name => locate(name, 0) >= 0);
+    const namesArea = corpus.oncePer('areas', name => opensWord(name, locate));
     const [opening, ...rest] = term.text.split(' ');
     const holdsOpening = corpus.vocabulary.lookUp(opening);
     return (text, from) => {
-      const {body, title, place, entry} = text;
+      const {body, title, place, area, entry} = text;
       const holds = holdsOpening(text);
       if (holds && !rest.length) return from;
       if (holds !== false) {
         const at = from < body.length ? locate(body, from) : -1;
         if (at >= 0) return at;
-        if (locate(title, 0) >= 0) return body.length;
+        if (isInPlace(place) || locate(title, 0) >= 0) return body.length;
       }
       const matches =
-        namesPlace(place) ||
+        namesArea(area) ||
         (groupIds.length > 0 && groupIds.includes(entry.groupId)) ||
         (datePart !== undefined && entry.localDate.includes(datePart));
       return matches ? body.length : -1;

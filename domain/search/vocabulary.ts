@@ -7,8 +7,12 @@ const SPACE = 32;
 /** Keeps a hash among the small integers, which a Map finds fastest. */
 const HASH_BITS = 0x1fffffff;
 
+// V8 has so many kinds of string that looking these up on each is the main cost.
+const {charCodeAt, startsWith} = String.prototype;
+
 type Word = {
   text: string;
+  length: number;
   /** Where it stands in `joined`. */
   start: number;
   /** The numbers of the texts that hold it, rising. */
@@ -33,7 +37,7 @@ export class Vocabulary {
     text.number = ++this.textsRead;
     this.addWords(text.body);
     this.addWords(text.title);
-    this.addWords(text.place.name);
+    this.addWords(text.place.text);
   }
 
   /** Whether a text's body, title or place name holds these letters, if that is known. */
@@ -55,10 +59,11 @@ export class Vocabulary {
 
   // Hashed in place: cutting each word out would take four times as long.
   private addWords(text: string) {
+    const {length} = text;
     let start = 0;
     let hash = 0;
-    for (let end = 0; end <= text.length; end++) {
-      const code = end < text.length ? text.charCodeAt(end) : SPACE;
+    for (let end = 0; end <= length; end++) {
+      const code = end < length ? charCodeAt.call(text, end) : SPACE;
       if (code !== SPACE) hash = ((hash << 5) - hash + code) & HASH_BITS;
       else {
         const {holders} = this.findWord(text, start, end, hash);
@@ -73,11 +78,15 @@ export class Vocabulary {
   /** Adds it if it is new. Words whose hashes collide take the next free one. */
   private findWord(text: string, start: number, end: number, hash: number) {
     for (let word; (word = this.byHash.get(hash)); hash++)
-      if (word.text.length === end - start && text.startsWith(word.text, start))
+      if (
+        word.length === end - start &&
+        startsWith.call(text, word.text, start)
+      )
         return word;
 
     const word = {
       text: text.slice(start, end),
+      length: end - start,
       start: this.joined.length,
       holders: [this.textsRead],
     };
