@@ -17,10 +17,14 @@ const deletionCall = {
   answer: DeletionStatusSchema,
 };
 
+const mediaPath = v.pipe(v.string(), v.maxLength(LIMITS.remotePath));
+
+export const DOWNLOADS_PER_CALL = 100;
+
 const mediaRequest = <Entries extends v.ObjectEntries>(entries: Entries) =>
   v.message(
     v.object({
-      path: v.pipe(v.string(), v.maxLength(LIMITS.remotePath)),
+      path: mediaPath,
       ...entries,
     }),
     'A media path is needed.',
@@ -41,7 +45,19 @@ export const CALLS = {
     request: mediaRequest({bytes: v.number(BAD_SIZE_MESSAGE)}),
     answer: v.string(),
   },
-  signMediaDownload: {request: mediaRequest({}), answer: v.string()},
+  signMediaDownloads: {
+    request: v.message(
+      v.object({
+        paths: v.pipe(
+          v.array(mediaPath),
+          v.minLength(1),
+          v.maxLength(DOWNLOADS_PER_CALL),
+        ),
+      }),
+      `Send 1 to ${DOWNLOADS_PER_CALL} media paths.`,
+    ),
+    answer: v.array(v.string()),
+  },
   removeMedia: {request: mediaRequest({}), answer: v.unknown()},
   listMedia: {
     request: mediaRequest({

@@ -43,7 +43,9 @@ export function createFunctionsApi(send: SendCall) {
 
     signMediaUpload: (path: string, bytes: number) =>
       call('signMediaUpload', {path, bytes}),
-    signMediaDownload: (path: string) => call('signMediaDownload', {path}),
+    /** A URL for each path, in order. */
+    signMediaDownloads: (paths: string[]) =>
+      call('signMediaDownloads', {paths}),
     removeMedia: (path: string) => call('removeMedia', {path}),
     /** `after` is the `next` of the page before. */
     listMedia: (path: string, after: string | null) =>

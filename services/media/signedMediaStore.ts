@@ -1,4 +1,6 @@
-import type {CallAnswer} from '@/domain/calls';
+import DataLoader from 'dataloader';
+
+import {DOWNLOADS_PER_CALL, type CallAnswer} from '@/domain/calls';
 import {fileType} from '@/domain/media/names';
 import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {Files} from '@/services/files/files';
@@ -8,6 +10,9 @@ import {OutOfReach, StoreFull, type MediaStore} from './mediaStore';
 /** The codes with which the functions themselves say no. */
 const REFUSALS =
   /^functions\/(failed-precondition|permission-denied|invalid-argument|not-found)$/;
+
+/** Long enough for a screenful of thumbnails to ask. */
+const GATHER_MS = 40;
 
 function explainRefusal(
   error: Error & {code?: string; details?: unknown},
@@ -25,6 +30,16 @@ export function createSignedMediaStore(
   api: FunctionsApi,
   files: Files,
 ): MediaStore {
+  const downloads = new DataLoader<string, string>(
+    paths => api.signMediaDownloads([...paths]).catch(explainRefusal),
+    {
+      // A signed URL expires.
+      cache: false,
+      maxBatchSize: DOWNLOADS_PER_CALL,
+      batchScheduleFn: send => setTimeout(send, GATHER_MS),
+    },
+  );
+
   return {
     async upload(localUri, path, onProgress, signal) {
       const bytes = await files.size(localUri);
@@ -38,7 +53,7 @@ export function createSignedMediaStore(
       if (status < 200 || status >= 300)
         throw new Error(`The media server refused the file (HTTP ${status}).`);
     },
-    getUrl: path => api.signMediaDownload(path).catch(explainRefusal),
+    getUrl: path => downloads.load(path),
     remove: async path =>
       void (await api.removeMedia(path).catch(explainRefusal)),
     async list(folder) {

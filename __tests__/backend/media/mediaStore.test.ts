@@ -115,7 +115,7 @@ describe('the functions', () => {
   let me;
   beforeAll(async () => (me = await aDiarist()));
 
-  test.each(['signMediaUpload', 'signMediaDownload', 'removeMedia'])(
+  test.each(['signMediaUpload', 'signMediaDownloads', 'removeMedia'])(
     "%s refuses another user's key, however it is spelt",
     async name => {
       for (const path of [
@@ -124,21 +124,32 @@ describe('the functions', () => {
         `users/${me.uid}/..%2Fother%2Fa.jpg`,
         `users/${me.uid}/`,
       ])
-        await expect(me.call(name, {path, bytes: 1})).rejects.toMatchObject(
-          refusal('permission-denied'),
-        );
+        await expect(
+          me.call(name, {
+            path,
+            paths: [`users/${me.uid}/a.jpg`, path],
+            bytes: 1,
+          }),
+        ).rejects.toMatchObject(refusal('permission-denied'));
       await expect(me.call(name)).rejects.toMatchObject(
         refusal('invalid-argument'),
       );
     },
   );
 
+  test('no more than 100 downloads are signed at once', () =>
+    expect(
+      me.call('signMediaDownloads', {
+        paths: Array(101).fill(`users/${me.uid}/a.jpg`),
+      }),
+    ).rejects.toMatchObject(refusal('invalid-argument')));
+
   test('nothing is signed for someone who is not signed in', async () => {
     const client = await signedInClient();
     clients.push(client);
     await client.auth.signOut();
     await expect(
-      client.call('signMediaDownload', {path: `users/${client.uid}/a.jpg`}),
+      client.call('signMediaDownloads', {paths: [`users/${client.uid}/a.jpg`]}),
     ).rejects.toMatchObject(refusal('unauthenticated'));
   });
 

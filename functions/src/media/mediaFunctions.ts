@@ -64,10 +64,13 @@ export const signMediaUpload = defineCall(
   },
 );
 
-export const signMediaDownload = defineCall(
-  'signMediaDownload',
+export const signMediaDownloads = defineCall(
+  'signMediaDownloads',
   OPTIONS,
-  async ({path}, caller) => signUrl('GET', callersFile(path, caller).key),
+  async ({paths}, caller) => {
+    const keys = paths.map(path => callersFile(path, caller).key);
+    return Promise.all(keys.map(key => signUrl('GET', key)));
+  },
 );
 
 export const removeMedia = defineCall(
