@@ -42,7 +42,7 @@ const clocks = new Map<string, Intl.DateTimeFormat>();
 
 // Reads the zone's clock, since Hermes lacks the 'longOffset' zone name that
 // date-fns' zone package relies on.
-function offsetAt(instant: number, timeZone: string) {
+function readOffset(instant: number, timeZone: string) {
   let clock = clocks.get(timeZone);
   if (!clock) {
     clock = new Intl.DateTimeFormat('en-US', {
@@ -62,6 +62,28 @@ function offsetAt(instant: number, timeZone: string) {
     .map(Number);
   const wall = Date.UTC(year, month - 1, day, hour % 24, minute);
   return wall / MINUTE_MS - Math.floor(instant / MINUTE_MS);
+}
+
+const WEEK_MS = 7 * DAY_MS;
+const weeklyOffsets = new Map<string, Map<number, number>>();
+
+function offsetOfWeek(week: number, timeZone: string) {
+  const known = weeklyOffsets.get(timeZone) ?? new Map<number, number>();
+  if (!known.has(week))
+    weeklyOffsets.set(
+      timeZone,
+      known.set(week, readOffset(week * WEEK_MS, timeZone)),
+    );
+  return known.get(week)!;
+}
+
+/** Asking Intl is slow, and a week that ends on the offset it began with kept it. */
+function offsetAt(instant: number, timeZone: string) {
+  const week = Math.floor(instant / WEEK_MS);
+  const offset = offsetOfWeek(week, timeZone);
+  return offset === offsetOfWeek(week + 1, timeZone)
+    ? offset
+    : readOffset(instant, timeZone);
 }
 
 /** Throws a RangeError for a zone that is not an IANA name. */

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 
+import ChipSet from '@/components/common/ChipSet';
 import DateTimeField from '@/components/common/DateTimeField';
 import FieldError from '@/components/common/FieldError';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
-import Segmented from '@/components/common/Segmented';
 import {dateOf, startOf} from '@/domain/dates';
 import {
   FUTURE_DATE,
@@ -37,16 +37,16 @@ export default function ImportDates({
           <Row
             icon="calendar-question"
             label="Day first, or month first?"
-            detail="The dates could be read either way. Choose the right reading of this one."
+            detail="The dates could be read either way. To import them, choose the right reading of this one."
           />
-          <Segmented<string>
+          <ChipSet
             label="Order of day and month"
             looks={{
-              false: {label: formats.longDate(order.dayFirst)},
-              true: {label: formats.longDate(order.monthFirst)},
+              day: {label: formats.longDate(order.dayFirst)},
+              month: {label: formats.longDate(order.monthFirst)},
             }}
-            value={String(monthFirst)}
-            onChange={value => onChange({monthFirst: value === 'true'})}
+            selected={monthFirst === null ? [] : [monthFirst ? 'month' : 'day']}
+            onToggle={first => onChange({monthFirst: first === 'month'})}
           />
         </View>
       )}

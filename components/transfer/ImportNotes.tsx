@@ -21,12 +21,7 @@ export default function ImportNotes({
         formats.count(photos, 'photo'),
         `Resized to at most ${LIMITS.photoEdge} px, so keep your originals.`,
       ],
-      [
-        videos,
-        'video-outline',
-        formats.count(videos, 'video'),
-        'At their full size.',
-      ],
+      [videos, 'video-outline', formats.count(videos, 'video'), 'Not resized.'],
       [
         placeless,
         'map-marker-off-outline',

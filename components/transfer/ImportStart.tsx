@@ -46,7 +46,7 @@ export default function ImportStart({
       <Panel
         icon="tray-arrow-down"
         title="Bring your years"
-        detail="From Google Timeline, another diary, your notes, a GPX track or an Inkmile archive. The file is read on this device, and you see a preview first."
+        detail="From Google Timeline, another diary, notes, a GPX track or an Inkmile archive. You see a preview first."
       >
         <Button
           label="Choose a file"

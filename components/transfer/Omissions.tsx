@@ -31,7 +31,8 @@ const NAMES_AT_ONCE = 100;
 function byCause(omissions: readonly Omission[]) {
   const heaps = new Map<string, Omission[]>();
   for (const omission of omissions) {
-    const key = omission.kind + omission.cause;
+    const {kind, name, cause} = omission;
+    const key = (kind === 'note' ? name : kind) + cause;
     if (!heaps.get(key)?.push(omission)) heaps.set(key, [omission]);
   }
   return [...heaps];

@@ -19,7 +19,7 @@ const EXTENSIONS = READERS.flatMap(({extensions}) => extensions);
 const WORTH_CHECKING = 4 * MB;
 
 /** Also with a line of something else, such as a comment, put before it. */
-const NEARLY_JSON = /^\s*((\/\/|\/\*|```).*\s+)?(\[\s*)?\{\s*"/;
+const NEARLY_JSON = /^\s*((\/\/|\/\*|```).*[\r\n]\s*)?(\[\s*)?\{\s*"/;
 
 function unrecognised({members}: Bundle) {
   const hasFiles = (...extensions: string[]) =>

@@ -3,7 +3,7 @@ import {PAPER} from '@/domain/export/book/styles';
 import {withOwnGroups, type Selection} from '@/domain/export/selection';
 import {causeOf} from '@/domain/failure';
 import type {Omission} from '@/domain/import/found';
-import type {Timeline} from '@/domain/timeline';
+import {oldestFirst, type Timeline} from '@/domain/timeline';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 import type {Account} from '@/services/account/openAccount';
 import type {DocumentKind} from '@/services/files/documents';
@@ -95,7 +95,7 @@ export function startExport(
     const diary = account.view.state.getState();
     const selection: Selection = {
       title,
-      entries: [...entries].reverse(),
+      entries: oldestFirst(entries),
       groups: new Map(diary.groups.map(group => [group.id, group])),
       attachments: new Map(diary.attachments),
       formats,

@@ -53,6 +53,7 @@ Tea with [[People/Aiko|Aiko]] at [[Gion]].
 test.each([
   ['20210314.md', null],
   ['2021_03_14 - Pi day.md', 'Pi day'],
+  ['Day 12 2021-03-14.md', 'Day 12'],
   ['14.03.2021.txt', null],
   ['03-14-2021.md', null],
   ['March 14th, 2021.md', null],

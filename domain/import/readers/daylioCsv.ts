@@ -2,8 +2,7 @@ import {findHeader, readTable, type TableRow} from './csv';
 import {createIdMaker, describeLogged} from './daylio';
 import {createDayReader, readClock, type Days} from './days';
 import {createDetailNamer} from './details';
-import {wallIn} from './time';
-import {DAY_MS, startOf} from '../../dates';
+import {DAY_MS, startOf, wallInZone} from '../../dates';
 import {Unreadable} from '../../transfer/unreadable';
 import {wholeText} from '../document';
 import type {Found} from '../found';
@@ -49,7 +48,7 @@ function createRowReader(rows: TableRow[], today: string, zone: string) {
 
     const [dayFirst, monthFirst] = idMakers.map((makeId, reading) => {
       const wall = startOf(days[reading] ?? days[0]) + clock;
-      return {id: makeId(wall), when: wallIn(wall, zone)};
+      return {id: makeId(wall), when: wallInZone(wall, zone)};
     });
     return {
       ...dayFirst,

@@ -1,8 +1,8 @@
 import {parseGpx, type GpxFile, type Shape} from './gpxShapes';
 import {looseHtmlToText} from './html';
 import {tidy} from './plainText';
-import {wallIn, whenOf, zoneOf} from './time';
-import {DAY_MS} from '../../dates';
+import {whenOf, zoneOf} from './time';
+import {DAY_MS, wallInZone} from '../../dates';
 import {metresBetween} from '../../geo';
 import type {Point} from '../../records/schemas';
 import {Unreadable} from '../../transfer/unreadable';
@@ -63,9 +63,13 @@ function listShapes(file: GpxFile): Shape[] {
   const name =
     lines.length > 1 ? main.words.name : all.find(words => words?.name)?.name;
   const about = joinWords(index?.words.desc, index?.words.cmt, file.words.desc);
+  const details =
+    file.words.name && file.words.name !== name
+      ? [...main.details, 'the file’s name']
+      : main.details;
   const described = {...main.words, title: name, about};
   return shapes.map(shape =>
-    shape === main ? {...main, words: described} : shape,
+    shape === main ? {...main, words: described, details} : shape,
   );
 }
 
@@ -91,7 +95,7 @@ function entryOf(shape: Shape, time: Shape['time'], deviceZone: string): Found {
       ? {undatedIn: zone}
       : time.zoned
         ? whenOf(time.ms, zone, start, deviceZone)
-        : wallIn(time.ms, zone),
+        : wallInZone(time.ms, zone),
     fields: {
       kind: line.route ? 'walk' : 'moment',
       title: oneLine(words.title || words.name),

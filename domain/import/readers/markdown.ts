@@ -77,7 +77,7 @@ const LINE_MARKS: [RegExp, string][] = [
   [/^([ \t>]*)#{1,6}[ \t]+/gm, '$1'],
   [/^([ \t>]*)[-+*][ \t]+\[ \][ \t]+/gm, `$1${checkbox(false)}`],
   [/^([ \t>]*)[-+*][ \t]+\[x\][ \t]+/gim, `$1${checkbox(true)}`],
-  [/^([ \t>]*)[-+*][ \t]+(?![-* \t]*$)/gm, `$1${BULLET}`],
+  [/^([ \t>]*)[-+*](?![-* \t]*$)[ \t]+/gm, `$1${BULLET}`],
   // What underlines a table's header, and the edges of its rows.
   [/\n\|[-:| \t]+$/gm, ''],
   [/^\| ?(.*?) ?\|$/gm, '$1'],
@@ -97,7 +97,7 @@ function proseToText(markdown: string) {
 }
 
 /** Words on a fence's own line stay. */
-const FENCE = /^[ \t]*```+(?![^\n]*`)[ \t]*\n?/m;
+const FENCE = /^[ \t]*`{3,9}(?![^\n]*`)[ \t]*\n?/m;
 
 /** Plain text, with its lines, list and quotation marks, and addresses. */
 const markdownToText = (markdown: string) =>

@@ -5,9 +5,9 @@ import {markdownToWords} from './markdown';
 import {guessMood, moodLine} from './moods';
 import {createFileFinder, resolveLinks} from './noteLinks';
 import {tidy} from './plainText';
-import {parseTime, wallIn, whenOf, zoneOf} from './time';
+import {parseTime, whenOf, zoneOf} from './time';
 import {weatherOf} from './weather';
-import {DAY_MS, startOf} from '../../dates';
+import {DAY_MS, startOf, wallInZone} from '../../dates';
 import {extensionOf, nameOf} from '../../transfer/member';
 import {wholeText} from '../document';
 import {idFrom, type Found} from '../found';
@@ -15,19 +15,19 @@ import type {Intake, Reader} from '../reader';
 
 const NOTE = /\.(md|markdown|txt)$/i;
 
+const UNDATED = 'The note has no date in its name or front matter.';
+
 const DAY = '\\d\\d?(?:st|nd|rd|th|\\.)?';
 const MONTH = '\\p{L}{3,}\\.?';
-const DATE_IN_NAME = new RegExp(
-  `(?<![\\d\\p{L}])(?:${[
-    '\\d{4}[-._ 年]\\d\\d?[-._ 月]\\d\\d?日?',
-    '\\d\\d?[-._ ]\\d\\d?[-._ ]\\d{4}',
-    '(?:19|20)\\d{6}',
-    `\\d{4}[-_ ]${MONTH}[-_ ]${DAY}`,
-    `${DAY}[-_ ](?:de )?${MONTH},?[-_ ](?:de )?\\d{4}`,
-    `${MONTH}[-_ ]${DAY},?[-_ ]\\d{4}`,
-  ].join('|')})(?!\\d)`,
-  'u',
-);
+/** The surest first, so that "Day 12 2021-03-14" is not read as "Day 12 2021". */
+const DATES_IN_NAMES = [
+  '\\d{4}[-._ 年]\\d\\d?[-._ 月]\\d\\d?日?',
+  '\\d\\d?[-._ ]\\d\\d?[-._ ]\\d{4}',
+  '(?:19|20)\\d{6}',
+  `\\d{4}[-_ ]${MONTH}[-_ ]${DAY}`,
+  `${DAY}[-_ ](?:de )?${MONTH},?[-_ ](?:de )?\\d{4}`,
+  `${MONTH}[-_ ]${DAY},?[-_ ]\\d{4}`,
+].map(form => new RegExp(`(?<!\\d)${form}(?!\\d)`, 'u'));
 const DATE_IN_FOLDERS =
   /(?<=^|\/)\d{4}\/(?:\d\d?|\p{L}{3,})[/-]\d\d?(?=\.\w+$)/u;
 
@@ -37,7 +37,7 @@ const GEO_LINK = /\]\(geo:(-?[\d.]+), ?(-?[\d.]+)/;
 /** The date that a note's path holds, and what else its name says. */
 function splitName(path: string) {
   const name = nameOf(path).replace(NOTE, '').normalize();
-  const date = DATE_IN_NAME.exec(name)?.[0];
+  const date = DATES_IN_NAMES.find(form => form.test(name))?.exec(name)?.[0];
   if (date)
     return {
       name,
@@ -73,7 +73,7 @@ function createNoteReader({bundle, today, deviceZone}: Intake) {
       const clock = [readClock(note.time ?? ''), clockAfterDate(stamp)].find(
         Number.isFinite,
       );
-      return wallIn(startOf(day) + (clock ?? DAY_MS / 2), zone);
+      return wallInZone(startOf(day) + (clock ?? DAY_MS / 2), zone);
     });
   }
 
@@ -129,8 +129,6 @@ function createNoteReader({bundle, today, deviceZone}: Intake) {
     };
   };
 }
-
-const UNDATED = 'The note has no date in its name or front matter.';
 
 export const notes: Reader = {
   source: 'Notes',

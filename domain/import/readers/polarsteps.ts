@@ -71,6 +71,15 @@ const detailsOf = createDetailNamer(
   },
 );
 
+const tripDetailsOf = createDetailNamer(
+  [...Object.keys(TripSchema.entries), ...OWN_KEYS, 'all_steps', 'step_count'],
+  {
+    'planned steps': /^planned_steps$/,
+    'cover photo': /^cover_photo/,
+    'settings and totals': /./,
+  },
+);
+
 type Trip = {id: string; filesByStep: Map<string, Member[]>};
 
 function stepOf(item: unknown, trip: Trip, about: string, zone: string): Found {
@@ -129,6 +138,13 @@ function readTrip(
         intake.deviceZone,
       ),
     );
+  const details = tripDetailsOf(root);
+  if (details.length)
+    intake.omit({
+      kind: 'note',
+      name: `${name || 'The trip'}: its ${details.join(', ')}`,
+      cause: 'A group has only a name and a colour.',
+    });
   const year = new Date(secondsOf(first) * 1000).getUTCFullYear();
   return {id, name: name || 'Polarsteps', year: year ? `${year}` : undefined};
 }

@@ -1,4 +1,5 @@
 import {findHeader, readTable, type TableRow} from './csv';
+import {createDetailNamer} from './details';
 import {isGpx, listEntries} from './gpx';
 import {parseGpx} from './gpxShapes';
 import {
@@ -13,6 +14,17 @@ import type {Reader} from '../reader';
 
 const COLUMNS = ['activity_name', 'filename'];
 const TRACK = /(activities|routes)\/[^/]+$/i;
+
+const detailsOf = createDetailNamer(
+  [
+    'filename',
+    'media',
+    ...['id', 'date', 'name', 'type', 'description', 'private_note'].map(
+      key => `activity_${key}`,
+    ),
+  ],
+  {'gear and statistics': /.*/},
+);
 
 /** The folder in which the export's files lie. */
 const rootOf = (path: string) => ({path: path.replace(TRACK, '')});
@@ -71,7 +83,14 @@ export const strava: Reader = {
         mediaNamed(name, bundle.beside(rootOf(path), withoutExtension(name))),
       );
       for (const read of listEntries(file, intake.deviceZone))
-        intake.entry(path, () => ({...read(), media: media.splice(0)}));
+        intake.entry(path, () => {
+          const {details = [], ...found} = read();
+          return {
+            ...found,
+            media: media.splice(0),
+            details: [...details, ...detailsOf(row)],
+          };
+        });
     }
 
     return {

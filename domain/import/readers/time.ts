@@ -1,7 +1,7 @@
 import zoneAt from '@photostructure/tz-lookup';
 import {parseISO} from 'date-fns/parseISO';
 
-import {atOffset, DAY_MS, inZone, MINUTE_MS, wallAtOffset} from '../../dates';
+import {atOffset, inZone} from '../../dates';
 import {LIMITS} from '../../limits';
 import type {Point} from '../../records/schemas';
 import {Unreadable} from '../../transfer/unreadable';
@@ -21,42 +21,13 @@ export function parseTime(text: string) {
   return {ms, zoned};
 }
 
-const WEEK_MS = 7 * DAY_MS;
-const weeklyOffsets = new Map<string, Map<number, number>>();
-
-function offsetOfWeek(week: number, zone: string) {
-  const known = weeklyOffsets.get(zone)?.get(week);
-  if (known !== undefined) return known;
-  const {tzOffsetMin} = inZone(week * WEEK_MS, zone);
-  weeklyOffsets.set(
-    zone,
-    (weeklyOffsets.get(zone) ?? new Map()).set(week, tzOffsetMin),
-  );
-  return tzOffsetMin;
-}
-
-/** Asking Intl is slow, and a week that ends on the offset it began with kept it. */
-function inZoneQuickly(instant: number, zone: string) {
-  const week = Math.floor(instant / WEEK_MS);
-  const offset = offsetOfWeek(week, zone);
-  return offset === offsetOfWeek(week + 1, zone)
-    ? atOffset(instant, offset)
-    : inZone(instant, zone);
-}
-
-/** The moment at which the zone's clocks showed this wall time. */
-export function wallIn(wall: number, zone: string) {
-  const nearby = wall - inZoneQuickly(wall, zone).tzOffsetMin * MINUTE_MS;
-  return wallAtOffset(wall, inZoneQuickly(nearby, zone).tzOffsetMin);
-}
-
 const FIXED_OFFSET = /^(?:GMT|UTC)([+-])(\d\d?):?(\d\d)?$/;
 
 function inStatedZone(instant: number, zone: string) {
   const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(zone) ?? [];
   if (sign) return atOffset(instant, Number(sign + (+hours * 60 + +minutes)));
   try {
-    return inZoneQuickly(instant, zone);
+    return inZone(instant, zone);
   } catch {
     return undefined;
   }
@@ -80,6 +51,6 @@ export function whenOf(
     throw new Unreadable('Its date cannot be read.');
   return (
     (stated && inStatedZone(instant, stated)) ||
-    inZoneQuickly(instant, point ? zoneOf(point, deviceZone) : deviceZone)
+    inZone(instant, point ? zoneOf(point, deviceZone) : deviceZone)
   );
 }
