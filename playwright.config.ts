@@ -1,8 +1,8 @@
 import {defineConfig} from '@playwright/test';
-import {availableParallelism} from 'node:os';
 
 import {PORTS} from './dev/addresses';
 import {launchOptions, PHONE} from './scripts/lib/chromium';
+import {TEST_WORKERS} from './scripts/lib/testWorkers';
 
 const UNUSED_FEATURES = [
   // Each would start a process of its own for every device that a test opens.
@@ -26,8 +26,7 @@ const {executablePath, args} = launchOptions();
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // A worker's browser keeps more than one core busy.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workers: TEST_WORKERS,
   timeout: 120_000,
   expect: {timeout: 20_000},
   use: {

@@ -5,6 +5,7 @@ import path from 'node:path';
 import {requireRoomForEmulators, startEmulators} from './lib/emulators';
 import {requireChromium} from './lib/prerequisites';
 import {start, stopAll, supervise} from './lib/processes';
+import {TEST_WORKERS} from './lib/testWorkers';
 import {serveWebBuild} from './lib/webBuild';
 
 // The Firestore emulator does not run long enough to repay Java's slower compiler.
@@ -13,11 +14,11 @@ process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
 const reports = mkdtempSync(path.join(tmpdir(), 'inkmile-'));
 const readReport = (file: string) => JSON.parse(readFileSync(file, 'utf8'));
 
-async function runJest(projects: string[], shareOfCores: string) {
+async function runJest(...projects: string[]) {
   const file = path.join(reports, `${projects[0]}.json`);
   const code = await start('npx', [
     'jest',
-    `--maxWorkers=${shareOfCores}`,
+    `--maxWorkers=${TEST_WORKERS}`,
     '--workerIdleMemoryLimit=1.5GB',
     '--json',
     `--outputFile=${file}`,
@@ -54,10 +55,10 @@ async function runChromium(address: string) {
 supervise(async () => {
   requireChromium();
   await requireRoomForEmulators();
-  const backend = startEmulators().then(() => runJest(['backend'], '100%'));
+  const backend = startEmulators().then(() => runJest('backend'));
   const runs = await Promise.all([
     backend,
-    backend.then(() => runJest(['unit', 'ios', 'android'], '50%')),
+    backend.then(() => runJest('unit', 'ios', 'android')),
     // The back-end tests run the scheduled jobs, which go over every account.
     Promise.all([serveWebBuild({minify: false}), backend]).then(([address]) =>
       runChromium(address),

@@ -5,6 +5,14 @@ import {anAccount} from './nodeAccount';
 
 export const settle = (ms = 50) => jest.advanceTimersByTimeAsync(ms);
 
+/** Moves the clock on for as long as the work waits for it. */
+export async function runToEnd(work) {
+  let ended = false;
+  void Promise.allSettled([work]).then(() => (ended = true));
+  while (!ended) await settle();
+  return work;
+}
+
 /** A file as the picker leaves it in the cache. */
 export function aPick({services}, name = 'a.jpg', bytes = jpegOf()) {
   const uri = `cache/ImagePicker/${name}`;

@@ -1,5 +1,7 @@
 import {createDevicePreferences} from '@/services/account/preferences';
 import {createSession} from '@/services/account/session';
+import {startExport} from '@/services/export/exportFlow';
+import {chooseFile} from '@/services/import/importFlow';
 
 import {
   addPhoto,
@@ -10,7 +12,8 @@ import {
 } from '../../support/accountWorld';
 import {anEntry, UID} from '../../support/entries';
 import {createNodeServices} from '../../support/nodeAccount';
-import {settle} from '../../support/nodeEditing';
+import {runToEnd, settle} from '../../support/nodeEditing';
+import {aDayOneEntry, bytesOf, journalOf} from '../../support/transferFiles';
 
 jest.useFakeTimers();
 
@@ -104,5 +107,49 @@ test("a deleted account's other device is cleared only once the server confirms 
   await account.sync.syncNow();
   await settle();
   expect(account).toBeNull();
+  expect(world.stored()).toBe('');
+});
+
+function chooseJournal() {
+  const uri = 'cache/DocumentPicker/copy';
+  world.files.contents.set(
+    uri,
+    bytesOf(journalOf([aDayOneEntry({text: WORDS})])),
+  );
+  account.services.documents.pick.mockResolvedValue({
+    uri,
+    name: 'Journal.json',
+  });
+  return chooseFile(account);
+}
+
+function exportAs(kind) {
+  const uri = 'cache/Print/made.pdf';
+  account.services.documents.print.mockImplementation(async html => {
+    world.files.contents.set(uri, bytesOf(html));
+    return uri;
+  });
+  return startExport(
+    account,
+    kind,
+    'My diary',
+    account.view.state.getState().entries,
+  );
+}
+
+test.each([
+  ['a chosen file', 'import', chooseJournal],
+  ['an archive', 'export', () => exportAs('zip')],
+  ['a book', 'export', () => exportAs('pdf')],
+])('signing out removes %s whose %s is still open', async (_, way, make) => {
+  await account.diary.put('entries', secrets());
+  await runToEnd(make());
+  expect(account.transfers[way].state.getState().stage.step).toMatch(
+    /preview|ready/,
+  );
+  expect(world.files.contents.size).toBe(1);
+
+  await session.signOut(UID);
+  expect(world.files.contents.size).toBe(0);
   expect(world.stored()).toBe('');
 });

@@ -10,7 +10,7 @@ import {
 
 import {ACCOUNT} from '../../support/fakeServices';
 import {anAccount, connectTo} from '../../support/nodeAccount';
-import {relaunch, saveDraft, settle} from '../../support/nodeEditing';
+import {relaunch, runToEnd, saveDraft, settle} from '../../support/nodeEditing';
 import {
   newDevice,
   RELEASED_AT,
@@ -35,11 +35,9 @@ const SETTLED_MS = 120_000;
 beforeEach(() => jest.useFakeTimers({now: RELEASED_AT}));
 
 async function finish(work) {
-  let ended = false;
-  const ending = work.finally(() => (ended = true));
-  while (!ended) await settle();
+  const result = await runToEnd(work);
   await settle(SETTLED_MS);
-  return ending;
+  return result;
 }
 
 const open = (device, server?) =>
