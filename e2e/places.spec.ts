@@ -2,7 +2,14 @@ import type {Page} from '@playwright/test';
 
 import {anEntry} from '@/__tests__/support/entries';
 
-import {button, cards, field, text, writeAndSave} from './support/actions';
+import {
+  button,
+  cards,
+  field,
+  openTab,
+  text,
+  writeAndSave,
+} from './support/actions';
 import {longPress, mapDrawn, mapRegion, tapPin} from './support/map';
 import {expect, test} from './support/test';
 
@@ -93,4 +100,58 @@ test("offline, the diary's own places are found and their names offered", async 
   await button(page, 'Write here').click();
   await button(page, 'Call it “Home” again').click();
   await expect(field(page, 'Place name')).toHaveValue('Home');
+});
+
+test('the Search key takes the exact name, and a slow search says so until the map is tapped', async ({
+  openDevice,
+}) => {
+  const bakery = {lat: 37.57, lng: 126.98, placeName: 'Paris Baguette'};
+  const {page} = await openDevice({
+    entries: [anEntry({...bakery, lookedUp: true})],
+  });
+  await searchField(page).fill('Paris');
+  await searchField(page).press('Enter');
+  await expectCentre(page, {lat: 48.85, lng: 2.35});
+
+  await searchField(page).fill('porto');
+  await expect(button(page, /^Porto Portugal/)).toBeVisible();
+  await page.route('**/searchPlaces', () => {});
+  await searchField(page).fill('kyoto');
+  await expect(text(page, 'Searching…')).toBeVisible();
+  await page.mouse.click(150, 600);
+  await expect(text(page, 'Searching…')).toBeHidden({timeout: 3000});
+});
+
+test('in a saved area with no network, search finds its towns and a long press is named', async ({
+  openDevice,
+}) => {
+  const {page, context} = await openDevice();
+  const savedTiles = () => page.evaluate(() => caches.keys());
+  await searchField(page).fill('Lisbon');
+  await searchField(page).press('Enter');
+  await expectCentre(page, {lat: 38.72, lng: -9.14});
+  await button(page, 'Save this area').click();
+  await button(page, 'Save area').click();
+  await button(page, /^Lisbon Saved/).click();
+  expect(await savedTiles()).toHaveLength(1);
+
+  // After a relaunch, nothing can be left in memory.
+  await page.reload();
+  await mapDrawn(page);
+  await context.setOffline(true);
+  await searchField(page).fill('almada');
+  await expect(text(page, /You're offline/)).toBeVisible();
+  await button(page, /^Almada Setúbal|^Almada District/).click();
+  await expectCentre(page, {lat: 38.68, lng: -9.16});
+  await mapDrawn(page);
+  await longPress(page);
+  await expect(field(page, 'Place name')).toHaveValue(/Almada/);
+  await button(page, 'Cancel').click();
+
+  await context.setOffline(false);
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
+  await expect(text(page, 'Everything is backed up')).toBeVisible();
+  await button(page, 'Sign out').last().click();
+  await expect.poll(savedTiles).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import {Keyboard} from 'react-native';
+
 import {metresBetween} from '@/domain/geo';
 import {metresPerPixel} from '@/domain/map/scale';
 import {nameFromResult} from '@/domain/places/found';
@@ -13,11 +15,23 @@ const IN_VIEW_PIXELS = 200;
 type PlaceSearchState = {
   /** The result that was last chosen, until its name is typed over or cleared. */
   chosen: FoundPlace | null;
+  /** The id of the search field whose results are showing. */
+  openField: string | null;
 };
 
 export const usePlaceSearchStore = createAccountStore<PlaceSearchState>(() => ({
   chosen: null,
+  openField: null,
 }));
+
+export const openPlaceSearch = (openField: string) =>
+  usePlaceSearchStore.setState({openField});
+
+export function closePlaceSearch() {
+  if (!usePlaceSearchStore.getState().openField) return;
+  usePlaceSearchStore.setState({openField: null});
+  Keyboard.dismiss();
+}
 
 export const choosePlace = (chosen: FoundPlace | null) =>
   usePlaceSearchStore.setState({chosen});

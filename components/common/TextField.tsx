@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {SHADOWS} from '@/constants/theme';
@@ -13,6 +14,8 @@ type Props = InputProps & {
   clearable?: boolean;
   /** A raised pill, for use over a map. */
   floating?: boolean;
+  /** A button at its end. */
+  trailing?: ReactNode;
 };
 
 export default function TextField({
@@ -20,6 +23,7 @@ export default function TextField({
   error,
   clearable,
   floating,
+  trailing,
   ...props
 }: Props) {
   return (
@@ -38,6 +42,7 @@ export default function TextField({
             onPress={() => props.onChangeText?.('')}
           />
         ) : null}
+        {trailing && <View className="-ml-2 mr-1">{trailing}</View>}
       </View>
       <FieldError message={error} />
     </View>

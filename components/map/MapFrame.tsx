@@ -16,6 +16,7 @@ import type {MapViewProps} from '@/services/map/mapView';
 import type {PhotoPin} from '@/services/map/photoPins';
 import {sourcesFor, type MapData} from '@/services/map/sources';
 import {services} from '@/services/services';
+import {closePlaceSearch} from '@/store/placeSearchStore';
 
 import MapNotLoaded from './MapNotLoaded';
 import ZoomButtons from './ZoomButtons';
@@ -45,6 +46,13 @@ export type MapFrameProps = Pick<
 
 const MOVE_MS = 600;
 const AT_REST_MS = 120;
+
+const closingSearch =
+  <Touch,>(handle?: (touch: Touch) => void) =>
+  (touch: Touch) => {
+    closePlaceSearch();
+    handle?.(touch);
+  };
 
 /** The map engine, with the camera rules that every map in the app shares. */
 export default function MapFrame({
@@ -119,6 +127,9 @@ export default function MapFrame({
       <MapView
         key={String(plain)}
         {...props}
+        onPress={closingSearch(props.onPress)}
+        onSourceTap={closingSearch(props.onSourceTap)}
+        onLongPress={closingSearch(props.onLongPress)}
         plain={plain}
         onStyleFailure={() => restart(true)}
         scheme={scheme}

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import AccountBanner from '@/components/account/AccountBanner';
+import SaveAreaButton from '@/components/areas/SaveAreaButton';
 import Banner from '@/components/common/Banner';
 import SafeArea from '@/components/common/SafeArea';
 import PlaceSearch from '@/components/places/PlaceSearch';
@@ -47,7 +48,7 @@ export default function MapNotices({chips}: {chips?: ReactNode}) {
   return (
     <SafeArea top pointerEvents="box-none" className="absolute inset-0">
       <View pointerEvents="box-none" className="shrink gap-2 p-4 pt-3">
-        <PlaceSearch />
+        <PlaceSearch trailing={<SaveAreaButton />} />
         {chips}
         <AccountBanner />
         <RecordingBar />

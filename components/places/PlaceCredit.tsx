@@ -5,7 +5,7 @@ export default function PlaceCredit() {
   return (
     <Text className="text-caption text-soft">
       Place names are adapted from GeoNames (geonames.org), under CC BY 4.0.
-      Airports are from OurAirports, and coasts from Natural Earth.
+      Airports are from OurAirports, and coasts and states from Natural Earth.
     </Text>
   );
 }

@@ -31,12 +31,15 @@ const TALLEST = 0.4;
 
 function remark({status, places, outOfRange}: PlaceSearchState) {
   if (outOfRange) return OUT_OF_RANGE_MESSAGE;
+  if (status === 'searching') return 'Searching…';
   if (status === 'offline')
-    return "You're offline, so only your diary's own places are searched.";
-  if (status === 'failed') return 'Place search could not be reached.';
-  if (places.length) return null;
-  return status === 'searching'
-    ? 'Searching…'
+    return "You're offline, so only your own places and saved areas are searched.";
+  if (status === 'failed')
+    return places.length
+      ? 'Only the places on this device could be searched.'
+      : 'Place search could not be reached.';
+  return places.length
+    ? null
     : 'No places found. Try a nearby town, or paste coordinates.';
 }
 
@@ -48,10 +51,10 @@ export default function PlaceResults({search, onChoose}: Props) {
   const message = remark(search);
 
   return (
-    <View className="rounded-sheet bg-raised" style={SHADOWS.floating}>
+    <View className="rounded-sheet bg-raised py-1" style={SHADOWS.floating}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="px-3 py-1"
+        contentContainerClassName="px-3"
         style={{maxHeight: height * TALLEST}}
       >
         {search.places.map(place => (
@@ -69,21 +72,21 @@ export default function PlaceResults({search, onChoose}: Props) {
             onPress={() => onChoose(place)}
           />
         ))}
-        {message && (
-          <View
-            role="status"
-            className="min-h-11 flex-row items-center gap-3 px-1"
-          >
-            {search.status === 'searching' && (
-              <ActivityIndicator aria-hidden color={palette.accent} />
-            )}
-            <Text className="flex-1 py-2 text-sm text-soft">{message}</Text>
-            {search.status === 'failed' && (
-              <Button look="link" label="Try again" onPress={search.retry} />
-            )}
-          </View>
-        )}
       </ScrollView>
+      {message && (
+        <View
+          role="status"
+          className="min-h-11 flex-row items-center gap-3 px-3"
+        >
+          {search.status === 'searching' && (
+            <ActivityIndicator aria-hidden color={palette.accent} />
+          )}
+          <Text className="flex-1 py-2 text-sm text-soft">{message}</Text>
+          {search.status === 'failed' && (
+            <Button look="link" label="Try again" onPress={search.retry} />
+          )}
+        </View>
+      )}
     </View>
   );
 }

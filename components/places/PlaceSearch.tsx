@@ -1,5 +1,5 @@
-import {memo, useEffect, useState} from 'react';
-import {Keyboard, View} from 'react-native';
+import {memo, useEffect, useId, useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 
 import TextField from '@/components/common/TextField';
 import {LIMITS} from '@/domain/limits';
@@ -9,35 +9,50 @@ import type {Point} from '@/domain/records/schemas';
 import {usePlaceSearch} from '@/hooks/places/usePlaceSearch';
 import {haptics} from '@/services/haptics';
 import {flyTo} from '@/store/mapStore';
-import {choosePlace} from '@/store/placeSearchStore';
+import {
+  choosePlace,
+  closePlaceSearch,
+  openPlaceSearch,
+  usePlaceSearchStore,
+} from '@/store/placeSearchStore';
 
 import PlaceResults from './PlaceResults';
 
-type Props = {onChoose?(point: Point, zoom: number): void};
+type Props = {
+  onChoose?(point: Point, zoom: number): void;
+  /** A button at the end of the field. */
+  trailing?: ReactNode;
+};
 
-function PlaceSearch({onChoose = flyTo}: Props) {
+function PlaceSearch({onChoose = flyTo, trailing}: Props) {
+  const id = useId();
   const [text, setText] = useState('');
-  const [stage, setStage] = useState<'closed' | 'open' | 'submitted'>('closed');
-  const search = usePlaceSearch(text, stage !== 'closed');
+  const [isSubmitted, setSubmitted] = useState(false);
+  const isOpen = usePlaceSearchStore(state => state.openField === id);
+  const search = usePlaceSearch(text, isOpen);
+
+  function open({submitted}: {submitted: boolean}) {
+    openPlaceSearch(id);
+    setSubmitted(submitted);
+  }
 
   function choose(place: FoundPlace) {
     const {name, lat, lng, radiusM} = place;
     choosePlace(place);
+    closePlaceSearch();
     setText(name);
-    setStage('closed');
-    Keyboard.dismiss();
     haptics.select();
     onChoose({lat, lng}, zoomAround({lat, lng}, radiusM));
   }
 
   function chooseBest() {
+    setSubmitted(false);
     if (search.places.length) choose(search.places[0]);
-    else setStage('open');
   }
 
   // The keyboard's Search key takes the best result, which may be yet to come.
   useEffect(() => {
-    if (stage === 'submitted' && search.status !== 'searching') chooseBest();
+    if (isSubmitted && search.knowsBest) chooseBest();
   });
 
   return (
@@ -52,13 +67,14 @@ function PlaceSearch({onChoose = flyTo}: Props) {
         autoCorrect={false}
         autoComplete="off"
         enterKeyHint="search"
-        selectTextOnFocus={stage === 'closed' && text !== ''}
-        onFocus={() => setStage('open')}
-        onSubmitEditing={() => setStage('submitted')}
+        selectTextOnFocus={!isOpen && text !== ''}
+        trailing={trailing}
+        onFocus={() => open({submitted: false})}
+        onSubmitEditing={() => open({submitted: true})}
         onChangeText={typed => {
           choosePlace(null);
           setText(typed);
-          setStage(typed ? 'open' : 'closed');
+          open({submitted: false});
         }}
       />
       {search.query !== '' && (

@@ -12,12 +12,14 @@ import {MARKER_IMAGES} from '@/assets/map';
 import {ZOOM} from '@/domain/map/camera';
 
 import {SQUARE_IMAGE} from './basemapStyle';
+import {packUrl, savedTiles} from './savedTiles';
 import {packOf, type TileId} from './tileSets';
 
 const packs = new Map<string, Promise<Uint8Array>>();
 
 async function fetchPack(name: string) {
-  const response = await fetch(`/basemap/${name}`);
+  const response =
+    (await caches.match(packUrl(name))) ?? (await fetch(packUrl(name)));
   return new Uint8Array(await response.arrayBuffer());
 }
 
@@ -99,4 +101,5 @@ export function borrowMap(host: HTMLElement, interactive: boolean) {
 
 export async function clearData() {
   packs.clear();
+  await Promise.all((await savedTiles.list()).map(savedTiles.remove));
 }

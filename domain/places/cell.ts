@@ -33,6 +33,8 @@ export type Cell = v.InferOutput<typeof CellSchema>;
 /** A cell's south-west corner, in whole degrees. It is all that the server is told. */
 export type Corner = Point;
 
+export type Box = [west: number, south: number, east: number, north: number];
+
 export const cornerOf = ({lat, lng}: Point): Corner => ({
   lat: Math.min(89, Math.floor(lat)),
   lng: Math.min(179, Math.floor(lng)),

@@ -9,7 +9,8 @@ import type {Point} from '../records/schemas';
 export function describeWhereabouts(site: Site) {
   const {kind, name, city, region, countryCode} = site;
   const country = kind === 'country' ? 'Country' : countryName(countryCode);
-  const within = kind === 'town' ? region : (city ?? region);
+  // GeoNames has regions such as "Ho Chi Minh City (HCMC)".
+  const [within] = (kind === 'town' ? region : (city ?? region)).split(' (');
   return within && within !== name && within !== country
     ? `${within}, ${country}`
     : country;

@@ -31,63 +31,75 @@ export type Likeness = 'whole' | 'start' | 'typo';
 
 export type Hit = {index: NameIndex; position: number; likeness: Likeness};
 
+/** The positions from `first` up to `end`. */
+type Range = {first: number; end: number};
+
 const countBelow = (index: NameIndex, text: string) =>
   countLeading(index.length, position => index.spellingAt(position) < text);
 
-/** The positions from where `text` would stand, for as long as they pass. */
-function listFrom(
-  index: NameIndex,
-  text: string,
-  passes: (spelling: string) => boolean,
-  most = Infinity,
-) {
-  const positions = [];
-  for (
-    let at = countBelow(index, text);
-    at < index.length &&
-    positions.length < most &&
-    passes(index.spellingAt(at));
-    at++
-  )
-    positions.push(at);
-  return positions;
-}
+/** Where the spellings lie that are `text` itself, or that start with it. */
+const locate = (index: NameIndex, text: string, as: 'whole' | 'start') => ({
+  first: countBelow(index, text),
+  end: countBelow(index, text + (as === 'whole' ? '\0' : '\uffff')),
+});
 
-export function findStarts(index: NameIndex, typed: string): Hit[] {
-  const [first, pastWhole, end] = ['', '\0', '\uffff'].map(tail =>
-    countBelow(index, typed + tail),
-  );
-  return Array.from({length: end - first}, (_, offset) => ({
-    index,
-    position: first + offset,
-    likeness: first + offset < pastWhole ? 'whole' : 'start',
-  }));
-}
+const listPositions = ({first, end}: Range) =>
+  Array.from({length: end - first}, (_, offset) => first + offset);
+
+export const findStarts = (indexes: NameIndex[], typed: string) =>
+  indexes.flatMap(index => {
+    const pastWhole = locate(index, typed, 'whole').end;
+    return listPositions(locate(index, typed, 'start')).map(
+      (position): Hit => ({
+        index,
+        position,
+        likeness: position < pastWhole ? 'whole' : 'start',
+      }),
+    );
+  });
 
 const KEYS = [...'abcdefghijklmnopqrstuvwxyz '];
 /** A shorter word is one slip away from too many, and no name is much longer. */
 const TYPO_LENGTHS = {least: 5, most: 40};
+/** Reading so many spellings costs less than looking up one letter's mendings. */
+const FEW_SPELLINGS = 1000;
 
-/** What was meant, if the first letter is extra, out of turn, wrong or missing. */
-const mendStart = (text: string) => [
-  text.slice(1),
-  text.slice(1, 2) + text.slice(0, 1) + text.slice(2),
-  ...KEYS.flatMap(key => [key + text.slice(1), key + text]),
-];
+/** What was meant, if the letter at `slip` is extra, out of turn, wrong or missing. */
+function listMendings(typed: string, slip: number) {
+  const rest = typed.slice(slip);
+  return [
+    rest.slice(1),
+    rest.slice(1, 2) + rest.slice(0, 1) + rest.slice(2),
+    ...KEYS.flatMap(key => [key + rest.slice(1), key + rest]),
+  ].map(ending => typed.slice(0, slip) + ending);
+}
 
 /** The whole names that are one slip away. */
-export function findTypos(index: NameIndex, typed: string): Hit[] {
+export function findTypos(indexes: NameIndex[], typed: string) {
   if (typed.length < TYPO_LENGTHS.least || typed.length > TYPO_LENGTHS.most)
     return [];
-  const meanings = new Set<string>();
-  for (let slip = 0; slip <= typed.length; slip++) {
-    const sound = typed.slice(0, slip);
-    // The slip cannot lie past the letters that some name starts with.
-    if (!listFrom(index, sound, name => name.startsWith(sound), 1).length)
-      break;
-    for (const rest of mendStart(typed.slice(slip))) meanings.add(sound + rest);
+  const bySlip = Array.from({length: typed.length + 1}, (_, slip) =>
+    listMendings(typed, slip),
+  );
+  const mendings = new Set(bySlip.flat());
+
+  function findIn(index: NameIndex, slip: number): number[] {
+    // Every mending from this letter on starts with what was typed before it.
+    const range = locate(index, typed.slice(0, slip), 'start');
+    if (range.end - range.first <= FEW_SPELLINGS || slip === typed.length)
+      return listPositions(range).filter(at =>
+        mendings.has(index.spellingAt(at)),
+      );
+    return bySlip[slip]
+      .flatMap(meant => listPositions(locate(index, meant, 'whole')))
+      .concat(findIn(index, slip + 1));
   }
-  return [...meanings]
-    .flatMap(meant => listFrom(index, meant, name => name === meant))
-    .map(position => ({index, position, likeness: 'typo'}));
+
+  return indexes.flatMap(index =>
+    findIn(index, 0).map((position): Hit => ({
+      index,
+      position,
+      likeness: 'typo',
+    })),
+  );
 }

@@ -10,7 +10,7 @@ import {
 import type {FoundPlace} from './place';
 import {kmBetween} from './ranking';
 import type {Site} from './site';
-import {spellingsOf, splitName} from './words';
+import {isSameName, spellingsOf, splitName} from './words';
 import type {Point} from '../records/schemas';
 
 const RESULTS = 8;
@@ -28,7 +28,11 @@ const CITY_STATE_KM = 50;
 /** How many last words may be given up, such as a country's name that is not listed. */
 const UNKNOWN_WORDS = 3;
 
-type Match = {site: Site; score: number; likeness: Likeness};
+/** Shorter other names are mostly codes: HOM for Homer is no reason to pass over "Home". */
+const SHORTEST_OTHER_NAME = 5;
+
+/** `spelling` is the site's name as it was typed, if it was typed whole. */
+type Match = {site: Site; score: number; spelling?: string};
 
 /** How well words after a name, such as "il" or "france", say where the site is. */
 function fit(qualifiers: string[], site: Site) {
@@ -64,18 +68,25 @@ function matchWords(
   // The name may end after any word: "san jose | costa rica".
   for (let length = words.length; length > 0; length--) {
     const hits = spellingsOf(words.slice(0, length)).flatMap(typed =>
-      indexes.flatMap(index => find(index, typed)),
+      find(indexes, typed),
     );
     for (const {hit, weight} of shortlist(hits)) {
       const site = hit.index.siteAt(hit.position);
       const score = weight * fit(words.slice(length), site);
-      if (score) matches.push({site, score, likeness: hit.likeness});
+      const spelling =
+        hit.likeness === 'whole'
+          ? hit.index.spellingAt(hit.position)
+          : undefined;
+      if (score) matches.push({site, score, spelling});
     }
   }
   return matches;
 }
 
-const isWhole = (match: Match) => match.likeness === 'whole';
+const isWhole = (match: Match) => match.spelling !== undefined;
+
+const isExact = ({site, spelling = ''}: Match) =>
+  spelling.length >= SHORTEST_OTHER_NAME || isSameName(spelling, site.name);
 
 /** As typed if that is a name, or else with a slip mended, or else without its last words. */
 function matchLeniently(indexes: NameIndex[], words: string[]): Match[] {
@@ -87,9 +98,7 @@ function matchLeniently(indexes: NameIndex[], words: string[]): Match[] {
   for (let dropped = 1; dropped <= UNKNOWN_WORDS; dropped++) {
     const known = matchWords(indexes, words.slice(0, -dropped), findStarts);
     if (known.some(isWhole))
-      return known
-        .filter(isWhole)
-        .map(match => ({...match, likeness: 'start'}));
+      return known.filter(isWhole).map(({site, score}) => ({site, score}));
   }
   return [];
 }
@@ -121,7 +130,7 @@ export function searchNames(
     if (found.size === RESULTS) break;
     const {site} =
       matches.find(other => isNamedAfter(match.site, other.site)) ?? match;
-    const place = presentSite(site, isWhole(match));
+    const place = presentSite(site, isExact(match));
     const label = `${place.name}, ${place.detail}`;
     if (!found.has(label)) found.set(label, place);
   }

@@ -35,6 +35,15 @@ export async function tourEmptyDiary(openDevice, inspect: Inspect) {
   await press('Close', 'Back', /^Recently deleted/);
   await stop('Recently deleted, empty', text(page, 'Nothing recently deleted'));
 
+  await press('Back', /^Saved areas/);
+  await stop('Saved areas, empty', text(page, 'No saved areas yet'));
+  await press('Save an area');
+  await field(page, 'Search for a place').last().fill('Porto');
+  await press(/^Porto Portugal/);
+  await stop('Save this area', text(page, 'will work with no signal'));
+  await press('Save area');
+  await stop('Saved areas', button(page, /^Remove /));
+
   await press('Back', /^Import and export/, /^Export an archive/);
   await stop('Export, empty', text(page, 'Nothing to export yet'));
   await press('Back');

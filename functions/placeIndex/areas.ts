@@ -7,8 +7,10 @@ import {groupsOf} from './groups';
 import type {Listing} from './listings';
 import {readOurAirports} from './sources';
 
-/** Leaves out the far islands that would pull a country's frame off it. */
+/** The share of towns at either end that a frame leaves out. */
 const OUTLIERS = 0.02;
+/** The least share of an area's towns that is taken to be on its mainland. */
+const MAINLAND = 0.8;
 
 function bulkOf(values: number[]) {
   const sorted = values.toSorted((a, b) => a - b);
@@ -21,12 +23,21 @@ function middleOf(values: number[]) {
   return (least + most) / 2;
 }
 
+/** Madeira and the Azores are too many towns to be outliers, and would put Portugal at sea. */
+function withoutFarIslands(towns: Listing[], largest: Listing) {
+  const kms = towns.map(town => kmBetween(town, largest));
+  const usualKm = kms.toSorted((a, b) => a - b)[
+    Math.floor(kms.length * MAINLAND)
+  ];
+  return towns.filter((_, at) => kms[at] <= 3 * usualKm);
+}
+
 /** The circle around an area's towns. */
-function frameOf(towns: Listing[]) {
+function frameOf(all: Listing[]) {
+  const largest = all.reduce((a, b) => (b.radiusKm > a.radiusKm ? b : a));
+  const towns = withoutFarIslands(all, largest);
   // Measured from one of them, since an area may span 180°.
-  const {lng: from, radiusKm: margin} = towns.reduce((a, b) =>
-    b.radiusKm > a.radiusKm ? b : a,
-  );
+  const {lng: from, radiusKm: margin} = largest;
   const centre = {
     lat: middleOf(towns.map(town => town.lat)),
     lng: wrapLongitude(

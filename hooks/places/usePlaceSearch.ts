@@ -35,7 +35,7 @@ function foundInDiary(
   };
 }
 
-/** Coordinates and the diary's own places need no connection; the world's do. */
+/** Coordinates, the diary's own places and the world's, best first. */
 export function usePlaceSearch(text: string, open: boolean) {
   const query = open ? text.trim() : '';
   const point = parseCoordinates(query);
@@ -54,6 +54,10 @@ export function usePlaceSearch(text: string, open: boolean) {
     ...world,
     query,
     outOfRange,
+    /** A slow server is not waited for when the device has the very name. */
+    knowsBest:
+      world.status !== 'searching' ||
+      (!world.isStale && Boolean(world.places.at(0)?.exact)),
     places: [
       ...(point && !outOfRange ? [foundPoint(point)] : []),
       ...mergeResults(

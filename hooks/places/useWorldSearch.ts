@@ -1,49 +1,76 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 
+import type {NameIndex} from '@/domain/places/nameIndex';
 import type {FoundPlace} from '@/domain/places/place';
-import {services} from '@/services/services';
+import {searchNames} from '@/domain/places/search';
+import {useAccount} from '@/hooks/account/useAccount';
+import {withTimeout} from '@/services/backend/timeout';
 import {lastRegion} from '@/store/mapStore';
 import {usePresenceStore} from '@/store/presenceStore';
 
 const TYPING_PAUSE_MS = 250;
-
-type Answer = {request: string; places: FoundPlace[]; failed?: boolean};
+/** After this long, the cells on the device answer until the server does. */
+const SLOW_MS = 1000;
 
 type SearchStatus = 'answered' | 'searching' | 'offline' | 'failed';
 
-/** Asks the server. The last answer stays in view until the next one comes. */
+type Answer = {request: string; places: FoundPlace[]; status: SearchStatus};
+
+/** Asks the server, and the kept cells if it is slow or out of reach. */
 export function useWorldSearch(query: string) {
+  const {naming, services} = useAccount();
   const online = usePresenceStore(state => state.online);
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<Answer>();
+  const keptNames = useRef<Promise<NameIndex[]>>(undefined);
   const request = [query, online, attempt].join();
 
   useEffect(() => {
-    if (!query) return setAnswer(undefined);
+    if (!query) {
+      keptNames.current = undefined;
+      return setAnswer(undefined);
+    }
     let current = true;
-    // It asks even when the phone says it is offline, which is only a hint.
-    const timer = setTimeout(async () => {
-      const places = await services()
-        .api.searchPlaces(query, lastRegion())
+    const show = (places: FoundPlace[], status: SearchStatus) =>
+      current && setAnswer({request, places, status});
+
+    async function searchKept() {
+      keptNames.current ??= naming.cells.readNames().catch(() => []);
+      const indexes = await keptNames.current;
+      return current ? searchNames(indexes, query, lastRegion()) : [];
+    }
+
+    async function search() {
+      // It asks even when the phone says it is offline, which is only a hint.
+      const asking = services.api
+        .searchPlaces(query, lastRegion())
         .catch(() => null);
-      if (current) setAnswer({request, places: places ?? [], failed: !places});
-    }, TYPING_PAUSE_MS);
+      const prompt =
+        online && (await withTimeout(asking, SLOW_MS).catch(() => null));
+      if (prompt) return show(prompt, 'answered');
+      if (!current) return;
+
+      const kept = await searchKept();
+      show(kept, online ? 'searching' : 'offline');
+      const late = await asking;
+      if (late) show(late, 'answered');
+      else if (online) show(kept, 'failed');
+    }
+
+    const timer = setTimeout(search, TYPING_PAUSE_MS);
     return () => {
       current = false;
       clearTimeout(timer);
     };
-  }, [query, request]);
+  }, [naming, services, query, online, request]);
 
-  function status(): SearchStatus {
-    const settled = answer?.request === request;
-    if (!query || (settled && !answer.failed)) return 'answered';
-    if (!online) return 'offline';
-    return settled ? 'failed' : 'searching';
-  }
-
+  const isStale = query !== '' && answer?.request !== request;
+  const shown = query ? answer : undefined;
   return {
-    places: (query && answer?.places) || [],
-    status: status(),
+    places: shown?.places ?? [],
+    /** The places are an earlier query's, which stay so that the list does not jump. */
+    isStale,
+    status: isStale ? 'searching' : (shown?.status ?? 'answered'),
     retry: () => setAttempt(attempt + 1),
   };
 }

@@ -1,3 +1,4 @@
+import {openAreas} from '@/services/areas/openAreas';
 import {openAtlas} from '@/services/atlas/openAtlas';
 import type {Identity} from '@/services/auth/auth';
 import {checkRows} from '@/services/diary/checkRows';
@@ -37,6 +38,7 @@ async function openEngines(context: AccountContext) {
   const sync = openSync(context, checkIn, media);
   const backupAlarm = openBackupAlarm(context, sync, media);
   const naming = openNaming(context, sync, drafts);
+  const areas = openAreas(context, naming.cells);
 
   async function repairDamagedRows() {
     if (!(await checkRows(diary.store, lifetime.isAlive))) return;
@@ -76,6 +78,7 @@ async function openEngines(context: AccountContext) {
     sync,
     backupAlarm,
     naming,
+    areas,
     restoreScreens,
   };
 }

@@ -9,6 +9,7 @@ import type {ComponentType} from 'react';
 import type {Scheme} from '@/constants/theme';
 import type {Region} from '@/domain/map/camera';
 import type {Point} from '@/domain/records/schemas';
+import type {TileStore} from '@/services/areas/tileStore';
 
 export type MapLayer =
   | Omit<CircleLayerSpecification, 'source'>
@@ -69,7 +70,8 @@ export type MapViewProps = {
 
 export type MapService = {
   View: ComponentType<MapViewProps>;
-  /** Removes all that the engine keeps on the device. */
+  tiles: TileStore;
+  /** Removes all that the engine keeps on the device, saved tiles included. */
   clearData(): Promise<void>;
 };
 

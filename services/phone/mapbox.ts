@@ -1,7 +1,13 @@
-import {clearData, setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
+import {
+  clearData,
+  offlineManager,
+  setAccessToken,
+  setTelemetryEnabled,
+} from '@rnmapbox/maps';
 
 import type {MapService} from '@/services/map/mapView';
 
+import {mapboxTiles} from './map/mapboxTiles';
 import MapboxView from './map/MapboxView';
 import {removeSourceFiles} from './map/sourceFiles';
 
@@ -13,8 +19,11 @@ export function createMapbox(accessToken: string): MapService {
 
   return {
     View: MapboxView,
+    tiles: mapboxTiles,
     async clearData() {
       removeSourceFiles();
+      // clearData spares the saved areas.
+      await offlineManager.resetDatabase();
       await clearData();
     },
   };

@@ -31,6 +31,8 @@ jest.mock('expo-file-system', () => {
 });
 
 const {RNMBXModule, RNMBXCameraModule, RNMBXShapeSourceModule} = NativeModules;
+// The library's own mock lacks it.
+NativeModules.RNMBXOfflineModule.resetDatabase = async () => {};
 const PORTO = {lat: 41.15, lng: -8.61, zoom: 12};
 
 const pins = count => collectionOf(Array(count).fill(pinFeature(anEntry())));

@@ -76,6 +76,18 @@ test('offline it asks ever less often, and at once when the network is back', as
   expect(stored()[0].placeName).toBe('Street 1');
 });
 
+test('entries that cannot be named yet hold up none behind them', async () => {
+  const far = Array.from({length: 1000}, () => anEntry({lat: 2}));
+  const {stored, lookUp} = await begin([...far, anEntry({lat: 1})]);
+  lookUp.mockImplementation(async points =>
+    points.map(point => (point.lat === 1 ? placeAt(point) : undefined)),
+  );
+  await wait();
+  expect(stored().filter(entry => entry.lookedUp)).toMatchObject([
+    {city: 'City 1'},
+  ]);
+});
+
 test('what is moved, renamed or deleted during a lookup stays so', async () => {
   const [a, b, c] = [1, 2, 3].map(lat => anEntry({lat}));
   const {diary, stored, lookUp} = await begin([a, b, c]);

@@ -1,5 +1,6 @@
 import AccountBanner from '@/components/account/AccountBanner';
 import PrivacyRow from '@/components/account/PrivacyRow';
+import AreasRow from '@/components/areas/AreasRow';
 import TotalsCard from '@/components/atlas/TotalsCard';
 import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
@@ -28,6 +29,7 @@ export default function SettingsRoute() {
           <WifiOnlyRow />
           <ReminderRow />
           <GroupsRow />
+          <AreasRow />
           <TransferRow />
           <RecentlyDeletedRow />
           <PrivacyRow />

@@ -5,12 +5,13 @@ import {
   coastSquares,
   LARGE_CITY_KM,
   NEAR_KM,
+  type Box,
   type Cell,
   type Corner,
   type Outline,
 } from '@/domain/places/cell';
 
-import type {Box, PlaceIndex} from './indexFiles';
+import type {PlaceIndex} from './indexFiles';
 import {isNearLand} from './landGrid';
 
 /** Rounded down, so that a margin is never too narrow. */

@@ -1,6 +1,8 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
+import type {Box} from '@/domain/places/cell';
+
 /** Strings end to end, and where each starts, so that opening parses nothing. */
 export function packStrings(name: string, strings: string[]) {
   const starts = new Uint32Array(strings.length + 1);
@@ -44,5 +46,4 @@ export function readIndex(folder: string) {
   };
 }
 
-export type Box = [west: number, south: number, east: number, north: number];
 export type PlaceIndex = ReturnType<typeof readIndex>;

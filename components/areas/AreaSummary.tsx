@@ -1,0 +1,54 @@
+import {Text, View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import {WIDEST_AREA_KM} from '@/domain/areas/area';
+import type {AreaChoice} from '@/hooks/areas/useAreaChoice';
+
+import AreasWifiRow from './AreasWifiRow';
+import {describeWidth} from './describeArea';
+
+function describeChoice({obstacle, name, sideKm}: AreaChoice) {
+  if (obstacle === 'tooWide')
+    return [
+      'Too large to save',
+      `An area can be ${describeWidth(WIDEST_AREA_KM)}. Zoom in, or search for a place.`,
+    ];
+  if (obstacle === 'noRoom')
+    return ['No room for this area', 'Zoom in, or remove an area in Settings.'];
+  return [
+    name,
+    `${describeWidth(sideKm)}. Its map and place names will work with no signal.`,
+  ];
+}
+
+/** What is in the frame, and the way to save it. */
+export default function AreaSummary({choice}: {choice: AreaChoice}) {
+  const [title, detail] = describeChoice(choice);
+  return (
+    <View className="gap-1 p-4">
+      <View aria-live="polite">
+        <Text numberOfLines={1} className="text-body font-bold text-ink">
+          {title}
+        </Text>
+        <Text className="min-h-10 text-label text-soft">{detail}</Text>
+      </View>
+      <AreasWifiRow />
+      {choice.obstacle === 'tooWide' ? (
+        <Button
+          look="plain"
+          icon="magnify-plus-outline"
+          label="Zoom in to fit"
+          onPress={choice.zoomToFit}
+        />
+      ) : (
+        <Button
+          icon="tray-arrow-down"
+          label="Save area"
+          busy={choice.isBusy}
+          disabled={choice.obstacle !== null}
+          onPress={choice.save}
+        />
+      )}
+    </View>
+  );
+}
