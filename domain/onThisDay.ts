@@ -20,3 +20,15 @@ export function memoriesOf(timeline: Timeline, date: string) {
     );
   return byYear.flatMap(day => day.reverse()).filter(entry => entry.resurface);
 }
+
+const NEAREST = 3;
+const HALF_A_YEAR = 182;
+
+/** A few memories of the dates closest to this one, the closest first. */
+export function nearestMemories(timeline: Timeline, date: string) {
+  const found: Entry[] = [];
+  for (let days = 1; days <= HALF_A_YEAR && found.length < NEAREST; days++)
+    for (const side of [-1, 1])
+      found.push(...memoriesOf(timeline, shiftDate(date, side * days)));
+  return found.slice(0, NEAREST);
+}

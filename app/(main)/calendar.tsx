@@ -5,6 +5,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
+import ReadLink from '@/components/story/ReadLink';
 import NothingInDiary from '@/components/sync/NothingInDiary';
 import EntryList from '@/components/timeline/EntryList';
 import {useDiaryMonth} from '@/hooks/calendar/useDiaryMonth';
@@ -38,6 +39,11 @@ export default function CalendarRoute() {
         <EntryList
           period="day"
           entries={entries}
+          actions={
+            !day && (
+              <ReadLink title={formats.monthAndYear(month)} entries={entries} />
+            )
+          }
           header={<MonthView calendar={calendar} />}
           empty={
             loading ? (

@@ -1,10 +1,13 @@
 import {useMemo} from 'react';
 
 import EmptyState from '@/components/common/EmptyState';
+import ReadLink from '@/components/story/ReadLink';
 import EntryList from '@/components/timeline/EntryList';
 import type {Atlas} from '@/domain/atlas/atlas';
 import {selectedEntries, type Selection} from '@/domain/atlas/selection';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
+
+import {describeSelection} from './describeAtlas';
 
 type Props = {atlas: Atlas; selection: Selection};
 
@@ -20,6 +23,12 @@ export default function SelectedEntries({
   return (
     <EntryList
       entries={entries}
+      actions={
+        <ReadLink
+          title={describeSelection(atlas, {period, facet, key})}
+          entries={entries}
+        />
+      }
       empty={
         <EmptyState
           icon="book-open-blank-variant-outline"

@@ -32,7 +32,7 @@ export default function VisitedWorld({countries, cities}: Props) {
     if (!point) continue;
     const [x, y] = project(point);
     const mood = tally.commonestMood();
-    const color = mood ? MOOD_LOOKS[mood].color : palette.ink;
+    const color = mood ? MOOD_LOOKS[mood].color : palette.accent;
     // A round cap makes a dot of the shortest line, so one path draws hundreds.
     const dot = `M${((x + 360) % 360).toFixed(1)} ${y.toFixed(1)}h.01`;
     byColor.set(color, (byColor.get(color) ?? '') + dot);

@@ -5,6 +5,8 @@ import {dotted} from '@/components/entry/describeEntry';
 import {MOOD_LOOKS} from '@/constants/looks';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {dayOfMonth} from '@/domain/calendar';
+import {placeLabel} from '@/domain/entry';
+import type {Entry, Mood} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
 import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
@@ -15,20 +17,25 @@ const MOST_DOTS = 3;
 type Props = {
   date: string;
   entries: Timeline;
+  /** One that began on an earlier day. */
+  stay?: Entry;
   isToday: boolean;
   selected: boolean;
   onPress(date: string): void;
 };
 
-/** A day's number, over a dot for each of its moods. */
+/** A day's number, over a dot for each of its moods and a dash for a stay that goes on. */
 export default function DayCell({
   date,
   entries,
+  stay,
   isToday,
   selected,
   onPress,
 }: Props) {
   const {accent} = usePalette();
+  const colorOf = (mood: Mood | null) =>
+    mood ? MOOD_LOOKS[mood].color : accent;
   const moods = [...new Set(entries.map(entry => entry.mood))].slice(
     0,
     MOST_DOTS,
@@ -43,6 +50,7 @@ export default function DayCell({
         isToday && 'Today',
         entries.length > 0 && formats.entries(entries.length),
         ...moods.map(mood => mood && MOOD_LOOKS[mood].label),
+        stay && `Staying at ${placeLabel(stay)}`,
       )}
       className="items-center gap-1 pb-1"
       onPress={() => {
@@ -61,11 +69,17 @@ export default function DayCell({
         </Text>
       </View>
       <View className="h-1.5 flex-row gap-0.5">
+        {stay && (
+          <View
+            className="my-px w-3.5 rounded-full opacity-60"
+            style={{backgroundColor: colorOf(stay.mood)}}
+          />
+        )}
         {moods.map(mood => (
           <View
             key={mood}
             className="w-1.5 rounded-full"
-            style={{backgroundColor: mood ? MOOD_LOOKS[mood].color : accent}}
+            style={{backgroundColor: colorOf(mood)}}
           />
         ))}
       </View>

@@ -1,6 +1,7 @@
 import {createContext, useContext} from 'react';
 import {Calendar, type DateData} from 'react-native-calendars';
 
+import {staysDuring} from '@/domain/stays';
 import type {CalendarState} from '@/hooks/calendar/useDiaryMonth';
 import {firstWeekday} from '@/services/firstWeekday';
 
@@ -22,6 +23,7 @@ function Day({date: given}: {date?: DateData}) {
     <DayCell
       date={date}
       entries={calendar.days[date]}
+      stay={staysDuring(calendar.stays, date).at(0)}
       isToday={date === calendar.today}
       selected={date === calendar.day}
       onPress={calendar.toggleDay}

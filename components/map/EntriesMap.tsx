@@ -17,6 +17,7 @@ import {useEntryShapes} from '@/hooks/map/useEntryShapes';
 import {useMapSelection} from '@/hooks/map/useMapSelection';
 import {usePhotoPins} from '@/hooks/map/usePhotoPins';
 import {useRoutesInView} from '@/hooks/map/useRoutesInView';
+import {useShowEntryIn} from '@/hooks/timeline/useShowEntryIn';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
 
 import MapFrame, {type MapFrameProps} from './MapFrame';
@@ -79,6 +80,7 @@ export default function EntriesMap({
     ),
   );
   const {selected, choose, clear} = useMapSelection(entries, zoomTo);
+  const showEntry = useShowEntryIn(entries);
   const sketch = useMemo(
     () =>
       track?.length
@@ -119,7 +121,7 @@ export default function EntriesMap({
         }}
       />
       {selected.length ? (
-        <PreviewSheet entries={selected} onClose={clear}>
+        <PreviewSheet entries={selected} onOpen={showEntry} onClose={clear}>
           <Corner>{previewControls}</Corner>
         </PreviewSheet>
       ) : (

@@ -67,13 +67,20 @@ function ClusterList({entries, height}: {entries: Timeline; height: number}) {
 
 type Props = {
   entries: Timeline;
+  /** For a lone entry. A list's entries keep to that list. */
+  onOpen(id: string): void;
   onClose(): void;
   /** Laid over what the sheet leaves of the map. */
   children?: ReactNode;
 };
 
 /** One entry's card, or a list of those that share a spot. */
-export default function PreviewSheet({entries, onClose, children}: Props) {
+export default function PreviewSheet({
+  entries,
+  onOpen,
+  onClose,
+  children,
+}: Props) {
   const top = useSharedValue(0);
   const above = useAnimatedStyle(() => ({height: top.value}));
   const listHeight = useWindowDimensions().height * LIST_SHARE;
@@ -113,7 +120,7 @@ export default function PreviewSheet({entries, onClose, children}: Props) {
         {isOne ? (
           <BottomSheetView>
             <View className="px-4 pb-4">
-              <EntryCard entry={entries[0]} />
+              <EntryCard entry={entries[0]} onPress={onOpen} />
             </View>
           </BottomSheetView>
         ) : (

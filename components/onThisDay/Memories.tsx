@@ -7,10 +7,15 @@ import EntryCard from '@/components/entry/EntryCard';
 import NothingInDiary from '@/components/sync/NothingInDiary';
 import TimelineList from '@/components/timeline/TimelineList';
 import {yearOf} from '@/domain/calendar';
+import {newestFirst} from '@/domain/timeline';
 import type {OnThisDay} from '@/hooks/onThisDay/useOnThisDay';
 import {useWriteAboutToday} from '@/hooks/onThisDay/useWriteAboutToday';
+import {useShowEntryIn} from '@/hooks/timeline/useShowEntryIn';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
+
+import LeadPhoto from './LeadPhoto';
+import NearestMemories from './NearestMemories';
 
 function YearHeading({then, now}: {then: string; now: string}) {
   return (
@@ -36,10 +41,11 @@ export default function Memories({
 }: OnThisDay & {aboveBar?: boolean}) {
   const write = useWriteAboutToday();
   const memories = week[date];
+  const open = useShowEntryIn([...memories].sort(newestFirst));
   if (useDiaryIsLoading()) return <Loading />;
 
   const otherDay = (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 pt-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-4">
       <Text className="text-label text-soft">{formats.longDate(date)}</Text>
       <Button look="link" label="Back to today" onPress={() => show(today)} />
     </View>
@@ -47,10 +53,15 @@ export default function Memories({
   return (
     <TimelineList
       entries={memories}
-      period="year"
+      period="day"
       subject={date}
       aboveBar={aboveBar}
-      header={date === today ? undefined : otherDay}
+      header={
+        <View className="pt-2.5">
+          {date !== today && otherDay}
+          <LeadPhoto memories={memories} onPress={open} />
+        </View>
+      }
       empty={
         <NothingInDiary>
           <EmptyState
@@ -59,15 +70,16 @@ export default function Memories({
             hint="What you write today comes back here every year."
             action={write}
           />
+          <NearestMemories date={date} />
         </NothingInDiary>
       }
-      renderEntry={(entry, opensYear) => (
+      renderEntry={(entry, opensDay) => (
         <View className="pb-2 pl-[38px] pr-4">
           <View
             className={`absolute bottom-0 left-[20px] w-[2px] bg-rail ${entry === memories[0] ? 'top-5' : 'top-0'}`}
           />
-          {opensYear && <YearHeading then={entry.localDate} now={date} />}
-          <EntryCard entry={entry} when="time" />
+          {opensDay && <YearHeading then={entry.localDate} now={date} />}
+          <EntryCard entry={entry} when="time" onPress={open} />
         </View>
       )}
     />

@@ -3,6 +3,7 @@ import {useState} from 'react';
 
 import ToggleRow from '@/components/common/ToggleRow';
 import GroupForm from '@/components/groups/GroupForm';
+import {setFields} from '@/domain/bulkEdits';
 import {LIMITS} from '@/domain/limits';
 import type {Story} from '@/domain/story/story';
 import {formats} from '@/services/formats';
@@ -24,14 +25,15 @@ export default function KeepAsGroup({story, onDone}: Props) {
   async function fill(groupId: string) {
     const {diary} = currentAccount();
     const taken = takesAll ? story.entries : ungrouped;
-    const before = new Map(taken.map(entry => [entry.id, entry.groupId]));
-    const ids = [...before.keys()];
+    const moved = await diary.editSeveral(
+      taken.map(({id}) => id),
+      setFields({groupId}),
+    );
     async function undo() {
-      await diary.changeEntries(ids, ({id}) => ({groupId: before.get(id)}));
+      await moved.undo?.();
       await diary.deleteGroups([groupId]);
     }
 
-    await diary.changeEntries(ids, {groupId});
     router.setParams({of: `group:${groupId}`});
     notify({
       message: 'Kept as a group.',

@@ -32,7 +32,6 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
     DESCRIBE_WHEN.time(entry),
     title && placeName,
     describeKind(entry),
-    weather && WEATHER_LOOKS[weather].label,
   );
   return (
     <View testID="story-entry" className="gap-1.5 px-4 pb-5">
@@ -49,6 +48,7 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
           mood && MOOD_LOOKS[mood].label,
           starred && 'Starred',
           facts,
+          weather && WEATHER_LOOKS[weather].label,
         )}
         className="flex-row items-center gap-2.5"
         onPress={() => showEntry(id, set)}
@@ -60,6 +60,9 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
           </Text>
           <Text className="text-caption text-soft">{facts}</Text>
         </View>
+        {weather && (
+          <Icon name={WEATHER_LOOKS[weather].icon} size={20} tone="soft" />
+        )}
         {starred && <Icon name="star" tone="accent" />}
       </Tap>
       {body ? <BodyText body={body} /> : null}

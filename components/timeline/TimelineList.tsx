@@ -5,7 +5,7 @@ import type {Entry} from '@/domain/records/schemas';
 import LongList, {type LongListProps} from './LongList';
 
 /** How much of a YYYY-MM-DD names each period. */
-const DATE_PREFIX = {year: 4, month: 7, day: 10};
+const DATE_PREFIX = {month: 7, day: 10};
 
 export type TimelineListProps = LongListProps & {
   period: keyof typeof DATE_PREFIX;

@@ -4,7 +4,7 @@ import Svg, {Circle, G, Path, Text} from 'react-native-svg';
 
 import {INK_ON_COLOR, MAP_COLORS, PALETTES} from '@/constants/theme';
 import {drawRoutePicture} from '@/domain/story/routePicture';
-import {stopsOf} from '@/domain/story/stops';
+import {stopsOf, TOWN_M} from '@/domain/story/stops';
 import type {Timeline} from '@/domain/timeline';
 import {useScheme} from '@/hooks/common/useTheme';
 import {tintOf} from '@/services/map/markers';
@@ -19,7 +19,7 @@ export default function RouteCover({entries}: {entries: Timeline}) {
   const {accent, paper} = PALETTES[scheme];
   const colors = MAP_COLORS[scheme];
   const {land, legs, stops} = useMemo(
-    () => drawRoutePicture(stopsOf(entries), SIZE),
+    () => drawRoutePicture(stopsOf(entries, TOWN_M), SIZE),
     [entries],
   );
   const numbered = stops.length > 1 && stops.length <= MOST_NUMBERED;

@@ -9,6 +9,9 @@ import {CLOSEST_LAND_ZOOM, outlineLand} from '../map/land';
 import type {Point} from '../records/schemas';
 import {linesOf, type Segments} from '../walks/route';
 
+/** A lone stop needs enough coast around it to say where it is. */
+const COUNTRY_ZOOM = 2.8;
+
 /** A map of some stops that needs no tiles, as SVG path data and positions. */
 export function drawRoutePicture<S extends Point>(
   stops: readonly S[],
@@ -17,7 +20,10 @@ export function drawRoutePicture<S extends Point>(
   const fitted = regionToFit(stops, size);
   const region: Region = {
     ...fitted,
-    zoom: Math.min(fitted.zoom, CLOSEST_LAND_ZOOM),
+    zoom:
+      stops.length > 1
+        ? Math.min(fitted.zoom, CLOSEST_LAND_ZOOM)
+        : COUNTRY_ZOOM,
   };
   const project = createProjection(region, size);
   const place = (segments: Segments) =>

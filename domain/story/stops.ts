@@ -7,11 +7,12 @@ import {oldestFirst, type Timeline} from '../timeline';
 /** Entries that were written one after another in one place, oldest first. */
 export type Stop = Point & {number: number; entries: PlacedEntry[]};
 
+export const TOWN_M = 25_000;
 /** A stop is a corner in the story of a town, and a town in that of a country. */
-const RADIUS = {leastM: 100, mostM: 25_000, shareOfExtent: 1 / 25};
+const RADIUS = {leastM: 100, mostM: TOWN_M, shareOfExtent: 1 / 25};
 
 /** In the order in which they were reached, numbered from 1. */
-export function stopsOf(entries: Timeline) {
+export function stopsOf(entries: Timeline, leastM = RADIUS.leastM) {
   const pinned = oldestFirst(entries).filter(hasPlace);
   const {south, west, north, east} = boundsOf(pinned);
   const extentM = metresBetween(
@@ -20,7 +21,7 @@ export function stopsOf(entries: Timeline) {
   );
   const radiusM = Math.min(
     RADIUS.mostM,
-    Math.max(RADIUS.leastM, extentM * RADIUS.shareOfExtent),
+    Math.max(leastM, extentM * RADIUS.shareOfExtent),
   );
 
   const stops: Stop[] = [];

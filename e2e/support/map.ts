@@ -86,3 +86,11 @@ export async function longPress(page: Page, {x, y} = {x: 195, y: 400}) {
   await page.waitForURL('**/editor/*', {waitUntil: 'commit'});
   await page.mouse.up();
 }
+
+/** The ids of the entries in view whose pin is a photo. */
+export const picturedPins = (page: Page) =>
+  shownMap(page).evaluate(({map}) =>
+    map
+      .queryRenderedFeatures({layers: ['entries-photo']})
+      .map(({properties}) => properties.id),
+  );

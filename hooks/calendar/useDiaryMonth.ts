@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 
 import {firstOfMonth, lastOfMonth, monthOf, yearOf} from '@/domain/calendar';
+import {staysDuring} from '@/domain/stays';
 import {entriesBetween} from '@/domain/timeline';
 import {useToday} from '@/hooks/common/useToday';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
@@ -24,6 +25,10 @@ export function useDiaryMonth() {
       ),
     [ofMonth, month],
   );
+  const stays = useMemo(
+    () => staysDuring(timeline, month, lastOfMonth(month)),
+    [timeline, month],
+  );
   const years = [
     timeline[0]?.localDate,
     timeline.at(-1)?.localDate,
@@ -36,7 +41,8 @@ export function useDiaryMonth() {
     month,
     day,
     days,
-    entries: day ? days[day] : ofMonth,
+    stays,
+    entries: day ? [...days[day], ...staysDuring(stays, day)] : ofMonth,
     firstYear: Math.min(...years),
     lastYear: Math.max(...years),
     showMonth: (date: string) => setShown({month: firstOfMonth(date)}),

@@ -37,6 +37,9 @@ test.each([
       '/on-this-day',
       '/search',
       '/calendar',
+      '/trips',
+      '/story',
+      '/atlas',
       '/settings/groups',
       '/settings/export',
     ]) {

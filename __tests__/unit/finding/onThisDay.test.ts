@@ -1,5 +1,5 @@
 import {firstOfMonth, monthOf, weekOf} from '@/domain/calendar';
-import {memoriesOf} from '@/domain/onThisDay';
+import {memoriesOf, nearestMemories} from '@/domain/onThisDay';
 import {newestFirst} from '@/domain/timeline';
 
 import {anEntry} from '../../support/entries';
@@ -43,6 +43,22 @@ test('an entry that is not to resurface stays away', () => {
   expect(
     datesOn([anEntry({at: '2023-05-04', resurface: false})], '2024-05-04'),
   ).toEqual([]);
+});
+
+test('the nearest memories come from either side, over New Year, and not from last week', () => {
+  const timeline = [
+    ...diaryOf(
+      '2026-12-31',
+      '2025-12-29',
+      '2024-01-04',
+      '2023-03-01',
+      '2022-06-01',
+    ),
+    anEntry({at: '2020-01-03', resurface: false}),
+  ];
+  expect(
+    nearestMemories(timeline, '2027-01-02').map(entry => entry.localDate),
+  ).toEqual(['2024-01-04', '2025-12-29', '2023-03-01']);
 });
 
 test("a week begins on the locale's first weekday", () => {
