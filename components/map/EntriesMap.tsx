@@ -17,6 +17,7 @@ import {useEntryShapes} from '@/hooks/map/useEntryShapes';
 import {useMapSelection} from '@/hooks/map/useMapSelection';
 import {usePhotoPins} from '@/hooks/map/usePhotoPins';
 import {useRoutesInView} from '@/hooks/map/useRoutesInView';
+import {useWorldHeight} from '@/hooks/map/useWorldHeight';
 import {useShowEntryIn} from '@/hooks/timeline/useShowEntryIn';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
 
@@ -80,6 +81,7 @@ export default function EntriesMap({
     ),
   );
   const {selected, choose, clear} = useMapSelection(entries, zoomTo);
+  const maxHeight = useWorldHeight(points, window);
   const showEntry = useShowEntryIn(entries);
   const sketch = useMemo(
     () =>
@@ -98,28 +100,30 @@ export default function EntriesMap({
 
   if (fit && !shapes) return <View className="flex-1 bg-field" />;
   return (
-    <View className="flex-1 overflow-hidden">
-      <MapFrame
-        {...props}
-        label="Map of entries"
-        framing={shown}
-        zoomButtons={!selected.length}
-        data={data}
-        photos={photos}
-        onWindowChange={setWindow}
-        onPress={() => {
-          Keyboard.dismiss();
-          clear();
-        }}
-        onSourceTap={tap => {
-          Keyboard.dismiss();
-          void choose(tap);
-        }}
-        onLongPress={point => {
-          clear();
-          onLongPress?.(point);
-        }}
-      />
+    <View className="flex-1 justify-center overflow-hidden">
+      <View className="flex-1" style={{maxHeight}}>
+        <MapFrame
+          {...props}
+          label="Map of entries"
+          framing={shown}
+          zoomButtons={!selected.length}
+          data={data}
+          photos={photos}
+          onWindowChange={setWindow}
+          onPress={() => {
+            Keyboard.dismiss();
+            clear();
+          }}
+          onSourceTap={tap => {
+            Keyboard.dismiss();
+            void choose(tap);
+          }}
+          onLongPress={point => {
+            clear();
+            onLongPress?.(point);
+          }}
+        />
+      </View>
       {selected.length ? (
         <PreviewSheet entries={selected} onOpen={showEntry} onClose={clear}>
           <Corner>{previewControls}</Corner>

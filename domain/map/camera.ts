@@ -36,7 +36,8 @@ export type Projection = (point: Point) => [x: number, y: number];
 
 export const WORLD: Region = {lat: 25, lng: 10, zoom: ZOOM.world};
 
-const WORLD_PIXELS = 512;
+/** The side of the world at zoom 0. */
+export const WORLD_PIXELS = 512;
 const EQUATOR_M = 40_075_017;
 const LAST_LATITUDE = 85.051129;
 const RADIANS = Math.PI / 180;

@@ -1,8 +1,8 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 
+import {LIMITS} from '@/domain/limits';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Account} from '@/services/account/openAccount';
-import {TEMPORARY_FOLDER} from '@/services/files/files';
 
 import {MARKERS} from './markers';
 
@@ -24,25 +24,26 @@ async function cropSquare(uri: string) {
     context.resize({width: SIDE, height: SIDE});
     const square = await context.renderAsync();
     held.push(square);
-    return (await square.saveAsync({format: SaveFormat.JPEG})).uri;
+    return await square.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: LIMITS.photoQuality,
+      base64: true,
+    });
   } finally {
     held.forEach(each => each.release());
   }
 }
 
-/** The URI of a pin's picture. A map neither crops an image nor decodes it small. */
+/**
+ * A pin's picture, since a map neither crops an image nor decodes it small. It
+ * is a data URI, because a file would outlive its attachment.
+ */
 export async function makePhotoSquare(
-  {media, lifetime, services: {files}}: Account,
+  {media, services: {files}}: Account,
   attachment: Attachment,
 ) {
-  const path = `${TEMPORARY_FOLDER}/pins/${attachment.id}.jpg` as const;
-  if (!(await files.size(path))) {
-    const thumbnail = await media.findFile(attachment, 'thumbnail');
-    const square = await cropSquare(await files.uri(thumbnail));
-    // After a sign-out, nothing may be left behind.
-    await (lifetime.isAlive()
-      ? files.move(square, path)
-      : files.remove(square));
-  }
-  return files.uri(path);
+  const thumbnail = await media.findFile(attachment, 'thumbnail');
+  const {uri, base64} = await cropSquare(await files.uri(thumbnail));
+  await files.remove(uri);
+  return `data:image/jpeg;base64,${base64}`;
 }
