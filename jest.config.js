@@ -27,6 +27,8 @@ const FOR_ESBUILD = [
   '(geo)?kdbush',
   'tinyqueue',
   'd3-polygon',
+  '@noble',
+  '@scure',
 ];
 
 const inNode = name => ({
