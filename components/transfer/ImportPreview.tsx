@@ -10,10 +10,12 @@ import {useToday} from '@/hooks/common/useToday';
 import {formats} from '@/services/formats';
 import {changeChoices, confirmImport} from '@/services/import/importFlow';
 import type {PreviewStage} from '@/services/import/importStage';
+import {countRestoration, restoresAnything} from '@/services/import/restoration';
 import {currentAccount} from '@/store/accountStore';
 import {closeImport} from '@/store/importStore';
 
 import Amendments from './Amendments';
+import ArchiveRestore from './ArchiveRestore';
 import ImportDates from './ImportDates';
 import ImportMoods from './ImportMoods';
 import ImportNotes from './ImportNotes';
@@ -34,7 +36,8 @@ export default function ImportPreview({
   const questions = useMemo(() => listQuestions(plan), [plan]);
   const {photos, videos, amendments, firstYear, lastYear} = preview;
   const count = countEntries(preview.entries);
-  const hasNews = count + photos + videos + amendments.length > 0;
+  const toRestore = countRestoration(preview.restoration);
+  const hasNews = count + photos + videos + amendments.length > 0 || restoresAnything(toRestore);
 
   return (
     <>
@@ -52,9 +55,10 @@ export default function ImportPreview({
         }
         detail={dotted(...preview.sources, fileName)}
       >
-        <Tally {...preview} added={{amount: count, unit: 'new'}} />
+        <Tally {...preview} deleted={toRestore.deleted} added={{amount: count, unit: 'new'}} />
       </Panel>
 
+      <ArchiveRestore counts={toRestore} offer={{value: choices.bringBack, onChange: bringBack => change({bringBack})}} />
       <ImportDates
         undated={preview.undated}
         order={questions.dateOrder}

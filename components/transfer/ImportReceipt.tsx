@@ -4,18 +4,21 @@ import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import {dotted} from '@/components/entry/describeEntry';
+import NeedsPlaceLink from '@/components/search/NeedsPlaceLink';
 import {formats} from '@/services/formats';
+import {restoresAnything} from '@/services/import/restoration';
 import {addedAnything, type Receipt} from '@/services/import/runImport';
 import {closeImport} from '@/store/importStore';
 
 import Amendments from './Amendments';
+import ArchiveRestore from './ArchiveRestore';
 import Omissions from './Omissions';
 import Tally from './Tally';
 
 type Props = {fileName: string; receipt: Receipt; onUndo(): void};
 
 export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
-  const {imported, photos, videos, continued, stopped} = receipt;
+  const {imported, photos, videos, continued, restored, stopped} = receipt;
   return (
     <>
       {stopped && (
@@ -27,7 +30,7 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
       <Panel
         icon={stopped ? 'pause' : 'check'}
         title={
-          !imported && addedAnything(receipt)
+          !imported && (addedAnything(receipt) || restoresAnything(restored))
             ? 'Added to your entries'
             : `${formats.entries(imported)} imported`
         }
@@ -37,13 +40,15 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
           videos > 0 && formats.count(videos, 'video'),
         )}
       >
-        <Tally {...receipt} added={{amount: imported, unit: 'imported'}} />
+        <Tally {...receipt} deleted={restored.deleted - restored.returning} added={{amount: imported + restored.returning, unit: 'imported'}} />
       </Panel>
+      <NeedsPlaceLink />
       {continued > 0 && (
         <Banner
           message={`${formats.count(continued, 'long entry continues', 'long entries continue')} in further entries, titled “part 2” and so on.`}
         />
       )}
+      <ArchiveRestore counts={restored} />
       <Amendments
         label="Added to entries already here"
         amendments={receipt.amendments}

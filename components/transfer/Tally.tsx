@@ -5,15 +5,18 @@ import {formats} from '@/services/formats';
 import type {Receipt} from '@/services/import/runImport';
 
 type Props = Pick<Receipt, 'found' | 'alreadyHere' | 'skipped'> & {
+  /** Of our own archive's entries, those deleted since it was made. */
+  deleted: number;
   added: {amount: number; unit: string};
 };
 
-/** The entries found in a file, and the three numbers that add up to them. */
-export default function Tally({found, added, alreadyHere, skipped}: Props) {
+/** The entries found in a file, and the numbers that add up to them. */
+export default function Tally({found, added, alreadyHere, deleted, skipped}: Props) {
   const figures = [
     {amount: found, unit: 'found'},
     added,
     {amount: alreadyHere, unit: 'already here'},
+    ...(deleted ? [{amount: deleted, unit: 'deleted'}] : []),
     {amount: skipped.length, unit: 'skipped'},
   ].map(({amount, unit}) => ({value: formats.number(amount), unit}));
   return (

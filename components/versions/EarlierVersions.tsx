@@ -15,7 +15,7 @@ import VersionSheet from './VersionSheet';
 const REASONS = {
   conflict: 'Kept when two devices changed this entry',
   deleted: 'As it was when it was deleted',
-  replaced: 'As it was before a restore',
+  replaced: 'From before a restore, or from an archive',
   edited: 'Before words or a route were removed. Kept for 30 days',
 };
 

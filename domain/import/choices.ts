@@ -12,6 +12,8 @@ export type Choices = {
   moods: ReadonlyMap<string, Mood | null>;
   /** Whether 01/02 is in January. Null until the diarist has said. */
   monthFirst: boolean | null;
+  /** Whether our own archive brings back the entries deleted since it was made. */
+  bringBack: boolean;
 };
 
 export const defaultChoices = (today: string): Choices => ({
@@ -19,6 +21,7 @@ export const defaultChoices = (today: string): Choices => ({
   declined: [],
   moods: new Map(),
   monthFirst: null,
+  bringBack: false,
 });
 
 export const FUTURE_DATE = 'The date cannot be in the future.';

@@ -21,8 +21,7 @@ export const isOnTopOf = (ours: Row, theirs: Row) =>
 
 /** Those of the parts that the diarist wrote in `loser`, and had not read in making `winner`. */
 export function unseenParts(loser: Row, winner: Row, parts: Part[]) {
-  const isTyped = loser.syncState === 'synced' || loser.origin === 'edit';
-  if (!isTyped || isOnTopOf(winner, loser)) return [];
+  if (loser.origin === 'automatic' || isOnTopOf(winner, loser)) return [];
   const timeOf = readEditTimes(loser);
   return parts.filter(part => {
     const revision = partRevisionOf(loser, part);
@@ -61,7 +60,8 @@ export function mergeParts(clock: Clock, ours: Row, theirs: Row) {
 
   const row: Row = {
     ...ours,
-    record,
+    // A push tells by the object whether a row has changed under it.
+    record: dequal(record, ours.record) ? ours.record : record,
     syncState: 'pending',
     imported: ours.imported && theirs.imported,
     unsentParts: stillUnsent,

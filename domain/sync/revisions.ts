@@ -1,10 +1,8 @@
-import {dequal} from 'dequal';
-
 import type {Row} from '../records/rows';
 import type {Entry} from '../records/schemas';
 import {isAddedDefault} from '../records/upgrade';
 import {sourceId} from '../sourceId';
-import {partsOf, valuesOf, type Part} from './parts';
+import {differingParts, partsOf, valuesOf, type Part} from './parts';
 import {readEditTimes} from './times';
 
 /** Tells one state of a record or a part from all others, without holding its words. */
@@ -26,8 +24,11 @@ function contentOf(entry: Entry) {
   return {...content, placeName: autoNamed ? null : content.placeName};
 }
 
+export const differingContent = (entry: Entry, other: Entry) =>
+  differingParts(contentOf(entry), contentOf(other));
+
 export const hasSameContent = (entry: Entry, other: Entry) =>
-  dequal(contentOf(entry), contentOf(other));
+  !differingContent(entry, other).length;
 
 export function revisionOf(record: Row['record']): Revision {
   if (!isEntry(record)) return `${record.updatedAt}/${record.deleted}`;

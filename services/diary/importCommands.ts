@@ -1,5 +1,7 @@
 import {toChange, tombstoneOf, wasDeletedByHand} from '@/domain/records/rows';
-import type {Collection, Records} from '@/domain/records/schemas';
+import type {Collection, Entry, Records} from '@/domain/records/schemas';
+import {planArchived} from '@/domain/sync/archived';
+import {planEdit} from '@/domain/sync/changes';
 import {revisionOf} from '@/domain/sync/revisions';
 import {isUndone} from '@/domain/sync/undo';
 
@@ -19,8 +21,8 @@ export function createImportCommands(store: LocalStore) {
   return {
     canImport,
 
-    /** Only ever creates. */
-    addImported: <C extends Collection>(collection: C, records: Records[C][]) =>
+    /** Only ever creates. Our own archive knows when each record was last `edited`. */
+    addImported: <C extends Collection>(collection: C, records: Records[C][], edited?: ReadonlyMap<string, number>) =>
       store.commit(() =>
         records
           .filter(record => canImport(collection, record.id))
@@ -31,9 +33,20 @@ export function createImportCommands(store: LocalStore) {
               syncState: 'pending',
               origin: 'import',
               imported: true,
+ editTimes: edited?.get(record.id)?.toString(),
               baseRevisions: undone && [revisionOf(undone)],
             });
           }),
+      ),
+
+    /** Merges an archive's entries into the diary's, and writes anew any that is gone. */
+    takeArchived: (entries: Entry[]) =>
+      store.commit(() =>
+        entries.flatMap(entry =>
+          store.record('entries', entry.id)
+            ? planArchived(store, entry)
+            : planEdit(store, 'entries', entry),
+        ),
       ),
 
     /** Removes those of the records that this import added and nobody has edited. */

@@ -10,6 +10,7 @@ const PastImportSchema = v.object({
   fileName: v.string(),
   /** Null until it has ended, so also if the app was closed during it. */
   imported: v.nullable(v.number()),
+  cancelled: v.optional(v.boolean()),
 });
 
 export type PastImport = v.InferOutput<typeof PastImportSchema>;
@@ -30,6 +31,12 @@ export function openImportHistory({storedValue, report}: AccountContext) {
 
   return {
     state,
+
+    /** The import that choosing this file again carries on, so that one Undo covers both. */
+    findUnfinished: async (fileName: string) =>
+      (await stored.read())?.find(
+        past => past.fileName === fileName && (past.cancelled || past.imported === null),
+      ),
 
     /** Null drops the import, which has nothing left to undo. */
     async note(importedAt: number, past: PastImport | null) {

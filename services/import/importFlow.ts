@@ -9,6 +9,7 @@ import {
 import type {Plan} from '@/domain/import/plan';
 import {planImport} from '@/domain/import/planFile';
 import {Cancelled, type Job} from '@/domain/transfer/job';
+import {checkBackup} from '@/services/account/backup';
 import type {Account} from '@/services/account/openAccount';
 import type {FilePath} from '@/services/files/files';
 import {createJob} from '@/services/slices';
@@ -18,9 +19,10 @@ import {deletedElsewhere} from './deletedElsewhere';
 import type {PastImport} from './history';
 import type {ImportStage} from './importStage';
 import {previewImport, type Preview} from './preview';
+import {findRestoration, isOwnArchive} from './restoration';
 import {keepReversals, undoAmendments} from './reversals';
 import {addedAnything, runImport} from './runImport';
-import {undoImport} from './undoImport';
+import {findUntouched, undoImport} from './undoImport';
 
 /** Runs a step, and shows the stage that it leads to. */
 const runStep = (
@@ -73,14 +75,22 @@ export const chooseFile = (account: Account) =>
       lookUp: points => account.naming.lookUp(points, NAMES_PATIENCE_MS),
       job,
     });
+    // What an archive can restore depends on what the backup really holds.
+    if (isOwnArchive(plan)) await job.wait(checkBackup(account));
     const deleted = await deletedElsewhere(
       plan,
       diary,
       services.syncServer(uid),
       job,
     );
-    const previewWith = (choices: Choices, job: Job) =>
-      previewImport(applyChoices(plan, choices), diary, job, deleted);
+    async function previewWith(choices: Choices, job: Job): Promise<Preview> {
+      const preview = await previewImport(applyChoices(plan, choices), diary, job, deleted);
+      if (!isOwnArchive(plan)) return preview;
+      const {bringBack} = choices;
+      const restoration = await findRestoration(account, {plan, preview, bringBack, job});
+      const alreadyHere = preview.alreadyHere - restoration.deleted;
+      return {...preview, alreadyHere, restoration};
+    }
     const choices = defaultChoices(todayOf(account));
     const preview = await previewWith(choices, job);
     return {step: 'preview', fileName, plan, choices, preview, previewWith};
@@ -130,11 +140,15 @@ async function writeImport(
   {fileName, preview, date, job}: Confirmed,
 ): Promise<ImportStage> {
   const {diary, media, transfers, services, report} = account;
-  const keepBytes = preview.sources.every(source => source === 'Inkmile');
+  const keepBytes = isOwnArchive(preview);
   const folder = transfers.import.createFolder();
   const attach = createAttach(account, {folder, job, keepBytes});
 
-  const importedAt = services.now();
+  const unfinished = await transfers.history.findUnfinished(fileName);
+  // A file of the same name with none of what came in before is another file.
+  const resumed = preview.alreadyHere || !unfinished?.imported ? unfinished : undefined;
+  const importedAt = resumed?.importedAt ?? services.now();
+  const earlier = findUntouched(diary, 'entries', importedAt).length;
   // Noted first, so that an import which a crash cuts short can be undone.
   await transfers.history.note(importedAt, {
     importedAt,
@@ -146,11 +160,11 @@ async function writeImport(
     runImport(preview, {diary, job, attach, importedAt, date}),
   );
 
-  const past = {importedAt, fileName, imported: receipt.imported};
+  const past = {importedAt, fileName, imported: earlier + receipt.imported, cancelled: receipt.stopped?.cancelled};
   // One that failed stays listed as interrupted.
   if (!receipt.stopped || receipt.stopped.cancelled)
     await transfers.history
-      .note(importedAt, addedAnything(receipt) ? past : null)
+      .note(importedAt, resumed || addedAnything(receipt) ? past : null)
       .catch(report('The list of imports was not saved.'));
   if (!receipt.stopped) services.haptics.succeed();
   return {step: 'receipt', past, receipt};

@@ -7,16 +7,19 @@ import {FULL_MESSAGE} from '@/domain/media/refusal';
 import type {Job} from '@/domain/transfer/job';
 import type {Diary} from '@/services/diary/diary';
 
+import type {Restoration} from './restoration';
+
 /** A plan held against the diary. */
 export type Preview = Plan & {
   found: number;
-  /** Or deleted from the diary, which an import never undoes. */
+  /** Or deleted from the diary, which only our own archive can undo. */
   alreadyHere: number;
   /** Entries that are here, with the media that an earlier file lacked. */
   completed: Part[];
   /** Such media that their entry has no room for. */
   noRoom: Omission[];
   amendments: Amendment[];
+  restoration?: Restoration;
   photos: number;
   videos: number;
   placeless: number;

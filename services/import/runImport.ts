@@ -13,14 +13,14 @@ import type {Attachment, Entry} from '@/domain/records/schemas';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 import {Unreadable} from '@/domain/transfer/unreadable';
 import type {Diary} from '@/services/diary/diary';
-import {createJob} from '@/services/slices';
 
 import {applyAmendments} from './applyAmendments';
 import {importGroups} from './importGroups';
 import {countMedia, type Preview} from './preview';
-import {undoImport} from './undoImport';
+import {countRestoration, isOwnArchive, restore, type Restored} from './restoration';
+import {undoUnusedGroups} from './undoImport';
 
-/** found = imported + alreadyHere + skipped.length, however the import ends. */
+/** found = imported + alreadyHere + restored.deleted + skipped.length, however the import ends. */
 export type Receipt = {
   found: number;
   imported: number;
@@ -30,6 +30,7 @@ export type Receipt = {
   videos: number;
   continued: number;
   amendments: Amendment[];
+  restored: Restored;
   leftOut: Omission[];
   /** Why it ended early, if it did. */
   stopped: {cancelled: boolean; cause: string} | null;
@@ -58,6 +59,7 @@ const emptyBatch = () => ({
   sources: 0,
   continued: 0,
   entries: [] as Entry[],
+  edited: new Map<string, number>(),
   attachments: [] as Attachment[],
   leftOut: [] as Omission[],
 });
@@ -75,6 +77,7 @@ export const addedAnything = ({
 /** If it is cut short, what was written stays, and the receipt tells the rest. */
 export async function runImport(preview: Preview, options: Options) {
   const {diary, job, attach, importedAt, date} = options;
+  const toRestore = countRestoration(preview.restoration);
   const receipt: Receipt = {
     found: preview.found,
     imported: 0,
@@ -84,20 +87,19 @@ export async function runImport(preview: Preview, options: Options) {
     videos: 0,
     continued: 0,
     amendments: [],
+    restored: {...countRestoration(), deleted: toRestore.deleted},
     leftOut: [...preview.noRoom, ...preview.unread],
     stopped: null,
   };
   let batch = emptyBatch();
   let written = 0;
 
-  async function addMedia({entry, media}: Part) {
+  async function takeFiles({entry, media}: Part, isWanted = (_id: string) => true) {
+    const attachments: Attachment[] = [];
     for (const [order, one] of media.entries()) {
       try {
-        if (diary.canImport('attachments', one.id))
-          batch.attachments.push({
-            ...(await attach(one, {entryId: entry.id, order})),
-            updatedAt: importedAt,
-          });
+        if (isWanted(one.id))
+          attachments.push(await attach(one, {entryId: entry.id, order}));
       } catch (error) {
         if (!(error instanceof MediaRefusal || error instanceof Unreadable))
           throw error;
@@ -105,12 +107,19 @@ export async function runImport(preview: Preview, options: Options) {
       }
       await job.advance(MEDIA_WEIGHT);
     }
+    return attachments;
+  }
+
+  async function addMedia(part: Part) {
+    const isNew = (id: string) => diary.canImport('attachments', id);
+    for (const attachment of await takeFiles(part, isNew))
+      batch.attachments.push({...attachment, updatedAt: importedAt});
   }
 
   async function commit() {
     // An entry counts as here, so it must not arrive before its photos.
     await diary.addImported('attachments', batch.attachments);
-    await diary.addImported('entries', batch.entries);
+    await diary.addImported('entries', batch.entries, batch.edited);
     written += batch.sources;
     receipt.imported += batch.entries.length;
     receipt.continued += batch.continued;
@@ -120,14 +129,20 @@ export async function runImport(preview: Preview, options: Options) {
   }
 
   try {
+    const {restoration, photos, videos} = preview;
+    const {differing, files, returning} = toRestore;
+    const returningFiles = restoration?.returning.flatMap(({media}) => media).length ?? 0;
     job.begin(
-      preview.entries.length + (preview.photos + preview.videos) * MEDIA_WEIGHT,
+      preview.entries.length + differing + returning + (photos + videos + files + returningFiles) * MEDIA_WEIGHT,
     );
+    if (restoration)
+      await restore(restoration, {diary, job, takeFiles, restored: receipt.restored});
     const joined = await importGroups(preview, diary, importedAt);
     for (const planned of preview.entries) {
       await job.advance(1);
       for (const part of partsOn(planned, date)) {
         if (part.media.length) await addMedia(part);
+        if (isOwnArchive(preview)) batch.edited.set(part.entry.id, part.entry.updatedAt);
         batch.entries.push({
           ...part.entry,
           groupId: joined.get(part.entry.groupId) ?? part.entry.groupId,
@@ -158,7 +173,7 @@ export async function runImport(preview: Preview, options: Options) {
         else receipt.imported++;
     // Its groups must not outstay an import that added nothing else.
     if (!addedAnything(receipt) && receipt.stopped.cancelled)
-      await undoImport(diary, importedAt, createJob());
+      await undoUnusedGroups(diary, importedAt);
   }
   return receipt;
 }

@@ -8,12 +8,26 @@ const BATCH = 500;
 /**
  * Every record of an import carries its time, and an edit replaces that. So no
  * list of ids is needed, and an undo that was cut short can be run again.
- * Resolves to the number of entries removed.
  */
+export const findUntouched = <C extends Collection>({store}: Diary, collection: C, importedAt: number) =>
+  store.records(collection).filter(({updatedAt}) => updatedAt === importedAt);
+
+/** An entry that was edited, or waits in Recently deleted, keeps its photos and group. */
+const findStaying = ({store}: Diary) => [
+  ...store.records('entries'),
+  ...store.records('versions').map(({entry}) => entry),
+];
+
+export function undoUnusedGroups(diary: Diary, importedAt: number) {
+  const used = new Set(findStaying(diary).map(({groupId}) => groupId));
+  const ids = findUntouched(diary, 'groups', importedAt).flatMap(({id}) => (used.has(id) ? [] : id));
+  return diary.undoImported('groups', ids, importedAt);
+}
+
+/** Resolves to the number of entries removed. */
 export async function undoImport(diary: Diary, importedAt: number, job: Job) {
   const {store} = diary;
-  const untouched = <C extends Collection>(collection: C) =>
-    store.records(collection).filter(({updatedAt}) => updatedAt === importedAt);
+  const untouched = <C extends Collection>(collection: C) => findUntouched(diary, collection, importedAt);
 
   async function undo(collection: Collection, records: {id: string}[]) {
     for (let start = 0; start < records.length; start += BATCH) {
@@ -27,12 +41,7 @@ export async function undoImport(diary: Diary, importedAt: number, job: Job) {
   job.begin(entries.length + untouched('attachments').length);
   await undo('entries', entries);
 
-  // An entry that was edited, or waits in Recently deleted, keeps its photos and group.
-  const staying = [
-    ...store.records('entries'),
-    ...store.records('versions').map(({entry}) => entry),
-  ];
-  const ids = new Set(staying.map(({id}) => id));
+  const ids = new Set(findStaying(diary).map(({id}) => id));
   // Media may also have been added to an older entry, which then stays without them.
   const older = new Set(
     store
@@ -40,7 +49,6 @@ export async function undoImport(diary: Diary, importedAt: number, job: Job) {
       .filter(({updatedAt}) => updatedAt < importedAt)
       .map(({id}) => id),
   );
-  const groupIds = new Set(staying.map(({groupId}) => groupId));
   // What has gone up waits with its undone entry, as with a deleted one, in case
   // an edit is on its way. The server ends it.
   await undo(
@@ -54,9 +62,6 @@ export async function undoImport(diary: Diary, importedAt: number, job: Job) {
         ),
     ),
   );
-  await undo(
-    'groups',
-    untouched('groups').filter(({id}) => !groupIds.has(id)),
-  );
+  await undoUnusedGroups(diary, importedAt);
   return entries.filter(({id}) => !ids.has(id)).length;
 }
