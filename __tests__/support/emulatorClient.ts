@@ -30,7 +30,7 @@ export async function signedInClient(email = `${randomUUID()}@example.com`) {
     ...(await backend.auth.signIn()),
     /** Sends any request, also one that the app never would. */
     call: (name: CallName, request?: unknown) =>
-      createCallSender(getFunctions(app))(name, request),
+      createCallSender(auth, getFunctions(app))(name, request),
     firestore,
     close: () => deleteApp(app),
   };

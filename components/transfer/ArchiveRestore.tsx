@@ -22,14 +22,22 @@ export default function ArchiveRestore({counts, offer}: Props) {
       {differing > 0 && (
         <Row
           icon="history"
-          label={formats.count(differing, 'entry that differs', 'entries that differ')}
+          label={formats.count(
+            differing,
+            'entry that differs',
+            'entries that differ',
+          )}
           detail="The later words stand. The others are kept under Earlier versions."
         />
       )}
       {files > 0 && (
         <Row
           icon="image-outline"
-          label={formats.count(files, 'missing photo or video', 'missing photos and videos')}
+          label={formats.count(
+            files,
+            'missing photo or video',
+            'missing photos and videos',
+          )}
         />
       )}
       {offer && deleted > 0 && (

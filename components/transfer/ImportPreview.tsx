@@ -10,7 +10,10 @@ import {useToday} from '@/hooks/common/useToday';
 import {formats} from '@/services/formats';
 import {changeChoices, confirmImport} from '@/services/import/importFlow';
 import type {PreviewStage} from '@/services/import/importStage';
-import {countRestoration, restoresAnything} from '@/services/import/restoration';
+import {
+  countRestoration,
+  restoresAnything,
+} from '@/services/import/restoration';
 import {currentAccount} from '@/store/accountStore';
 import {closeImport} from '@/store/importStore';
 
@@ -37,7 +40,9 @@ export default function ImportPreview({
   const {photos, videos, amendments, firstYear, lastYear} = preview;
   const count = countEntries(preview.entries);
   const toRestore = countRestoration(preview.restoration);
-  const hasNews = count + photos + videos + amendments.length > 0 || restoresAnything(toRestore);
+  const hasNews =
+    count + photos + videos + amendments.length > 0 ||
+    restoresAnything(toRestore);
 
   return (
     <>
@@ -55,10 +60,20 @@ export default function ImportPreview({
         }
         detail={dotted(...preview.sources, fileName)}
       >
-        <Tally {...preview} deleted={toRestore.deleted} added={{amount: count, unit: 'new'}} />
+        <Tally
+          {...preview}
+          deleted={toRestore.deleted}
+          added={{amount: count, unit: 'new'}}
+        />
       </Panel>
 
-      <ArchiveRestore counts={toRestore} offer={{value: choices.bringBack, onChange: bringBack => change({bringBack})}} />
+      <ArchiveRestore
+        counts={toRestore}
+        offer={{
+          value: choices.bringBack,
+          onChange: bringBack => change({bringBack}),
+        }}
+      />
       <ImportDates
         undated={preview.undated}
         order={questions.dateOrder}

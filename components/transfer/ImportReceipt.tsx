@@ -40,7 +40,11 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
           videos > 0 && formats.count(videos, 'video'),
         )}
       >
-        <Tally {...receipt} deleted={restored.deleted - restored.returning} added={{amount: imported + restored.returning, unit: 'imported'}} />
+        <Tally
+          {...receipt}
+          deleted={restored.deleted - restored.returning}
+          added={{amount: imported + restored.returning, unit: 'imported'}}
+        />
       </Panel>
       <NeedsPlaceLink />
       {continued > 0 && (

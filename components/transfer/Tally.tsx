@@ -11,7 +11,13 @@ type Props = Pick<Receipt, 'found' | 'alreadyHere' | 'skipped'> & {
 };
 
 /** The entries found in a file, and the numbers that add up to them. */
-export default function Tally({found, added, alreadyHere, deleted, skipped}: Props) {
+export default function Tally({
+  found,
+  added,
+  alreadyHere,
+  deleted,
+  skipped,
+}: Props) {
   const figures = [
     {amount: found, unit: 'found'},
     added,

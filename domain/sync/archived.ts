@@ -1,10 +1,10 @@
-import {liveRecord, type Change} from '../records/rows';
-import type {Entry} from '../records/schemas';
 import {keepAsVersion, planEdit, type Replica} from './changes';
 import {losesAnything} from './losses';
 import {takeParts} from './parts';
 import {differingContent} from './revisions';
 import {isLater, readEditTimes} from './times';
+import {liveRecord, type Change} from '../records/rows';
+import type {Entry} from '../records/schemas';
 
 /**
  * Takes from an archive's copy of a living entry what it changed later, and keeps

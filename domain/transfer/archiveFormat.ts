@@ -1,12 +1,18 @@
 import * as v from 'valibot';
 
-import {AttachmentSchema, EntrySchema, GroupSchema, isReservedId} from '../records/schemas';
+import {
+  AttachmentSchema,
+  EntrySchema,
+  GroupSchema,
+  isReservedId,
+} from '../records/schemas';
 
 export const ARCHIVE = {format: 'inkmile', version: 1} as const;
 
 const id = v.pipe(
- EntrySchema.entries.id,
- v.check(name => !isReservedId(name)));
+  EntrySchema.entries.id,
+  v.check(name => !isReservedId(name)),
+);
 
 /** It keeps `updatedAt`, which tells an import whether its words are the later. */
 export const ArchivedEntrySchema = v.omit(

@@ -4,15 +4,17 @@ import {getFunctions, httpsCallable, type Functions} from 'firebase/functions';
 import {createAuthService} from '@/services/auth/auth';
 import {createFirestoreServer} from '@/services/sync/firestoreServer';
 
+import {withFreshToken} from './freshToken';
 import {createFunctionsApi, type SendCall} from './functionsApi';
 import {withTimeout} from './timeout';
 
 export const createCallSender =
-  (functions: Functions): SendCall =>
+  (auth: Auth, functions: Functions): SendCall =>
   async (name, request, timeout = 30_000) => {
     const callable = httpsCallable(functions, name, {timeout});
+    const answer = withFreshToken(auth, () => callable(request));
     // The SDK's timeout starts only once it has a token, which can take a minute.
-    return (await withTimeout(callable(request), timeout)).data;
+    return (await withTimeout(answer, timeout)).data;
   };
 
 /** The services that speak to the Firebase project that `auth` belongs to. */
@@ -23,5 +25,7 @@ export const createBackend = (
 ) => ({
   auth: createAuthService(auth, askGoogleForIdToken),
   syncServer: (uid: string) => createFirestoreServer(auth, uid),
-  api: createFunctionsApi(createCallSender(getFunctions(auth.app, region))),
+  api: createFunctionsApi(
+    createCallSender(auth, getFunctions(auth.app, region)),
+  ),
 });

@@ -22,7 +22,11 @@ export function createImportCommands(store: LocalStore) {
     canImport,
 
     /** Only ever creates. Our own archive knows when each record was last `edited`. */
-    addImported: <C extends Collection>(collection: C, records: Records[C][], edited?: ReadonlyMap<string, number>) =>
+    addImported: <C extends Collection>(
+      collection: C,
+      records: Records[C][],
+      edited?: ReadonlyMap<string, number>,
+    ) =>
       store.commit(() =>
         records
           .filter(record => canImport(collection, record.id))
@@ -33,7 +37,7 @@ export function createImportCommands(store: LocalStore) {
               syncState: 'pending',
               origin: 'import',
               imported: true,
- editTimes: edited?.get(record.id)?.toString(),
+              editTimes: edited?.get(record.id)?.toString(),
               baseRevisions: undone && [revisionOf(undone)],
             });
           }),

@@ -35,7 +35,9 @@ export function openImportHistory({storedValue, report}: AccountContext) {
     /** The import that choosing this file again carries on, so that one Undo covers both. */
     findUnfinished: async (fileName: string) =>
       (await stored.read())?.find(
-        past => past.fileName === fileName && (past.cancelled || past.imported === null),
+        past =>
+          past.fileName === fileName &&
+          (past.cancelled || past.imported === null),
       ),
 
     /** Null drops the import, which has nothing left to undo. */

@@ -84,10 +84,20 @@ export const chooseFile = (account: Account) =>
       job,
     );
     async function previewWith(choices: Choices, job: Job): Promise<Preview> {
-      const preview = await previewImport(applyChoices(plan, choices), diary, job, deleted);
+      const preview = await previewImport(
+        applyChoices(plan, choices),
+        diary,
+        job,
+        deleted,
+      );
       if (!isOwnArchive(plan)) return preview;
       const {bringBack} = choices;
-      const restoration = await findRestoration(account, {plan, preview, bringBack, job});
+      const restoration = await findRestoration(account, {
+        plan,
+        preview,
+        bringBack,
+        job,
+      });
       const alreadyHere = preview.alreadyHere - restoration.deleted;
       return {...preview, alreadyHere, restoration};
     }
@@ -146,7 +156,8 @@ async function writeImport(
 
   const unfinished = await transfers.history.findUnfinished(fileName);
   // A file of the same name with none of what came in before is another file.
-  const resumed = preview.alreadyHere || !unfinished?.imported ? unfinished : undefined;
+  const resumed =
+    preview.alreadyHere || !unfinished?.imported ? unfinished : undefined;
   const importedAt = resumed?.importedAt ?? services.now();
   const earlier = findUntouched(diary, 'entries', importedAt).length;
   // Noted first, so that an import which a crash cuts short can be undone.
@@ -160,7 +171,12 @@ async function writeImport(
     runImport(preview, {diary, job, attach, importedAt, date}),
   );
 
-  const past = {importedAt, fileName, imported: earlier + receipt.imported, cancelled: receipt.stopped?.cancelled};
+  const past = {
+    importedAt,
+    fileName,
+    imported: earlier + receipt.imported,
+    cancelled: receipt.stopped?.cancelled,
+  };
   // One that failed stays listed as interrupted.
   if (!receipt.stopped || receipt.stopped.cancelled)
     await transfers.history

@@ -100,7 +100,10 @@ export async function restore(
   const lastVersions = new Map(
     diary
       .listDeleted()
-      .map(item => [item.id, item.attachment ? [] : lastWritten(item.versions).id]),
+      .map(item => [
+        item.id,
+        item.attachment ? [] : lastWritten(item.versions).id,
+      ]),
   );
   for (const parts of inBatches(returning)) {
     await job.advance(parts.length);

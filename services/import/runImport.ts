@@ -17,7 +17,12 @@ import type {Diary} from '@/services/diary/diary';
 import {applyAmendments} from './applyAmendments';
 import {importGroups} from './importGroups';
 import {countMedia, type Preview} from './preview';
-import {countRestoration, isOwnArchive, restore, type Restored} from './restoration';
+import {
+  countRestoration,
+  isOwnArchive,
+  restore,
+  type Restored,
+} from './restoration';
 import {undoUnusedGroups} from './undoImport';
 
 /** found = imported + alreadyHere + restored.deleted + skipped.length, however the import ends. */
@@ -94,7 +99,10 @@ export async function runImport(preview: Preview, options: Options) {
   let batch = emptyBatch();
   let written = 0;
 
-  async function takeFiles({entry, media}: Part, isWanted = (_id: string) => true) {
+  async function takeFiles(
+    {entry, media}: Part,
+    isWanted = (_id: string) => true,
+  ) {
     const attachments: Attachment[] = [];
     for (const [order, one] of media.entries()) {
       try {
@@ -131,18 +139,28 @@ export async function runImport(preview: Preview, options: Options) {
   try {
     const {restoration, photos, videos} = preview;
     const {differing, files, returning} = toRestore;
-    const returningFiles = restoration?.returning.flatMap(({media}) => media).length ?? 0;
+    const returningFiles =
+      restoration?.returning.flatMap(({media}) => media).length ?? 0;
     job.begin(
-      preview.entries.length + differing + returning + (photos + videos + files + returningFiles) * MEDIA_WEIGHT,
+      preview.entries.length +
+        differing +
+        returning +
+        (photos + videos + files + returningFiles) * MEDIA_WEIGHT,
     );
     if (restoration)
-      await restore(restoration, {diary, job, takeFiles, restored: receipt.restored});
+      await restore(restoration, {
+        diary,
+        job,
+        takeFiles,
+        restored: receipt.restored,
+      });
     const joined = await importGroups(preview, diary, importedAt);
     for (const planned of preview.entries) {
       await job.advance(1);
       for (const part of partsOn(planned, date)) {
         if (part.media.length) await addMedia(part);
-        if (isOwnArchive(preview)) batch.edited.set(part.entry.id, part.entry.updatedAt);
+        if (isOwnArchive(preview))
+          batch.edited.set(part.entry.id, part.entry.updatedAt);
         batch.entries.push({
           ...part.entry,
           groupId: joined.get(part.entry.groupId) ?? part.entry.groupId,

@@ -9,7 +9,11 @@ const BATCH = 500;
  * Every record of an import carries its time, and an edit replaces that. So no
  * list of ids is needed, and an undo that was cut short can be run again.
  */
-export const findUntouched = <C extends Collection>({store}: Diary, collection: C, importedAt: number) =>
+export const findUntouched = <C extends Collection>(
+  {store}: Diary,
+  collection: C,
+  importedAt: number,
+) =>
   store.records(collection).filter(({updatedAt}) => updatedAt === importedAt);
 
 /** An entry that was edited, or waits in Recently deleted, keeps its photos and group. */
@@ -20,14 +24,17 @@ const findStaying = ({store}: Diary) => [
 
 export function undoUnusedGroups(diary: Diary, importedAt: number) {
   const used = new Set(findStaying(diary).map(({groupId}) => groupId));
-  const ids = findUntouched(diary, 'groups', importedAt).flatMap(({id}) => (used.has(id) ? [] : id));
+  const ids = findUntouched(diary, 'groups', importedAt).flatMap(({id}) =>
+    used.has(id) ? [] : id,
+  );
   return diary.undoImported('groups', ids, importedAt);
 }
 
 /** Resolves to the number of entries removed. */
 export async function undoImport(diary: Diary, importedAt: number, job: Job) {
   const {store} = diary;
-  const untouched = <C extends Collection>(collection: C) => findUntouched(diary, collection, importedAt);
+  const untouched = <C extends Collection>(collection: C) =>
+    findUntouched(diary, collection, importedAt);
 
   async function undo(collection: Collection, records: {id: string}[]) {
     for (let start = 0; start < records.length; start += BATCH) {

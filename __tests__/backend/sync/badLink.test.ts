@@ -42,7 +42,7 @@ test('a reply that ends early in an error is not taken for the end of the diary'
   expect(b.store.records('entries')).toHaveLength(40);
 });
 
-test.each(['readHead'])(
+test.each(['readHead', 'openAccount'])(
   'after a 401, %s refreshes the token once before the session counts as ended',
   async request => {
     const {currentUser} = getAuth(server.firestore.app);

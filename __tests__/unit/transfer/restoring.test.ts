@@ -1,10 +1,19 @@
 import {countBackedUp} from '@/services/account/countBackedUp';
-import {changeChoices, confirmImport, undoPastImport} from '@/services/import/importFlow';
+import {
+  changeChoices,
+  confirmImport,
+  undoPastImport,
+} from '@/services/import/importFlow';
 import {ownPath} from '@/services/media/ownFiles';
 
 import {jpegOf} from '../../support/fakeMedia';
 import {importIn, previewIn, stageOf} from '../../support/importing';
-import {aBackend, calm, originalsOn, saveWithPhotos} from '../../support/sync/phones';
+import {
+  aBackend,
+  calm,
+  originalsOn,
+  saveWithPhotos,
+} from '../../support/sync/phones';
 import {exportArchive} from '../../support/transfer';
 import {aDayOneEntry, journalOf, zipOf} from '../../support/transferFiles';
 
@@ -13,7 +22,10 @@ jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
 async function archiveOf({uid, diary, services}) {
   const media = diary.store
     .records('attachments')
-    .map(each => [each.id, services.files.contents.get(ownPath(uid, each, 'full'))]);
+    .map(each => [
+      each.id,
+      services.files.contents.get(ownPath(uid, each, 'full')),
+    ]);
   return (await exportArchive(diary, new Map(media))).zip;
 }
 
@@ -22,7 +34,8 @@ const bodiesOn = ({diary: {store}}) => ({
   versions: store.records('versions').map(({entry}) => entry.body),
 });
 
-const write = ({diary}, id, body) => diary.changeEntries([id], {body}).then(calm);
+const write = ({diary}, id, body) =>
+  diary.changeEntries([id], {body}).then(calm);
 
 test.each([
   ['after', false],
@@ -45,7 +58,10 @@ test.each([
     await importIn(phone, zip, 'diary.zip');
     phone.link.offline = false;
     await calm();
-    expect(bodiesOn(await aPhone())).toEqual({entries: ['Never sent'], versions: ['Backed up']});
+    expect(bodiesOn(await aPhone())).toEqual({
+      entries: ['Never sent'],
+      versions: ['Backed up'],
+    });
     expect(objects.size).toBe(2);
   },
 );
@@ -61,36 +77,50 @@ test('older words come in as a version, once', async () => {
     const {receipt} = await importIn(phone, zip, 'diary.zip');
     expect(receipt.restored).toMatchObject({differing, files: 0});
   }
-  expect(bodiesOn(phone)).toEqual({entries: ['New words'], versions: ['Old words']});
+  expect(bodiesOn(phone)).toEqual({
+    entries: ['New words'],
+    versions: ['Old words'],
+  });
 });
 
 test.each([
   ['is in Recently deleted', false],
   ['was deleted for good', true],
-])('an entry that %s is counted, and comes back when asked', async (_, forGood) => {
-  const {aPhone, objects} = aBackend();
-  const phone = await aPhone();
-  const {diary} = phone;
-  const id = await saveWithPhotos(phone, 2);
-  const zip = await archiveOf(phone);
-  await diary.deleteEntries([id]);
-  if (forGood) await diary.deleteForGood(diary.listDeleted());
-  await calm();
+])(
+  'an entry that %s is counted, and comes back when asked',
+  async (_, forGood) => {
+    const {aPhone, objects} = aBackend();
+    const phone = await aPhone();
+    const {diary} = phone;
+    const id = await saveWithPhotos(phone, 2);
+    const zip = await archiveOf(phone);
+    await diary.deleteEntries([id]);
+    if (forGood) await diary.deleteForGood(diary.listDeleted());
+    await calm();
 
-  const {receipt} = await importIn(phone, zip, 'diary.zip');
-  expect(receipt).toMatchObject({alreadyHere: 0, restored: {deleted: 1, returning: 0}});
-  expect(diary.store.records('entries')).toEqual([]);
+    const {receipt} = await importIn(phone, zip, 'diary.zip');
+    expect(receipt).toMatchObject({
+      alreadyHere: 0,
+      restored: {deleted: 1, returning: 0},
+    });
+    expect(diary.store.records('entries')).toEqual([]);
 
-  await previewIn(phone, zip, 'diary.zip');
-  await changeChoices(phone, {bringBack: true});
-  await confirmImport(phone).then(calm);
-  expect(countBackedUp(await aPhone())).toMatchObject({entries: 1, files: 2});
-  expect([objects.size, diary.listDeleted()]).toEqual([4, []]);
-});
+    await previewIn(phone, zip, 'diary.zip');
+    await changeChoices(phone, {bringBack: true});
+    await confirmImport(phone).then(calm);
+    expect(countBackedUp(await aPhone())).toMatchObject({entries: 1, files: 2});
+    expect([objects.size, diary.listDeleted()]).toEqual([4, []]);
+  },
+);
 
 test('an entry whose id the server would refuse is skipped alone', async () => {
   const phone = await aBackend().aPhone();
-  const entries = ['__x__', 'fine'].map(id => ({id, body: id, occurredAt: 0, tzOffsetMin: 0}));
+  const entries = ['__x__', 'fine'].map(id => ({
+    id,
+    body: id,
+    occurredAt: 0,
+    tzOffsetMin: 0,
+  }));
   const json = JSON.stringify({format: 'inkmile', version: 1, entries});
   const {receipt} = await importIn(phone, json, 'diary.json');
   expect([receipt.imported, receipt.skipped.length]).toEqual([1, 1]);
@@ -115,7 +145,9 @@ test('Undo covers all of an import that was cancelled and resumed, and leaves no
     await importIn(phone, zip, 'Travel.zip');
     await calm();
   }
-  expect(transfers.history.state.getState().history).toMatchObject([{imported: 50}]);
+  expect(transfers.history.state.getState().history).toMatchObject([
+    {imported: 50},
+  ]);
 
   const onUndone = jest.fn();
   await undoPastImport(phone, stageOf(phone).past, onUndone).then(calm);
