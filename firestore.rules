@@ -104,7 +104,7 @@ function isEntry(d, keys) {
       'city', 'countryCode', 'lookedUp', 'autoNamed', 'title', 'body',
       'occurredAt', 'tzOffsetMin', 'localDate', 'lastDate', 'route',
       'distanceM', 'riddenM', 'mood', 'weather', 'groupId', 'resurface',
-      'createdAt', 'starred'
+      'createdAt', 'starred', 'rides'
     ])
     && d.kind in ['moment', 'stay', 'walk', 'city']
     && (d.lat == null || d.lat >= -90 && d.lat <= 90)
@@ -131,7 +131,8 @@ function isEntry(d, keys) {
     && (d.groupId == null || isId(d.groupId))
     && d.resurface is bool
     && isInstant(d.createdAt)
-    && d.get('starred', false) is bool;
+    && d.get('starred', false) is bool
+    && (d.get('rides', null) == null || isText(d.rides, 100000));
 }
 
 function isGroup(d, keys) {

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import {inZone, shiftDate, wallAtOffset, wallInZone, type When} from './dates';
 import {hasPlace, nightsOf} from './entry';
 import {LIMITS} from './limits';
+import type {Capture} from './media/capture';
 import {PointSchema, type Attachment, type Entry} from './records/schemas';
 import {isBlank, wellFormed} from './text';
 
@@ -13,6 +14,10 @@ export type Draft = DraftContent & {
   isNew: boolean;
   /** As the editor found it. */
   opened: DraftContent;
+  /** By attachment, for those added here: a stored file no longer says. */
+  captures?: Record<string, Capture>;
+  /** Of the map on which the pin was placed, which tells what city was meant. */
+  pinZoom?: number;
   /** The name that the pin's spot usually gets, once it has been applied or passed over. */
   usualName?: string | null;
 };
@@ -68,7 +73,7 @@ export function finishEntry({entry}: Draft): Entry {
       entry.kind === 'stay' ? (entry.lastDate ?? entry.localDate) : null,
     route: isWalk ? entry.route : null,
     distanceM: isWalk ? entry.distanceM : null,
-    riddenM: isWalk && entry.route ? entry.riddenM : 0,
+    ...(!(isWalk && entry.route) && {riddenM: 0, rides: null}),
   };
 }
 
@@ -121,6 +126,8 @@ export function checkDraft(draft: Draft, now: number): DraftErrors {
   const cameEmpty = !draft.isNew && isEmpty(draft.opened);
   if (isEmpty({...draft, entry}) && !cameEmpty)
     errors.body = 'Write something, or add a photo or video.';
+  if (draft.isNew && !hasPlace(entry))
+    errors.placeName = 'Add a pin to say where this was.';
   if (hasPlace(entry) && !v.is(PointSchema, entry))
     errors.placeName = 'This point is not on the map. Move the pin.';
 

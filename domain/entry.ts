@@ -48,6 +48,7 @@ export const createEntry = (
   groupId: null,
   resurface: true,
   starred: false,
+  rides: null,
   updatedAt: fields.createdAt,
   deleted: false,
   ...fields,

@@ -18,3 +18,13 @@ export const excerpt = (text: string) =>
     .slice(0, EXCERPT_LENGTH)
     .replace(HALF_A_PAIR, '')
     .replace(/\s+/g, ' ');
+
+/** A line, or else a first sentence, that is short enough for a heading. */
+const HEADLINE = /^(?:.{0,60}(?=[\r\n]|$)|.{12,60}?(?:[.!?…](?= )|[。！？]))/;
+
+/** What heads an untitled entry's card, and the rest of its body. */
+export function splitHeadline(body: string) {
+  const text = body.trimStart();
+  const [headline] = HEADLINE.exec(text) ?? text.split('\n', 1);
+  return {headline, rest: text.slice(headline.length).trimStart()};
+}

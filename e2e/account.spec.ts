@@ -10,6 +10,7 @@ import {
   text,
   writeAndSave,
 } from './support/actions';
+import {longPress} from './support/map';
 import {attach, fakeServerFiles, storedFiles, tiles} from './support/media';
 import {storedValues, storeValues} from './support/storage';
 import {expect, test} from './support/test';
@@ -22,7 +23,7 @@ test('acceptance 11: deleting an account with entries and media signs out every 
   openDevice,
 }) => {
   const {page, context, account} = await openDevice();
-  await button(page, 'Write here').click();
+  await longPress(page);
   await attach(page, 'harbour.jpg');
   await expect(tiles(page)).toHaveCount(1);
   await writeAndSave(page, WORDS);
@@ -116,7 +117,7 @@ test('the lock covers an open sheet, holds at launch, and loses nothing that was
   isOwner = false;
   await button(page, 'Back').click();
   await openTab(page, 'Map');
-  await button(page, 'Write here').click();
+  await longPress(page);
   await field(page, 'Body').fill(WORDS);
   await button(page, /^Group/).click();
   await button(page, 'New group').click();

@@ -133,7 +133,12 @@ test('a recorded walk leaves out a wild fix and a pause, and outlives a kill', a
   await button(page, 'Stop').click();
   await button(page, 'Keep walk').click();
   await expect(text(page, '120 m walked')).toBeVisible();
+  await button(page, 'Trim route').click();
+  await page.getByRole('slider', {name: 'End'}).click();
+  await button(page, 'Done').click();
+  await expect(text(page, /^(59|60|61) m walked/)).toBeVisible();
   await button(page, 'Cancel').click();
+  await button(page, 'Discard').click();
   await expect(button(page, 'Record a walk')).toBeVisible();
   await expectOnlyCard(page, /Walk · 120 m/);
 });

@@ -5,11 +5,13 @@ import {
   cards,
   chip,
   chooseKind,
+  countTaps,
+  writeAndSave,
   field,
   openTab,
   text,
 } from './support/actions';
-import {longPress} from './support/map';
+import {longPress, mapDrawn, zoomMap} from './support/map';
 import {storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
@@ -31,6 +33,59 @@ test('acceptance 2: an empty entry is not saved, and an error appears under the 
 
   await field(page, 'Body').fill('Words');
   await expect(error).toBeHidden();
+});
+
+test('a daily entry is Write here, type, Save, and gets the name that the spot always has', async ({
+  openDevice,
+}) => {
+  const home = () => anEntry({placeName: 'Home'});
+  const {page} = await openDevice({
+    entries: [home(), home()],
+    permissions: ['geolocation'],
+    geolocation: {latitude: 41.1407, longitude: -8.611},
+  });
+  const taps = await countTaps(page);
+  await button(page, 'Write here').click();
+  await expect(field(page, 'Body')).toBeFocused();
+  await page.keyboard.type('Cooked too much rice again.');
+  await expect(button(page, 'City: Porto')).toBeVisible();
+  expect((await field(page, 'Body').boundingBox()).y).toBeLessThan(260);
+  await button(page, 'Save').click();
+  expect(await taps()).toBe(2);
+
+  await openTab(page, 'Search');
+  await expect(cards(page).first()).toHaveAccessibleName(
+    /^Cooked too much rice again\. · Home/,
+  );
+});
+
+test('Write here goes to the place just found, and a City entry is named for the city that was meant', async ({
+  openDevice,
+}) => {
+  const {page} = await openDevice({
+    permissions: ['geolocation'],
+    geolocation: {latitude: 41.1407, longitude: -8.611},
+  });
+  async function search(query) {
+    await field(page, 'Search for a place').fill(query);
+    await field(page, 'Search for a place').press('Enter');
+    await mapDrawn(page);
+  }
+  await search('41.3917, 2.1649');
+  await button(page, 'Write here').click();
+  await expect(field(page, 'Place name')).toHaveValue(/, Barcelona$/);
+  await chooseKind(page, 'City');
+  await expect(field(page, 'Place name')).toHaveValue('Barcelona');
+  await writeAndSave(page, 'Three days of tiles');
+
+  await search('45.4813, 9.4098');
+  await zoomMap(page, 5);
+  await button(page, 'Write here').click();
+  await chooseKind(page, 'City');
+  await expect(field(page, 'Place name')).toHaveValue('Milan');
+  await button(page, 'City: Milan').click();
+  await page.getByRole('radio', {name: 'Monza'}).click();
+  await expect(field(page, 'Place name')).toHaveValue('Monza');
 });
 
 test('a draft comes back when the app is killed and launched again', async ({

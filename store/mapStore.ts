@@ -1,3 +1,4 @@
+import {Dimensions} from 'react-native';
 import * as v from 'valibot';
 
 import {
@@ -7,6 +8,7 @@ import {
   ZOOM,
   type Region,
 } from '@/domain/map/camera';
+import {regionToShow, showsAny} from '@/domain/map/inView';
 import type {Point} from '@/domain/records/schemas';
 import {
   askLocationAccess,
@@ -35,8 +37,8 @@ export const useMapStore = createAccountStore<MapState>(() => ({
   denialDismissed: false,
 }));
 
-/** Writing must not wait long for a fix. */
-const WRITING_PATIENCE_MS = 3000;
+/** Any later, and the diarist may have begun to look around. */
+const OPENING_PATIENCE_MS = 3000;
 const LOOKING_PATIENCE_MS = 12_000;
 
 const storedRegion = () => currentAccount().storedValue('region', RegionSchema);
@@ -46,6 +48,18 @@ export const lastRegion = () => useMapStore.getState().viewed;
 export function flyTo(point: Point, zoom: number = ZOOM.district) {
   const target = atZoom(point, zoom);
   useMapStore.setState({target, viewed: target});
+}
+
+export function showOnMap(points: readonly Point[]) {
+  if (!points.length) return;
+  const region = regionToShow(points, Dimensions.get('window'));
+  flyTo(region, region.zoom);
+}
+
+/** Moves the Map only if it shows none of the points. */
+export function keepInView(points: readonly Point[]) {
+  if (!showsAny(lastRegion(), points, Dimensions.get('window')))
+    showOnMap(points);
 }
 
 async function restoreRegion() {
@@ -89,49 +103,33 @@ async function askAndRemember() {
   return access;
 }
 
-/** Asks for permission if need be. Null if it is refused or there is no fix. */
-async function locate(withinMs: number) {
-  const permitted =
-    (await checkLocationAccess()) || (await learnAccess(askAndRemember));
-  return permitted ? findPosition(withinMs) : null;
-}
+/** Asks for permission if need be. */
+export const permitLocation = async () =>
+  (await checkLocationAccess()) || learnAccess(askAndRemember);
 
-const flyToDevice = (here: Point) =>
+export const flyToDevice = (here: Point) =>
   flyTo(here, Math.max(lastRegion().zoom, ZOOM.district));
 
 /** On the last region. With none, on the device if that needs no asking. */
 export async function openMap() {
   await restoreRegion();
   if (lastRegion() !== WORLD || !(await checkLocationAccess())) return;
-  const here = await findPosition(WRITING_PATIENCE_MS);
+  const here = await findPosition(OPENING_PATIENCE_MS);
   if (here && useMapStore.getState().target === WORLD) flyToDevice(here);
 }
 
 export const dismissDenial = () =>
   useMapStore.setState({denialDismissed: true});
 
-export async function showMyLocation() {
+export async function showMyLocation(
+  show: (here: Point) => void = flyToDevice,
+) {
   useMapStore.setState({denialDismissed: false});
-  const here = await locate(LOOKING_PATIENCE_MS);
-  if (here) flyToDevice(here);
-  else if (useMapStore.getState().access !== 'denied')
+  if (!(await permitLocation())) return;
+  const here = await findPosition(LOOKING_PATIENCE_MS);
+  if (here) show(here);
+  else
     notify({
       message: 'Your position was not found. Check that location is on.',
     });
-}
-
-/** Where a new entry goes when the diarist has pointed at nothing. */
-export async function hereOrMapCentre(): Promise<Point> {
-  const [here] = await Promise.all([
-    locate(WRITING_PATIENCE_MS),
-    restoreRegion(),
-  ]);
-  if (here) flyToDevice(here);
-  else if (useMapStore.getState().access === 'granted')
-    notify({
-      message:
-        "Your position was not found, so the pin is at the map's centre.",
-    });
-  const {lat, lng} = lastRegion();
-  return {lat, lng};
 }

@@ -1,3 +1,5 @@
+import type {Point} from '@/domain/records/schemas';
+
 type Field = {tag: number; type: number; count: number; value: Buffer};
 
 const number = (value: number, size: number) => {
@@ -31,7 +33,7 @@ function angle(tag: number, degrees: number, signed: boolean): Field {
 
 const DIRECTORY_BYTES = 200;
 
-function directory(start: number, candidates: (Field | false)[]) {
+function directory(start: number, candidates: (Field | '')[]) {
   const fields = candidates.filter(Boolean) as Field[];
   const long = fields.filter(({value}) => value.length > 4);
   let next = start + 2 + fields.length * 12 + 4;
@@ -54,7 +56,14 @@ function directory(start: number, candidates: (Field | false)[]) {
 /** The JPEG as a camera would have written it. */
 export function withExif(
   jpeg: Buffer,
-  {orientation = 1, date = '', offset = '', point = null, signed = false},
+  {
+    orientation = 1,
+    date = '',
+    created = '',
+    offset = '',
+    point = null as Point | null,
+    signed = false,
+  },
 ) {
   const [main, photo, gps] = [0, 1, 2].map(n => 8 + n * DIRECTORY_BYTES);
   const notes = Buffer.concat([
@@ -67,6 +76,7 @@ export function withExif(
     ]),
     directory(photo, [
       date && text(0x9003, date),
+      created && text(0x9004, created),
       offset && text(0x9011, offset),
     ]),
     directory(
@@ -81,6 +91,19 @@ export function withExif(
         : [],
     ),
   ]);
+  return withSegment(jpeg, notes);
+}
+
+/** The JPEG as an editor would have exported it, with these attributes in its XMP. */
+export const withXmp = (jpeg: Buffer, attributes: string) =>
+  withSegment(
+    jpeg,
+    Buffer.from(
+      `http://ns.adobe.com/xap/1.0/\0<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"><rdf:Description xmlns:xmp="http://ns.adobe.com/xap/1.0/" ${attributes}/></rdf:RDF></x:xmpmeta>`,
+    ),
+  );
+
+function withSegment(jpeg: Buffer, notes: Buffer) {
   return Buffer.concat([
     jpeg.subarray(0, 2),
     number(0xffe1, 2),

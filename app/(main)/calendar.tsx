@@ -11,6 +11,7 @@ import EntryList from '@/components/timeline/EntryList';
 import {useDiaryMonth} from '@/hooks/calendar/useDiaryMonth';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
+import {startEntry} from '@/store/writingStore';
 
 export default function CalendarRoute() {
   const calendar = useDiaryMonth();
@@ -54,6 +55,14 @@ export default function CalendarRoute() {
                   icon="calendar-blank-outline"
                   title={`Nothing written ${when}`}
                   hint="Days with entries have a dot."
+                  action={
+                    day && day <= today
+                      ? {
+                          label: 'Write about this day',
+                          onPress: () => startEntry(day),
+                        }
+                      : undefined
+                  }
                 />
               </NothingInDiary>
             )

@@ -24,7 +24,7 @@ function save(...change: Parameters<typeof editChosen>) {
 
 /** One pin, one place name or both, for all these entries. */
 export default function PlaceChooser({entries}: {entries: Timeline}) {
-  const crosshair = useCrosshair(entries.find(hasPlace) ?? entries[0]);
+  const crosshair = useCrosshair(entries.find(hasPlace));
   const [typed, setTyped] = useState('');
   const name = wellFormed(typed).trim();
 

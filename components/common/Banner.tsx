@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Text, View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/common/useAnnouncement';
@@ -13,6 +14,8 @@ type Props = {
   alert?: boolean;
   action?: {label: string; onPress(): void};
   onDismiss?(): void;
+  /** More actions, after the message. */
+  children?: ReactNode;
 };
 
 export default function Banner({
@@ -21,6 +24,7 @@ export default function Banner({
   alert,
   action,
   onDismiss,
+  children,
 }: Props) {
   useAnnouncement(alert ? message : null);
   return (
@@ -35,6 +39,7 @@ export default function Banner({
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text className="shrink py-2.5 text-sm text-ink">{message}</Text>
         {action && <Button look="link" {...action} />}
+        {children}
       </View>
       {onDismiss && (
         <IconButton

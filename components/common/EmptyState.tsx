@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {Text, View} from 'react-native';
 
 import Button from './Button';
@@ -9,9 +10,17 @@ type Props = {
   title: string;
   hint?: string;
   action?: {label: string; onPress(): void};
+  /** Lesser actions, below the main one. */
+  children?: ReactNode;
 };
 
-export default function EmptyState({icon, title, hint, action}: Props) {
+export default function EmptyState({
+  icon,
+  title,
+  hint,
+  action,
+  children,
+}: Props) {
   return (
     <View className="grow items-center justify-center gap-3 px-6 py-12">
       <Emblem icon={icon} />
@@ -20,6 +29,7 @@ export default function EmptyState({icon, title, hint, action}: Props) {
       </Text>
       {hint && <Text className="text-center text-label text-soft">{hint}</Text>}
       {action && <Button {...action} className="mt-2" />}
+      {children}
     </View>
   );
 }

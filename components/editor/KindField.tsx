@@ -1,15 +1,14 @@
 import {useState} from 'react';
 import {Keyboard, View} from 'react-native';
 
-import Icon from '@/components/common/Icon';
-import Row from '@/components/common/Row';
+import RadioRow from '@/components/common/RadioRow';
 import Sheet from '@/components/common/Sheet';
 import Tag from '@/components/common/Tag';
 import Tap from '@/components/common/Tap';
 import {KIND_LOOKS} from '@/constants/looks';
+import {changeKind} from '@/domain/places/naming';
 import {KINDS, type Kind} from '@/domain/records/schemas';
 import {useEntryFields} from '@/hooks/editor/useDraft';
-import {haptics} from '@/services/haptics';
 import {changeEntry} from '@/store/draftStore';
 
 const DETAILS: Record<Kind, string> = {
@@ -24,8 +23,7 @@ export default function KindField() {
   const [open, setOpen] = useState(false);
 
   function choose(chosen: Kind) {
-    haptics.select();
-    changeEntry(id, {kind: chosen});
+    changeEntry(id, changeKind(kind, chosen));
     setOpen(false);
   }
 
@@ -45,17 +43,13 @@ export default function KindField() {
         <Sheet title="Kind of entry" onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label="Kinds">
             {KINDS.map(each => (
-              <Tap
+              <RadioRow
                 key={each}
-                role="radio"
-                aria-label={KIND_LOOKS[each].label}
-                aria-checked={each === kind}
+                {...KIND_LOOKS[each]}
+                detail={DETAILS[each]}
+                checked={each === kind}
                 onPress={() => choose(each)}
-              >
-                <Row {...KIND_LOOKS[each]} detail={DETAILS[each]}>
-                  {each === kind && <Icon name="check" tone="accent" />}
-                </Row>
-              </Tap>
+              />
             ))}
           </View>
         </Sheet>

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
 import Input from '@/components/common/Input';
 import {placeLabel} from '@/domain/entry';
@@ -7,26 +7,25 @@ import {setOwnName} from '@/domain/places/naming';
 import {useEntryFields} from '@/hooks/editor/useDraft';
 import {useDraftPlace} from '@/hooks/places/useDraftPlace';
 import {changeEntry} from '@/store/draftStore';
+import {useWritingStore} from '@/store/writingStore';
+
+import CityField from './CityField';
 
 export default function PlaceField({readOnly}: {readOnly: boolean}) {
   const spot = useEntryFields('lat', 'lng', 'lookedUp');
-  const {id, placeName, autoNamed, city} = useEntryFields(
-    'placeName',
-    'autoNamed',
-    'city',
-  );
+  const {id, placeName, autoNamed} = useEntryFields('placeName', 'autoNamed');
   const looking = useDraftPlace(spot);
+  const locating = useWritingStore(state => state.locating?.id === id);
+  const awaited = locating ? 'Finding you…' : looking && 'Finding the name…';
   // A name that arrived under the cursor would get the next letters added to it.
   const [aboutToType, setAboutToType] = useState(false);
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className="flex-row flex-wrap items-center gap-x-1">
       <Input
         multiline
         label="Place name"
-        placeholder={
-          looking ? 'Finding the name…' : placeLabel({...spot, placeName})
-        }
+        placeholder={awaited || placeLabel({...spot, placeName})}
         value={aboutToType && autoNamed ? '' : (placeName ?? '')}
         readOnly={readOnly}
         scrollEnabled={false}
@@ -42,9 +41,7 @@ export default function PlaceField({readOnly}: {readOnly: boolean}) {
         }}
         className="min-w-11 max-w-full px-0 pb-2 pt-3 text-[17px] font-bold"
       />
-      {city && !placeName?.includes(city) && (
-        <Text className="pt-1 text-label text-soft">· {city}</Text>
-      )}
+      <CityField />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
 import type {Term} from '@/domain/search/terms';
-import {excerpt} from '@/domain/text';
+import {excerpt, splitHeadline} from '@/domain/text';
 import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
@@ -45,6 +45,10 @@ export default memo(function EntryCard({
   const {title, body, mood, weather} = entry;
   const {attachments, failed} = useEntryMedia(entry.id);
   const place = placeLabel(entry);
+  const {headline, rest} = title
+    ? {headline: title, rest: body}
+    : splitHeadline(body);
+  const headlineLines = title ? 1 : 2;
   const kind = describeKind(entry);
   const time = DESCRIBE_WHEN[when](entry);
   const spoken = dotted(
@@ -82,34 +86,39 @@ export default memo(function EntryCard({
           <View className="flex-row items-center gap-2">
             <MoodBadge mood={mood} />
             <Text
-              numberOfLines={1}
+              numberOfLines={headlineLines}
               className="flex-1 text-base font-semibold text-ink"
             >
-              <Passage text={title ?? place} terms={terms} />
+              <Passage
+                tagged={!title && headline !== ''}
+                text={headline || place}
+                terms={terms}
+                lines={headlineLines}
+              />
             </Text>
           </View>
-          {body ? (
+          {rest ? (
             <Text numberOfLines={2} className="text-label text-ink">
-              <Passage tagged text={body} terms={terms} lines={2} />
+              <Passage tagged text={rest} terms={terms} lines={2} />
             </Text>
           ) : null}
           <View className="flex-row items-center gap-1">
             <Icon
               name={
-                title || kind ? KIND_LOOKS[entry.kind].icon : 'clock-outline'
+                headline || kind ? KIND_LOOKS[entry.kind].icon : 'clock-outline'
               }
               size={15}
               tone="soft"
             />
-            {kind || title ? (
+            {kind || headline ? (
               <Text numberOfLines={1} className="shrink text-caption text-soft">
                 {kind}
-                {kind && title ? ' · ' : null}
-                {title ? <Passage text={place} terms={terms} /> : null}
+                {kind && headline ? ' · ' : null}
+                {headline ? <Passage text={place} terms={terms} /> : null}
               </Text>
             ) : null}
             <Text className="shrink-0 text-caption text-soft">
-              {kind || title ? `· ${time}` : time}
+              {kind || headline ? `· ${time}` : time}
             </Text>
             {weather && (
               <Icon name={WEATHER_LOOKS[weather].icon} size={15} tone="soft" />

@@ -1,8 +1,11 @@
+import {router} from 'expo-router';
 import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
+import Row from '@/components/common/Row';
 import ScrollBody from '@/components/common/ScrollBody';
 import Tag from '@/components/common/Tag';
+import Tap from '@/components/common/Tap';
 import {groupLook} from '@/components/groups/groupLook';
 import HereBefore from '@/components/hereBefore/HereBefore';
 import MiniMap from '@/components/map/MiniMap';
@@ -15,6 +18,7 @@ import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
 import {formats} from '@/services/formats';
+import {showStory} from '@/services/navigation';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
 import BodyText from './BodyText';
@@ -25,7 +29,15 @@ const describeDate = (entry: Entry) =>
     ? `${formats.longDate(entry.localDate)} – ${formats.longDate(entry.lastDate)}`
     : dotted(formats.fullDate(entry.localDate), formats.time(wallTime(entry)));
 
-export default function EntryPage({entry}: {entry: Entry}) {
+const describePlace = (entry: Entry) =>
+  dotted(
+    placeLabel(entry),
+    !entry.placeName?.includes(entry.city ?? '') && entry.city,
+  );
+
+type Props = {entry: Entry; onDelete(): void};
+
+export default function EntryPage({entry, onDelete}: Props) {
   const group = useDiaryStore(selectGroup(entry.groupId));
   const {title, body, mood, weather, kind} = entry;
 
@@ -36,6 +48,12 @@ export default function EntryPage({entry}: {entry: Entry}) {
         <Text className="text-label font-semibold text-accent">
           {describeDate(entry)}
         </Text>
+        <View className="flex-row items-center gap-1">
+          <Icon name="map-marker-outline" size={17} tone="soft" />
+          <Text selectable className="min-w-0 flex-1 text-label text-soft">
+            {describePlace(entry)}
+          </Text>
+        </View>
         {title && (
           <Text
             selectable
@@ -47,25 +65,32 @@ export default function EntryPage({entry}: {entry: Entry}) {
         )}
       </View>
       {(mood || weather || group || kind !== 'moment') && (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row flex-wrap items-center gap-2">
           {mood && <Tag {...MOOD_LOOKS[mood]} />}
           {weather && <Tag {...WEATHER_LOOKS[weather]} />}
           {kind !== 'moment' && (
             <Tag icon={KIND_LOOKS[kind].icon} label={describeKind(entry)} />
           )}
-          {group && <Tag {...groupLook(group)} />}
+          {group && (
+            <Tap
+              aria-label={`Group: ${group.name}`}
+              className="-my-1 max-w-full justify-center"
+              onPress={() => showStory(`group:${group.id}`)}
+            >
+              <Tag {...groupLook(group)} />
+            </Tap>
+          )}
         </View>
       )}
       {body ? <BodyText body={body} /> : null}
-      <View className="gap-2 pt-2">
-        <MiniMap entry={entry} className="h-40" />
-        <View className="flex-row items-center gap-1.5">
-          <Icon name="map-marker-outline" size={18} tone="soft" />
-          <Text selectable className="min-w-0 flex-1 text-label text-soft">
-            {placeLabel(entry)}
-          </Text>
-        </View>
-      </View>
+      <MiniMap
+        entry={entry}
+        label="Open the map"
+        className="mt-2 h-40"
+        onPress={() =>
+          router.push({pathname: '/spot/[id]', params: {id: entry.id}})
+        }
+      />
       <HereBefore
         id={entry.id}
         lat={entry.lat}
@@ -73,7 +98,15 @@ export default function EntryPage({entry}: {entry: Entry}) {
         localDate={entry.localDate}
       />
       <EarlierVersions entryId={entry.id} />
-      <ResurfaceRow entry={entry} />
+      <View>
+        <ResurfaceRow entry={entry} />
+        <Row
+          danger
+          icon="trash-can-outline"
+          label="Delete entry"
+          onPress={onDelete}
+        />
+      </View>
     </ScrollBody>
   );
 }

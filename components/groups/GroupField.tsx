@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ComponentProps} from 'react';
 import {Keyboard, View} from 'react-native';
 
 import Badge from '@/components/common/Badge';
@@ -8,10 +8,13 @@ import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 import {GROUP_ICON, groupLook} from './groupLook';
 import GroupPicker from './GroupPicker';
 
-type Props = {groupId: string | null; onChoose(id: string | null): void};
+type Props = Pick<
+  ComponentProps<typeof GroupPicker>,
+  'suggestion' | 'onChoose'
+> & {groupId: string | null};
 
 /** A choice of one group or none. */
-export default function GroupField({groupId, onChoose}: Props) {
+export default function GroupField({groupId, suggestion, onChoose}: Props) {
   const group = useDiaryStore(selectGroup(groupId));
   const [open, setOpen] = useState(false);
   return (
@@ -21,7 +24,9 @@ export default function GroupField({groupId, onChoose}: Props) {
           ? {leading: <Badge {...groupLook(group)} />}
           : {icon: GROUP_ICON})}
         label="Group"
-        value={group?.name ?? 'None'}
+        value={
+          suggestion?.selected ? suggestion.label : (group?.name ?? 'None')
+        }
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);
@@ -30,6 +35,7 @@ export default function GroupField({groupId, onChoose}: Props) {
       {open && (
         <GroupPicker
           chosenId={group?.id}
+          suggestion={suggestion}
           onChoose={chosen => {
             onChoose(chosen);
             setOpen(false);

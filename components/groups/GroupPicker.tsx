@@ -16,6 +16,8 @@ type Props = {
   chosenId?: string;
   /** It is for several entries, so no choice is marked. */
   unmarked?: boolean;
+  /** A group that is not made unless it stays chosen. */
+  suggestion?: {label: string; selected: boolean; onPress(): void};
   onChoose(id: string | null): void;
   onClose(): void;
 };
@@ -23,6 +25,7 @@ type Props = {
 export default function GroupPicker({
   chosenId,
   unmarked,
+  suggestion,
   onChoose,
   onClose,
 }: Props) {
@@ -39,9 +42,18 @@ export default function GroupPicker({
       >
         <Chip
           label="No group"
-          selected={!chosenId && !unmarked}
+          selected={!chosenId && !unmarked && !suggestion?.selected}
           onPress={() => onChoose(null)}
         />
+        {suggestion && (
+          <Chip
+            {...suggestion}
+            onPress={() => {
+              suggestion.onPress();
+              onClose();
+            }}
+          />
+        )}
         {groups.map(group => (
           <Chip
             key={group.id}

@@ -80,7 +80,7 @@ export default function EntriesMap({
       [points, framing],
     ),
   );
-  const {selected, choose, clear} = useMapSelection(entries, zoomTo);
+  const {selected, choose, clear} = useMapSelection(entries, framing, zoomTo);
   const maxHeight = useWorldHeight(points, window);
   const showEntry = useShowEntryIn(entries);
   const sketch = useMemo(

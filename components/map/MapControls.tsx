@@ -1,19 +1,23 @@
 import Button from '@/components/common/Button';
 import FloatingBar from '@/components/common/FloatingBar';
+import IconButton from '@/components/common/IconButton';
 import RecordButton from '@/components/walks/RecordButton';
-import type {Point} from '@/domain/records/schemas';
 import {useBusy} from '@/hooks/common/useBusy';
-import {hereOrMapCentre} from '@/store/mapStore';
+import {startFromPhotos} from '@/store/photosStore';
+import {startEntry} from '@/store/writingStore';
 
 import LocateButton from './LocateButton';
 
-export default function MapControls({onWrite}: {onWrite(at: Point): void}) {
-  const [locating, write] = useBusy(async () =>
-    onWrite(await hereOrMapCentre()),
-  );
+export default function MapControls() {
+  const [, write] = useBusy(() => startEntry());
   return (
     <>
       <FloatingBar>
+        <IconButton
+          icon="image-multiple-outline"
+          label="From photos"
+          onPress={startFromPhotos}
+        />
         <RecordButton />
         <LocateButton />
       </FloatingBar>
@@ -21,7 +25,6 @@ export default function MapControls({onWrite}: {onWrite(at: Point): void}) {
         <Button
           label="Write here"
           icon="pencil-outline"
-          busy={locating}
           onPress={write}
           className="min-h-12"
         />

@@ -5,6 +5,7 @@ import AccountBanner from '@/components/account/AccountBanner';
 import SaveAreaButton from '@/components/areas/SaveAreaButton';
 import Banner from '@/components/common/Banner';
 import SafeArea from '@/components/common/SafeArea';
+import FirstSteps from '@/components/photos/FirstSteps';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import SyncBanners from '@/components/sync/SyncBanners';
 import RecordingBar from '@/components/walks/RecordingBar';
@@ -39,7 +40,9 @@ function DiaryState() {
     <Banner
       icon="gesture-tap-hold"
       message="Long-press the map to leave your first entry."
-    />
+    >
+      <FirstSteps />
+    </Banner>
   ) : null;
 }
 

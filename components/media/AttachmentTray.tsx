@@ -12,13 +12,13 @@ import PhotoOffer from './PhotoOffer';
 export default function AttachmentTray() {
   const id = useDraftId();
   const attachments = useDraft(draft => draft.attachments);
-  const {picking, preparing, problems, offer} = usePickStore(selectPicks(id));
+  const {picking, preparing, problems} = usePickStore(selectPicks(id));
   const {height} = useWindowDimensions();
   const coming = preparing || Number(picking);
 
   return (
     <View>
-      {(problems.length > 0 || offer) && (
+      {problems.length > 0 && (
         <ScrollView style={{maxHeight: height * 0.3}}>
           <View className="gap-2 px-4 py-2">
             {problems.map((problem, index) => (
@@ -31,10 +31,10 @@ export default function AttachmentTray() {
                 }
               />
             ))}
-            {offer && <PhotoOffer id={id} offer={offer} />}
           </View>
         </ScrollView>
       )}
+      <PhotoOffer />
       {attachments.length + coming > 0 && (
         <View className="border-t border-divider">
           <AttachmentStrip id={id} attachments={attachments} coming={coming} />

@@ -1,59 +1,55 @@
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import Card from '@/components/common/Card';
-import Icon, {type IconName} from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
+import {dotted} from '@/components/entry/describeEntry';
 import {wallTime} from '@/domain/dates';
-import {formatPoint} from '@/domain/geo';
-import type {Offer} from '@/domain/media/offer';
-import {useAccount} from '@/hooks/account/useAccount';
+import {applyOffer, offerOf} from '@/domain/media/offer';
+import {useDraft, useDraftId} from '@/hooks/editor/useDraft';
+import {usePlaceAt} from '@/hooks/places/usePlaceAt';
 import {formats} from '@/services/formats';
+import {haptics} from '@/services/haptics';
+import {reviseDraft} from '@/store/draftStore';
 
-type LineProps = {icon: IconName; fact: string; label: string; onPress(): void};
-
-function Line({icon, fact, ...button}: LineProps) {
-  return (
-    <View className="flex-row items-center gap-2 pr-3">
-      <Icon name={icon} size={20} tone="soft" />
-      <Text className="flex-1 text-label text-ink">{fact}</Text>
-      <Button look="link" {...button} />
-    </View>
-  );
-}
-
-export default function PhotoOffer({id, offer}: {id: string; offer: Offer}) {
-  const {picks} = useAccount();
+/** Nothing, unless an attached photo was taken at another time or place. */
+export default function PhotoOffer() {
+  const id = useDraftId();
+  const offer = useDraft(offerOf);
   const {when, point} = offer;
+  const place = usePlaceAt(point);
+  if (!when && !point) return null;
+
+  function accept() {
+    haptics.select();
+    reviseDraft(id, ({entry}) => ({
+      entry: applyOffer(entry, offer),
+      ...(point && {pinZoom: undefined}),
+    }));
+  }
+
   return (
-    <Card role="status" className="border border-divider pb-1 pl-4 pr-1">
-      <View className="flex-row items-center">
-        <Text className="flex-1 text-caption font-semibold text-soft">
-          From your photo
+    <View role="status" className="flex-row items-start bg-wash pl-4 pr-1">
+      <View className="flex-1 items-start pt-3">
+        <Text className="text-caption text-soft">From your photo</Text>
+        <Text className="text-label text-ink">
+          {dotted(
+            point && (place?.name ?? 'Another place'),
+            when &&
+              `${formats.shortDate(when.localDate)}, ${formats.time(wallTime(when))}`,
+          )}
         </Text>
-        <IconButton
-          icon="close"
-          tone="soft"
-          label="Keep the entry as it is"
-          onPress={() => picks.dismissOffer(id)}
+        <Button
+          look="link"
+          label={`Use ${[when && 'date', point && 'place'].filter(Boolean).join(' and ')}`}
+          onPress={accept}
         />
       </View>
-      {when && (
-        <Line
-          icon="clock-outline"
-          fact={`${formats.shortDate(when.localDate)}, ${formats.time(wallTime(when))}`}
-          label="Use date"
-          onPress={() => picks.acceptOffer(id, 'when')}
-        />
-      )}
-      {point && (
-        <Line
-          icon="map-marker-outline"
-          fact={formatPoint(point)}
-          label="Use place"
-          onPress={() => picks.acceptOffer(id, 'point')}
-        />
-      )}
-    </Card>
+      <IconButton
+        icon="close"
+        tone="soft"
+        label="Keep the entry as it is"
+        onPress={() => reviseDraft(id, () => ({captures: {}}))}
+      />
+    </View>
   );
 }

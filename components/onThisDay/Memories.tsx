@@ -4,6 +4,7 @@ import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import EntryCard from '@/components/entry/EntryCard';
+import FirstSteps from '@/components/photos/FirstSteps';
 import NothingInDiary from '@/components/sync/NothingInDiary';
 import TimelineList from '@/components/timeline/TimelineList';
 import {yearOf} from '@/domain/calendar';
@@ -69,7 +70,9 @@ export default function Memories({
             title="No memories from this date yet."
             hint="What you write today comes back here every year."
             action={write}
-          />
+          >
+            <FirstSteps />
+          </EmptyState>
           <NearestMemories date={date} />
         </NothingInDiary>
       }

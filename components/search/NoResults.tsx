@@ -1,5 +1,6 @@
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
+import FirstSteps from '@/components/photos/FirstSteps';
 import NothingInDiary from '@/components/sync/NothingInDiary';
 import {isFiltering, rangeError} from '@/domain/search/filter';
 import {useWriteAboutToday} from '@/hooks/onThisDay/useWriteAboutToday';
@@ -50,7 +51,9 @@ export default function NoResults({
           title="Nothing to search yet"
           hint="Every entry you write is listed here."
           action={write}
-        />
+        >
+          <FirstSteps />
+        </EmptyState>
       )}
     </NothingInDiary>
   );

@@ -15,16 +15,29 @@ import ArchiveRestore from './ArchiveRestore';
 import Omissions from './Omissions';
 import Tally from './Tally';
 
-type Props = {fileName: string; receipt: Receipt; onUndo(): void};
+type Props = {
+  fileName: string;
+  receipt: Receipt;
+  onUndo(): void;
+  onDone?(): void;
+  /** A sentence, for an import that was cut short. */
+  howToResume?: string;
+};
 
-export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
+export default function ImportReceipt({
+  fileName,
+  receipt,
+  onUndo,
+  onDone = closeImport,
+  howToResume = 'Choose the same file again to bring in the rest.',
+}: Props) {
   const {imported, photos, videos, continued, restored, stopped} = receipt;
   return (
     <>
       {stopped && (
         <Banner
           alert={!stopped.cancelled}
-          message={`${stopped.cancelled ? 'You cancelled the import.' : stopped.cause} Choose the same file again to bring in the rest.`}
+          message={`${stopped.cancelled ? 'You cancelled the import.' : stopped.cause} ${howToResume}`}
         />
       )}
       <Panel
@@ -64,7 +77,7 @@ export default function ImportReceipt({fileName, receipt, onUndo}: Props) {
         {addedAnything(receipt) && (
           <Button look="plain" icon="undo" label="Undo" onPress={onUndo} />
         )}
-        <Button label="Done" onPress={closeImport} />
+        <Button label="Done" onPress={onDone} />
       </View>
     </>
   );

@@ -5,7 +5,10 @@ import Svg, {Path} from 'react-native-svg';
 import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
 import SafeArea from '@/components/common/SafeArea';
+import DeniedBanner from '@/components/map/DeniedBanner';
+import LocateButton from '@/components/map/LocateButton';
 import MapCanvas from '@/components/map/MapCanvas';
+import {ZOOM} from '@/domain/map/camera';
 import {usePalette} from '@/hooks/common/useTheme';
 import type {Crosshair} from '@/hooks/walks/useCrosshair';
 
@@ -60,6 +63,9 @@ export default function CrosshairMap({
             <Path d={HAIRS} stroke={palette.ink} strokeWidth={3} />
           </Svg>
         </View>
+        <FloatingBar className="absolute bottom-24 right-4">
+          <LocateButton onFound={here => crosshair.aimAt(here, ZOOM.street)} />
+        </FloatingBar>
         <FloatingBar className="absolute bottom-11 right-4 flex-row">
           {ARROWS.map(({icon, way, step: [east, south]}) => (
             <IconButton
@@ -70,7 +76,10 @@ export default function CrosshairMap({
             />
           ))}
         </FloatingBar>
-        {overlay && <View className="absolute inset-x-4 top-3">{overlay}</View>}
+        <View className="absolute inset-x-4 top-3 gap-2">
+          {overlay}
+          <DeniedBanner />
+        </View>
       </View>
       <SafeArea bottom>
         <View className="gap-3 p-4">{children}</View>

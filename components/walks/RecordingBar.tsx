@@ -12,8 +12,9 @@ import {formats} from '@/services/formats';
 import {usePresenceStore} from '@/store/presenceStore';
 import {useRecordingStore} from '@/store/recordingStore';
 
-function statusOf({runningSince, sieve}: Recording) {
+function statusOf({runningSince, sieve, weakSignal}: Recording) {
   if (runningSince === null) return 'Paused';
+  if (weakSignal) return 'Weak signal. Nothing is kept until it improves.';
   return sieve.trusted.length || sieve.doubted.length
     ? 'Recording'
     : 'Finding you…';
@@ -46,7 +47,12 @@ export default function RecordingBar() {
       aria-label="Walk recording"
       className="flex-row items-center gap-2 border border-divider py-2 pl-3 pr-2"
     >
-      <Icon name="record-circle-outline" tone={isPaused ? 'soft' : 'alert'} />
+      <Icon
+        name={
+          recording.weakSignal ? 'crosshairs-question' : 'record-circle-outline'
+        }
+        tone={isPaused ? 'soft' : 'alert'}
+      />
       <View accessible className="flex-1">
         <Text className="text-body font-bold text-ink">
           {formats.distance(recording.distanceM)}

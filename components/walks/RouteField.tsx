@@ -5,7 +5,7 @@ import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import {KIND_LOOKS} from '@/constants/looks';
-import {describeLength, isTrip} from '@/domain/walks/describeLength';
+import {describeTravel} from '@/domain/walks/describeLength';
 import {NO_ROUTE} from '@/domain/walks/route';
 import {useEntryFields} from '@/hooks/editor/useDraft';
 import {useRecorder} from '@/hooks/walks/useRecorder';
@@ -56,11 +56,15 @@ export default function RouteField({canRecord}: {canRecord: boolean}) {
 
   return (
     <View className="rounded-xl border border-divider pl-3 pr-1">
-      <Row
-        icon={KIND_LOOKS.walk.icon}
-        label={`${describeLength(lengths, formats)} ${isTrip(lengths) ? 'travelled' : 'walked'}`}
-      >
+      <Row icon={KIND_LOOKS.walk.icon} label={describeTravel(lengths, formats)}>
         <View className="flex-row">
+          <IconButton
+            icon="content-cut"
+            label="Trim route"
+            onPress={() =>
+              router.navigate({pathname: '/trim/[id]', params: {id}})
+            }
+          />
           <IconButton icon="pencil-outline" label="Edit route" onPress={draw} />
           <IconButton
             icon="trash-can-outline"

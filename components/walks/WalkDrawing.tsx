@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import StackScreen from '@/components/common/StackScreen';
+import {hasPlace} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
 import {useCrosshair} from '@/hooks/walks/useCrosshair';
 import {useDrawing} from '@/hooks/walks/useDrawing';
@@ -17,7 +18,7 @@ const MOST_DOTS = 60;
 
 export default function WalkDrawing({entry}: {entry: Entry}) {
   const {segments, points, add, undo} = useDrawing(entry);
-  const crosshair = useCrosshair(entry, points.at(-1));
+  const crosshair = useCrosshair(points.at(-1) ?? [entry].find(hasPlace));
   const {mood, distanceM} = entry;
   const lines = useMemo(
     () => (segments.length ? [{segments, mood}] : []),

@@ -1,4 +1,6 @@
+import {dateOf} from '../dates';
 import {metresWalked} from '../entry';
+import {LIMITS} from '../limits';
 import {createCityRegister} from './cities';
 import {ALL_TIME, monthOf, periodsOf, visitIn, type Period} from './period';
 import {PlaceTally, Tally, type Sign} from './tally';
@@ -40,8 +42,16 @@ export class Atlas {
   readonly cities = createCityRegister();
   private pages = new Map<Period, AtlasPage>();
 
-  /** A walk counts where its pin is, and not wherever its line may pass. */
-  count(entry: Entry, sign: Sign) {
+  /** A stay runs past `today`, so another day needs another count. */
+  hasNightsAhead = false;
+
+  constructor(readonly today = dateOf(LIMITS.latest)) {}
+
+  /** A walk counts where its pin is, and a stay's nights as they pass. */
+  count(whole: Entry, sign: Sign) {
+    const isAhead = whole.lastDate !== null && whole.lastDate > this.today;
+    const entry = isAhead ? {...whole, lastDate: this.today} : whole;
+    this.hasNightsAhead ||= isAhead;
     const city = this.cities.of(entry)?.key;
     for (const period of periodsOf(entry)) {
       const page = this.page(period);

@@ -1,56 +1,34 @@
-import {MINUTE_MS, shiftDate, wallAtOffset, type When} from '../dates';
-import {redate, type Draft} from '../draft';
-import {hasPlace, nightsOf} from '../entry';
+import {MINUTE_MS} from '../dates';
+import {moveDate, type Draft} from '../draft';
+import {hasPlace} from '../entry';
 import {metresBetween} from '../geo';
-import type {PhotoFacts} from './photoFacts';
+import type {Capture} from './capture';
 import {movePin} from '../places/naming';
-import type {Entry, Point} from '../records/schemas';
+import type {Entry} from '../records/schemas';
 
 const SAME_TIME_MS = 15 * MINUTE_MS;
 const SAME_PLACE_M = 100;
 
-/** A photo's date and place, where they differ from the entry's. */
-export type Offer = {when?: When; point?: Point};
+/** The date and place of the first attachments that know theirs, where they differ from the entry's. */
+export function offerOf({entry, attachments, captures}: Draft): Capture {
+  const known = attachments.flatMap(({id}) => captures?.[id] ?? []);
+  const when = known.find(each => each.when)?.when;
+  const point = known.find(each => each.point)?.point;
 
-function takenAt({wall, offsetMin}: PhotoFacts, draft: Draft, zone: string) {
-  if (wall === undefined) return undefined;
-  return offsetMin === undefined
-    ? redate(draft, wall, zone)
-    : wallAtOffset(wall, offsetMin);
-}
-
-export function offerFrom(
-  facts: PhotoFacts,
-  draft: Draft,
-  {now, zone}: {now: number; zone: string},
-): Offer | undefined {
-  const {entry} = draft;
-  const {point} = facts;
-  const when = takenAt(facts, draft, zone);
-  const offer: Offer = {};
-  if (
-    when &&
-    when.occurredAt <= now &&
-    Math.abs(when.occurredAt - entry.occurredAt) > SAME_TIME_MS
-  )
-    offer.when = when;
+  const isOtherTime =
+    when && Math.abs(when.occurredAt - entry.occurredAt) > SAME_TIME_MS;
+  const isOtherPlace =
+    point && (!hasPlace(entry) || metresBetween(entry, point) > SAME_PLACE_M);
   // A walk's pin belongs to its route.
-  if (
-    point &&
-    !(entry.kind === 'walk' && entry.route) &&
-    (!hasPlace(entry) || metresBetween(entry, point) > SAME_PLACE_M)
-  )
-    offer.point = point;
-  return offer.when || offer.point ? offer : undefined;
+  const isPinned = entry.kind === 'walk' && entry.route;
+  return {
+    when: isOtherTime ? when : undefined,
+    point: isOtherPlace && !isPinned ? point : undefined,
+  };
 }
 
-/** The entry's changes. A stay keeps its number of nights. */
-export const applyOffer = (
-  entry: Entry,
-  {when, point}: Offer,
-): Partial<Entry> => ({
+export const applyOffer = (entry: Entry, {when, point}: Capture): Entry => ({
+  ...entry,
   ...(point && movePin(entry, point)),
-  ...when,
-  ...(when &&
-    entry.lastDate && {lastDate: shiftDate(when.localDate, nightsOf(entry))}),
+  ...(when && moveDate(entry, when)),
 });

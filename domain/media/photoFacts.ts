@@ -1,7 +1,13 @@
+import {DOMParser, onErrorStopParsing} from '@xmldom/xmldom';
 import {createReader} from 'exifreader/core';
-import {heic, jpeg, png, webp} from 'exifreader/formats';
-import {gps} from 'exifreader/groups';
-import {DateTimeOriginal, OffsetTimeOriginal} from 'exifreader/tags/exif';
+import {avif, heic, jpeg, png, webp} from 'exifreader/formats';
+import {gps, xmp} from 'exifreader/groups';
+import {
+  DateTimeDigitized,
+  DateTimeOriginal,
+  OffsetTimeDigitized,
+  OffsetTimeOriginal,
+} from 'exifreader/tags/exif';
 import * as v from 'valibot';
 
 import {LIMITS} from '../limits';
@@ -13,35 +19,70 @@ export type PhotoFacts = {wall?: number; offsetMin?: number; point?: Point};
 /** A JPEG's notes lead the file, but a HEIF's may end it. */
 export const FACTS_WITHIN_BYTES = LIMITS.photoBytes;
 
-function parseWall(text = '') {
-  const iso = text.replace(/^(\d{4}):(\d\d):(\d\d) /, '$1-$2-$3T');
-  const wall = Date.parse(`${iso}Z`);
-  // An unset clock writes zeros, and Date would roll 30 February over.
-  return wall >= LIMITS.earliest &&
-    new Date(wall).toISOString().slice(0, 19) === iso
-    ? wall
-    : undefined;
-}
+const FORMATS = [jpeg, heic, avif, png, webp];
+
+/** As EXIF or XMP writes it. Some apps put the offset in, and XMP may leave the time out. */
+const DATE =
+  /^(\d{4})[:-](\d\d)[:-](\d\d)(?:[ T](\d\d:\d\d)(:\d\d)?(?:\.\d+)? ?(.*))?$/;
 
 function parseOffset(text = '') {
-  const [, sign, hours, minutes] = /^([+-])(\d\d):(\d\d)$/.exec(text) ?? [];
+  const [, sign, hours, minutes] =
+    /^([+-])(\d\d):?(\d\d)$/.exec(text.replace('Z', '+0000')) ?? [];
   const size = Number(hours) * 60 + Number(minutes);
   return size <= LIMITS.tzOffsetMin ? (sign === '-' ? -size : size) : undefined;
+}
+
+type Tag = {description: string} | undefined;
+
+function parseDate(date: Tag, offset?: Tag) {
+  const [, year, month, day, time = '12:00', seconds = ':00', ownOffset] =
+    DATE.exec(String(date?.description).trim()) ?? [];
+  const iso = `${year}-${month}-${day}T${time}${seconds}`;
+  const wall = Date.parse(`${iso}Z`);
+  // An unset clock writes zeros, and Date would roll 30 February over.
+  if (!(
+    wall >= LIMITS.earliest && new Date(wall).toISOString().startsWith(iso)
+  ))
+    return undefined;
+  return {wall, offsetMin: parseOffset(ownOffset || offset?.description)};
+}
+
+async function readXmpDate(head: Uint8Array) {
+  const tags = await createReader({
+    formats: FORMATS,
+    groups: [xmp],
+    domParser: new DOMParser({onError: onErrorStopParsing}),
+  })
+    .load(head)
+    .catch(() => undefined);
+  return (
+    parseDate(tags?.xmp?.DateTimeOriginal) ??
+    parseDate(tags?.xmp?.DateCreated) ??
+    parseDate(tags?.xmp?.CreateDate)
+  );
 }
 
 /** A photo with no notes, or damaged ones, has no facts. */
 export async function readPhotoFacts(head: Uint8Array): Promise<PhotoFacts> {
   const tags = await createReader({
-    formats: [jpeg, heic, png, webp],
+    formats: FORMATS,
     groups: [gps],
-    tags: [DateTimeOriginal, OffsetTimeOriginal],
+    tags: [
+      DateTimeOriginal,
+      OffsetTimeOriginal,
+      DateTimeDigitized,
+      OffsetTimeDigitized,
+    ],
   })
     .load(head)
     .catch(() => undefined);
+  const exif = tags?.exif;
   const point = {lat: tags?.gps?.Latitude, lng: tags?.gps?.Longitude};
   return {
-    wall: parseWall(tags?.exif?.DateTimeOriginal?.description),
-    offsetMin: parseOffset(tags?.exif?.OffsetTimeOriginal?.description),
+    ...(parseDate(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal) ??
+      // ExifTool calls it CreateDate.
+      parseDate(exif?.DateTimeDigitized, exif?.OffsetTimeDigitized) ??
+      (await readXmpDate(head))),
     // A camera without a fix writes 0, 0.
     point:
       v.is(PointSchema, point) && (point.lat || point.lng) ? point : undefined,

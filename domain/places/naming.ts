@@ -1,7 +1,7 @@
 import type {Draft} from '../draft';
 import {hasPlace, type PlacedEntry} from '../entry';
 import type {Place} from './place';
-import type {Entry, Point} from '../records/schemas';
+import type {Entry, Kind, Point} from '../records/schemas';
 
 export const awaitsLookup = (entry: Entry): entry is PlacedEntry =>
   !entry.lookedUp && hasPlace(entry);
@@ -29,7 +29,8 @@ export function applyLookup(
     city: place?.city ?? entry.city,
     countryCode: place?.countryCode ?? entry.countryCode,
     ...((entry.autoNamed || !entry.placeName) && {
-      placeName: place?.name ?? null,
+      placeName:
+        (entry.kind === 'city' && place?.city) || (place?.name ?? null),
       autoNamed: place !== null,
     }),
   };
@@ -48,4 +49,22 @@ export function applyLookupToDraft(
 export const setOwnName = (name: string): Partial<Entry> => ({
   placeName: name || null,
   autoNamed: false,
+});
+
+/** A City entry is named for the whole city, so it is looked up again. */
+export const changeKind = (from: Kind, to: Kind): Partial<Entry> => ({
+  kind: to,
+  ...((from === 'city') !== (to === 'city') && {lookedUp: false}),
+});
+
+/** A name that the diarist gave stays. */
+export const setCity = (
+  entry: Entry,
+  {city, countryCode}: Place,
+): Partial<Entry> => ({
+  city,
+  countryCode,
+  lookedUp: true,
+  ...((entry.autoNamed || !entry.placeName) &&
+    city !== entry.city && {placeName: city, autoNamed: true}),
 });

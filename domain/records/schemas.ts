@@ -101,6 +101,8 @@ export const EntrySchema = v.looseObject({
   resurface: v.boolean(),
   createdAt: instant,
   starred: v.optional(v.boolean(), false),
+  /** Where along a recorded route riddenM lies, as in ../walks/rides. */
+  rides: v.optional(v.nullable(text(LIMITS.route)), null),
 });
 
 export const GroupSchema = v.looseObject({

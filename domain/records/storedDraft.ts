@@ -2,7 +2,12 @@ import * as v from 'valibot';
 
 import type {Draft} from '../draft';
 import {isReadableRecord} from './damage';
-import type {Collection, Records} from './schemas';
+import {
+  EntrySchema,
+  PointSchema,
+  type Collection,
+  type Records,
+} from './schemas';
 import {upgradeRecord} from './upgrade';
 
 const storedRecord = <C extends Collection>(collection: C) =>
@@ -19,9 +24,21 @@ const content = {
   attachments: v.array(storedRecord('attachments')),
 };
 
+const CaptureSchema = v.object({
+  when: v.optional(
+    v.pick(EntrySchema, ['occurredAt', 'tzOffsetMin', 'localDate']),
+  ),
+  point: v.optional(PointSchema),
+});
+
 export const StoredDraftSchema: v.GenericSchema<unknown, Draft> = v.object({
   ...content,
   isNew: v.boolean(),
   opened: v.object(content),
+  captures: v.fallback(
+    v.optional(v.record(v.string(), CaptureSchema)),
+    undefined,
+  ),
+  pinZoom: v.optional(v.number()),
   usualName: v.nullish(v.string()),
 });

@@ -12,7 +12,7 @@ const TOGETHER = new Map<Part, (keyof Entry | keyof Attachment)[]>([
     ['lat', 'lng', 'placeName', 'city', 'countryCode', 'lookedUp', 'autoNamed'],
   ],
   ['time', ['occurredAt', 'tzOffsetMin', 'localDate']],
-  ['kind', ['kind', 'lastDate', 'route', 'distanceM', 'riddenM']],
+  ['kind', ['kind', 'lastDate', 'route', 'distanceM', 'riddenM', 'rides']],
   ['file', ['remotePath', 'bytes']],
 ]);
 

@@ -1,3 +1,4 @@
+import {encodeRides, keepRides, type RideFields, type Span} from './rides';
 import {
   decodeRoute,
   encodeRoute,
@@ -12,12 +13,12 @@ import type {Entry, Point} from '../records/schemas';
 export const asWalk = (
   entry: Entry,
   segments: Segments,
-  riddenM = 0,
+  rides: readonly Span[] = [],
 ): Partial<Entry> => ({
   kind: 'walk',
   lastDate: null,
   ...encodeRoute(segments),
-  riddenM,
+  ...encodeRides(rides),
   ...movePin(entry, segments[0][0]),
 });
 
@@ -43,5 +44,7 @@ function reviseEnd(
 export const withPoint = (walk: RouteFields, point: Point) =>
   reviseEnd(walk, line => [...line, point]);
 
-export const withoutLastPoint = (walk: RouteFields) =>
-  reviseEnd(walk, line => line.slice(0, -1));
+export function withoutLastPoint(walk: RouteFields & RideFields) {
+  const shorter = reviseEnd(walk, line => line.slice(0, -1));
+  return {...shorter, ...keepRides(walk, [0, shorter.distanceM ?? 0])};
+}

@@ -9,6 +9,7 @@ const SHORTEST_STEP_M = 5;
 /** Past either of these, nobody knows which way the walker went. */
 const LONGEST_STEP_M = 200;
 const LONGEST_GAP_MS = 2 * MINUTE_MS;
+const USUAL_GAP_MS = 5000;
 const JOGGING_M_PER_MS = 4 / 1000;
 const WOBBLE_M = 20;
 const SHARPEST_CHANGE_OF_PACE = 3;
@@ -32,6 +33,24 @@ export type Fix = v.InferOutput<typeof FixSchema>;
 type Sieve = v.InferOutput<typeof SieveSchema>;
 
 export const EMPTY_SIEVE: Sieve = {trusted: [], doubted: []};
+
+export const isVague = ({accuracyM}: Fix) => accuracyM > WORST_ACCURACY_M;
+
+export const newestIn = ({trusted, doubted}: Sieve) =>
+  doubted.at(-1) ?? trusted.at(-1);
+
+/**
+ * By how much the clock was set between two fixes: the second is far older, or
+ * is much later and yet only a step on. A long stand looks the same, and may.
+ */
+export function clockJumpBetween(last: Fix, fix: Fix) {
+  const gap = fix.at - last.at;
+  const jumped =
+    gap < -USUAL_GAP_MS ||
+    (gap > LONGEST_GAP_MS &&
+      metresBetween(last, fix) <= WOBBLE_M + fix.accuracyM);
+  return jumped && !isVague(fix) ? gap - USUAL_GAP_MS : 0;
+}
 
 const unbroken = (a: Fix, b: Fix) =>
   b.at - a.at <= LONGEST_GAP_MS && metresBetween(a, b) <= LONGEST_STEP_M;
@@ -72,7 +91,7 @@ export function sift(
   fix: Fix,
 ): {sieve: Sieve; kept: Fix[]; breaks?: boolean} {
   const {trusted, doubted} = sieve;
-  const newest = doubted.at(-1) ?? trusted.at(-1);
+  const newest = newestIn(sieve);
   if (!v.is(FixSchema, fix) || (newest && fix.at <= newest.at))
     return {sieve, kept: []};
 

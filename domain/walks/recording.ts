@@ -2,8 +2,17 @@ import {dequal} from 'dequal';
 import * as v from 'valibot';
 
 import {MINUTE_MS, type When} from '../dates';
-import {EMPTY_SIEVE, SieveSchema, sift, type Fix} from './fixes';
+import {
+  clockJumpBetween,
+  EMPTY_SIEVE,
+  isVague,
+  newestIn,
+  SieveSchema,
+  sift,
+  type Fix,
+} from './fixes';
 import {metresRidden, NO_PACE, updatePace, PaceSchema} from './pace';
+import {addRide} from './rides';
 import {metresAlong} from './route';
 import {EntrySchema, PointSchema, type Point} from '../records/schemas';
 
@@ -21,6 +30,16 @@ export const RecordingSchema = v.object({
   distanceM: v.number(),
   sieve: SieveSchema,
   pace: PaceSchema,
+  /** The stretches that were too fast for walking. */
+  rides: v.optional(
+    v.pipe(
+      v.array(v.pipe(v.tuple([v.number(), v.number()]), v.readonly())),
+      v.readonly(),
+    ),
+    [],
+  ),
+  /** The latest fix was too vague to keep. */
+  weakSignal: v.optional(v.boolean(), false),
   /** Full legs are stored apart, so that a fix never rewrites the whole walk. */
   fullLegs: v.number(),
   leg: LegSchema,
@@ -40,6 +59,8 @@ export const newRecording = (id: string, started: When): Recording => ({
   distanceM: 0,
   sieve: EMPTY_SIEVE,
   pace: NO_PACE,
+  rides: [],
+  weakSignal: false,
   fullLegs: 0,
   leg: [],
 });
@@ -50,6 +71,16 @@ export const elapsedMs = ({earlierMs, runningSince}: Recording, now: number) =>
 export const lengthsOf = ({distanceM, pace}: Recording) => ({
   distanceM,
   riddenM: Math.round(metresRidden(pace)),
+});
+
+/** With the one that is still under way. */
+export const ridesOf = ({rides, pace, distanceM}: Recording) =>
+  addRide(rides, [distanceM - (metresRidden(pace) - pace.riddenM), distanceM]);
+
+/** Keeps the stopwatch true when the device's clock is set. */
+export const afterClockJump = (recording: Recording, jumpMs: number) => ({
+  ...recording,
+  runningSince: recording.runningSince && recording.runningSince + jumpMs,
 });
 
 export const markRunning = (recording: Recording, now: number): Recording => ({
@@ -63,39 +94,74 @@ export const markPaused = (recording: Recording, now: number): Recording => ({
   runningSince: null,
   earlierMs: elapsedMs(recording, now),
   sieve: EMPTY_SIEVE,
+  weakSignal: false,
 });
 
 /** Opening the app a day after it was killed must not start following again. */
 export function afterRelaunch(recording: Recording, now: number) {
-  const {trusted, doubted} = recording.sieve;
   const heardAt =
-    [...trusted, ...doubted].at(-1)?.at ?? recording.runningSince ?? now;
+    newestIn(recording.sieve)?.at ?? recording.runningSince ?? now;
   return now - heardAt > ABANDONED_AFTER_MS
     ? markPaused(recording, heardAt)
     : recording;
 }
 
-export function withFix(recording: Recording, fix: Fix): Recording {
-  // The system may open with a position that it has kept from earlier.
-  if (recording.runningSince === null || fix.at < recording.runningSince)
-    return recording;
-  const {sieve, kept, breaks} = sift(recording.sieve, fix);
-  if (!kept.length) return {...recording, sieve};
-
-  const points = kept.map(({lat, lng}) => ({lat, lng}));
-  const leg = [...recording.leg];
-  const line = breaks ? [] : (leg.pop() ?? []);
+/** Restates the fixes that it remembers on a clock that has been set. */
+function shiftFixes(recording: Recording, jumpMs: number): Recording {
+  const {sieve, pace} = recording;
+  const {stretch} = pace;
+  const shift = <T extends {at?: number}>(fix: T) => ({
+    ...fix,
+    at: (fix.at ?? 0) + jumpMs,
+  });
   return {
     ...recording,
-    sieve,
-    pace: kept.reduce(
-      (pace, each, index) => updatePace(pace, each, !index && !line.length),
-      recording.pace,
-    ),
-    distanceM:
-      recording.distanceM + metresAlong([[...line.slice(-1), ...points]]),
-    leg: [...leg, [...line, ...points]],
+    sieve: {
+      trusted: sieve.trusted.map(shift),
+      doubted: sieve.doubted.map(shift),
+    },
+    pace: {
+      ...pace,
+      stretch: stretch && {
+        ...stretch,
+        from: shift(stretch.from),
+        to: shift(stretch.to),
+      },
+    },
   };
+}
+
+function extend(recording: Recording, fix: Fix, breaks: boolean): Recording {
+  const point = {lat: fix.lat, lng: fix.lng};
+  const leg = [...recording.leg];
+  const line = breaks ? [] : (leg.pop() ?? []);
+  const pace = updatePace(recording.pace, fix, !line.length);
+  const distanceM =
+    recording.distanceM + metresAlong([[...line.slice(-1), point]]);
+  const justRiddenM = pace.riddenM - recording.pace.riddenM;
+  return {
+    ...recording,
+    pace,
+    distanceM,
+    rides: addRide(recording.rides, [distanceM - justRiddenM, distanceM]),
+    leg: [...leg, [...line, point]],
+  };
+}
+
+export function withFix(before: Recording, fix: Fix): Recording {
+  const newest = newestIn(before.sieve);
+  // The system may open with a position that it has kept from earlier.
+  if (before.runningSince === null || (!newest && fix.at < before.runningSince))
+    return before;
+  const recording = shiftFixes(
+    before,
+    newest ? clockJumpBetween(newest, fix) : 0,
+  );
+  const {sieve, kept, breaks = false} = sift(recording.sieve, fix);
+  return kept.reduce<Recording>(
+    (sofar, each, index) => extend(sofar, each, breaks && !index),
+    {...recording, sieve, weakSignal: isVague(fix)},
+  );
 }
 
 export const legIsFull = ({leg}: Recording) =>

@@ -25,6 +25,16 @@ export async function signIn(page: Page, login = 'Empty diary') {
   await expect(page.getByRole('tab', {name: 'Map'})).toBeVisible();
 }
 
+/** Returns what tells how often the page has been pressed since. */
+export async function countTaps(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const count = {taps: 0};
+    addEventListener('pointerdown', () => count.taps++, true);
+    return count;
+  });
+  return () => counter.evaluate(({taps}) => taps);
+}
+
 export async function chooseKind(page: Page, name: string) {
   await button(page, /^Kind of entry/).click();
   await page.getByRole('radio', {name}).click();

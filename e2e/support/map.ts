@@ -1,5 +1,7 @@
 import {expect, type BrowserContext, type Page} from '@playwright/test';
 
+import {storedValues} from './storage';
+
 type Spot = {x: number; y: number};
 
 /**
@@ -30,6 +32,14 @@ export const mapRegion = (page: Page) =>
     ...map.getCenter().wrap(),
     zoom: map.getZoom(),
   }));
+
+/** Returns once the app has stored where the map came to rest. */
+export async function zoomMap(page: Page, zoom: number) {
+  await shownMap(page).evaluate(({map}, to) => void map.setZoom(to), zoom);
+  await expect
+    .poll(async () => Object.values(await storedValues(page)).join())
+    .toContain(`"zoom":${zoom}}`);
+}
 
 /** The latitude and longitude under a spot of the page. */
 export const pointUnder = (page: Page, spot: Spot) =>

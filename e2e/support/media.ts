@@ -9,10 +9,14 @@ export const fixture = (name: string) =>
 
 type Chosen = string | {name: string; buffer: Buffer};
 
-/** In an open editor, chooses fixtures by name, or files made by the test. */
-export async function choose(page: Page, ...chosen: Chosen[]) {
+/** Presses a button that opens the picker, and chooses fixtures by name, or files made by the test. */
+export async function chooseWith(
+  page: Page,
+  name: string,
+  ...chosen: Chosen[]
+) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Library').click();
+  await button(page, name).first().click();
   const files = chosen
     .map(each =>
       typeof each === 'string' ? {name: each, buffer: fixture(each)} : each,
@@ -23,6 +27,10 @@ export async function choose(page: Page, ...chosen: Chosen[]) {
     }));
   await (await chooser).setFiles(files);
 }
+
+/** In an open editor. */
+export const choose = (page: Page, ...chosen: Chosen[]) =>
+  chooseWith(page, 'Library', ...chosen);
 
 /** Chooses, and waits until each file is attached or refused. */
 export async function attach(page: Page, ...chosen: Chosen[]) {

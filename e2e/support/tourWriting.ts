@@ -1,8 +1,9 @@
 import {withExif} from '@/__tests__/support/exif';
+import {aPhoto, JAPAN} from '@/__tests__/support/roll';
 
 import {button, chip, field, openTab, text} from './actions';
 import {longPress, tapMap} from './map';
-import {attach, fixture, tiles} from './media';
+import {attach, chooseWith, fixture, tiles} from './media';
 import {guide, type Inspect} from './tour';
 
 const DATED_PHOTO = {
@@ -21,6 +22,11 @@ export async function tourWriting(openDevice, inspect: Inspect) {
   await field(page, 'Search for a place').fill('Porto');
   await stop('Map, place search', button(page, /^Porto/));
   await press('Clear text');
+  await chooseWith(page, 'From photos', aPhoto(), ...JAPAN.slice(0, 8));
+  await stop('From photos', button(page, 'Add 2 entries'));
+  await press('When was this?');
+  await stop('A proposed entry', sheet('No place'));
+  await press('Close', 'Back');
   await longPress(page);
   await press('Save');
   await stop('Editor, refused', page.getByRole('alert'));
@@ -40,7 +46,9 @@ export async function tourWriting(openDevice, inspect: Inspect) {
   await tapMap(page, {x: 100, y: 120});
   await tapMap(page, {x: 240, y: 160});
   await stop('Draw a walk', button(page, 'Add point'));
-  await press('Done');
+  await press('Done', 'Trim route');
+  await stop('Trim the route', page.getByRole('slider'));
+  await press('Back');
   await chip(page, 'Calm').click();
   await chip(page, 'Sunny').click();
   await attach(page, DATED_PHOTO, 'waves.mp4', 'concert.mp4');

@@ -2,11 +2,14 @@ import {useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {checkDraft, type DraftErrors} from '@/domain/draft';
+import {hasPlace} from '@/domain/entry';
 import {causeOf} from '@/domain/failure';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useBusy} from '@/hooks/common/useBusy';
 import {haptics} from '@/services/haptics';
 import {getDraft, useDraftStore} from '@/store/draftStore';
+import {keepInView} from '@/store/mapStore';
+import {awaitPin} from '@/store/writingStore';
 
 import {useDraft, useDraftId} from './useDraft';
 
@@ -27,11 +30,15 @@ export function useSave(onRefused: () => void) {
   async function checkAndStore() {
     // A video that is still being prepared belongs in this save.
     const picksAreIn = await picks.finishPicks(id);
+    await awaitPin(id);
     const current = getDraft(id);
     if (!picksAreIn || !current) return false;
     setChecked(true);
     if (Object.keys(checkDraft(current, Date.now())).length) return false;
     await drafts.save(current);
+    const {entry, opened, isNew} = current;
+    if (hasPlace(entry) && (isNew || entry.lat !== opened.entry.lat))
+      keepInView([entry]);
     return true;
   }
 

@@ -1,13 +1,12 @@
 import {useIsFocused} from 'expo-router';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
+import {useShallow} from 'zustand/react/shallow';
 
 import {hasPlace} from '@/domain/entry';
 import type {Pin} from '@/domain/map/features';
-import type {Point} from '@/domain/records/schemas';
-import {haptics} from '@/services/haptics';
-import {showEditor} from '@/services/navigation';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
-import {draftNewEntry, useDraftStore} from '@/store/draftStore';
+import {useDraftStore} from '@/store/draftStore';
+import {lowerBegunPin, useWritingStore} from '@/store/writingStore';
 
 const SAVED_PIN_MS = 4000;
 
@@ -16,25 +15,24 @@ const SAVED_PIN_MS = 4000;
  * so that it shows at once, however long the clusters take to follow.
  */
 export function useDraftPin() {
-  const [dropped, setDropped] = useState<Pin>();
-  const id = dropped?.id ?? '';
+  const id = useWritingStore(state => state.begunId) ?? '';
   const isDraft = useDraftStore(state => state.drafts[id] !== undefined);
+  const unsaved = useDraftStore(
+    useShallow(({drafts}): Pin | undefined => {
+      const entry = drafts[id]?.entry;
+      return entry && hasPlace(entry)
+        ? {id, lat: entry.lat, lng: entry.lng, mood: null, kind: 'moment'}
+        : undefined;
+    }),
+  );
   const saved = useDiaryStore(selectEntry(id));
   const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!id || isDraft || !isFocused) return;
-    const timer = setTimeout(() => setDropped(undefined), SAVED_PIN_MS);
+    const timer = setTimeout(lowerBegunPin, SAVED_PIN_MS);
     return () => clearTimeout(timer);
   }, [id, isDraft, isFocused]);
 
-  function writeAt(point: Point) {
-    const draftId = draftNewEntry(point);
-    haptics.drop();
-    setDropped({...point, id: draftId, mood: null, kind: 'moment'});
-    showEditor(draftId);
-  }
-
-  const unsaved = isDraft ? dropped : undefined;
-  return {pin: saved && hasPlace(saved) ? saved : unsaved, writeAt};
+  return saved && hasPlace(saved) ? saved : unsaved;
 }

@@ -1,6 +1,14 @@
 import {useEffect} from 'react';
 
-import {checkLocationAccess, openMap, useMapStore} from '@/store/mapStore';
+import {hasPlace} from '@/domain/entry';
+import {WORLD} from '@/domain/map/camera';
+import {useDiaryStore} from '@/store/diaryStore';
+import {
+  checkLocationAccess,
+  keepInView,
+  openMap,
+  useMapStore,
+} from '@/store/mapStore';
 import {usePresenceStore} from '@/store/presenceStore';
 
 /** Where the Map tab looks, and whether it may show the device there. */
@@ -11,6 +19,14 @@ export function useMapCamera() {
   useEffect(() => {
     if (foreground) void checkLocationAccess();
   }, [foreground]);
+
+  // A new phone opens on the world, and turns to the diary as that arrives.
+  const isOnWorld = useMapStore(state => state.target === WORLD);
+  const hasPins = useDiaryStore(({entries}) => entries.some(hasPlace));
+  useEffect(() => {
+    if (isOnWorld && hasPins)
+      keepInView(useDiaryStore.getState().entries.filter(hasPlace));
+  }, [isOnWorld, hasPins]);
 
   return {
     target: useMapStore(state => state.target),

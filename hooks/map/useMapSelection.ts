@@ -1,42 +1,50 @@
 import {useCallback, useMemo, useState} from 'react';
 
-import type {Region} from '@/domain/map/camera';
+import type {Framing, Region} from '@/domain/map/camera';
 import {newestFirst, positionOf, type Timeline} from '@/domain/timeline';
 import {haptics} from '@/services/haptics';
 import type {SourceTap} from '@/services/map/mapView';
 import {readTap} from '@/services/map/readTap';
-import {selectEntry, useDiaryStore} from '@/store/diaryStore';
+import {useDiaryStore} from '@/store/diaryStore';
 import {reportFailure} from '@/store/noticeStore';
 
-const NONE: string[] = [];
+const NONE: Timeline = [];
 
-/** Leaves out whatever has since been deleted, or has left the timeline. */
-function pick(entries: Timeline, ids: string[]) {
-  const diary = useDiaryStore.getState();
-  return ids
-    .flatMap(id => selectEntry(id)(diary) ?? [])
+const findEntry = (id: string) => useDiaryStore.getState().findEntry(id) ?? [];
+
+/** As they are now, without those that have since been moved or deleted, or have left the timeline. */
+const follow = (entries: Timeline, tapped: Timeline) =>
+  tapped
+    .flatMap(({id, lat, lng}) =>
+      [findEntry(id)].flat().filter(now => now.lat === lat && now.lng === lng),
+    )
     .filter(entry => entries[positionOf(entries, entry)]?.id === entry.id)
     .sort(newestFirst);
-}
 
-/** The entries behind the pin or cluster that was tapped. */
+/** The entries behind the pin or cluster that was tapped, until the map is sent elsewhere. */
 export function useMapSelection(
   entries: Timeline,
+  framing: Framing,
   onZoom: (region: Region) => void,
 ) {
-  const [ids, setIds] = useState(NONE);
+  const [selection, select] = useState<{tapped: Timeline; framing: Framing}>();
+  const tapped = selection?.framing === framing ? selection.tapped : NONE;
 
   async function choose(tap: SourceTap) {
     haptics.select();
     const asked = await readTap(tap);
-    setIds('ids' in asked ? asked.ids : NONE);
+    select(
+      'ids' in asked
+        ? {tapped: asked.ids.flatMap(findEntry), framing}
+        : undefined,
+    );
     if ('region' in asked) onZoom(asked.region);
   }
 
   return {
-    selected: useMemo(() => pick(entries, ids), [entries, ids]),
+    selected: useMemo(() => follow(entries, tapped), [entries, tapped]),
     choose: (tap: SourceTap) =>
       choose(tap).catch(reportFailure('These entries could not be opened.')),
-    clear: useCallback(() => setIds(NONE), []),
+    clear: useCallback(() => select(undefined), []),
   };
 }

@@ -12,7 +12,7 @@ import {notify} from '@/store/noticeStore';
 /** An import or an undo carries on after the screen is left, and its receipt waits. */
 const OUTLIVE_THE_SCREEN = ['importing', 'undoing', 'receipt'];
 
-async function undo(past: PastImport) {
+export async function confirmUndo(past: PastImport) {
   const sure = await confirmLoss({
     title: 'Undo this import?',
     message: `This removes what “${past.fileName}” added, on all your devices. Entries that you have edited since stay.`,
@@ -42,5 +42,5 @@ export function useImport() {
     [transfer],
   );
 
-  return {stage, history, undo};
+  return {stage, history, undo: confirmUndo};
 }

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 
-import {hasPlace} from '@/domain/entry';
 import {
   atZoom,
   pannedBy,
@@ -8,17 +7,16 @@ import {
   type Framing,
   type Region,
 } from '@/domain/map/camera';
-import type {Entry, Point} from '@/domain/records/schemas';
+import type {Point} from '@/domain/records/schemas';
 import {lastRegion} from '@/store/mapStore';
 
 const NUDGE_PIXELS = 40;
 
-/** The point under the middle of a map, which opens on `start` or on the entry's pin. */
-export function useCrosshair(entry: Entry, start?: Point) {
-  const [centre, follow] = useState<Region>(() => {
-    const point = start ?? (hasPlace(entry) ? entry : null);
-    return point ? atZoom(point, ZOOM.street) : lastRegion();
-  });
+/** The point under the middle of a map, which opens on `start` or where the Map is. */
+export function useCrosshair(start?: Point) {
+  const [centre, follow] = useState<Region>(() =>
+    start ? atZoom(start, ZOOM.street) : lastRegion(),
+  );
   const [framing, setFraming] = useState<Framing>(centre);
 
   function aimAt(point: Point, zoom = centre.zoom) {

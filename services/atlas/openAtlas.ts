@@ -72,7 +72,7 @@ export function openAtlas({
   }
 
   function recount() {
-    latest = new Atlas();
+    latest = new Atlas(hereAndNow().localDate);
     // The screen draws the entries first.
     void queue(() => pause(0));
     count([], view.state.getState().entries);
@@ -86,5 +86,9 @@ export function openAtlas({
     });
   });
 
-  return {state, recount};
+  function catchUp(today: string) {
+    if (latest.hasNightsAhead && latest.today !== today) recount();
+  }
+
+  return {state, recount, catchUp};
 }

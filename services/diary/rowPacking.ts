@@ -32,6 +32,7 @@ const FIELDS = [
   'resurface',
   'createdAt',
   'starred',
+  'rides',
 ] satisfies (keyof Entry)[];
 
 // Parsed, so that the engine gives it, and each copy, a fixed shape.

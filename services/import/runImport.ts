@@ -66,6 +66,7 @@ const emptyBatch = () => ({
   entries: [] as Entry[],
   edited: new Map<string, number>(),
   attachments: [] as Attachment[],
+  skipped: [] as Omission[],
   leftOut: [] as Omission[],
 });
 
@@ -124,6 +125,12 @@ export async function runImport(preview: Preview, options: Options) {
       batch.attachments.push({...attachment, updatedAt: importedAt});
   }
 
+  /** An entry made from photos has nothing of its own to keep. */
+  const isHollow = ({id, body}: Entry) =>
+    preview.sources.includes('Photos') &&
+    !body &&
+    batch.attachments.at(-1)?.entryId !== id;
+
   async function commit() {
     // An entry counts as here, so it must not arrive before its photos.
     await diary.addImported('attachments', batch.attachments);
@@ -131,6 +138,7 @@ export async function runImport(preview: Preview, options: Options) {
     written += batch.sources;
     receipt.imported += batch.entries.length;
     receipt.continued += batch.continued;
+    receipt.skipped.push(...batch.skipped);
     for (const omission of batch.leftOut) receipt.leftOut.push(omission);
     countMedia(receipt, batch.attachments);
     batch = emptyBatch();
@@ -159,6 +167,11 @@ export async function runImport(preview: Preview, options: Options) {
       await job.advance(1);
       for (const part of partsOn(planned, date)) {
         if (part.media.length) await addMedia(part);
+        if (isHollow(part.entry)) {
+          const cause = 'None of its photos or videos could be read.';
+          batch.skipped.push({kind: 'entry', name: labelOf(part.entry), cause});
+          continue;
+        }
         if (isOwnArchive(preview))
           batch.edited.set(part.entry.id, part.entry.updatedAt);
         batch.entries.push({

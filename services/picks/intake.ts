@@ -2,8 +2,8 @@ import * as v from 'valibot';
 
 import {causeOf} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
+import {captureOf} from '@/domain/media/capture';
 import {fileExtension, kindOfFile} from '@/domain/media/names';
-import {offerFrom} from '@/domain/media/offer';
 import {
   checkSize,
   FULL_MESSAGE,
@@ -73,6 +73,10 @@ export function createIntake(
     checkSize(await files.size(file));
     // Read first, since the stored file has none.
     const facts = await readFacts(services, file, kind);
+    const capture = captureOf(facts, {
+      now: services.now(),
+      zone: services.deviceZone(),
+    });
     await media.whileAdding(async () => {
       const added = await media.createAttachment({
         id: newId(),
@@ -84,6 +88,7 @@ export function createIntake(
       });
       drafts.revise(id, draft => ({
         attachments: [...draft.attachments, added],
+        captures: {...draft.captures, [added.id]: capture},
       }));
     });
     // Only now can a kill not lose it. A failure to keep it has been reported.
@@ -91,15 +96,6 @@ export function createIntake(
     // A closed account stores no draft, so the file waits for the next opening.
     if (!lifetime.isAlive()) return;
     await files.remove(file);
-
-    const draft = drafts.get(id);
-    if (draft && !status.get(id).offer)
-      status.set(id, {
-        offer: offerFrom(facts, draft, {
-          now: services.now(),
-          zone: services.deviceZone(),
-        }),
-      });
   }
 
   async function addUnlessFatal(id: string, file: FilePath) {

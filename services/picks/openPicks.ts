@@ -3,7 +3,6 @@ import * as v from 'valibot';
 
 import {causeOf, isDiskFull} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
-import {applyOffer, type Offer} from '@/domain/media/offer';
 import {FULL_MESSAGE} from '@/domain/media/refusal';
 import {DraftEntrySchema} from '@/domain/records/storedDraft';
 import type {AccountContext} from '@/services/account/context';
@@ -204,16 +203,5 @@ export function openPicks(
       status.set(id, {
         problems: status.get(id).problems.filter(other => other !== problem),
       }),
-
-    /** The other half of the offer, if there is one, stays on show. */
-    acceptOffer(id: string, part: keyof Offer) {
-      const {[part]: taken, ...rest} = status.get(id).offer ?? {};
-      drafts.revise(id, ({entry}) => ({
-        entry: {...entry, ...applyOffer(entry, {[part]: taken})},
-      }));
-      status.set(id, {offer: Object.keys(rest).length ? rest : undefined});
-    },
-
-    dismissOffer: (id: string) => status.set(id, {offer: undefined}),
   };
 }

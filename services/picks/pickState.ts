@@ -1,7 +1,5 @@
 import {createStore} from 'zustand/vanilla';
 
-import type {Offer} from '@/domain/media/offer';
-
 export type Problem = {
   message: string;
   action?: {label: string; onPress(): void};
@@ -13,7 +11,6 @@ type DraftPicks = {
   /** How many picked files are yet to become attachments. */
   preparing: number;
   problems: Problem[];
-  offer?: Offer;
 };
 
 /** By draft. */

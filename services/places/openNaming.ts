@@ -60,7 +60,12 @@ export function openNaming(
 
     /** If it rejects, the entry saves without a name and is given one later. */
     async nameDraft(id: string, point: Point) {
-      const place = await askAt(point, lookup => lookup.lookUp(point));
+      const place = await askAt(point, lookup => {
+        const {entry, pinZoom = ZOOM.street} = drafts.get(id) ?? {};
+        const city =
+          entry?.kind === 'city' && lookup.findCities(point, pinZoom).meant;
+        return city || lookup.lookUp(point);
+      });
       drafts.revise(id, draft => applyLookupToDraft(draft, point, place));
     },
   };

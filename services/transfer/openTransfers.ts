@@ -2,6 +2,7 @@ import type {AccountContext} from '@/services/account/context';
 import type {ExportStage} from '@/services/export/exportStage';
 import {openImportHistory} from '@/services/import/history';
 import type {ImportStage} from '@/services/import/importStage';
+import type {PhotosStage} from '@/services/photos/photosStage';
 
 import {createTransfer} from './transfer';
 
@@ -10,6 +11,8 @@ import {createTransfer} from './transfer';
  * importFlow, are handed the account, so that a launch loads no parser.
  */
 export const openTransfers = (context: AccountContext) => ({
+  // It ends after the import, which reads its files.
+  photos: createTransfer<PhotosStage>(context),
   import: createTransfer<ImportStage>(context),
   export: createTransfer<ExportStage>(context),
   history: openImportHistory(context),

@@ -5,9 +5,9 @@ import type {Entry} from '@/domain/records/schemas';
 import {asWalk} from '@/domain/walks/drawing';
 import {
   joinLegs,
-  lengthsOf,
   newRecording,
   recoverRecording,
+  ridesOf,
   type Recording,
 } from '@/domain/walks/recording';
 import type {AccountContext} from '@/services/account/context';
@@ -38,19 +38,27 @@ export function openWalks(context: AccountContext, drafts: Drafts) {
     await recorder.restore(uid);
   }
 
+  /** Stores the walk alone. What else its open editor holds stays a change to that. */
   async function saveAsEntry(
     {id, started}: Recording,
-    walkOf: (entry: Entry) => Partial<Entry>,
+    makeWalk: (entry: Entry) => Entry,
   ) {
     await view.ready;
     const {findEntry} = view.state.getState();
     const stored = findEntry(id);
-    const entry =
+    const walk = makeWalk(
       stored ??
-      createEntry({id, userId: uid, createdAt: services.now(), ...started});
-    const walk = {...entry, ...walkOf(entry)};
+        drafts.get(id)?.opened.entry ??
+        createEntry({id, userId: uid, createdAt: services.now(), ...started}),
+    );
     await diary.saveEntry(walk, stored ?? null);
-    drafts.beginEdit(findEntry(id) ?? walk);
+    if (!drafts.get(id)) return void drafts.beginEdit(findEntry(id) ?? walk);
+
+    drafts.revise(id, ({entry, opened}) => ({
+      isNew: false,
+      entry: makeWalk(entry),
+      opened: {...opened, entry: makeWalk(opened.entry)},
+    }));
   }
 
   const onFailure = report('Your walk is not being recorded.');
@@ -80,23 +88,17 @@ export function openWalks(context: AccountContext, drafts: Drafts) {
       return obstacle;
     },
 
-    /**
-     * Leaves a draft of the walk under the recording's id. Unless its editor is
-     * open, the walk is saved first, so that no Cancel can lose an afternoon.
-     */
+    /** Saves the walk, so that no Cancel can lose an afternoon, and leaves a draft of it. */
     async keep(recording: Recording) {
-      const {id, fullLegs, leg} = recording;
+      const {fullLegs, leg} = recording;
       const segments = joinLegs([
         ...(await storage.readFullLegs(fullLegs)),
         leg,
       ]);
-      const walkOf = (entry: Entry) =>
-        asWalk(entry, segments, lengthsOf(recording).riddenM);
-      const draft = drafts.get(id);
-      if (draft) {
-        drafts.changeEntry(id, walkOf(draft.entry));
-        await drafts.flush(id);
-      } else await saveAsEntry(recording, walkOf);
+      await saveAsEntry(recording, entry => ({
+        ...entry,
+        ...asWalk(entry, segments, ridesOf(recording)),
+      }));
       await recorder.clear(uid);
     },
   };

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import type {Fix} from '@/domain/walks/fixes';
 import {
+  afterClockJump,
   afterRelaunch,
   markPaused,
   markRunning,
@@ -12,6 +13,7 @@ import {
 import type {KeyValueStore} from '@/services/storage/keys';
 import {createStoredValue} from '@/services/storage/storedValue';
 
+import {watchClock} from './clockWatch';
 import {createRecordingStorage} from './recordingStorage';
 import type {Tracker} from './tracker';
 
@@ -32,6 +34,15 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
   const watchers = new Map<string | undefined, Watcher>();
   const queue = pLimit(1);
   const storageOf = (uid: string) => createRecordingStorage(storage, uid);
+
+  const takeClockJump = watchClock();
+
+  /** For a step that stores it again. */
+  async function load(uid: string) {
+    const recording = await storageOf(uid).read();
+    const jumpMs = takeClockJump();
+    return recording && afterClockJump(recording, jumpMs);
+  }
 
   async function store(uid: string, recording: Recording) {
     await storageOf(uid).write(recording);
@@ -62,10 +73,7 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
     /** Resumes the account's recording, or else starts this fresh one. */
     run: (uid: string, fresh: Recording) =>
       queue(async () => {
-        const recording = markRunning(
-          (await storageOf(uid).read()) ?? fresh,
-          Date.now(),
-        );
+        const recording = markRunning((await load(uid)) ?? fresh, Date.now());
         try {
           await startTracking(uid);
           await store(uid, recording);
@@ -78,7 +86,7 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
     pause: (uid: string) =>
       queue(async () => {
         await stopTracking();
-        const recording = await storageOf(uid).read();
+        const recording = await load(uid);
         return recording && store(uid, markPaused(recording, Date.now()));
       }),
 
@@ -116,7 +124,7 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
       queue(async () => {
         const uid = await walker.read();
         try {
-          let recording = uid ? await storageOf(uid).read() : undefined;
+          let recording = uid ? await load(uid) : undefined;
           // The system restores a task that a crash left registered.
           if (!uid || !recording?.runningSince) return await stopTracking();
           for (const fix of fixes)

@@ -47,7 +47,9 @@ test('a walk recorded from the editor joins the words written there, and shows i
     {body: 'Setting out', kind: 'walk', distanceM: 40},
   ]);
 
-  await pressEach('Atlas', '40 m walked');
+  await press('Atlas');
+  await press('All time', 'checkbox');
+  await press('40 m walked');
   expect(screen.getByText('Setting out')).toBeOnTheScreen();
 });
 

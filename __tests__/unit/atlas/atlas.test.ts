@@ -8,6 +8,8 @@ import {shiftDate} from '@/domain/dates';
 import {encodeRoute} from '@/domain/walks/route';
 
 import {anEntry} from '../../support/entries';
+import {anAccount} from '../../support/nodeAccount';
+import {settle} from '../../support/nodeEditing';
 
 const LISBON = {lat: 38.72, lng: -9.14, city: 'Lisbon', countryCode: 'PT'};
 const BERLIN = {lat: 52.52, lng: 13.4, city: 'Berlin', countryCode: 'DE'};
@@ -153,4 +155,27 @@ test('every row and bar opens as many entries as it counts', () => {
     }),
     {seed: 5},
   );
+});
+
+test('a stay that is written at check-in counts its nights as they pass', async () => {
+  jest.useFakeTimers({now: Date.parse('2024-12-30T18:00Z')});
+  const {diary, atlas} = await anAccount();
+  await diary.saveEntry(
+    anEntry({kind: 'stay', at: '2024-12-30T17:00Z', lastDate: '2025-01-03'}),
+    null,
+  );
+  const counts = [];
+  for (const today of ['2024-12-30', '2024-12-31', '2025-01-09']) {
+    jest.setSystemTime(Date.parse(`${today}T18:00Z`));
+    atlas.catchUp(today);
+    await settle();
+    const counted = atlas.state.getState().counted.atlas;
+    counts.push([counted.page('all').nights, counted.years().length]);
+  }
+  jest.useRealTimers();
+  expect(counts).toEqual([
+    [0, 1],
+    [1, 1],
+    [4, 2],
+  ]);
 });

@@ -36,6 +36,7 @@ test.each([
   ],
   ['a body over 10,000 characters', {body: 'a'.repeat(10_001)}, 'body'],
   ['a title over 100 characters', {title: 'a'.repeat(101)}, 'title'],
+  ['no pin', {lat: null, lng: null}, 'placeName'],
   ['a latitude off the map', {lat: 90.1}, 'placeName'],
   ['a time in the future', {at: '2025-01-01T00:01Z'}, 'when'],
   [
@@ -67,7 +68,10 @@ test.each([
     'a stay that ends next week',
     aDraft({kind: 'stay', at: '2024-12-31T18:00Z', lastDate: '2025-01-07'}),
   ],
-  ['no place', aDraft({lat: null, lng: null})],
+  [
+    'no place, as it was imported',
+    aDraft({lat: null, lng: null}, {isNew: false}),
+  ],
   [
     'a future date that it already had',
     aDraft({at: '2031-04-05T14:30Z'}, {isNew: false}),

@@ -1,11 +1,15 @@
 import fc from 'fast-check';
 import {readFileSync} from 'node:fs';
 
-import {applyOffer, offerFrom} from '@/domain/media/offer';
+import {captureOf} from '@/domain/media/capture';
+import {applyOffer, offerOf} from '@/domain/media/offer';
 import {readPhotoFacts} from '@/domain/media/photoFacts';
 
 import {anEntry} from '../../support/entries';
-import {withExif} from '../../support/exif';
+import {withExif, withXmp} from '../../support/exif';
+import {anAccount} from '../../support/nodeAccount';
+import {aPick, draftWith, relaunch} from '../../support/nodeEditing';
+import {JAPAN, SPOTS} from '../../support/roll';
 
 const JPEG = readFileSync('e2e/fixtures/media/corners.jpg');
 const DEVICE = {now: Date.parse('2024-05-04T09:30:00Z'), zone: 'Europe/Lisbon'};
@@ -13,7 +17,8 @@ const NAKURU = {lat: -0.3713, lng: 36.0564};
 
 async function offerFor(notes, entry = anEntry()) {
   const facts = await readPhotoFacts(withExif(JPEG, notes));
-  return offerFrom(facts, {isNew: true, entry}, DEVICE);
+  const captures = {photo: captureOf(facts, DEVICE)};
+  return offerOf({entry, attachments: [{id: 'photo'}], captures});
 }
 
 test("a photo's date keeps its own offset", async () => {
@@ -31,6 +36,62 @@ test("a photo's date keeps its own offset", async () => {
 test('a date without an offset keeps the time that the camera showed', async () => {
   const {when} = await offerFor({date: '2019:06:14 00:10:00'});
   expect(when).toMatchObject({localDate: '2019-06-14', tzOffsetMin: 60});
+});
+
+test("a Tokyo photo without an offset is on Tokyo's clock in Lisbon too", async () => {
+  const {when} = await offerFor({
+    date: '2019:06:14 08:00:00',
+    point: SPOTS.asakusa,
+  });
+  expect(when).toMatchObject({
+    occurredAt: Date.parse('2019-06-13T23:00Z'),
+    tzOffsetMin: 540,
+  });
+});
+
+test.each([
+  [
+    {date: '2019:06:14 08:00:00+09:00', created: '2020:01:01 10:00:00'},
+    '2019-06-14T08:00Z',
+    540,
+  ],
+  [
+    {date: '0000:00:00 00:00:00', created: '2020:01:01 10:00:00'},
+    '2020-01-01T10:00Z',
+    undefined,
+  ],
+  [{}, '2021-03-04T05:06:07Z', -300],
+])(
+  'DateTimeOriginal counts, then CreateDate, then XMP: %j',
+  async (notes, wall, offsetMin) => {
+    const edited = withXmp(
+      JPEG,
+      'xmp:CreateDate="2021-03-04T05:06:07.25-05:00"',
+    );
+    expect(await readPhotoFacts(withExif(edited, notes))).toEqual({
+      wall: Date.parse(wall),
+      offsetMin,
+    });
+  },
+);
+
+test('the offer follows the photos that are attached now, and outlives a relaunch', async () => {
+  jest.useFakeTimers();
+  const first = await anAccount();
+  const id = await draftWith(
+    first,
+    ...[JAPAN[0], JAPAN[39]].map(({name, buffer}) =>
+      aPick(first, name, buffer),
+    ),
+  );
+  const {drafts} = await relaunch(first);
+  jest.useRealTimers();
+  expect(offerOf(drafts.get(id)).when.localDate).toBe('2024-12-01');
+
+  drafts.revise(id, ({attachments}) => ({attachments: attachments.slice(1)}));
+  expect(offerOf(drafts.get(id)).when.localDate).toBe('2024-12-14');
+  drafts.revise(id, () => ({attachments: []}));
+  expect(offerOf(drafts.get(id))).toEqual({});
 });
 
 test.each([false, true])(
@@ -61,7 +122,7 @@ test.each([
   ['the future', '2031:01:01 10:00:00'],
   ["the entry's own time", '2024:05:04 10:28:00'],
 ])('%s is not offered', async (_what, date) => {
-  expect(await offerFor({date})).toBeUndefined();
+  expect(await offerFor({date})).toEqual({});
 });
 
 test("taking a photo's place makes the entry ask for its name again", async () => {

@@ -36,7 +36,7 @@ test('an entry is written in format 1, with the fields added since at its end', 
   const diary = await aDiary({storage, now: () => ENTRY.updatedAt});
   await diary.saveEntry({...ENTRY, updatedAt: 0}, null);
   expect(storage.values.get(KEY)).toBe(
-    FORMAT_1.replace('1714815001000]', '1714815001000,false]'),
+    FORMAT_1.replace('1714815001000]', '1714815001000,false,null]'),
   );
 });
 

@@ -183,3 +183,25 @@ test('a tracker that will not start leaves no recording', async () => {
   await expect(run()).rejects.toThrow('Not allowed');
   expect(storage.values.size).toBe(0);
 });
+
+test('fixes of 65 m accuracy are a weak signal, until a better one comes', async () => {
+  await pass(northwards(0, 70, 140), 65);
+  expect(await recorder.read(UID)).toMatchObject({
+    weakSignal: true,
+    distanceM: 0,
+  });
+  await pass(northwards(150));
+  expect((await recorder.read(UID)).weakSignal).toBe(false);
+});
+
+test.each([-60, -3, 3, 60])(
+  'setting the clock by %i minutes on the way changes nothing',
+  async minutes => {
+    await pass(northwards(0, 10, 20));
+    jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+    await pass(northwards(30, 40, 50));
+
+    expect(await recorded()).toEqual([northwards(0, 10, 20, 30, 40, 50)]);
+    expect(elapsedMs(await recorder.read(UID), Date.now())).toBe(18_000);
+  },
+);

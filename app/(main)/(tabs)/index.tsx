@@ -11,11 +11,16 @@ import {useMapCamera} from '@/hooks/map/useMapCamera';
 import {useMapPeriod} from '@/hooks/map/useMapPeriod';
 import {useLiveRoute} from '@/hooks/walks/useLiveRoute';
 import {rememberRegion} from '@/store/mapStore';
+import {usePhotosStore} from '@/store/photosStore';
+import {writeAt} from '@/store/writingStore';
 
 export default function MapRoute() {
   const {target, showsPosition} = useMapCamera();
-  const {pin, writeAt} = useDraftPin();
-  const {period, setPeriod, entries} = useMapPeriod(pin !== undefined);
+  const pin = useDraftPin();
+  const addsPhotos = usePhotosStore(({stage}) => stage.step === 'adding');
+  const {period, setPeriod, entries} = useMapPeriod(
+    pin !== undefined || addsPhotos,
+  );
   const track = useLiveRoute();
 
   return (
@@ -27,7 +32,7 @@ export default function MapRoute() {
           raised={pin}
           track={track}
           showsPosition={showsPosition}
-          controls={<MapControls onWrite={writeAt} />}
+          controls={<MapControls />}
           previewControls={
             <FloatingBar>
               <LocateButton />

@@ -31,11 +31,6 @@ export default function EntryRoute() {
   const actions = (
     <>
       <IconButton
-        icon="trash-can-outline"
-        label="Delete entry"
-        onPress={remove}
-      />
-      <IconButton
         icon={entry.starred ? 'star' : 'star-outline'}
         tone={entry.starred ? 'accent' : 'ink'}
         label={entry.starred ? 'Remove star' : 'Star'}
@@ -46,7 +41,7 @@ export default function EntryRoute() {
   );
   return (
     <StackScreen paper title="Entry" actions={actions}>
-      <EntryPage key={id} entry={entry} />
+      <EntryPage key={id} entry={entry} onDelete={remove} />
       <EntrySteps entry={entry} />
     </StackScreen>
   );

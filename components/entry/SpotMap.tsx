@@ -1,0 +1,43 @@
+import {router} from 'expo-router';
+import {useMemo} from 'react';
+
+import Button from '@/components/common/Button';
+import SafeArea from '@/components/common/SafeArea';
+import MapCanvas from '@/components/map/MapCanvas';
+import type {PlacedEntry} from '@/domain/entry';
+import {atZoom, ZOOM} from '@/domain/map/camera';
+import {decodeRoute} from '@/domain/walks/route';
+import {flyTo} from '@/store/mapStore';
+
+/** One entry's pin and route, on a map that can be moved. */
+export default function SpotMap({entry}: {entry: PlacedEntry}) {
+  const shapes = useMemo(() => {
+    const segments = decodeRoute(entry.route);
+    return {
+      pins: [entry],
+      lines: segments.length ? [{segments, mood: entry.mood}] : [],
+      framing:
+        entry.kind === 'city'
+          ? atZoom(entry, ZOOM.town)
+          : {fit: [entry, ...segments.flat()]},
+    };
+  }, [entry]);
+
+  return (
+    <>
+      <MapCanvas label="Map around this entry" {...shapes} />
+      <SafeArea bottom>
+        <Button
+          look="plain"
+          icon="map-outline"
+          label="Show with my other entries"
+          className="mx-4 my-3"
+          onPress={() => {
+            flyTo(entry);
+            router.dismissTo('/');
+          }}
+        />
+      </SafeArea>
+    </>
+  );
+}

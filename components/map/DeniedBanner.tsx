@@ -1,0 +1,17 @@
+import Banner from '@/components/common/Banner';
+import {services} from '@/services/services';
+import {dismissDenial, useMapStore} from '@/store/mapStore';
+
+export default function DeniedBanner() {
+  const shown = useMapStore(
+    state => state.access === 'denied' && !state.denialDismissed,
+  );
+  return shown ? (
+    <Banner
+      icon="crosshairs-off"
+      message="Location is off."
+      action={{label: 'Open settings', onPress: services().openSystemSettings}}
+      onDismiss={dismissDenial}
+    />
+  ) : null;
+}

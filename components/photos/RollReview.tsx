@@ -1,0 +1,96 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import Button from '@/components/common/Button';
+import SafeArea from '@/components/common/SafeArea';
+import SectionLabel from '@/components/common/SectionLabel';
+import ListCell from '@/components/timeline/ListCell';
+import {shotsOf} from '@/domain/photos/proposals';
+import {tickedIn, type Roll} from '@/domain/photos/roll';
+import {MOST_SHOTS} from '@/domain/photos/shots';
+import {useAccount} from '@/hooks/account/useAccount';
+import {formats} from '@/services/formats';
+import {addRoll} from '@/services/photos/addRoll';
+import {choosePhotos} from '@/services/photos/choosePhotos';
+
+import {namePlace} from './describeRoll';
+import ProposalCard from './ProposalCard';
+import ProposalSheet from './ProposalSheet';
+import RollHeader from './RollHeader';
+
+const STAY_AT_OFFSET = {disabled: true};
+
+/** The proposed entries, by day. Only those in view decode their photos. */
+export default function RollReview({
+  roll,
+  failure,
+}: {
+  roll: Roll;
+  failure?: string;
+}) {
+  const account = useAccount();
+  const [openKey, setOpenKey] = useState<string>();
+  const {proposals} = roll;
+  const opened = proposals.find(({key}) => key === openKey);
+  const ticked = tickedIn(roll).length;
+  const dayAt = (index: number) => proposals[index].shots[0].when?.localDate;
+
+  return (
+    <>
+      <View className="flex-1 bg-wash">
+        <FlashList
+          data={proposals}
+          extraData={roll}
+          keyExtractor={({key}) => key}
+          maintainVisibleContentPosition={STAY_AT_OFFSET}
+          CellRendererComponent={ListCell}
+          ListHeaderComponent={<RollHeader roll={roll} failure={failure} />}
+          renderItem={({item, index}) => {
+            const day = dayAt(index);
+            return (
+              <View className="gap-2 px-4 pb-2.5">
+                {(index === 0 || day !== dayAt(index - 1)) && (
+                  <SectionLabel>
+                    {day ? formats.fullDate(day) : 'Without a date'}
+                  </SectionLabel>
+                )}
+                <ProposalCard
+                  proposal={item}
+                  place={namePlace(item, roll)}
+                  onOpen={setOpenKey}
+                />
+              </View>
+            );
+          }}
+          ListFooterComponent={
+            shotsOf(proposals).length < MOST_SHOTS ? (
+              <Button
+                look="link"
+                icon="image-plus-outline"
+                label="Choose more"
+                className="mb-2 self-center"
+                onPress={() => choosePhotos(account)}
+              />
+            ) : null
+          }
+        />
+      </View>
+      <SafeArea bottom className="border-t border-divider bg-paper">
+        <Button
+          label={ticked ? `Add ${formats.entries(ticked)}` : 'Add entries'}
+          disabled={!ticked}
+          className="mx-4 my-2.5 min-h-12"
+          onPress={() => addRoll(account)}
+        />
+      </SafeArea>
+      {opened && (
+        <ProposalSheet
+          proposal={opened}
+          roll={roll}
+          onClose={() => setOpenKey(undefined)}
+        />
+      )}
+    </>
+  );
+}

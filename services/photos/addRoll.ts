@@ -1,0 +1,51 @@
+import {suggestGroupName} from '@/domain/photos/roll';
+import type {Account} from '@/services/account/openAccount';
+import {importPlan} from '@/services/import/importFlow';
+
+import {planRoll} from './planRoll';
+import {traceShot} from './traceShot';
+
+/** Back from an import that was cut short or undone. What it has left in the diary is unticked. */
+export async function reviewAgain({transfers, diary}: Account) {
+  const {stage} = transfers.photos.state.getState();
+  const ended = transfers.import.state.getState().stage;
+  if (stage.step !== 'adding') return;
+  const proposals = stage.roll.proposals.map(proposal => {
+    const shots = proposal.shots.map(shot => ({
+      ...shot,
+      added: traceShot(diary, shot.key).added,
+    }));
+    const isAdded = shots.some(({added}) => added === 'here');
+    return {...proposal, shots, ticked: proposal.ticked && !isAdded};
+  });
+  transfers.photos.show({
+    step: 'review',
+    roll: {...stage.roll, proposals},
+    failure: ended.step === 'start' ? ended.failure : undefined,
+  });
+  await transfers.import.reset();
+}
+
+/** Hands the ticked proposals to the import, which shows the progress and the receipt. */
+export async function addRoll(account: Account) {
+  const {transfers, diary, services} = account;
+  const importStep = () => transfers.import.state.getState().stage.step;
+  const {stage} = transfers.photos.state.getState();
+  if (stage.step !== 'review') return;
+  if (importStep() === 'importing' || importStep() === 'undoing')
+    return transfers.photos.show({
+      ...stage,
+      failure: 'An import is still running. Add these when it is done.',
+    });
+
+  const {roll} = stage;
+  const name = suggestGroupName(roll, services.formats.monthAndYear);
+  const adding = importPlan(
+    account,
+    `Photos of ${name}`,
+    planRoll(roll, name, diary),
+  );
+  transfers.photos.show({step: 'adding', roll});
+  await adding;
+  if (importStep() === 'start') await reviewAgain(account);
+}

@@ -1,0 +1,58 @@
+import {idFrom, type Found} from '@/domain/import/found';
+import {planEntries} from '@/domain/import/plan';
+import {pinOf, type Proposal} from '@/domain/photos/proposals';
+import {tickedIn, type Roll} from '@/domain/photos/roll';
+import {isBlank} from '@/domain/text';
+import type {Diary} from '@/services/diary/diary';
+
+import {traceShot} from './traceShot';
+
+function toFound(proposal: Proposal, {places}: Roll, diary: Diary): Found[] {
+  const {shots, words} = proposal;
+  const {when} = shots[0];
+  if (!when) return [];
+  const media = shots.map(({key, kind, name, size, uri}) => ({
+    id: traceShot(diary, key).freeId,
+    kind,
+    name,
+    file: {path: name, size, uri},
+  }));
+  const pin = pinOf(proposal);
+  const place = places.get(pin);
+  const fields = {
+    ...pin,
+    ...(place && {
+      placeName: place.name,
+      city: place.city,
+      countryCode: place.countryCode,
+      autoNamed: true,
+    }),
+    lookedUp: place !== undefined,
+    body: isBlank(words) ? '' : words.trim(),
+  };
+  return [
+    {id: idFrom(...media.map(({id}) => id), 'entry'), when, fields, media},
+  ];
+}
+
+/** `suggested` names the group to make, unless the diarist has chosen otherwise. */
+export function planRoll(roll: Roll, suggested: string | null, diary: Diary) {
+  const entries = tickedIn(roll).flatMap(each => toFound(each, roll, diary));
+  const groups =
+    roll.groupId === undefined && suggested
+      ? [{id: idFrom(entries[0].id, 'group'), name: suggested}]
+      : [];
+  const groupId = groups[0]?.id ?? roll.groupId ?? null;
+  return planEntries(
+    {
+      source: 'Photos',
+      entries: entries.map(found => ({
+        ...found,
+        fields: {...found.fields, groupId},
+      })),
+      groups,
+      leftOut: roll.leftOut,
+    },
+    diary.store.uid,
+  );
+}

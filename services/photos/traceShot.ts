@@ -1,0 +1,24 @@
+import {idFrom} from '@/domain/import/found';
+import type {Shot} from '@/domain/photos/shots';
+import type {Diary} from '@/services/diary/diary';
+
+/**
+ * An attachment's id comes from its file, and from how often that has been
+ * added. So any device can tell what is in the diary, with no list to keep.
+ */
+export function traceShot(diary: Diary, key: string) {
+  const {store} = diary;
+  let added: Shot['added'];
+  for (let times = 0; ; times++) {
+    const freeId = idFrom('photos', key, times);
+    if (diary.canImport('attachments', freeId)) return {freeId, added};
+
+    const attachment = store.record('attachments', freeId);
+    // A kill can leave it stored without its entry, which is not to have added it.
+    if (attachment && diary.canImport('entries', attachment.entryId)) continue;
+    const isHere =
+      attachment?.removedAt === null &&
+      store.record('entries', attachment.entryId);
+    added = isHere ? 'here' : (added ?? 'removed');
+  }
+}
