@@ -1,5 +1,6 @@
 import {mergeResults, nameFromResult} from '@/domain/places/found';
 import {openCellNames} from '@/domain/places/nameIndex';
+import {kmBetween} from '@/domain/places/ranking';
 import {searchNames} from '@/domain/places/search';
 
 import {gazetteer} from '../../support/gazetteer';
@@ -58,6 +59,15 @@ test.each(['zzzzqq', '...', '(.+)', '__proto__'])(
     expect(gazetteer.search(query)).toEqual([]);
   },
 );
+
+test.each([
+  ['portugal', 39.5, -8, 400],
+  ['japan', 37.5, 136.5, 1200],
+])('%s is framed without its far islands', (query, lat, lng, mostKm) => {
+  const [country] = gazetteer.search(query);
+  expect(kmBetween(country, {lat, lng})).toBeLessThan(mostKm / 4);
+  expect(country.radiusM / 1000).toBeLessThan(mostKm);
+});
 
 test('a kept cell finds its own towns and landmarks as the server does', () => {
   const paris = [openCellNames(gazetteer.cutCell({lat: 48, lng: 2}))];
