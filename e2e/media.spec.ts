@@ -1,3 +1,4 @@
+import UPNG from '@pdf-lib/upng';
 import type {Locator, Page} from '@playwright/test';
 
 import {withExif} from '@/__tests__/support/exif';
@@ -166,4 +167,34 @@ test('photos are stored upright, resized and without EXIF, and lend their date a
     const photo = shownPhoto(page, `Photo ${index + 1} of 5`);
     expect(await examine(photo)).toMatchObject({...wanted, hasExif: false});
   }
+});
+
+test('a transparent PNG goes on white', async ({openDevice}) => {
+  const {page} = await openDevice();
+  const [red, blue, clear] = [
+    [255, 0, 0, 255],
+    [0, 0, 255, 255],
+    [0, 0, 0, 0],
+  ];
+  // An odd width, since the rows of a bitmap are padded.
+  const [width, height] = [41, 40];
+  const rgba = Array.from({length: width * height}, (_, at) =>
+    at % width > 20 ? clear : at < width * 20 ? red : blue,
+  );
+  const png = UPNG.encode(
+    [new Uint8Array(rgba.flat()).buffer],
+    width,
+    height,
+    0,
+  );
+  await longPress(page);
+  await attach(page, {name: 'sticker.png', buffer: Buffer.from(png)});
+  await writeAndSave(page, 'A sticker');
+  await openOnlyEntry(page);
+  await button(page, 'View Photo 1 of 1').click();
+  expect(await examine(shownPhoto(page, 'Photo 1 of 1'))).toMatchObject({
+    size: '41x40',
+    corners: ['100', '111', '001', '111'],
+  });
+  expect(await storedFiles(page)).toHaveLength(2);
 });

@@ -18,15 +18,15 @@ export default function MapNotLoaded({still, onRetry}: Props) {
 
   const words = (
     <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-xs text-soft">
-      Map not loaded
-      {!still && <Text className="font-semibold text-accent"> · Retry</Text>}
+      {still ? 'No map' : 'Map not loaded\n'}
+      {!still && <Text className="font-semibold text-accent">Retry</Text>}
     </Text>
   );
   return still ? (
     <View className="absolute left-2 right-7 top-1.5">{words}</View>
   ) : (
     <Tap
-      className="absolute bottom-0 right-0 min-h-11 justify-end px-4 pb-1.5"
+      className="absolute bottom-20 left-16 min-h-11 justify-center px-2"
       onPress={onRetry}
     >
       {words}
