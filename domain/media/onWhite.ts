@@ -1,6 +1,6 @@
 import UPNG from '@pdf-lib/upng';
 
-export type Pixels = {width: number; height: number; rgba: Uint8Array};
+type Pixels = {width: number; height: number; rgba: Uint8Array};
 
 export function decodePng(png: Uint8Array): Pixels {
   const image = UPNG.decode(png.slice().buffer);
