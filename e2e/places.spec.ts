@@ -54,6 +54,11 @@ test('place search centres the map, and an entry written there is named', async 
   await writeAndSave(page, 'Pretzels in the rain');
   await tapPin(page);
   await expect(cards(page)).toContainText('Munich');
+
+  await searchField(page).fill('eiffel');
+  await button(page, /^Eiffel Tower Paris, France/).click();
+  await button(page, 'Write here').click();
+  await expect(field(page, 'Place name')).toHaveValue('Eiffel Tower, Paris');
 });
 
 test('after a lookup slower than 4 s the entry shows coordinates, and is named later', async ({
