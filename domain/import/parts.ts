@@ -110,15 +110,8 @@ const CONTINUATION: Partial<Entry> = {
   riddenM: 0,
 };
 
-/** What a reader can get wrong and nothing here mends. The rest is typed, or cut to fit. */
-const UncheckedSchema = v.pick(v.object(EntrySchema.entries), [
-  'id',
-  'occurredAt',
-  'tzOffsetMin',
-  'lat',
-  'lng',
-  'distanceM',
-]);
+/** A source can state any date and offset. All else has been checked, or cut to fit. */
+const WhenSchema = v.pick(v.object(EntrySchema.entries), ['occurredAt', 'tzOffsetMin']);
 
 function entryOfPart(
   {id, fields}: Found,
@@ -148,7 +141,7 @@ function entryOfPart(
     index && CONTINUATION,
     own,
   );
-  parseOrRefuse(UncheckedSchema, entry);
+  parseOrRefuse(WhenSchema, entry);
   return entry;
 }
 

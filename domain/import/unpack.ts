@@ -18,7 +18,7 @@ type Packed = {
 const HEADER = {length: 30, nameLengthAt: 26, extraLengthAt: 28};
 
 /** Small, since what it inflates to is worked through without a pause. */
-const DEFLATED_CHUNK = 8 * 1024;
+const DEFLATED_CHUNK = 16 * 1024;
 
 const damaged = () =>
   new Unreadable('The ZIP is damaged, and cannot be unpacked.');

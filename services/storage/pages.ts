@@ -11,31 +11,35 @@ export type Packing<T> = {pack(row: T): unknown; unpack(stored: unknown): T};
 
 type Content<T> = {rows: T[]; size: number};
 
-const NOT_ASCII = /[\u0080-\uffff]/g;
+const NOT_ASCII = /[\u0080-\uffff]+/g;
 const WORTH_ESCAPING = 0.1;
+const SAMPLE_EVERY = 31;
 
-const SAMPLES = 1000;
-
-function shareNotAscii(text: string) {
-  const step = Math.ceil(text.length / SAMPLES);
-  let count = 0;
-  for (let at = 0; at < text.length; at += step)
-    if (text.charCodeAt(at) > 0x7f) count++;
-  return (count * step) / text.length;
+function isNearlyAscii(texts: string[]) {
+  let samples = 0;
+  let others = 0;
+  for (const text of texts)
+    for (let at = 0; at < text.length; at += SAMPLE_EVERY, samples++)
+      if (text.charCodeAt(at) > 0x7f) others++;
+  return others < samples * WORTH_ESCAPING;
 }
 
-const escapeUnit = (unit: string) =>
-  `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+function escapeUnits(units: string) {
+  let escaped = '';
+  for (let at = 0; at < units.length; at++)
+    escaped += `\\u${units.charCodeAt(at).toString(16).padStart(4, '0')}`;
+  return escaped;
+}
 
 /**
  * One curly quote sends a whole page through the slow UTF-8 decoder, which is
  * half the cost of loading it. So a page that is nearly ASCII is made wholly so.
  */
 export function encodePage(rows: string[]) {
-  const json = `{"format":${FORMAT},"rows":[${rows.join(',')}]}`;
-  return shareNotAscii(json) < WORTH_ESCAPING
-    ? json.replace(NOT_ASCII, escapeUnit)
-    : json;
+  const lines = isNearlyAscii(rows)
+    ? rows.map(row => row.replace(NOT_ASCII, escapeUnits))
+    : rows;
+  return `{"format":${FORMAT},"rows":[${lines.join(',')}]}`;
 }
 
 async function readPage<T>(
