@@ -1,7 +1,7 @@
 import {yearOf} from './calendar';
 import {shiftDate} from './dates';
 import type {Entry} from './records/schemas';
-import {entriesBetween, type Timeline} from './timeline';
+import {entriesBetween, oldestFirst, type Timeline} from './timeline';
 
 /**
  * What was written on this month and day in earlier years. The latest year
@@ -18,7 +18,7 @@ export function memoriesOf(timeline: Timeline, date: string) {
     byYear.push(
       entriesBetween(timeline, `${year}-${monthAndDay}`, `${year}-${through}`),
     );
-  return byYear.flatMap(day => day.reverse()).filter(entry => entry.resurface);
+  return byYear.flatMap(oldestFirst).filter(entry => entry.resurface);
 }
 
 const NEAREST = 3;

@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+
 import {createFormats} from '@/domain/formats';
 import {planImport} from '@/domain/import/planFile';
+import {EntrySchema} from '@/domain/records/schemas';
 import {newestFirst, oldestFirst} from '@/domain/timeline';
 import {writeArchive} from '@/services/export/writeArchive';
 import {previewImport} from '@/services/import/preview';
@@ -34,6 +37,11 @@ export const planOf = (
     lookUp: async points => points.map(() => null),
     job,
     ...surroundings,
+  }).then(plan => {
+    // An import does not pay for this check, so every test of a reader makes it.
+    for (const {entry} of plan.entries.flatMap(({parts}) => parts))
+      v.parse(EntrySchema, entry);
+    return plan;
   });
 
 export const entriesOf = diary =>

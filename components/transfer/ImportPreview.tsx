@@ -94,7 +94,8 @@ export default function ImportPreview({
       <ImportNotes {...preview} />
       <Amendments
         label="Added to entries already here"
-        amendments={amendments}
+        // Pins have their switch above.
+        amendments={amendments.filter(({part}) => part !== 'place')}
       />
       <Omissions label="Will be skipped" omissions={preview.skipped} />
       <Omissions label="Will be left out" omissions={preview.leftOut} />

@@ -108,10 +108,14 @@ const CONTINUATION: Partial<Entry> = {
   route: null,
   distanceM: null,
   riddenM: 0,
+  rides: null,
 };
 
 /** A source can state any date and offset. All else has been checked, or cut to fit. */
-const WhenSchema = v.pick(v.object(EntrySchema.entries), ['occurredAt', 'tzOffsetMin']);
+const WhenSchema = v.pick(v.object(EntrySchema.entries), [
+  'occurredAt',
+  'tzOffsetMin',
+]);
 
 function entryOfPart(
   {id, fields}: Found,

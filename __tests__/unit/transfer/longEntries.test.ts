@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {splitText} from '@/domain/import/splitText';
 import {LIMITS} from '@/domain/limits';
+import {memoriesOf} from '@/domain/onThisDay';
 import {newestFirst} from '@/domain/timeline';
 
 import {importFile} from '../../support/transfer';
@@ -30,6 +31,7 @@ describe('nothing is cut', () => {
       'Long (part 3)',
     ]);
     expect([...entries].reverse().sort(newestFirst)).toEqual(entries);
+    expect(memoriesOf(entries, '2024-06-13')).toEqual(entries);
     expect(entries.map(({body}) => body).join('')).toBe(text);
     expect(entries.map(entry => filesOf(entry).length)).toEqual([10, 10, 3]);
     expect(entries.flatMap(filesOf)).toEqual(names);

@@ -14,7 +14,7 @@ import type {Bundle} from '../bundle';
 import type {Document} from '../document';
 import type {Found} from '../found';
 import {hasKey, readJson} from '../json';
-import type {Reader} from '../reader';
+import type {Intake, Reader} from '../reader';
 import {parseOrRefuse} from './fields';
 
 const EntrySchema = v.object({
@@ -46,9 +46,21 @@ function entryOf(item: unknown, document: Document, bundle: Bundle): Found {
   };
 }
 
+function readGroup(item: unknown, intake: Intake) {
+  const {success, output} = v.safeParse(ArchivedGroupSchema, item);
+  if (success) intake.group(output);
+  else
+    intake.omit({
+      kind: 'note',
+      name: 'A damaged group',
+      cause: 'Its entries come without it.',
+    });
+}
+
 export const archive: Reader = {
   source: 'Inkmile',
   extensions: ['json'],
+  entryMark: '"occurredAt"',
   recognises: document =>
     hasKey(document, 'occurredAt') ||
     (hasKey(document, 'format') &&
@@ -61,8 +73,7 @@ export const archive: Reader = {
       const {version} = await readJson(document.texts, (item, key) => {
         if (key === 'entries')
           intake.entry(document.path, () => entryOf(item, document, bundle));
-        if (key === 'groups' && v.is(ArchivedGroupSchema, item))
-          intake.group(v.parse(ArchivedGroupSchema, item));
+        if (key === 'groups') readGroup(item, intake);
       });
       if (Number(version) !== ARCHIVE.version)
         throw new Unreadable(

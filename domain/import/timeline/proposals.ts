@@ -30,6 +30,8 @@ async function lookUpAll(points: Point[], {lookUp, job, omit}: Intake) {
     const some = spots.slice(start, start + POINTS_AT_ONCE);
     const answers = await job.wait(lookUp(some));
     some.forEach((spot, at) => places.set(spotOf(spot), answers[at]));
+    // On a link that hangs, each further try would take as long to fail.
+    if (answers.every(place => place === undefined)) break;
     await job.advance(some.length);
   }
   if ([...places.values()].includes(undefined))
