@@ -25,7 +25,7 @@ export const PaceSchema = v.object({
 });
 
 export type Timed = v.InferOutput<typeof TimedSchema>;
-export type Pace = v.InferOutput<typeof PaceSchema>;
+type Pace = v.InferOutput<typeof PaceSchema>;
 
 export const NO_PACE: Pace = {riddenM: 0, stretch: null};
 

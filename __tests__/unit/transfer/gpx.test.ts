@@ -37,7 +37,7 @@ describe('GPX', () => {
       2224,
       'Walk 2.2 km of 3.3 km',
     ],
-    ['a drive', [0, 1, 2, 3], 0, 'Trip 3.3 km'],
+    ['a drive', [0, 1, 2, 3], 0, 'Ride 3.3 km'],
     ['a plan with one time throughout', [0, 0, 0, 0], 3336, 'Walk 3.3 km'],
   ])(
     '%s keeps its length, and only what was walked counts',
