@@ -2,8 +2,7 @@ import {parseArgs} from 'node:util';
 
 import {supervise} from './lib/processes';
 import {BREAKAGES, brokenSoak, type Breakage} from './soak/breakages';
-import {FAULTS} from './soak/ledger';
-import {soak} from './soak/schedules';
+import {FAULTS, soak} from './soak/schedules';
 
 const USAGE = `Usage: npm run -s soak -- COUNT SEED [--without ${Object.keys(BREAKAGES).join('|')}]`;
 

@@ -1,3 +1,5 @@
+import type {Files} from '@/services/files/files';
+
 const SCHEME = 'memory:';
 
 /** The Files service over a map. Addresses on the network are really asked. */
@@ -53,11 +55,11 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()) {
         under(folder).map(key => key.slice(folder.length + 1).split('/')[0]),
       ),
     ],
-    async send(file: string, url: string, {type, onProgress, signal}) {
+    async send(file: string, url: string, {type, onProgress, signal}: Parameters<Files['send']>[2]) {
       const {status} = await fetch(url, {
         method: 'PUT',
         headers: {'Content-Type': type},
-        body: bytesOf(file),
+        body: new Uint8Array(bytesOf(file)),
         signal,
       });
       onProgress(1);

@@ -48,8 +48,9 @@ export const planAutomatic = (
     changeParts(row, record, differingParts(record, row.record)),
   );
 
-function editParts(clock: Clock, before: Row, record: Row['record']): Row {
-  const parts = differingParts(record, before.record);
+/** The `insisted` parts count as edited even if they are as they were. */
+export function editParts(clock: Clock, before: Row, record: Row['record'], insisted: Part[] = []): Row {
+  const parts = [...new Set([...differingParts(record, before.record), ...insisted])];
   const timeOf = readEditTimes(before);
   const {updatedAt} = before.record;
   const now = dateAfter(clock, [

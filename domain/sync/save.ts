@@ -1,13 +1,16 @@
-import {keepAsVersion, planEdit, type Replica} from './changes';
+import {editParts, keepAsVersion, planEdit, type Replica} from './changes';
 import {losesAnything, losesMuch} from './losses';
 import {differingParts, partsOf, takeParts} from './parts';
 import {hasSameContent} from './revisions';
 import {latestOf} from './times';
-import {liveRecord, type Change} from '../records/rows';
+import {liveRecord, toChange, type Change} from '../records/rows';
 import type {Attachment, Entry} from '../records/schemas';
 
 /** How the diarist treats an entry today, which its earlier words do not change. */
 const OUTLAST_A_RESTORE = ['resurface', 'starred'] satisfies (keyof Entry)[];
+
+/** A restored version goes, so these must be kept should they lose a merge. */
+const WORDED_PARTS = ['words', 'place', 'kind'];
 
 /** When each entry was last deleted, by its versions: the tombstone may be gone. */
 function deletionTimes(replica: Replica) {
@@ -75,15 +78,16 @@ export function planSave(
 export function restorePlanner(replica: Replica) {
   const deletedAt = deletionTimes(replica);
   return (entry: Entry): Change[] => {
-    const current = liveRecord(replica.row('entries', entry.id));
+    const row = replica.row('entries', entry.id);
+    const current = liveRecord(row);
     const next = {
       ...takeParts(entry, current ?? entry, OUTLAST_A_RESTORE),
       updatedAt: deletedAt.get(entry.id) ?? entry.updatedAt,
     };
-    const replaces = current && !hasSameContent(current, next);
+    if (!row || !current) return [planEdit(replica, 'entries', next, entry)];
     return [
-      ...(replaces ? keepAsVersion(replica, current, 'replaced') : []),
-      planEdit(replica, 'entries', next, entry),
+      ...(hasSameContent(current, next) ? [] : keepAsVersion(replica, current, 'replaced')),
+      toChange('entries', editParts(replica, row, next, WORDED_PARTS)),
     ];
   };
 }

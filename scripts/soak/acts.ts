@@ -1,124 +1,94 @@
-import {atOffset} from '@/domain/dates';
-import {createEntry} from '@/domain/entry';
-import {GROUP_COLORS, type Entry} from '@/domain/records/schemas';
-import {sourceId} from '@/domain/sourceId';
-import type {Diary} from '@/services/diary/diary';
+import {DAY_MS} from '@/domain/dates';
+import {LIMITS} from '@/domain/limits';
+import {GROUP_COLORS, type Version} from '@/domain/records/schemas';
+import {KEPT_MS} from '@/domain/sync/recentlyDeleted';
 
-import type {Device} from './device';
-import type {Ledger} from './ledger';
-import {UID, type World} from './world';
+import * as entries from './entryActs';
+import type {Act} from './scene';
 
-type Scene = {world: World; ledger: Ledger; device: Device; diary: Diary};
-type Act = (scene: Scene) => unknown;
+const changeGroups: Act = async ({world, ledger, diary}) => {
+  const groups = diary.store.records('groups');
+  const color = GROUP_COLORS.Red;
+  if (groups.length < 2)
+    return diary.saveGroup({id: world.newId(), name: ledger.newWord(), color});
 
-const IMPORTED_ID = sourceId('soak');
-
-const entryAt = (now: number, id: string, body: string) =>
-  createEntry({
-    id,
-    userId: UID,
-    createdAt: now,
-    ...atOffset(now, 0),
-    lat: 1,
-    lng: 2,
-    body,
-  });
-
-async function save(
-  {ledger, device, diary}: Scene,
-  entry: Entry,
-  opened: Entry | null,
-) {
-  await diary.saveEntry(entry, opened);
-  ledger.saved(entry, opened);
-  device.sync();
-}
-
-const write: Act = scene => {
-  const {world, ledger, device} = scene;
-  const id = world.random.string.uuid();
-  return save(scene, entryAt(device.now(), id, ledger.newWord()), null);
+  const {id, name: text} = world.pick(groups)!;
+  const name = `${text} ${ledger.newWord()}`;
+  if (world.chance(0.5)) return diary.moveGroup(id, world.pick([0, 1])!);
+  if (world.chance(0.6) && name.length <= LIMITS.groupName) {
+    ledger.triedToEdit.add(id);
+    await diary.saveGroup({id, name, color});
+    return ledger.replaced.push({id, text});
+  }
+  ledger.triedToDelete.add(id);
+  await diary.deleteGroups([id]);
+  ledger.deleted.add(id);
 };
 
-/** Opens an editor, or saves the open one: anything may happen in between. */
-const edit: Act = scene => {
-  const {world, ledger, device, diary} = scene;
-  const opened = device.app.editing;
-  device.app.editing = opened
-    ? undefined
-    : world.pick(diary.store.records('entries'));
-  if (opened)
-    return save(
-      scene,
-      {...opened, body: `${opened.body} ${ledger.newWord()}`},
-      opened,
-    );
+/** As sign-out does. If it ends well, the device's word is held against the servers. */
+const checkBackup: Act = async ({photos, diary, engine, media}) => {
+  const {disasters} = photos;
+  await engine.sync();
+  const checked = diary.store.records('attachments');
+  await media.checkFiles();
+  if (disasters === photos.disasters && !media.state.getState().checkFailure)
+    photos.claimedFalsely ||= photos.isMistaken(diary.store, checked);
 };
 
-const remove: Act = async ({world, ledger, diary}) => {
-  const entry = world.pick(diary.store.records('entries'));
-  if (!entry) return;
-  await diary.deleteEntries([entry.id]);
-  // An undo may have come first, which leaves the way open for the next import.
-  if (entry.id !== IMPORTED_ID) ledger.deleted(entry);
+const endDeleted: Act = async ({world: {server}, ledger, photos}) => {
+  const all = {collection: 'versions', cursor: 0, head: Infinity} as const;
+  for (const {data} of await server.readPage({...all, size: Infinity})) {
+    const {entry} = data as Partial<Version>;
+    if (entry && photos.isOverdue(entry.id)) ledger.givenUp.push(entry);
+  }
+  await server.endDeleted();
 };
 
-const restore: Act = ({world, ledger, diary}) => {
-  const version = world.pick(diary.store.records('versions'));
-  if (!version) return;
-  ledger.restoring(version.entry.id);
-  // It is refused if a pull takes the version away first.
-  return diary.restoreVersions([version.id]).catch(() => {});
+const passAMonth: Act = async scene => {
+  const {world, ledger, photos} = scene;
+  world.time += KEPT_MS + DAY_MS;
+  photos.noteMonth(ledger.triedToDelete);
+  await world.server.openAccount();
+  await endDeleted(scene);
 };
 
-const erase: Act = ({world, ledger, diary}) => {
-  const item = world.pick(diary.listDeleted());
-  if (!item || item.attachment) return;
-  ledger.deletingForGood(item.versions.map(({entry}) => entry));
-  return diary.deleteForGood([item]);
+const backUpOrRollBack: Act = async ({world, ledger, photos}) => {
+  const {rollBack, server} = world;
+  world.rollBack = rollBack ? undefined : server.takeBackup();
+  if (!rollBack) return;
+  ledger.rolledBack = true;
+  photos.disasters++;
+  rollBack();
+  await server.openAccount();
 };
 
-const lookUpPlaces: Act = ({diary}) =>
-  diary.amend(
-    'entries',
-    diary.store.records('entries').map(({id}) => id),
-    ({lookedUp}) =>
-      lookedUp ? null : {lookedUp: true, autoNamed: true, placeName: 'Porto'},
-  );
-
-const importOrUndo: Act = ({device, diary}) => {
-  const row = diary.store.row('entries', IMPORTED_ID);
-  return row?.imported
-    ? diary.undoImported('entries', [IMPORTED_ID], row.record.updatedAt)
-    : diary.addImported('entries', [
-        entryAt(device.now(), IMPORTED_ID, 'imported'),
-      ]);
+const loseAFile: Act = ({world, photos}) => {
+  const {objects} = world.bucket;
+  if (objects.delete(world.pick([...objects.keys()])!)) photos.disasters++;
 };
-
-const renameGroup: Act = ({ledger, diary}) =>
-  diary.put('groups', [
-    {
-      id: 'group',
-      userId: UID,
-      updatedAt: 0,
-      deleted: false,
-      name: ledger.newWord(),
-      color: GROUP_COLORS.Red,
-      order: 0,
-    },
-  ]);
 
 export const ACTS: {weight: number; value: Act}[] = [
-  {weight: 3, value: write},
-  {weight: 36, value: edit},
-  {weight: 4, value: remove},
-  {weight: 1, value: restore},
-  {weight: 1, value: erase},
-  {weight: 3, value: lookUpPlaces},
-  {weight: 3, value: importOrUndo},
-  {weight: 2, value: renameGroup},
-  {weight: 30, value: ({device}) => device.sync()},
-  {weight: 8, value: ({world, device}) => (device.online = world.chance(0.65))},
+  {weight: 2, value: entries.write},
+  {weight: 28, value: entries.edit},
+  {weight: 0.3, value: entries.editYearsAhead},
+  {weight: 2, value: entries.star},
+  {weight: 2, value: entries.attach},
+  {weight: 3, value: entries.moveOrRemovePhoto},
+  {weight: 4, value: entries.remove},
+  {weight: 3, value: entries.restore},
+  {weight: 2, value: entries.deleteForGood},
+  {weight: 2, value: entries.lookUpPlaces},
+  {weight: 2, value: entries.importOrUndo},
+  {weight: 7, value: changeGroups},
+  {weight: 26, value: ({device}) => device.sync()},
+  {weight: 2, value: checkBackup},
+  {weight: 2, value: ({media}) => media.retryUploads()},
+  {weight: 4, value: endDeleted},
+  {weight: 1, value: passAMonth},
+  {weight: 1.5, value: backUpOrRollBack},
+  {weight: 0.3, value: loseAFile},
+  {weight: 7, value: ({world, device}) => (device.online = world.chance(0.65))},
+  {weight: 3, value: ({world, device}) => (device.diskFull = world.chance(0.2))},
   {weight: 2, value: ({device}) => device.setClock()},
-  {weight: 6, value: ({device}) => device.relaunch()},
+  {weight: 5, value: ({device}) => device.relaunch()},
 ];

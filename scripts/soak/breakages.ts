@@ -33,6 +33,46 @@ export const BREAKAGES = {
     safeguard: 'replaced.map(time => time + 1)',
     instead: '[]',
   },
+  'merge-by-part': {
+    file: 'domain/sync/changes.ts',
+    safeguard: 'differingParts(record, before.record)',
+    instead: 'differingParts(record, {})',
+  },
+  'quiet-reorder': {
+    file: 'domain/sync/changes.ts',
+    safeguard: "parts.join() === 'order'",
+    instead: 'false',
+  },
+  'count-the-end': {
+    file: 'services/sync/pull.ts',
+    safeguard: 'await server.countRange({...range, after})',
+    instead: '0',
+  },
+  'history-mark': {
+    file: 'services/sync/engine.ts',
+    safeguard: 'server.hasMark(mark)',
+    instead: 'true',
+  },
+  'spare-living': {
+    file: 'domain/sync/endings.ts',
+    safeguard: '!entry?.data.deleted',
+    instead: '!entry',
+  },
+  'spare-restorable': {
+    file: 'domain/sync/endings.ts',
+    safeguard: '!versions.some(holdsSomething)',
+    instead: 'true',
+  },
+  'return-photo': {
+    file: 'services/media/sweeper.ts',
+    safeguard: 'standingOf(attachment.entryId)',
+    instead: 'undefined',
+  },
+  'list-bucket': {
+    file: 'services/media/remotePaths.ts',
+    safeguard: '!isHeld(each)',
+    instead: 'false',
+  },
 };
 
 export type Breakage = keyof typeof BREAKAGES;

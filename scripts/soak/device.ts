@@ -1,74 +1,157 @@
+import {createStore} from 'zustand/vanilla';
+
+import {createMemoryFiles} from '@/__tests__/support/memoryFiles';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 import {anEngine} from '@/__tests__/support/sync/engine';
+import {DAY_MS} from '@/domain/dates';
 import type {Entry} from '@/domain/records/schemas';
+import {
+  createAccountContext,
+  type AccountOptions,
+} from '@/services/account/context';
 import {TimeoutError} from '@/services/backend/timeout';
-import {loadDiary, type Diary} from '@/services/diary/diary';
+import type {Diary} from '@/services/diary/diary';
+import {initialDraftsState} from '@/services/drafts/openDrafts';
+import {OutOfReach, type MediaStore} from '@/services/media/mediaStore';
+import {openMedia, type Media} from '@/services/media/openMedia';
+import {OWN_FOLDER} from '@/services/media/ownFiles';
 import type {SyncEngine} from '@/services/sync/engine';
 import {interceptRequests} from '@/services/sync/server';
 
 import {UID, type World} from './world';
 
 const HOUR_MS = 3_600_000;
-const CLOCK_ERRORS = [0, 0, -HOUR_MS, HOUR_MS, -5000, -400 * 24 * HOUR_MS];
+const CLOCK_ERRORS = [0, 0, -HOUR_MS, HOUR_MS, -5000, -400 * DAY_MS];
+const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
+
+export type Engines = {diary: Diary; engine: SyncEngine; media: Media};
 
 /** The app, from a launch to a crash. */
-type App = {diary?: Diary; engine?: SyncEngine; editing?: Entry};
+type App = {engines?: Engines; editing?: Entry};
 
-/** The real engine and local store, on a disk and a link that the world runs. */
+/** The real local store, sync and uploads, on a disk and a link that the world runs. */
 export class Device {
   online = true;
+  diskFull = false;
+  clockError = 0;
   app: App = {};
+  readonly files = createMemoryFiles();
 
-  private disk = createMemoryStorage();
-  private clockError = 0;
+  private storage = createMemoryStorage();
 
-  constructor(private world: World) {
-    this.setClock();
+  constructor(
+    private world: World,
+    private onRemove: (path: string, diary: Diary) => void,
+  ) {
+    this.clockError = world.pick(CLOCK_ERRORS)!;
     this.relaunch();
   }
 
   now = () => this.world.time + this.clockError;
 
   setClock() {
-    this.clockError = this.world.pick(CLOCK_ERRORS)!;
+    // Days from any word of the server's, a clock that is set back cannot be
+    // told from one that was ahead and has been corrected.
+    const heardAt = this.app.engines?.diary.store.serverTime ?? 0;
+    if (this.world.time - heardAt < DAY_MS)
+      this.clockError = this.world.pick(CLOCK_ERRORS)!;
   }
+
+  /** Leaves a picture in the cache, as the camera and the encoder do. */
+  makeJpeg = () => {
+    const uri = `cache/${this.world.newId()}.jpg`;
+    this.files.contents.set(uri, JPEG);
+    const size = {width: 1, height: 1};
+    return {uri, ...size, original: size};
+  };
 
   /** Kills the app wherever it is. Only the disk, and requests sent, live on. */
   relaunch() {
-    const {world, disk} = this;
+    const {world} = this;
     world.kill(this.app);
     const app: App = (this.app = {});
     const turn = () =>
       app === this.app ? world.turn(app) : new Promise<void>(() => {});
-    const write = (land: () => Promise<void>) => turn().then(land).then(turn);
-    const storage: typeof disk = {
-      ...disk,
-      setItem: (key, value) => write(() => disk.setItem(key, value)),
-      multiRemove: keys => write(() => disk.multiRemove(keys)),
+    const relay = <T>(send: () => Promise<T>) =>
+      app === this.app ? this.carry(send).finally(turn) : turn().then(send);
+
+    const services = {
+      ...this.diskServices(turn),
+      mediaStore: this.mediaStore(relay),
+      now: this.now,
+      newId: world.newId,
+      encodeJpeg: async () => this.makeJpeg(),
+      watchPresence: () => () => {},
     };
-    const server = interceptRequests(world.server, send =>
-      this.carry(send).finally(turn),
+    const options = {services, onFailure() {}} as unknown as AccountOptions;
+    const context = createAccountContext(UID, options);
+    const {diary} = context;
+    const media = openMedia(context, {state: createStore(initialDraftsState)});
+    const server = interceptRequests(world.server, (send, name) =>
+      relay(name === 'readPage' ? () => send().then(this.cutShort) : send),
     );
-    void loadDiary(UID, {storage, now: this.now}).then(diary =>
-      Object.assign(app, {diary, engine: anEngine(diary, server)}),
-    );
+    const engine = anEngine(diary, server, {
+      newId: world.newId,
+      onCaughtUp: media.followSync,
+    });
+    context.afterLoad(() => (app.engines = {diary, engine, media}));
   }
 
   sync() {
     // A failure is what the storm is for. What it left undone shows at the end.
-    this.app.engine?.sync().catch(() => {});
+    this.app.engines?.engine.sync().catch(() => {});
   }
+
+  /** A kill can come on either side of each write. */
+  private diskServices(turn: () => Promise<void>) {
+    const {storage, files} = this;
+    const change = (land: () => Promise<void>) => turn().then(land).then(turn);
+    const write = (land: () => Promise<void>) =>
+      change(() => (this.diskFull ? Promise.reject(new Error('ENOSPC')) : land()));
+    return {
+      storage: {
+        ...storage,
+        setItem: (key: string, value: string) =>
+          write(() => storage.setItem(key, value)),
+      },
+      files: {
+        ...files,
+        move: (file: string, to: string) => write(() => files.move(file, to)),
+        remove: async (file: string) => {
+          if (!file.startsWith(OWN_FOLDER)) files.contents.delete(file);
+          if (!files.contents.has(file)) return;
+          if (this.app.engines) this.onRemove(file, this.app.engines.diary);
+          await change(() => files.remove(file));
+        },
+      },
+    };
+  }
+
+  private mediaStore(relay: <T>(send: () => Promise<T>) => Promise<T>): MediaStore {
+    const store = this.world.bucket.storeFor(this.files.contents);
+    return {
+      upload: (...file) => relay(() => store.upload(...file)),
+      getUrl: path => relay(() => store.getUrl(path)),
+      remove: path => relay(() => store.remove(path)),
+      list: folder => relay(() => store.list(folder)),
+    };
+  }
+
+  private cutShort = <T>(page: T) =>
+    this.world.stormy && this.world.chance(0.05)
+      ? ((page as unknown[]).slice(0, -1) as T)
+      : page;
 
   private async carry<T>(send: () => Promise<T>) {
     const {world} = this;
-    if (!this.online) throw new Error('Offline');
+    if (!this.online) throw new OutOfReach();
     await world.turn();
-    if (world.stormy && world.chance(0.04)) {
-      void this.linger().then(send);
+    if (world.stormy && world.chance(0.02)) {
+      this.linger().then(send).catch(() => {});
       throw new TimeoutError();
     }
     const reply = await send();
-    if (world.stormy && world.chance(0.06)) throw new TimeoutError();
+    if (world.stormy && world.chance(0.04)) throw new TimeoutError();
     return reply;
   }
 

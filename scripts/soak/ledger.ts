@@ -3,12 +3,7 @@ import {dequal} from 'dequal';
 import {COLLECTIONS, type Entry} from '@/domain/records/schemas';
 import type {LocalStore} from '@/services/diary/localStore';
 
-export const FAULTS = [
-  'devices disagree',
-  'words lost',
-  'edit undone',
-] as const;
-export type Fault = (typeof FAULTS)[number];
+type Text = {id: string; text: string};
 
 const wordsIn = (entries: Entry[]) =>
   entries.flatMap(({body}) => body.split(' '));
@@ -22,54 +17,58 @@ const contents = (store: LocalStore) =>
     ),
   );
 
+export const disagree = ([first, ...others]: LocalStore[]) =>
+  others.some(other => !dequal(contents(other), contents(first)));
+
 /**
- * What the diarist did and saw succeed. Each edit adds one new word to the end
- * of the body, so a body spells out all the edits that it was made on top of.
+ * What the diarist did to entries and groups. Each edit adds one new word to the
+ * end of a body or name, which so spells out all that it was made on top of.
+ * What excuses a loss is noted when it is tried, and what forbids one when it
+ * has succeeded.
  */
 export class Ledger {
+  readonly saves: Entry[] = [];
+  /** Texts that an edit has replaced, and that must not come back. */
+  readonly replaced: Text[] = [];
+  readonly starred = new Set<string>();
+  readonly deleted = new Set<string>();
+
+  readonly triedToEdit = new Set<string>();
+  readonly triedToDelete = new Set<string>();
+  /** By a restore, or by a conflict with a clock that was years ahead. */
+  readonly mayGoBack = new Set<string>();
+  /** Deleted for good, or expired. */
+  readonly givenUp: Entry[] = [];
+  rolledBack = false;
+
   private words = 0;
-  private saves: Entry[] = [];
-  private replaced: Entry[] = [];
-  private givenUp: Entry[] = [];
-  private turnedBack = new Set<string>();
 
-  newWord = () => `w${++this.words}.`;
+  newWord = () => `${++this.words}.`;
 
-  saved(entry: Entry, opened: Entry | null) {
-    this.saves.push(entry);
-    if (opened) this.replaced.push(opened);
-  }
-
-  deleted(entry: Entry) {
-    this.replaced.push(entry);
-  }
-
-  restoring(id: string) {
-    this.turnedBack.add(id);
-  }
-
-  deletingForGood(entries: Entry[]) {
-    this.givenUp.push(...entries);
-    entries.forEach(({id}) => this.turnedBack.add(id));
-  }
-
-  faults([first, ...others]: LocalStore[]): Fault[] {
-    const entries = first.records('entries');
-    const versions = first.records('versions').map(({entry}) => entry);
+  lostWords(store: LocalStore) {
+    const versions = store.records('versions').map(({entry}) => entry);
     const accounted = new Set(
-      wordsIn([...entries, ...versions, ...this.givenUp]),
+      wordsIn([...store.records('entries'), ...versions, ...this.givenUp]),
     );
-    const isOutdated = ({id, body}: Entry) =>
-      !this.turnedBack.has(id) &&
-      this.replaced.some(old => old.id === id && old.body.startsWith(body));
+    return wordsIn(this.saves).some(word => !accounted.has(word));
+  }
 
-    const found: Record<Fault, boolean> = {
-      'devices disagree': others.some(
-        other => !dequal(contents(other), contents(first)),
-      ),
-      'words lost': wordsIn(this.saves).some(word => !accounted.has(word)),
-      'edit undone': entries.some(isOutdated),
-    };
-    return FAULTS.filter(fault => found[fault]);
+  undidAnEdit(store: LocalStore) {
+    const entries = store.records('entries');
+    const living: Text[] = [
+      ...entries.map(({id, body}) => ({id, text: body})),
+      ...store.records('groups').map(({id, name}) => ({id, text: name})),
+    ].filter(({id}) => !this.mayGoBack.has(id));
+
+    // A roll-back may take the only trace of a delete.
+    const isRevived = ({id}: Text) =>
+      this.deleted.has(id) && !this.triedToEdit.has(id) && !this.rolledBack;
+    const isOutdated = ({id, text}: Text) =>
+      this.replaced.some(old => old.id === id && old.text.startsWith(text)) ||
+      (this.starred.has(id) && !store.record('entries', id)?.starred);
+    // An edit that beats a delete brings back the record as its device had it.
+    return living.some(each =>
+      this.triedToDelete.has(each.id) ? isRevived(each) : isOutdated(each),
+    );
   }
 }

@@ -20,29 +20,22 @@ export async function correctRemotePaths(
   isQueued: (id: string) => boolean,
 ) {
   const {store} = diary;
-  // Read first: the listing says nothing of a record that changes after it began.
+  // Read first: the listing says nothing of an upload that ends after it began.
   const records = store.records('attachments');
   if (!records.length) return false;
   const listing = await mediaStore.list(remoteFolder(store.uid));
   const held = new Set(listing.flatMap(({name, bytes}) => (bytes ? name : [])));
   const isHeld = (attachment: Attachment) =>
     VARIANTS.every(variant => held.has(fileName(attachment, variant)));
-  const wrong = new Set(
-    records.filter(each =>
-      each.remotePath ? !isHeld(each) : isHeld(each) && !isQueued(each.id),
-    ),
+  const found = new Set(
+    records.filter(each => !each.remotePath && isHeld(each) && !isQueued(each.id)),
   );
-  await diary.amend(
-    'attachments',
-    Array.from(wrong, ({id}) => id),
-    record =>
-      wrong.has(record)
-        ? {
-            remotePath: record.remotePath
-              ? null
-              : remotePathOf(store.uid, record, 'full'),
-          }
-        : null,
-  );
-  return wrong.size > 0;
+  const missing = records.filter(each => each.remotePath && !isHeld(each));
+  const ids = [...missing, ...found].map(({id}) => id);
+  await diary.amend('attachments', ids, record => {
+    if (found.has(record))
+      return {remotePath: remotePathOf(store.uid, record, 'full')};
+    return record.remotePath && !isHeld(record) ? {remotePath: null} : null;
+  });
+  return ids.length > 0;
 }

@@ -145,7 +145,9 @@ export class SyncEngine {
     if (!head?.diaryId || head.pendingDelete)
       throw new HaltError('being-deleted');
 
-    const {diaryId} = store.checkpoint;
+    const {diaryId, serverTime} = store.checkpoint;
+    if (head.lastActiveAt - serverTime > STAMP_EVERY_MS)
+      await store.saveCheckpoint({serverTime: head.lastActiveAt});
     if (head.diaryId === diaryId) {
       if (!(await this.sharesHistory(head))) await requeueAfterRollback(store);
       return head;

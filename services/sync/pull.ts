@@ -96,8 +96,8 @@ async function pullCollection(
 /** Brings the device up to the head: its mark first, then the rows, and the cursor last. */
 export async function pull(round: Round, user: UserRecord) {
   const {store, server, onFirstPullProgress} = round;
-  const {seq: head, mark = null, lastActiveAt} = user;
-  await store.saveCheckpoint({mark, serverTime: lastActiveAt});
+  const {seq: head, mark = null} = user;
+  await store.saveCheckpoint({mark});
   const {cursor, reached, firstPullCount} = store.checkpoint;
   const [total, ...counts] = await Promise.all([
     firstPullCount === null ? 0 : server.countEntries(),

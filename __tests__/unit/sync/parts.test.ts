@@ -10,6 +10,7 @@ import {DAY_MS} from '@/domain/dates';
 import {setOwnName} from '@/domain/places/naming';
 import {toChange} from '@/domain/records/rows';
 import {GROUP_COLORS} from '@/domain/records/schemas';
+import {keepAsVersion} from '@/domain/sync/changes';
 
 const TEN_YEARS_ON = at('09:30') + 3650 * DAY_MS;
 const FOUND = {placeName: 'Ribeira', autoNamed: true, lookedUp: true};
@@ -172,6 +173,16 @@ test("restoring earlier words leaves a star and Don't resurface", async () => {
     resurface: false,
     starred: true,
   });
+});
+
+test('restoring words that the device still shows sets them against a rewrite', async () => {
+  const {a, b} = await twoDevices();
+  await b.store.commit(() => keepAsVersion(b.store, b.entry('entry'), 'conflict'));
+  await a.edit('entry', {body: 'Rewritten'});
+  b.clock = at('10:00');
+  await b.diary.restoreVersions([b.store.records('versions')[0].id]);
+  await syncInTurn(a, b, a);
+  expect([a.entry('entry').body, ...a.versions()]).toEqual(['Start', 'Rewritten']);
 });
 
 test('clearing only a found place name clears it everywhere', async () => {

@@ -1,0 +1,13 @@
+import type {Device, Engines} from './device';
+import type {Ledger} from './ledger';
+import type {PhotoLedger} from './photoLedger';
+import type {World} from './world';
+
+export type Scene = Engines & {
+  world: World;
+  ledger: Ledger;
+  photos: PhotoLedger;
+  device: Device;
+};
+
+export type Act = (scene: Scene) => unknown;
