@@ -55,7 +55,11 @@ export function createMemoryFiles(contents = new Map<string, Uint8Array>()) {
         under(folder).map(key => key.slice(folder.length + 1).split('/')[0]),
       ),
     ],
-    async send(file: string, url: string, {type, onProgress, signal}: Parameters<Files['send']>[2]) {
+    async send(
+      file: string,
+      url: string,
+      {type, onProgress, signal}: Parameters<Files['send']>[2],
+    ) {
       const {status} = await fetch(url, {
         method: 'PUT',
         headers: {'Content-Type': type},

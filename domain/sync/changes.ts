@@ -49,8 +49,15 @@ export const planAutomatic = (
   );
 
 /** The `insisted` parts count as edited even if they are as they were. */
-export function editParts(clock: Clock, before: Row, record: Row['record'], insisted: Part[] = []): Row {
-  const parts = [...new Set([...differingParts(record, before.record), ...insisted])];
+export function editParts(
+  clock: Clock,
+  before: Row,
+  record: Row['record'],
+  insisted: Part[] = [],
+): Row {
+  const parts = [
+    ...new Set([...differingParts(record, before.record), ...insisted]),
+  ];
   const timeOf = readEditTimes(before);
   const {updatedAt} = before.record;
   const now = dateAfter(clock, [

@@ -86,7 +86,9 @@ export function restorePlanner(replica: Replica) {
     };
     if (!row || !current) return [planEdit(replica, 'entries', next, entry)];
     return [
-      ...(hasSameContent(current, next) ? [] : keepAsVersion(replica, current, 'replaced')),
+      ...(hasSameContent(current, next)
+        ? []
+        : keepAsVersion(replica, current, 'replaced')),
       toChange('entries', editParts(replica, row, next, WORDED_PARTS)),
     ];
   };

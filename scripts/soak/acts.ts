@@ -88,7 +88,10 @@ export const ACTS: {weight: number; value: Act}[] = [
   {weight: 1.5, value: backUpOrRollBack},
   {weight: 0.3, value: loseAFile},
   {weight: 7, value: ({world, device}) => (device.online = world.chance(0.65))},
-  {weight: 3, value: ({world, device}) => (device.diskFull = world.chance(0.2))},
+  {
+    weight: 3,
+    value: ({world, device}) => (device.diskFull = world.chance(0.2)),
+  },
   {weight: 2, value: ({device}) => device.setClock()},
   {weight: 5, value: ({device}) => device.relaunch()},
 ];

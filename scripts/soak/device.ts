@@ -107,7 +107,9 @@ export class Device {
     const {storage, files} = this;
     const change = (land: () => Promise<void>) => turn().then(land).then(turn);
     const write = (land: () => Promise<void>) =>
-      change(() => (this.diskFull ? Promise.reject(new Error('ENOSPC')) : land()));
+      change(() =>
+        this.diskFull ? Promise.reject(new Error('ENOSPC')) : land(),
+      );
     return {
       storage: {
         ...storage,
@@ -127,7 +129,9 @@ export class Device {
     };
   }
 
-  private mediaStore(relay: <T>(send: () => Promise<T>) => Promise<T>): MediaStore {
+  private mediaStore(
+    relay: <T>(send: () => Promise<T>) => Promise<T>,
+  ): MediaStore {
     const store = this.world.bucket.storeFor(this.files.contents);
     return {
       upload: (...file) => relay(() => store.upload(...file)),
@@ -147,7 +151,9 @@ export class Device {
     if (!this.online) throw new OutOfReach();
     await world.turn();
     if (world.stormy && world.chance(0.02)) {
-      this.linger().then(send).catch(() => {});
+      this.linger()
+        .then(send)
+        .catch(() => {});
       throw new TimeoutError();
     }
     const reply = await send();

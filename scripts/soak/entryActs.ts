@@ -50,7 +50,11 @@ const saveWithPhoto = (scene: Scene, entry: Entry, opened: Entry | null) =>
   });
 
 const addWord = (scene: Scene, opened: Entry) =>
-  save(scene, {...opened, body: `${opened.body} ${scene.ledger.newWord()}`}, opened);
+  save(
+    scene,
+    {...opened, body: `${opened.body} ${scene.ledger.newWord()}`},
+    opened,
+  );
 
 export const write: Act = scene => {
   const {world, ledger, device} = scene;

@@ -46,7 +46,9 @@ export class PhotoLedger {
 
   isOverdue(entryId: string) {
     const {peek} = this.world.server;
-    return this.deletedLongAgo.has(entryId) && peek('entries', entryId)?.deleted;
+    return (
+      this.deletedLongAgo.has(entryId) && peek('entries', entryId)?.deleted
+    );
   }
 
   /** An original that goes while its entry is gone for good cannot come back with it. */
@@ -64,8 +66,16 @@ export class PhotoLedger {
     return (
       this.endedWrongly ||
       [...this.saved.values()]
-        .filter(({id, entryId}) => !this.mayEnd.has(id) && !(this.removed.has(id) && this.mayEnd.has(entryId)) && canBeRead(store, entryId))
-        .some(each => !store.record('attachments', each.id) || !this.isInBucket(each))
+        .filter(
+          ({id, entryId}) =>
+            !this.mayEnd.has(id) &&
+            !(this.removed.has(id) && this.mayEnd.has(entryId)) &&
+            canBeRead(store, entryId),
+        )
+        .some(
+          each =>
+            !store.record('attachments', each.id) || !this.isInBucket(each),
+        )
     );
   }
 
@@ -79,9 +89,18 @@ export class PhotoLedger {
     return (
       store
         .rows('entries')
-        .some(row => row.syncState === 'synced' && !peek('entries', row.record.id)) ||
-      checked.flatMap(({id, remotePath}) => (remotePath && store.record('attachments', id)) || [])
-        .some(each => each.remotePath && isUnchanged(each) && !this.isInBucket(each))
+        .some(
+          row => row.syncState === 'synced' && !peek('entries', row.record.id),
+        ) ||
+      checked
+        .flatMap(
+          ({id, remotePath}) =>
+            (remotePath && store.record('attachments', id)) || [],
+        )
+        .some(
+          each =>
+            each.remotePath && isUnchanged(each) && !this.isInBucket(each),
+        )
     );
   }
 

@@ -45,7 +45,9 @@ async function runSchedule(world: World) {
   const photos = new PhotoLedger(world);
   const {number, helpers} = world.random;
   const newDevice = () =>
-    new Device(world, (path, {store}: Diary) => photos.noteRemoval(path, store));
+    new Device(world, (path, {store}: Diary) =>
+      photos.noteRemoval(path, store),
+    );
   await world.server.openAccount();
   const devices = [newDevice(), newDevice(), newDevice()];
 

@@ -28,7 +28,9 @@ export async function correctRemotePaths(
   const isHeld = (attachment: Attachment) =>
     VARIANTS.every(variant => held.has(fileName(attachment, variant)));
   const found = new Set(
-    records.filter(each => !each.remotePath && isHeld(each) && !isQueued(each.id)),
+    records.filter(
+      each => !each.remotePath && isHeld(each) && !isQueued(each.id),
+    ),
   );
   const missing = records.filter(each => each.remotePath && !isHeld(each));
   const ids = [...missing, ...found].map(({id}) => id);

@@ -177,12 +177,17 @@ test("restoring earlier words leaves a star and Don't resurface", async () => {
 
 test('restoring words that the device still shows sets them against a rewrite', async () => {
   const {a, b} = await twoDevices();
-  await b.store.commit(() => keepAsVersion(b.store, b.entry('entry'), 'conflict'));
+  await b.store.commit(() =>
+    keepAsVersion(b.store, b.entry('entry'), 'conflict'),
+  );
   await a.edit('entry', {body: 'Rewritten'});
   b.clock = at('10:00');
   await b.diary.restoreVersions([b.store.records('versions')[0].id]);
   await syncInTurn(a, b, a);
-  expect([a.entry('entry').body, ...a.versions()]).toEqual(['Start', 'Rewritten']);
+  expect([a.entry('entry').body, ...a.versions()]).toEqual([
+    'Start',
+    'Rewritten',
+  ]);
 });
 
 test('clearing only a found place name clears it everywhere', async () => {
