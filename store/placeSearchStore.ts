@@ -4,7 +4,7 @@ import {metresBetween} from '@/domain/geo';
 import {metresPerPixel} from '@/domain/map/scale';
 import {nameFromResult} from '@/domain/places/found';
 import type {FoundPlace} from '@/domain/places/place';
-import type {Point} from '@/domain/records/schemas';
+import type {Entry, Point} from '@/domain/records/schemas';
 
 import {createAccountStore} from './accountStore';
 import {lastRegion} from './mapStore';
@@ -44,8 +44,11 @@ export function chosenPlace() {
   return chosen && metresBetween(chosen, viewed) <= inViewM ? chosen : null;
 }
 
-/** "Eiffel Tower, Paris" for a point at the landmark just found. Null leaves it to the lookup. */
-export function chosenNameAt(point: Point) {
+/** "Eiffel Tower, Paris" for a point at the landmark just found. As any found name, it goes if the pin moves. */
+export function chosenNameAt(point: Point): Partial<Entry> | null {
   const {chosen} = usePlaceSearchStore.getState();
-  return chosen && nameFromResult(chosen, point);
+  const placeName = chosen && nameFromResult(chosen, point);
+  if (!placeName) return null;
+  const {city, countryCode} = chosen;
+  return {placeName, city, countryCode, autoNamed: true, lookedUp: true};
 }

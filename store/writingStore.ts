@@ -4,7 +4,7 @@ import {DAY_MS, startOf, wallInZone} from '@/domain/dates';
 import {applyAutomatic} from '@/domain/draft';
 import {hasPlace} from '@/domain/entry';
 import type {Region} from '@/domain/map/camera';
-import {movePin, setOwnName} from '@/domain/places/naming';
+import {hasOwnName, movePin} from '@/domain/places/naming';
 import type {Entry, Point} from '@/domain/records/schemas';
 import {haptics} from '@/services/haptics';
 import {findPosition} from '@/services/map/position';
@@ -34,16 +34,11 @@ const AIMED_ZOOM = 8;
 
 export const lowerBegunPin = () => useWritingStore.setState({begunId: null});
 
-function nameChosenAt(point: Point) {
-  const name = chosenNameAt(point);
-  return name ? setOwnName(name) : undefined;
-}
-
 /** Returns the draft's id. An earlier day's entry starts at noon. */
 export function beginEntry(at: Region | null, date?: string) {
   const {drafts, services, hereAndNow} = currentAccount();
   const id = drafts.beginNew({
-    ...(at && {lat: at.lat, lng: at.lng, ...nameChosenAt(at)}),
+    ...(at && {lat: at.lat, lng: at.lng, ...chosenNameAt(at)}),
     ...(date &&
       date !== hereAndNow().localDate &&
       wallInZone(startOf(date) + DAY_MS / 2, services.deviceZone())),
@@ -60,7 +55,11 @@ export const writeAt = ({lat, lng}: Point, date?: string) =>
 
 export const moveDraftPin = (id: string, to: Region) =>
   reviseDraft(id, ({entry}) => ({
-    entry: {...entry, ...movePin(entry, to), ...nameChosenAt(to)},
+    entry: {
+      ...entry,
+      ...movePin(entry, to),
+      ...(!hasOwnName(entry) && chosenNameAt(to)),
+    },
     pinZoom: to.zoom,
   }));
 

@@ -12,6 +12,7 @@ import {useDraft, useEntryFields} from '@/hooks/editor/useDraft';
 import {useEntriesNear} from '@/hooks/places/useEntriesNear';
 import {haptics} from '@/services/haptics';
 import {changeEntry, reviseDraft} from '@/store/draftStore';
+import {useWritingStore} from '@/store/writingStore';
 
 /** Gives a new entry the spot's usual name, or else offers what it was last called. */
 export default function NameOffer() {
@@ -22,8 +23,10 @@ export default function NameOffer() {
     () => near && findUsualName({lat, lng, kind}, near),
     [lat, lng, kind, near],
   );
+  // Until then the pin is a guess, and a quick Save would keep the wrong name.
+  const isPlaced = useWritingStore(state => state.locating?.id !== id);
   const isDue = useDraft(
-    draft => draft.isNew && (draft.usualName ?? null) !== usual,
+    draft => isPlaced && draft.isNew && (draft.usualName ?? null) !== usual,
   );
   useEffect(() => {
     if (isDue && usual !== undefined)

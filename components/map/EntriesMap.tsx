@@ -16,6 +16,7 @@ import {useOverride} from '@/hooks/common/useOverride';
 import {useEntryShapes} from '@/hooks/map/useEntryShapes';
 import {useMapSelection} from '@/hooks/map/useMapSelection';
 import {usePhotoPins} from '@/hooks/map/usePhotoPins';
+import {usePositionDot} from '@/hooks/map/usePositionDot';
 import {useRoutesInView} from '@/hooks/map/useRoutesInView';
 import {useWorldHeight} from '@/hooks/map/useWorldHeight';
 import {useShowEntryIn} from '@/hooks/timeline/useShowEntryIn';
@@ -24,10 +25,9 @@ import {useTimeline} from '@/hooks/timeline/useTimeline';
 import MapFrame, {type MapFrameProps} from './MapFrame';
 import PreviewSheet from './PreviewSheet';
 
-type Props = Pick<
-  MapFrameProps,
-  'showsPosition' | 'onLongPress' | 'onRegionChange'
-> & {
+type Props = Pick<MapFrameProps, 'onLongPress' | 'onRegionChange'> & {
+  /** Draws the device's position. Only once that is permitted. */
+  showsPosition?: boolean;
   /** The whole diary unless given. */
   entries?: Timeline;
   /** Keeps all the entries in view as they change, whatever the framing. */
@@ -58,6 +58,7 @@ const Corner = ({children}: {children: ReactNode}) => (
 /** Entries as pins, lines and clusters, with a preview of what is tapped. */
 export default function EntriesMap({
   entries: given,
+  showsPosition,
   fit,
   framing = WORLD,
   raised,
@@ -93,9 +94,10 @@ export default function EntriesMap({
   const pin = selected.length === 1 ? selected.find(hasPlace) : raised;
   const above = pin ? collectionOf([pinFeature(pin)]) : NO_FEATURES;
   const pins = shapes?.pins ?? NO_FEATURES;
+  const position = usePositionDot(showsPosition);
   const data = useMemo(
-    () => ({routes, sketch, entries: pins, raised: above}),
-    [routes, sketch, pins, above],
+    () => ({routes, sketch, position, entries: pins, raised: above}),
+    [routes, sketch, position, pins, above],
   );
 
   if (fit && !shapes) return <View className="flex-1 bg-field" />;

@@ -23,12 +23,7 @@ import ZoomButtons from './ZoomButtons';
 
 export type MapFrameProps = Pick<
   MapViewProps,
-  | 'label'
-  | 'coveredBelow'
-  | 'showsPosition'
-  | 'onPress'
-  | 'onSourceTap'
-  | 'onLongPress'
+  'label' | 'coveredBelow' | 'onPress' | 'onSourceTap' | 'onLongPress'
 > & {
   data: MapData;
   photos?: readonly PhotoPin[];

@@ -9,24 +9,10 @@ import FirstSteps from '@/components/photos/FirstSteps';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import SyncBanners from '@/components/sync/SyncBanners';
 import RecordingBar from '@/components/walks/RecordingBar';
-import {services} from '@/services/services';
 import {useDiaryStore} from '@/store/diaryStore';
-import {dismissDenial, useMapStore} from '@/store/mapStore';
 import {useSyncStore} from '@/store/syncStore';
 
-function DeniedBanner() {
-  const shown = useMapStore(
-    state => state.access === 'denied' && !state.denialDismissed,
-  );
-  return shown ? (
-    <Banner
-      icon="crosshairs-off"
-      message="Location is off."
-      action={{label: 'Open settings', onPress: services().openSystemSettings}}
-      onDismiss={dismissDenial}
-    />
-  ) : null;
-}
+import DeniedBanner from './DeniedBanner';
 
 function DiaryState() {
   const loading = useDiaryStore(state => state.status === 'loading');

@@ -1,4 +1,4 @@
-import {Marker, type Map as MapLibre} from 'maplibre-gl';
+import type {Map as MapLibre} from 'maplibre-gl';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
 import type {Region} from '@/domain/map/camera';
@@ -12,21 +12,8 @@ type Running = {map: MapLibre; style: ReturnType<typeof createStyleWriter>};
 
 const cameraAt = ({lat, lng, zoom}: Region) => ({center: {lat, lng}, zoom});
 
-function followDevice(map: MapLibre) {
-  const element = document.createElement('div');
-  const marker = new Marker({element, className: 'device-position'});
-  element.ariaHidden = 'true';
-  const watch = navigator.geolocation.watchPosition(({coords}) =>
-    marker.setLngLat([coords.longitude, coords.latitude]).addTo(map),
-  );
-  return () => {
-    navigator.geolocation.clearWatch(watch);
-    marker.remove();
-  };
-}
-
 export default function MapLibreView(props: MapViewProps) {
-  const {label, scheme, sources, region, interactive, showsPosition} = props;
+  const {label, scheme, sources, region, interactive} = props;
   const host = useRef<HTMLDivElement>(null);
   const latest = useEffectEvent(() => props);
   const [hasImages, setHasImages] = useState(false);
@@ -74,10 +61,6 @@ export default function MapLibreView(props: MapViewProps) {
     else running?.map.jumpTo(cameraAt(to));
   });
   useEffect(() => moveTo(region), [region]);
-
-  useEffect(() => {
-    if (running && showsPosition) return followDevice(running.map);
-  }, [running, showsPosition]);
 
   return <div ref={host} />;
 }

@@ -18,13 +18,3 @@ div.maplibregl-map {
     display: none;
   }
 }
-
-.device-position {
-  width: 20px;
-  height: 20px;
-  border: 3px solid white;
-  border-radius: 50%;
-  background: var(--accent);
-  box-shadow: 0 0 0 8px color-mix(in srgb, var(--accent) 20%, transparent);
-  pointer-events: none;
-}

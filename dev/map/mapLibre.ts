@@ -9,4 +9,11 @@ export const mapLibre: MapService = {
   View: MapLibreView,
   tiles: savedTiles,
   clearData,
+  // expo-location's own browser half reports a watch under the wrong id.
+  watchPosition(onMove) {
+    const watch = navigator.geolocation.watchPosition(({coords}) =>
+      onMove({lat: coords.latitude, lng: coords.longitude}),
+    );
+    return () => navigator.geolocation.clearWatch(watch);
+  },
 };

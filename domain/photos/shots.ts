@@ -1,4 +1,4 @@
-import {DAY_MS, wallAtOffset, wallTime, type When} from '../dates';
+import {atOffset, DAY_MS, MINUTE_MS, wallTime, type When} from '../dates';
 import type {Capture} from '../media/capture';
 import type {MediaKind} from '../media/names';
 import type {Point} from '../records/schemas';
@@ -32,9 +32,14 @@ export const isDated = (shot: Shot): shot is DatedShot => Boolean(shot.when);
 const SAME_OUTING_MS = DAY_MS / 2;
 const SAME_ZONE_MS = 2 * DAY_MS;
 
-/** Clocks are compared as they read, since a camera without GPS knows no zone. */
-const apart = (a: DatedShot, b: DatedShot) =>
-  Math.abs(wallTime(a.when) - wallTime(b.when));
+/** A camera without GPS knows no zone, so its clock is read as the other's. */
+const onClockOf = ({when, isZoneGuessed}: DatedShot, other: DatedShot) =>
+  isZoneGuessed
+    ? wallTime(when) - other.when.tzOffsetMin * MINUTE_MS
+    : when.occurredAt;
+
+const apart = (placed: DatedShot, shot: DatedShot) =>
+  Math.abs(placed.when.occurredAt - onClockOf(shot, placed));
 
 /** Gives each shot without a position the zone and whereabouts of the nearest in time with one. */
 export function borrowFromNeighbours(shots: readonly DatedShot[]) {
@@ -49,8 +54,8 @@ export function borrowFromNeighbours(shots: readonly DatedShot[]) {
       ...shot,
       nearPoint: gap <= SAME_OUTING_MS ? nearest.point : undefined,
       when:
-        shot.isZoneGuessed && gap <= SAME_ZONE_MS
-          ? wallAtOffset(wallTime(shot.when), nearest.when.tzOffsetMin)
+        gap <= SAME_ZONE_MS
+          ? atOffset(onClockOf(shot, nearest), nearest.when.tzOffsetMin)
           : shot.when,
     };
   });

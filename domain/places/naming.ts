@@ -6,6 +6,9 @@ import type {Entry, Kind, Point} from '../records/schemas';
 export const awaitsLookup = (entry: Entry): entry is PlacedEntry =>
   !entry.lookedUp && hasPlace(entry);
 
+export const hasOwnName = (entry: Pick<Entry, 'placeName' | 'autoNamed'>) =>
+  Boolean(entry.placeName) && !entry.autoNamed;
+
 /** The fields that change with the pin. A name that the diarist gave stays. */
 export const movePin = (entry: Entry, {lat, lng}: Point): Partial<Entry> => ({
   lat,
@@ -28,7 +31,7 @@ export function applyLookup(
     lookedUp: true,
     city: place?.city ?? entry.city,
     countryCode: place?.countryCode ?? entry.countryCode,
-    ...((entry.autoNamed || !entry.placeName) && {
+    ...(!hasOwnName(entry) && {
       placeName:
         (entry.kind === 'city' && place?.city) || (place?.name ?? null),
       autoNamed: place !== null,
@@ -65,6 +68,6 @@ export const setCity = (
   city,
   countryCode,
   lookedUp: true,
-  ...((entry.autoNamed || !entry.placeName) &&
+  ...(!hasOwnName(entry) &&
     city !== entry.city && {placeName: city, autoNamed: true}),
 });

@@ -1,7 +1,7 @@
 import {applyAutomatic, type Draft} from '../draft';
 import {hasPlace} from '../entry';
 import {entriesNear} from '../nearby';
-import {setOwnName} from './naming';
+import {hasOwnName, setOwnName} from './naming';
 import type {Entry} from '../records/schemas';
 import type {Timeline} from '../timeline';
 
@@ -9,9 +9,6 @@ import type {Timeline} from '../timeline';
 const SAME_ADDRESS_M = 50;
 
 type Named = Pick<Entry, 'id' | 'placeName' | 'autoNamed'>;
-
-const hasOwnName = (entry: Named) =>
-  Boolean(entry.placeName) && !entry.autoNamed;
 
 /** What the diarist last called this spot. `near` holds its entries, newest first. */
 export function nameToOffer(entry: Named, near: Timeline) {

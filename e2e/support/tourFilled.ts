@@ -95,12 +95,17 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await press(/^Deadline/, 'Edit', /^Group/);
   await stop('Group picker', sheet('Group'));
   await press('Close');
+  await press(/^City:/);
+  await stop('City', page.getByRole('radio'));
+  await press('Close');
   await attach(page, 'harbour.jpg', 'waves.mp4');
   await press('Save');
   await stop('Entry', button(page, /^View Photo/));
   await press(/^View Photo/);
   await stop('Photo', button(page, 'Close'));
-  await press('Close', /earlier entries here/);
+  await press('Close', 'Open the map');
+  await stop("An entry's map", button(page, 'Show with my other entries'));
+  await press('Back', /earlier entries here/);
   await stop('Here before', cards(page));
   await press('Back', /Kept when two devices/);
   await stop('Earlier version', sheet('Earlier version'));

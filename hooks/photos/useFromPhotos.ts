@@ -15,7 +15,9 @@ export function useFromPhotos() {
   const navigation = useNavigation();
 
   const isEdited =
-    stage.step === 'review' && stage.roll.proposals.some(({edited}) => edited);
+    stage.step !== 'start' &&
+    stage.step !== 'adding' &&
+    stage.roll.proposals.some(({edited}) => edited);
   usePreventRemove(isEdited, async ({data}) => {
     const discard = await confirmLoss({
       title: 'Discard these entries?',

@@ -221,6 +221,29 @@ export const legLayer = (scheme: Scheme): MapLayer => ({
   },
 });
 
+/** The device, as a layer of ours: the engine's own dot would lie over the pins. Its halo shows around one. */
+export const positionLayers = (scheme: Scheme): MapLayer[] => [
+  {
+    id: 'position-halo',
+    type: 'circle',
+    paint: {
+      'circle-radius': MARKERS.ringRadius + 7,
+      'circle-color': PALETTES[scheme].accent,
+      'circle-opacity': 0.2,
+    },
+  },
+  {
+    id: 'position-dot',
+    type: 'circle',
+    paint: {
+      'circle-radius': 7,
+      'circle-color': PALETTES[scheme].accent,
+      'circle-stroke-color': PALETTES.light.paper,
+      'circle-stroke-width': 3,
+    },
+  },
+];
+
 export const dotLayer = (id: string, scheme: Scheme): MapLayer => ({
   id: `${id}-dot`,
   type: 'circle',

@@ -54,8 +54,6 @@ export type MapViewProps = {
   interactive: boolean;
   /** Points of its foot that lie under something else. The credits stand above them. */
   coveredBelow?: number;
-  /** Draws the device's position. Only once that is permitted. */
-  showsPosition?: boolean;
   /** Draws the sources on bare ground, which needs no network. */
   plain?: boolean;
   /** The map's own style did not arrive, and without one nothing is drawn. */
@@ -71,6 +69,8 @@ export type MapViewProps = {
 export type MapService = {
   View: ComponentType<MapViewProps>;
   tiles: TileStore;
+  /** Only once that is permitted. Returns what stops it. */
+  watchPosition(onMove: (here: Point) => void): () => void;
   /** Removes all that the engine keeps on the device, saved tiles included. */
   clearData(): Promise<void>;
 };

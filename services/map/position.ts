@@ -46,3 +46,18 @@ async function takeFix(): Promise<Point> {
 /** Null if location is switched off, or no fix comes in time. */
 export const findPosition = (withinMs: number) =>
   withTimeout(takeFix(), withinMs).catch(() => null);
+
+const WATCHED_STEP_M = 5;
+
+export function watchPosition(onMove: (here: Point) => void) {
+  const watching = Location.watchPositionAsync(
+    {
+      accuracy: Location.Accuracy.High,
+      distanceInterval: WATCHED_STEP_M,
+      mayShowUserSettingsDialog: false,
+    },
+    ({coords}) => onMove({lat: coords.latitude, lng: coords.longitude}),
+    // With location switched off there is no dot, and My location says why.
+  ).catch(() => null);
+  return () => void watching.then(watch => watch?.remove());
+}

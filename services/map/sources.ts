@@ -9,6 +9,7 @@ import {
   lineLayers,
   photoLayers,
   pinLayers,
+  positionLayers,
   stopLayer,
 } from './layers';
 import type {MapSource} from './mapView';
@@ -47,6 +48,7 @@ const define = (scheme: Scheme) =>
       id: 'sketch',
       layers: [...lineLayers('sketch', scheme), dotLayer('sketch', scheme)],
     },
+    {id: 'position', layers: positionLayers(scheme)},
     {
       id: 'entries',
       tappable: true,

@@ -6,6 +6,7 @@ import {
 } from '@rnmapbox/maps';
 
 import type {MapService} from '@/services/map/mapView';
+import {watchPosition} from '@/services/map/position';
 
 import {mapboxTiles} from './map/mapboxTiles';
 import MapboxView from './map/MapboxView';
@@ -20,6 +21,7 @@ export function createMapbox(accessToken: string): MapService {
   return {
     View: MapboxView,
     tiles: mapboxTiles,
+    watchPosition,
     async clearData() {
       removeSourceFiles();
       // clearData spares the saved areas.

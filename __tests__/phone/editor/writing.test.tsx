@@ -99,6 +99,38 @@ test('going back from a changed draft asks first, however it is done', async () 
   expect(entries()).toEqual([]);
 });
 
+test('a keystroke redraws only its own field', async () => {
+  await startWriting('Low tide');
+  const others = () =>
+    ['Title', 'Place name', 'Move the pin', 'Calm', 'Library', 'Save'].map(
+      label => screen.getByLabelText(label).props,
+    );
+  const before = others();
+  fireEvent.changeText(body(), 'Low tide at');
+  expect(others().filter((props, index) => props !== before[index])).toEqual(
+    [],
+  );
+});
+
+test('with a mood and no words, the error offers words in one tap', async () => {
+  await startWriting('');
+  await press('Calm', 'checkbox');
+  await press('Save');
+  expect(entries()).toEqual([]);
+  await press('Write “Feeling calm.”');
+  await press('Save');
+  expect(entries()).toMatchObject([{body: 'Feeling calm.', mood: 'calm'}]);
+});
+
+test('an empty calendar day offers to write about it', async () => {
+  await renderApp({url: '/calendar'});
+  await press('Previous month');
+  await press(/\b15 \w+ \d{4}/);
+  await press('Write about this day');
+  await press('Put the pin here');
+  expect(screen.getByText(/^15 \w+ \d{4}, 12:00$/)).toBeOnTheScreen();
+});
+
 test('an untouched draft closes without a question', async () => {
   await startWriting('');
   await press('Cancel');

@@ -164,13 +164,22 @@ test('the Map reopens on the last region, and My location centres it on the devi
   unmount();
   locationIs('granted');
   await renderApp({storage});
-  expect(map().props).toMatchObject({region: BERLIN, showsPosition: true});
+  expect(map().props).toMatchObject({region: BERLIN});
   await press('My location');
   expect(map().props.region).toEqual({
     lat: 35.0116,
     lng: 135.7681,
     zoom: ZOOM.district,
   });
+});
+
+test("the device's dot is drawn under the pins and their counts", async () => {
+  locationIs('granted');
+  const app = await renderApp();
+  act(() => app.map.watchPosition.mock.lastCall[0]({lat: 1, lng: 2}));
+  expect(drawn('position')).toMatchObject([{geometry: {coordinates: [2, 1]}}]);
+  const bottomFirst = map().props.sources.map(({id}) => id);
+  expect(bottomFirst.slice(-3)).toEqual(['position', 'entries', 'raised']);
 });
 
 test('a refusal brings a banner that opens the system settings, and that My location brings back', async () => {

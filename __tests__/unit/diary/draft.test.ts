@@ -10,6 +10,7 @@ import {
 import {nightsOf} from '@/domain/entry';
 import {groupNameError} from '@/domain/groups';
 import {applyUsualName, findUsualName} from '@/domain/places/ownNames';
+import {splitHeadline} from '@/domain/text';
 
 import {anEntry} from '../../support/entries';
 
@@ -183,3 +184,20 @@ describe('the usual name of a spot', () => {
     );
   });
 });
+
+test.each([
+  ['\n Low tide\r\n\r\nMud and gulls.', 'Low tide', 'Mud and gulls.'],
+  ['Short. And sweet.', 'Short. And sweet.', ''],
+  [
+    `Down to the river. ${'And on. '.repeat(9)}`,
+    'Down to the river.',
+    'And on. '.repeat(9),
+  ],
+  [`${'on '.repeat(30)}\nThe end`, 'on '.repeat(30), 'The end'],
+  ['', '', ''],
+])(
+  'an untitled card of %j is headed by its first line',
+  (body, headline, rest) => {
+    expect(splitHeadline(body)).toEqual({headline, rest});
+  },
+);

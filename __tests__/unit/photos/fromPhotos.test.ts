@@ -84,11 +84,14 @@ test('a photo without a position joins its nearer neighbour in time, on the same
     aPhoto('2024-12-01 09:00', SPOTS.asakusa),
     aPhoto('2024-12-01 10:40'),
     aPhoto('2024-12-01 11:00', SPOTS.shibuya),
+    aPhoto('2024-12-01 02:10', null, {offset: '+00:00'}),
     aPhoto('2024-12-20 11:00'),
   ]);
   const [, shibuya, alone] = rollOf(account).proposals;
-  expect(sizes(account)).toEqual([1, 2, 1]);
-  expect(shibuya.shots[0].when.tzOffsetMin).toBe(540);
+  expect(sizes(account)).toEqual([1, 3, 1]);
+  expect(shibuya.shots.map(({when}) => when.tzOffsetMin)).toEqual([
+    540, 540, 540,
+  ]);
   expect(pinOf(alone)).toBeUndefined();
 });
 

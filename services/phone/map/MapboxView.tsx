@@ -1,4 +1,4 @@
-import {Camera, Images, LocationPuck, MapView} from '@rnmapbox/maps';
+import {Camera, Images, MapView} from '@rnmapbox/maps';
 import {useEffect, useMemo, useRef, useState} from 'react';
 
 import {MARKER_IMAGES} from '@/assets/map';
@@ -58,7 +58,6 @@ export default function MapboxView({
   moveMs,
   interactive,
   coveredBelow = 0,
-  showsPosition,
   plain,
   onStyleFailure,
   onPress,
@@ -110,7 +109,6 @@ export default function MapboxView({
           onTap={onSourceTap}
         />
       ))}
-      {showsPosition && <LocationPuck />}
     </MapView>
   );
 }
