@@ -125,7 +125,7 @@ test('with a mood and no words, the error offers words in one tap', async () => 
 test('an empty calendar day offers to write about it', async () => {
   await renderApp({url: '/calendar'});
   await press('Previous month');
-  await press(/\b15 \w+ \d{4}/);
+  await press(/\b15 \w+ \d{4}/, 'radio');
   await press('Write about this day');
   await press('Put the pin here');
   expect(screen.getByText(/^15 \w+ \d{4}, 12:00$/)).toBeOnTheScreen();
