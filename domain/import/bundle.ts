@@ -54,13 +54,18 @@ export class Bundle {
     return new Bundle(members.sort((a, b) => (a.path < b.path ? -1 : 1)));
   }
 
-  /** Those that may hold entries. A file that came alone may have any name. */
+  /** Whether a file's name allows one of these formats. One that came alone may have any name. */
+  mayBe({path}: Named, extensions: string[]) {
+    return (
+      Boolean(this.alone) ||
+      extensions.includes(extensionOf(path.replace(/\.gz$/i, '')))
+    );
+  }
+
   documents(extensions: string[]) {
-    return this.alone
-      ? [this.alone]
-      : this.members.filter(({path}) =>
-          extensions.includes(extensionOf(path.replace(/\.gz$/i, ''))),
-        );
+    return (this.alone ? [this.alone] : this.members).filter(member =>
+      this.mayBe(member, extensions),
+    );
   }
 
   /** A media file, by a path without its extension: exports misstate those. */

@@ -21,9 +21,14 @@ const WORTH_CHECKING = 4 * MB;
 /** Also with a line of something else, such as a comment, put before it. */
 const NEARLY_JSON = /^\s*((\/\/|\/\*|```).*[\r\n]\s*)?(\[\s*)?\{\s*"/;
 
+/** The files of Excel and Numbers are ZIPs. */
+const SPREADSHEET_PART = /^(xl\/workbook\.xml|Index\/Tables\/)/;
+
 function unrecognised({members}: Bundle) {
   const hasFiles = (...extensions: string[]) =>
     members.some(({path}) => extensions.includes(extensionOf(path)));
+  if (members.some(({path}) => SPREADSHEET_PART.test(path)))
+    return 'It is a spreadsheet. Save it as CSV in UTF-8, and choose that.';
   if (hasFiles('zip'))
     return 'The ZIP holds another ZIP. Unpack it, and choose the one inside.';
   if (hasFiles('txt', 'md', 'csv', 'pdf', 'doentry'))
@@ -48,7 +53,11 @@ export async function planImport(name: string, bytes: Bytes, options: Options) {
   async function read(member: Member) {
     const {size} = member;
     const document = await openDocument(member, job);
-    const reader = READERS.find(each => each.recognises(document, bundle));
+    const reader = READERS.find(
+      each =>
+        bundle.mayBe(member, each.extensions) &&
+        each.recognises(document, bundle),
+    );
     if (!reader) {
       // Damage may have hidden its format.
       if (NEARLY_JSON.test(document.head) && size <= WORTH_CHECKING)

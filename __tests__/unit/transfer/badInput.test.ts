@@ -38,6 +38,8 @@ test.each([
     zipOf({'Journal.txt': 'Dear diary'}),
     /again as JSON/,
   ],
+  ['a spreadsheet', zipOf({'xl/workbook.xml': '<workbook/>'}), /as CSV/],
+  ['JSON under a comment', `// Mine\n${JOURNAL}`, /an edit/],
   ['a ZIP in a ZIP', zipOf({'export.zip': STORED}), /another ZIP/],
   ['a cut-off ZIP', STORED.subarray(0, -30), /ZIP is cut off/],
   ['a ZIP with a changed byte', withChanged(STORED, 'quiet'), /ZIP is damaged/],

@@ -96,3 +96,9 @@ test('plain text, and front matter that is not YAML, stay as typed', async () =>
     await read({'2021-01-01.txt': plain, '2021-01-02.md': odd}),
   ).toMatchObject([{body: plain}, {body: odd}]);
 });
+
+test('a note with a table of moods is not taken for Daylio’s CSV', async () => {
+  expect(await read({'2021-01-01.md': '| year | mood |'})).toMatchObject([
+    {body: 'year | mood'},
+  ]);
+});

@@ -8,11 +8,11 @@ import {wholeText} from '../document';
 import type {Found} from '../found';
 import type {Reader} from '../reader';
 
-const COLUMNS = ['mood', 'time'];
+const COLUMNS = ['mood'];
 
 const detailsOf = createDetailNamer([
   ...COLUMNS,
-  ...['full_date', 'year', 'date', 'weekday'],
+  ...['full_date', 'year', 'date', 'weekday', 'time'],
   ...['activities', 'scales', 'note_title', 'note'],
 ]);
 
