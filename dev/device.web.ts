@@ -6,6 +6,7 @@ import DateTimeInput from './browser/DateTimeInput';
 import {deviceLock} from './browser/deviceLock';
 import {documents} from './browser/documents';
 import {files} from './browser/files';
+import {keyStore} from './browser/keyStore';
 import {reminder} from './browser/reminder';
 import {storage} from './browser/storage';
 import {tracker} from './browser/tracker';
@@ -15,6 +16,7 @@ import {inspectVideo} from './media/inspectVideo';
 /** Stand-ins for what a phone provides and a browser cannot. */
 export const device = {
   storage,
+  keyStore,
   reminder,
   recorder: createRecorder(storage, tracker),
   deviceLock,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {DeletionStatusSchema} from './account/deletion';
 import {AbsenceSchema} from './account/dormancy';
+import {KeyIdSchema} from './encryption/stage';
 import {LIMITS} from './limits';
 import {CellSchema} from './places/cell';
 import {FoundPlaceSchema} from './places/place';
@@ -29,6 +30,8 @@ const mediaRequest = <Entries extends v.ObjectEntries>(entries: Entries) =>
     }),
     'A media path is needed.',
   );
+
+const listedFiles = v.array(v.object({name: v.string(), bytes: v.number()}));
 
 export const BAD_SIZE_MESSAGE = 'The file is empty or too large.';
 
@@ -64,11 +67,37 @@ export const CALLS = {
       after: v.nullable(v.pipe(v.string(), v.maxLength(2048))),
     }),
     answer: v.object({
-      files: v.array(v.object({name: v.string(), bytes: v.number()})),
+      files: listedFiles,
       next: v.nullable(v.string()),
     }),
   },
   endDeleted: {request: v.nullish(v.unknown()), answer: v.unknown()},
+  startEncryption: {
+    request: v.message(v.object({keyId: KeyIdSchema}), 'Send a key id.'),
+    answer: v.unknown(),
+  },
+  sweepPlainMedia: {
+    request: v.nullish(v.unknown()),
+    answer: v.object({
+      files: listedFiles,
+      left: v.number(),
+      sealed: v.number(),
+    }),
+  },
+  finishEncryption: {
+    request: v.nullish(v.unknown()),
+    answer: v.object({hasPlainRecords: v.boolean(), waitMs: v.number()}),
+  },
+  startOver: {
+    request: v.message(
+      v.pipe(
+        v.object({lostKeyId: KeyIdSchema, keyId: KeyIdSchema}),
+        v.check(({lostKeyId, keyId}) => lostKeyId !== keyId),
+      ),
+      'Send the ids of the lost key and of a new one.',
+    ),
+    answer: v.unknown(),
+  },
   fetchPlaceCells: {request: CellRequestSchema, answer: v.array(CellSchema)},
   searchPlaces: {
     request: SearchRequestSchema,

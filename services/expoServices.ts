@@ -1,4 +1,5 @@
 import {deviceZone, newId} from './device';
+import {expoCipher} from './encryption/expoCipher';
 import {formats} from './formats';
 import {haptics} from './haptics';
 import {encodeJpeg, encodePng} from './media/jpeg';
@@ -11,6 +12,7 @@ export const expoServices = {
   now: () => Date.now(),
   deviceZone,
   newId,
+  cipher: expoCipher,
   formats,
   haptics,
   encodeJpeg,

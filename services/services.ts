@@ -4,6 +4,7 @@ import type {Formats} from '@/domain/formats';
 
 import type {AuthService} from './auth/auth';
 import type {FunctionsApi} from './backend/functionsApi';
+import type {Cipher, KeyStore} from './encryption/cipher';
 import type {Documents} from './files/documents';
 import type {Files} from './files/files';
 import type {haptics} from './haptics';
@@ -39,6 +40,8 @@ export type Services = {
   haptics: typeof haptics;
   watchPresence: WatchPresence;
   storage: KeyValueStore;
+  cipher: Cipher;
+  keyStore: KeyStore;
   auth: AuthService;
   api: FunctionsApi;
   documents: Documents;

@@ -33,6 +33,8 @@ export const functions = {
   ...require('@/functions/src/account/deletion'),
   ...require('@/functions/src/account/dormancy'),
   ...require('@/functions/src/account/openAccount'),
+  ...require('@/functions/src/encryption/conversion'),
+  ...require('@/functions/src/encryption/start'),
   ...require('@/functions/src/media/leftovers'),
   ...require('@/functions/src/media/mediaFunctions'),
 };

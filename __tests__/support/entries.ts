@@ -29,4 +29,4 @@ export const aDiary = ({
   storage = createMemoryStorage(),
   now = Date.now,
   uid = UID,
-} = {}) => loadDiary(uid, {storage, now});
+} = {}) => loadDiary(uid, {storage, now, newId: randomUUID});

@@ -7,9 +7,18 @@ import {createFakeMedia} from './fakeMedia';
 import {createFakeReminder} from './fakeReminder';
 import {createFakeTracker} from './fakeTracker';
 import {createMemoryStorage} from './memoryStorage';
+import {createMemoryKeyStore, nodeCipher} from './nodeCipher';
 import {createOfflineServer} from './sync/memoryServer';
 
 export const ACCOUNT = {uid: UID, email: 'diarist@example.com'};
+
+const keyStores = new WeakMap();
+
+/** So that a relaunch with the same storage finds the same key. */
+function keyStoreBeside(storage) {
+  if (!keyStores.has(storage)) keyStores.set(storage, createMemoryKeyStore());
+  return keyStores.get(storage);
+}
 
 /** A phone with no connection. `call` answers for the Cloud Functions. */
 export const createFakeServices = ({
@@ -19,6 +28,8 @@ export const createFakeServices = ({
   ...overrides
 } = {}) => ({
   storage,
+  cipher: nodeCipher,
+  keyStore: keyStoreBeside(storage),
   tracker,
   call,
   api: createFunctionsApi(call),

@@ -36,10 +36,8 @@ export function createNodeServices(overrides = {}) {
 /** The services that reach a server from createMemoryServer. */
 export const connectTo = server => ({
   syncServer: () => server,
-  call: name =>
-    ['openAccount', 'endDeleted'].includes(name)
-      ? server[name]()
-      : Promise.reject(new Error(`No ${name} here.`)),
+  call: (name, request) =>
+    server[name]?.(request) ?? Promise.reject(new Error(`No ${name} here.`)),
 });
 
 const opened = [];

@@ -1,3 +1,4 @@
+import {sortPlainFiles} from '@/domain/encryption/sealedFiles';
 import type {FilePath, Files} from '@/services/files/files';
 import type {MediaStore} from '@/services/media/mediaStore';
 
@@ -15,6 +16,13 @@ export function createFakeMediaStore(
   function failIfTold() {
     const error = failure();
     if (error) throw error;
+  }
+
+  async function listHere(folder: string) {
+    const listed = [];
+    for (const name of await files.list(kept(folder.replace(/\/$/, ''))))
+      listed.push({name, bytes: (await files.size(kept(folder + name))) ?? 0});
+    return listed;
   }
 
   return {
@@ -42,13 +50,14 @@ export function createFakeMediaStore(
     },
     async list(folder) {
       failIfTold();
-      const listed = await listElsewhere(folder);
-      for (const name of await files.list(kept(folder.replace(/\/$/, ''))))
-        listed.push({
-          name,
-          bytes: (await files.size(kept(folder + name))) ?? 0,
-        });
-      return listed;
+      return [...(await listElsewhere(folder)), ...(await listHere(folder))];
+    },
+    async sweepPlain(folder, keyId) {
+      failIfTold();
+      const listing = await listHere(folder);
+      const {replaced, left, sealed} = sortPlainFiles(listing, keyId);
+      for (const {name} of replaced) await files.remove(kept(folder + name));
+      return {files: left, left: left.length, sealed};
     },
   };
 }

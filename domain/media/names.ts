@@ -25,6 +25,10 @@ export const kindOfFile = (name: string): MediaKind =>
 
 export const fileType = (name: string) => FILE_TYPES[kindOfFile(name)];
 
+/** Of a file as the media server stores it. */
+export const contentTypeOf = (name: string) =>
+  name.endsWith('.sealed') ? 'application/octet-stream' : fileType(name).type;
+
 /** Undefined unless fileName could have made the name. */
 export const idOfFile = (name: string) =>
   /^([\w-]+)\.(?:thumb\.jpg|jpg|mp4)$/.exec(name)?.[1];

@@ -57,6 +57,8 @@ export function upgradeRow<T>(collection: Collection, stored: T) {
       if (row.syncState === 'synced') row[field] = row.record[field];
       delete row.record[field];
     }
+  // An app from before encryption took a sealed tombstone's envelope for the record.
+  if (row.record?.deleted) delete row.record.sealed;
   upgradeRecord(collection, row.record);
   return stored;
 }

@@ -22,9 +22,18 @@ export type UserRecord = Preferences & {
   previousMark?: string | null;
   /** The server has dated or ended all that was deleted up to this batch. */
   reviewedSeq?: number;
+  /** Names the key of an encrypted diary, which takes only sealed records and files. */
+  keyId?: string;
+  /** Set until the server has found nothing readable left. */
+  converting?: {
+    /** No readable record has a higher seq. */
+    upTo: number;
+    /** For a diary that took the place of one whose plain uploads may yet land. */
+    plainSignedAt?: number;
+  };
 };
 
 export type Head = Pick<
   UserRecord,
-  'diaryId' | 'seq' | 'mark' | 'previousMark'
+  'diaryId' | 'seq' | 'mark' | 'previousMark' | 'keyId'
 >;

@@ -7,9 +7,14 @@ import {
   type Row,
 } from '../records/rows';
 import type {Collection, Entry, Version} from '../records/schemas';
-import {isSourceId, sourceId} from '../sourceId';
+import {isSourceId} from '../sourceId';
 import {differingParts, type Part} from './parts';
-import {partRevisionOf, revisionOf, unsentParts} from './revisions';
+import {
+  hasSameContent,
+  partRevisionOf,
+  revisionOf,
+  unsentParts,
+} from './revisions';
 import {dateAfter, readEditTimes, writeEditTimes, type Clock} from './times';
 
 /** A device's rows and clock, as a change finds them. */
@@ -17,6 +22,8 @@ export type Replica = Clock & {
   row<C extends Collection>(collection: C, id: string): Row<C> | undefined;
   rows(collection: 'entries'): Row<'entries'>[];
   records(collection: 'versions'): Version[];
+  versionsOf(entryId: string): readonly Version[];
+  newId(): string;
 };
 
 export const entryIn = (collection: Collection, row?: Row) =>
@@ -132,20 +139,32 @@ export const planRemoval = (
     return change;
   });
 
+export const findVersion = (
+  replica: Replica,
+  {entry, reason}: Pick<Version, 'entry' | 'reason'>,
+) =>
+  replica
+    .versionsOf(entry.id)
+    .find(
+      kept =>
+        kept.reason === reason &&
+        kept.entry.updatedAt === entry.updatedAt &&
+        hasSameContent(kept.entry, entry),
+    );
+
 /**
- * Keeps an entry as a version. The id comes from the content, so a merge that
- * is repeated after a crash, or a delete made on two devices, leaves only one.
+ * Keeps an entry as a version, once, though a merge be repeated after a crash.
+ * The id is random, since the server could test guesses against a hash.
  */
 export function keepAsVersion(
   replica: Replica,
   entry: Entry,
   reason: Version['reason'],
 ): Change[] {
-  const id = sourceId(`${reason}/${revisionOf(entry)}`);
-  if (liveRecord(replica.row('versions', id))) return [];
+  if (findVersion(replica, {entry, reason})) return [];
   const {userId, updatedAt} = entry;
   const {row} = planEdit(replica, 'versions', {
-    id,
+    id: replica.newId(),
     userId,
     updatedAt,
     deleted: false,

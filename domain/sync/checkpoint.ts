@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import {EncryptionNoteSchema} from '../encryption/stage';
 import {COLLECTIONS} from '../records/schemas';
 import {upgradeCheckpoint} from '../records/upgrade';
 
@@ -22,6 +23,7 @@ const CheckpointSchema = v.object({
   filesCheckedAt: v.optional(v.number(), 0),
   /** A time that the server's clock has passed. */
   serverTime: v.optional(v.number(), 0),
+  encryption: v.optional(v.nullable(EncryptionNoteSchema), null),
   /** The pages that have been written, so that a lost one is noticed. */
   pages: v.optional(v.array(v.string()), []),
   /** The pages and rows that could not be read while the cursor came this far. */
@@ -45,6 +47,7 @@ const FIRST: Checkpoint = {
   diaryId: null,
   syncedAt: null,
   serverTime: 0,
+  encryption: null,
   pages: [],
   damaged: [],
   damageDismissed: false,

@@ -2,6 +2,7 @@ import {dequal} from 'dequal';
 
 import {
   entryIn,
+  findVersion,
   keepAsVersion,
   markSynced,
   planEdit,
@@ -120,6 +121,16 @@ function noteReturnable(replica: Replica, pulled: RowChange): RowChange {
   return mayReturn ? {...pulled, row: {...row, returnable}} : pulled;
 }
 
+/** Two devices that delete one entry each keep it. The one to sync first stands. */
+function dropOwnDuplicate(replica: Replica, {collection, row}: RowChange) {
+  const theirs =
+    collection === 'versions' && liveRecord(row as Row<'versions'>);
+  const id = theirs && findVersion(replica, theirs)?.id;
+  return id && replica.row(collection, id)?.syncState === 'pending'
+    ? [{collection, id, row: null}]
+    : [];
+}
+
 /** What to store for a row that came from the server. */
 export function planMerge(replica: Replica, arrived: RowChange): Change[] {
   const pulled = noteReturnable(replica, arrived);
@@ -132,7 +143,8 @@ export function planMerge(replica: Replica, arrived: RowChange): Change[] {
   }
   const spared = findSparedGroup(replica, pulled);
   if (spared) return [planEdit(replica, collection, spared)];
-  if (!ours || ours.syncState === 'synced') return [markSynced(pulled)];
+  if (!ours) return [markSynced(pulled), ...dropOwnDuplicate(replica, pulled)];
+  if (ours.syncState === 'synced') return [markSynced(pulled)];
   return ours.record.deleted || theirs.record.deleted
     ? mergeDeleted(replica, ours, pulled)
     : mergeLiving(replica, ours, pulled);

@@ -13,6 +13,8 @@ export {
   sweepDeletions,
 } from './account/deletion';
 export {removeDormantDiaries} from './account/dormancy';
+export * from './encryption/conversion';
+export * from './encryption/start';
 export {removeDeletedMedia, sweepLeftovers} from './media/leftovers';
 export * from './media/mediaFunctions';
 export {listMedia} from './media/listMedia';

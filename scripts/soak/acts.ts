@@ -35,9 +35,11 @@ const checkBackup: Act = async ({photos, diary, engine, media}) => {
     photos.claimedFalsely ||= photos.isMistaken(diary.store, checked);
 };
 
-const endDeleted: Act = async ({world: {server}, ledger, photos}) => {
+const endDeleted: Act = async ({world: {server}, ledger, photos, secrets}) => {
   const all = {collection: 'versions', cursor: 0, head: Infinity} as const;
-  for (const {data} of await server.readPage({...all, size: Infinity})) {
+  for (const {data} of await secrets
+    .openServer()
+    .readPage({...all, size: Infinity})) {
     const {entry} = data as Partial<Version>;
     if (entry && photos.isOverdue(entry.id)) ledger.givenUp.push(entry);
   }

@@ -2,29 +2,33 @@ import {createStore} from 'zustand/vanilla';
 
 import {createMemoryFiles} from '@/__tests__/support/memoryFiles';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
+import {createMemoryKeyStore, nodeCipher} from '@/__tests__/support/nodeCipher';
 import {anEngine} from '@/__tests__/support/sync/engine';
 import {DAY_MS} from '@/domain/dates';
+import {isSealed} from '@/domain/encryption/envelope';
+import {parseStoredName} from '@/domain/encryption/sealedFiles';
 import type {Entry} from '@/domain/records/schemas';
 import {
   createAccountContext,
+  type AccountContext,
   type AccountOptions,
 } from '@/services/account/context';
+import {createFunctionsApi} from '@/services/backend/functionsApi';
 import {TimeoutError} from '@/services/backend/timeout';
-import type {Diary} from '@/services/diary/diary';
 import {initialDraftsState} from '@/services/drafts/openDrafts';
 import {OutOfReach, type MediaStore} from '@/services/media/mediaStore';
 import {openMedia, type Media} from '@/services/media/openMedia';
 import {OWN_FOLDER} from '@/services/media/ownFiles';
 import type {SyncEngine} from '@/services/sync/engine';
-import {interceptRequests} from '@/services/sync/server';
+import {interceptRequests, type SyncServer} from '@/services/sync/server';
 
 import {UID, type World} from './world';
 
 const HOUR_MS = 3_600_000;
 const CLOCK_ERRORS = [0, 0, -HOUR_MS, HOUR_MS, -5000, -400 * DAY_MS];
-const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
+export const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
-export type Engines = {diary: Diary; engine: SyncEngine; media: Media};
+export type Engines = AccountContext & {engine: SyncEngine; media: Media};
 
 /** The app, from a launch to a crash. */
 type App = {engines?: Engines; editing?: Entry};
@@ -35,13 +39,19 @@ export class Device {
   diskFull = false;
   clockError = 0;
   app: App = {};
+  /** It sent something unsealed though it knew of encryption. */
+  sentPlain = false;
+  readonly keyStore = createMemoryKeyStore();
   readonly files = createMemoryFiles();
 
   private storage = createMemoryStorage();
+  private knowsOfKey = false;
 
   constructor(
     private world: World,
-    private onRemove: (path: string, diary: Diary) => void,
+    private onRemove: (path: string, engines: Engines) => void,
+    /** It runs an app from before encryption. */
+    public isOld = false,
   ) {
     this.clockError = world.pick(CLOCK_ERRORS)!;
     this.relaunch();
@@ -78,6 +88,10 @@ export class Device {
     const services = {
       ...this.diskServices(turn),
       mediaStore: this.mediaStore(relay),
+      cipher: nodeCipher,
+      api: createFunctionsApi((name, request) =>
+        relay(() => Object(world.server)[name](request)),
+      ),
       now: this.now,
       newId: world.newId,
       encodeJpeg: async () => this.makeJpeg(),
@@ -85,16 +99,37 @@ export class Device {
     };
     const options = {services, onFailure() {}} as unknown as AccountOptions;
     const context = createAccountContext(UID, options);
-    const {diary} = context;
+    const {diary, keyring} = context;
+    keyring.state.subscribe(
+      ({status}) => (this.knowsOfKey ||= status !== 'off'),
+    );
     const media = openMedia(context, {state: createStore(initialDraftsState)});
     const server = interceptRequests(world.server, (send, name) =>
       relay(name === 'readPage' ? () => send().then(this.cutShort) : send),
     );
-    const engine = anEngine(diary, server, {
-      newId: world.newId,
-      onCaughtUp: media.followSync,
-    });
-    context.afterLoad(() => (app.engines = {diary, engine, media}));
+    const push: SyncServer['push'] = (head, documents) => {
+      this.sentPlain ||= this.knowsOfKey && !documents.every(isSealed);
+      return server.push(head, documents);
+    };
+    const engine = anEngine(
+      diary,
+      {...server, push},
+      {
+        keyring: this.isOld
+          ? {...keyring, follow: keyring.readStatus}
+          : keyring,
+        openAccount: services.api.openAccount,
+        newId: world.newId,
+        onCaughtUp: media.followSync,
+      },
+    );
+    context.afterLoad(() => (app.engines = {...context, engine, media}));
+  }
+
+  update() {
+    if (!this.isOld) return;
+    this.isOld = false;
+    this.relaunch();
   }
 
   sync() {
@@ -104,7 +139,7 @@ export class Device {
 
   /** A kill can come on either side of each write. */
   private diskServices(turn: () => Promise<void>) {
-    const {storage, files} = this;
+    const {storage, keyStore, files} = this;
     const change = (land: () => Promise<void>) => turn().then(land).then(turn);
     const write = (land: () => Promise<void>) =>
       change(() =>
@@ -116,13 +151,18 @@ export class Device {
         setItem: (key: string, value: string) =>
           write(() => storage.setItem(key, value)),
       },
+      keyStore: {
+        ...keyStore,
+        write: (uid: string, words: string) =>
+          write(() => keyStore.write(uid, words)),
+      },
       files: {
         ...files,
         move: (file: string, to: string) => write(() => files.move(file, to)),
         remove: async (file: string) => {
           if (!file.startsWith(OWN_FOLDER)) files.contents.delete(file);
           if (!files.contents.has(file)) return;
-          if (this.app.engines) this.onRemove(file, this.app.engines.diary);
+          if (this.app.engines) this.onRemove(file, this.app.engines);
           await change(() => files.remove(file));
         },
       },
@@ -134,10 +174,17 @@ export class Device {
   ): MediaStore {
     const store = this.world.bucket.storeFor(this.files.contents);
     return {
-      upload: (...file) => relay(() => store.upload(...file)),
+      upload: (file, path, onProgress) => {
+        this.sentPlain ||= this.knowsOfKey && !parseStoredName(path).keyId;
+        return relay(() => store.upload(file, path, onProgress));
+      },
       getUrl: path => relay(() => store.getUrl(path)),
       remove: path => relay(() => store.remove(path)),
-      list: folder => relay(() => store.list(folder)),
+      list: folder =>
+        this.isOld
+          ? Promise.reject(new OutOfReach())
+          : relay(() => store.list(folder)),
+      sweepPlain: (...request) => relay(() => store.sweepPlain(...request)),
     };
   }
 

@@ -1,3 +1,4 @@
+import {sealedName} from '@/domain/encryption/sealedFiles';
 import {fileName, VARIANTS} from '@/domain/media/names';
 import type {Attachment} from '@/domain/records/schemas';
 import type {LocalStore} from '@/services/diary/localStore';
@@ -106,6 +107,9 @@ export class PhotoLedger {
 
   private isInBucket(photo: Attachment) {
     const {objects} = this.world.bucket;
-    return VARIANTS.every(variant => objects.has(fileName(photo, variant)));
+    const keyId = this.world.server.peekHead()?.keyId ?? '';
+    return VARIANTS.map(variant => fileName(photo, variant)).every(
+      name => objects.has(name) || objects.has(sealedName(name, keyId)),
+    );
   }
 }

@@ -1,7 +1,10 @@
 import {dormancyCutoff} from '@/domain/account/dormancy';
 import {MINUTE_MS} from '@/domain/dates';
+import {isSealed} from '@/domain/encryption/envelope';
 import {idOfFile} from '@/domain/media/names';
 import type {Row} from '@/domain/records/rows';
+import type {Collection} from '@/domain/records/schemas';
+import type {LocalStore} from '@/services/diary/localStore';
 import {byCollection} from '@/services/diary/unsyncedIndex';
 import {OWN_FOLDER} from '@/services/media/ownFiles';
 
@@ -9,11 +12,14 @@ import type {Account} from './openAccount';
 
 const CHECK_HOLDS_MS = 15 * MINUTE_MS;
 
-/** Rows marked as synced say nothing once the server may have let them go. */
-function backupMayBeGone({sync, services}: Account) {
+/** Rows marked as synced say nothing if the backup may be gone, or may never open. */
+async function backupMayBeGone({sync, keyring, services}: Account) {
+  const encryption = await keyring.readStatus().catch(() => 'locked');
   const {halt, lastSyncedAt} = sync.state.getState();
   const now = services.now();
   return (
+    encryption === 'locked' ||
+    encryption === 'undone' ||
     halt === 'diary-removed' ||
     (lastSyncedAt ?? now) <= dormancyCutoff('removal', now)
   );
@@ -45,6 +51,14 @@ const isDelete = ({record}: Row) =>
   ('removedAt' in record && record.removedAt !== null) ||
   ('reason' in record && record.reason === 'deleted');
 
+/** Synced rows whose copy on the server has since stopped opening. */
+const listLastGoodCopies = (store: LocalStore, name: Collection) =>
+  store
+    .unreadable()
+    .filter(document => document.collection === name && isSealed(document))
+    .flatMap(({id}) => store.row(name, id) ?? [])
+    .filter(({record, syncState}) => syncState === 'synced' && !record.deleted);
+
 /** Null if the backup has everything. */
 export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
   const {uid, diary, drafts, services} = account;
@@ -52,10 +66,11 @@ export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
   const {formats, recorder} = services;
   const files = await account.media.countUnsent();
   const recording = await recorder.read(uid);
-  const gone = backupMayBeGone(account);
+  const gone = await backupMayBeGone(account);
   const unsynced = byCollection(collection => [
     ...store.unsynced.pending[collection].values(),
     ...store.unsynced.error[collection].values(),
+    ...listLastGoodCopies(store, collection),
   ]);
   const deleted = byCollection(name => unsynced[name].filter(isDelete).length);
   const rows = byCollection(name =>

@@ -4,6 +4,8 @@ import {inZone} from '@/domain/dates';
 import type {Version} from '@/domain/records/schemas';
 import {createDiary} from '@/services/diary/diary';
 import {createDiaryView} from '@/services/diary/diaryView';
+import {createKeyring} from '@/services/encryption/keyring';
+import {sealMedia} from '@/services/encryption/sealedMedia';
 import {createLifetime} from '@/services/lifetime';
 import {openPresence} from '@/services/presence/presence';
 import type {Services} from '@/services/services';
@@ -31,7 +33,8 @@ export function createAccountContext(
   uid: string,
   {onFailure, ...options}: AccountOptions,
 ) {
-  const {storage, now, deviceZone, watchPresence} = options.services;
+  const {services} = options;
+  const {storage, now, newId, deviceZone, watchPresence} = services;
   const lifetime = createLifetime();
 
   /** For `.catch(report('…'))`. Work that closing cut short is no failure. */
@@ -42,12 +45,14 @@ export function createAccountContext(
   const diary = createDiary(uid, {
     storage,
     now,
+    newId,
     onListenerError: report(
       'Your change is saved, but may not show everywhere yet.',
     ),
   });
   lifetime.onEnd(() => diary.store.close());
   const view = createDiaryView(diary.store);
+  const keyring = createKeyring(diary.store, services);
 
   return {
     ...options,
@@ -56,6 +61,8 @@ export function createAccountContext(
     report,
     diary,
     view,
+    keyring,
+    remoteMedia: sealMedia(services, keyring),
     presence: openPresence(watchPresence, lifetime),
     hereAndNow: () => inZone(now(), deviceZone()),
     /** A small value of this account's, which sign-out wipes. */

@@ -3,6 +3,7 @@ import {openAtlas} from '@/services/atlas/openAtlas';
 import type {Identity} from '@/services/auth/auth';
 import {checkRows} from '@/services/diary/checkRows';
 import {openDrafts} from '@/services/drafts/openDrafts';
+import {openConversion} from '@/services/encryption/openConversion';
 import {openLock} from '@/services/lock/openLock';
 import {openMedia} from '@/services/media/openMedia';
 import {openPicks} from '@/services/picks/openPicks';
@@ -36,6 +37,7 @@ async function openEngines(context: AccountContext) {
   const transfers = openTransfers(context);
   const checkIn = openCheckIn(context);
   const sync = openSync(context, checkIn, media);
+  const conversion = openConversion(context, sync, media);
   const backupAlarm = openBackupAlarm(context, sync, media);
   const naming = openNaming(context, sync, drafts);
   const areas = openAreas(context, naming.cells);
@@ -76,6 +78,7 @@ async function openEngines(context: AccountContext) {
     transfers,
     checkIn,
     sync,
+    conversion,
     backupAlarm,
     naming,
     areas,

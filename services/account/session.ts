@@ -65,6 +65,7 @@ export function createSession({
       const isWhole = await runAll([
         ...deviceSteps,
         wipeFiles(services, uid),
+        services.keyStore.remove(uid),
       ]).then(() => true, reportLeftovers);
       // A failure here stops a sign-in, which must not open half a diary.
       await wipeKeys(services, uid);

@@ -18,6 +18,7 @@ export type SendCall = (
 
 const STATUS_TIMEOUT_MS = 15_000;
 const SEARCH_TIMEOUT_MS = 10_000;
+const WHOLE_DIARY_TIMEOUT_MS = 300_000;
 
 /** One typed function for each Cloud Function. */
 export function createFunctionsApi(send: SendCall) {
@@ -53,6 +54,15 @@ export function createFunctionsApi(send: SendCall) {
 
     /** Has the server end the media of what was deleted for good. */
     endDeleted: () => call('endDeleted', undefined),
+
+    startEncryption: (keyId: string) => call('startEncryption', {keyId}),
+    sweepPlainMedia: () =>
+      call('sweepPlainMedia', undefined, WHOLE_DIARY_TIMEOUT_MS),
+    /** Has the server end the conversion, if it finds nothing readable. */
+    finishEncryption: () =>
+      call('finishEncryption', undefined, WHOLE_DIARY_TIMEOUT_MS),
+    startOver: (lostKeyId: string, keyId: string) =>
+      call('startOver', {lostKeyId, keyId}, WHOLE_DIARY_TIMEOUT_MS),
 
     /** A cell for each corner, in order. */
     fetchPlaceCells: (corners: Corner[]) => call('fetchPlaceCells', {corners}),

@@ -25,12 +25,14 @@ import type {Packing} from '@/services/storage/pages';
 
 import {packingOf} from './rowPacking';
 import {byCollection, UnsyncedIndex} from './unsyncedIndex';
+import {VersionIndex} from './versionIndex';
 
 export type Committed = Stored<Row> & {collection: Collection};
 
 export type StoreOptions = {
   storage: KeyValueStore;
   now(): number;
+  newId(): string;
   onListenerError?(error: unknown): void;
 };
 
@@ -47,6 +49,7 @@ const checkpointKey = (uid: string) => accountKey(uid, 'checkpoint');
 export class LocalStore {
   readonly loaded: Promise<void>;
   readonly now: () => number;
+  readonly newId: () => string;
   readonly unsynced = new UnsyncedIndex();
   checkpoint = parseCheckpoint(null);
 
@@ -54,6 +57,7 @@ export class LocalStore {
   private quarantined: PagedTable<ServerDocument>;
   /** As they were found, for recovery by hand. */
   private damagedRows: PagedTable<DamagedRow>;
+  private versions = new VersionIndex();
   private listeners = new Set<(changes: Committed[]) => void>();
   private queue = pLimit(1);
   private needsRepair = false;
@@ -80,6 +84,7 @@ export class LocalStore {
     this.quarantined = createTable<ServerDocument>('unreadable', pathOf);
     this.damagedRows = createTable<DamagedRow>('damagedRows', ({key}) => key);
     this.now = options.now;
+    this.newId = options.newId;
     this.loaded = this.load();
   }
 
@@ -119,13 +124,21 @@ export class LocalStore {
       .filter(Boolean) as Records[C][];
   }
 
+  versionsOf(entryId: string) {
+    return this.versions.of(entryId);
+  }
+
   /** What came from the server and did not parse. A later app may read it. */
   unreadable() {
     return this.quarantined.all();
   }
 
+  findUnreadable(address: Address) {
+    return this.quarantined.get(pathOf(address));
+  }
+
   isUnreadable(address: Address) {
-    return this.quarantined.get(pathOf(address)) !== undefined;
+    return this.findUnreadable(address) !== undefined;
   }
 
   /**
@@ -203,6 +216,7 @@ export class LocalStore {
       for (const row of this.rows(collection))
         if (row.syncState !== 'synced')
           this.unsynced.note(collection, row.record.id, row);
+    for (const after of this.rows('versions')) this.versions.note({after});
 
     const rewound = rewindForDamage(stored, this.damage);
     this.checkpoint = {...stored, ...rewound};
@@ -259,6 +273,7 @@ export class LocalStore {
           new Map(rows.map(({id, row}) => [id, row])),
           stored => {
             this.unsynced.note(collection, stored.id, stored.after);
+            if (collection === 'versions') this.versions.note(stored);
             committed.push({collection, ...stored});
           },
         );

@@ -8,9 +8,14 @@ import {
 } from '@/domain/import/choices';
 import type {Plan} from '@/domain/import/plan';
 import {planImport} from '@/domain/import/planFile';
+import {replaceIds} from '@/domain/import/replaceIds';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 import {checkBackup} from '@/services/account/backup';
 import type {Account} from '@/services/account/openAccount';
+import {
+  chooseImportIds,
+  requireImportIds,
+} from '@/services/encryption/importIds';
 import type {FilePath} from '@/services/files/files';
 import {createJob} from '@/services/slices';
 
@@ -44,6 +49,15 @@ const runStep = (
 const NAMES_PATIENCE_MS = 30_000;
 
 const todayOf = (account: Account) => account.hereAndNow().localDate;
+
+/** Our own archive restores its records under the ids that they had. */
+async function withDiaryIds(account: Account, plan: Plan, job: Job) {
+  if (isOwnArchive(plan)) return plan;
+  await requireImportIds(account);
+  return account.keyring.importSalt()
+    ? replaceIds(plan, chooseImportIds(account), job)
+    : plan;
+}
 
 export const chooseFile = (account: Account) =>
   runStep(account, 'Nothing was imported.', async job => {
@@ -85,7 +99,7 @@ export const chooseFile = (account: Account) =>
     );
     async function previewWith(choices: Choices, job: Job): Promise<Preview> {
       const preview = await previewImport(
-        applyChoices(plan, choices),
+        await withDiaryIds(account, applyChoices(plan, choices), job),
         diary,
         job,
         deleted,
@@ -138,6 +152,7 @@ export const importPlan = (account: Account, label: string, plan: Plan) =>
   runStep(account, 'Nothing was imported.', async job => {
     account.transfers.import.show({step: 'importing', fileName: label});
     await account.view.ready;
+    await requireImportIds(account);
     const preview = await previewImport(plan, account.diary, job);
     const date = todayOf(account);
     return writeImport(account, {fileName: label, preview, date, job});

@@ -83,13 +83,13 @@ export function createAttachmentFiles(
 
       // Ahead of the queue, so that a screenful is signed in one call. A whole
       // file may wait there for longer than its URL lasts.
-      const url =
+      const signed =
         variant === 'thumbnail' && !signal?.aborted
           ? await fetched.sign(name)
           : undefined;
       return downloads[variant](async () => {
         if (signal?.aborted) throw new Error('The file is no longer wanted.');
-        return (await fetched.find(name)) ?? fetched.fetch(name, url);
+        return (await fetched.find(name)) ?? fetched.fetch(name, signed);
       });
     },
   };

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@/domain/dates';
-import {isDiskFull} from '@/domain/failure';
 import {LIMITS} from '@/domain/limits';
 import {remoteFolder} from '@/domain/media/names';
+import type {RemoteMedia} from '@/services/encryption/sealedMedia';
 import {
   TEMPORARY_FOLDER,
   type FilePath,
@@ -9,8 +9,8 @@ import {
 } from '@/services/files/files';
 import type {KeyValueStore} from '@/services/storage/keys';
 
+import type {Download} from './download';
 import {openLedger} from './ledger';
-import type {MediaStore} from './mediaStore';
 
 export const FETCHED_FOLDER = 'cache/media';
 
@@ -23,12 +23,16 @@ const EVICT_TO = 0.8;
 /** The id is the file's name. */
 type Fetched = {id: string; bytes: number; usedAt: number};
 
-type Parts = {storage: KeyValueStore; files: Files; mediaStore: MediaStore};
+type Parts = {
+  storage: KeyValueStore;
+  files: Files;
+  remoteMedia: Pick<RemoteMedia, 'signDownload'>;
+};
 
 /** A bounded cache of other devices' files. The least recently seen go first. */
 export async function openFetchedFiles(
   uid: string,
-  {storage, files, mediaStore}: Parts,
+  {storage, files, remoteMedia}: Parts,
   limit: number = LIMITS.mediaCacheBytes,
 ) {
   const ledger = await openLedger<Fetched>(storage, uid, 'fetched');
@@ -55,19 +59,15 @@ export async function openFetchedFiles(
     return names;
   }
 
-  const sign = (name: string) => mediaStore.getUrl(remoteFolder(uid) + name);
+  const sign = (name: string) =>
+    remoteMedia.signDownload(remoteFolder(uid) + name);
 
-  async function download(name: string, signed?: string) {
+  async function download(name: string, signed?: Download) {
     // Only a whole file takes its name.
     const partial: FilePath = `${TEMPORARY_FOLDER}/media/${name}`;
-    const url = signed ?? (await sign(name));
+    const fetchTo = signed ?? (await sign(name));
     try {
-      await files.fetch(url, partial, closing.signal).catch(error => {
-        // The library's own message may spell out the signed URL.
-        throw isDiskFull(error)
-          ? error
-          : new Error('The media server did not send the file.');
-      });
+      await fetchTo(partial, closing.signal);
       const bytes = (await files.size(partial)) ?? 0;
       if (total + bytes > limit)
         await forget(leastUsed(total + bytes - limit * EVICT_TO));
@@ -103,11 +103,11 @@ export async function openFetchedFiles(
       return pathOf(name);
     },
 
-    /** `url` is from `sign`, if that has been asked already. */
-    fetch(name: string, url?: string) {
+    /** `signed` is from `sign`, if that has been asked already. */
+    fetch(name: string, signed?: Download) {
       const shared =
         underWay.get(name) ??
-        download(name, url).finally(() => underWay.delete(name));
+        download(name, signed).finally(() => underWay.delete(name));
       underWay.set(name, shared);
       return shared;
     },

@@ -1,3 +1,4 @@
+import type {ListedFile} from '@/domain/encryption/sealedFiles';
 import type {FileRef} from '@/services/files/files';
 
 /** Where photos and videos are backed up. Paths come from remotePathOf. */
@@ -14,7 +15,15 @@ export type MediaStore = {
   /** A file that is not there is no error. */
   remove(path: string): Promise<void>;
   /** Every file in the folder. It rejects if it cannot tell of them all. */
-  list(folder: string): Promise<{name: string; bytes: number}[]>;
+  list(folder: string): Promise<ListedFile[]>;
+  /**
+   * Removes the plain files that have a whole sealed twin. It counts those that
+   * are left and those that are sealed, and names the next to seal.
+   */
+  sweepPlain(
+    folder: string,
+    keyId: string,
+  ): Promise<{files: ListedFile[]; left: number; sealed: number}>;
 };
 
 /** The account may store no more, whichever file it sends. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {createStore} from 'zustand/vanilla';
 
 import {DAY_MS, MINUTE_MS} from '@/domain/dates';
+import {isAgreed} from '@/domain/encryption/stage';
 import {causeOf} from '@/domain/failure';
 import type {AccountContext} from '@/services/account/context';
 import type {Drafts} from '@/services/drafts/openDrafts';
@@ -27,6 +28,7 @@ export function openMedia(
   drafts: Pick<Drafts, 'state'>,
 ) {
   const {uid, services, diary, view, presence, lifetime, report} = context;
+  const {keyring, remoteMedia} = context;
   const {store} = diary;
   const state = createStore(initialUploadState);
   // Kept on the device, since each has its own data plan.
@@ -35,12 +37,14 @@ export function openMedia(
   let checkFailedAt = -Infinity;
 
   const isQueued = (id: string) => state.getState().unsent.has(id);
+  const waitsForWifi = () =>
+    state.getState().wifiOnly && presence.state.getState().cellular;
 
   async function start() {
     await view.ready;
     const [own, fetched, failures, wifiOnly = false] = await Promise.all([
       openOwnFiles(uid, services),
-      openFetchedFiles(uid, services),
+      openFetchedFiles(uid, {...services, remoteMedia}),
       openUploadFailures(context),
       wifiOnlySetting.read(),
     ]);
@@ -52,10 +56,10 @@ export function openMedia(
       diary,
       failures,
       secureFile,
-      mediaStore: services.mediaStore,
+      remoteMedia,
       seemsOnline: () => presence.state.getState().online,
       mayUpload: () =>
-        !(state.getState().wifiOnly && presence.state.getState().cellular),
+        !waitsForWifi() && isAgreed(keyring.state.getState().status),
       onFile: (id, file) => state.setState(now => noteUnsent(now, id, file)),
       onProgress: (id, fraction) =>
         state.setState(now => noteProgress(now, id, fraction)),
@@ -68,6 +72,10 @@ export function openMedia(
 
     const sweeper = createSweeper(context, {drafts, own, fetched, secureFile});
     presence.onWake(() => queue.wake());
+    // A file that the server refused for its key was not at fault.
+    keyring.state.subscribe((_now, before) =>
+      before.status === 'unknown' ? queue.wake() : queue.retry(),
+    );
     store.subscribe(changes => {
       for (const {collection, id} of changes)
         if (collection === 'attachments') queue.review(id);
@@ -97,7 +105,7 @@ export function openMedia(
       try {
         const corrected = await correctRemotePaths(
           diary,
-          services.mediaStore,
+          remoteMedia,
           isQueued,
         );
         await store.saveCheckpoint({filesCheckedAt: services.now()});
@@ -134,6 +142,7 @@ export function openMedia(
     state,
     ...createAttachmentFiles(context, whenStarted),
     checkFiles,
+    waitsForWifi,
 
     /** For sync to call, and wait for, each time the device has caught up. */
     async followSync() {

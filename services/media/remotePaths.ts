@@ -6,8 +6,7 @@ import {
 } from '@/domain/media/names';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
-
-import type {MediaStore} from './mediaStore';
+import type {RemoteMedia} from '@/services/encryption/sealedMedia';
 
 /**
  * Makes each remotePath say what the media server really holds. Whichever device
@@ -16,14 +15,14 @@ import type {MediaStore} from './mediaStore';
  */
 export async function correctRemotePaths(
   diary: Diary,
-  mediaStore: MediaStore,
+  remoteMedia: RemoteMedia,
   isQueued: (id: string) => boolean,
 ) {
   const {store} = diary;
   // Read first: the listing says nothing of an upload that ends after it began.
   const records = store.records('attachments');
   if (!records.length) return false;
-  const listing = await mediaStore.list(remoteFolder(store.uid));
+  const listing = await remoteMedia.list(remoteFolder(store.uid));
   const held = new Set(listing.flatMap(({name, bytes}) => (bytes ? name : [])));
   const isHeld = (attachment: Attachment) =>
     VARIANTS.every(variant => held.has(fileName(attachment, variant)));

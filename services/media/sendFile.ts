@@ -1,7 +1,7 @@
 import {remotePathOf, VARIANTS} from '@/domain/media/names';
 import type {Attachment} from '@/domain/records/schemas';
+import type {RemoteMedia} from '@/services/encryption/sealedMedia';
 
-import type {MediaStore} from './mediaStore';
 import {ownPath} from './ownFiles';
 
 const STALL_MS = 60_000;
@@ -10,7 +10,7 @@ type Sending = {signal: AbortSignal; onProgress(fraction: number): void};
 
 /** Uploads an attachment's thumbnail and file. It gives up when no bytes move. */
 export function sendFile(
-  mediaStore: MediaStore,
+  remoteMedia: RemoteMedia,
   attachment: Attachment,
   {signal, onProgress}: Sending,
 ) {
@@ -33,7 +33,7 @@ export function sendFile(
         if (request.signal.aborted) return;
         let sent = 0;
         watchForStall();
-        await mediaStore.upload(
+        await remoteMedia.upload(
           ownPath(userId, attachment, variant),
           remotePathOf(userId, attachment, variant),
           fraction => {

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 
 import {DOWNLOADS_PER_CALL, type CallAnswer} from '@/domain/calls';
-import {fileType} from '@/domain/media/names';
+import {contentTypeOf} from '@/domain/media/names';
 import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {Files} from '@/services/files/files';
 
@@ -46,7 +46,7 @@ export function createSignedMediaStore(
       if (!bytes) throw new Error('The file is no longer on this device.');
       const url = await api.signMediaUpload(path, bytes).catch(explainRefusal);
       const status = await files
-        .send(localUri, url, {type: fileType(path).type, onProgress, signal})
+        .send(localUri, url, {type: contentTypeOf(path), onProgress, signal})
         .catch(() => {
           throw new Error('The media server cannot be reached.');
         });
@@ -56,6 +56,7 @@ export function createSignedMediaStore(
     getUrl: path => downloads.load(path),
     remove: async path =>
       void (await api.removeMedia(path).catch(explainRefusal)),
+    sweepPlain: () => api.sweepPlainMedia().catch(explainRefusal),
     async list(folder) {
       const listed = [];
       let after: string | null = null;

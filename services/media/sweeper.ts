@@ -26,7 +26,7 @@ const attachmentIdsIn = ({drafts}: DraftsState) =>
  * holds. One that merely has no record stays: it may be the last copy.
  */
 export function createSweeper(
-  {uid, services, diary, view, report}: AccountContext,
+  {uid, remoteMedia, diary, view, report}: AccountContext,
   {drafts, own, fetched, secureFile}: Parts,
 ) {
   const {store} = diary;
@@ -89,7 +89,7 @@ export function createSweeper(
   async function withdraw(names: string[]) {
     for (const name of names)
       if (!isInDiary(idOfFile(name)!))
-        await services.mediaStore.remove(remoteFolder(uid) + name);
+        await remoteMedia.remove(remoteFolder(uid) + name);
   }
 
   function followDiary(changes: Committed[]) {

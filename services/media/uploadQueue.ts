@@ -11,8 +11,9 @@ import {
 } from '@/domain/media/uploads';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
+import type {RemoteMedia} from '@/services/encryption/sealedMedia';
 
-import {OutOfReach, StoreFull, type MediaStore} from './mediaStore';
+import {OutOfReach, StoreFull} from './mediaStore';
 import {sendFile} from './sendFile';
 import type {UploadFailures} from './uploadFailures';
 
@@ -25,13 +26,13 @@ type Timer = ReturnType<typeof setTimeout>;
 
 type Parts = {
   diary: Diary;
-  mediaStore: MediaStore;
+  remoteMedia: RemoteMedia;
   failures: UploadFailures;
   /** Resolves to the size of this device's copy, or null if it has none. */
   secureFile(attachment: Attachment): Promise<number | null>;
   /** Only a hint: it excuses a failure, and never prevents a try. */
   seemsOnline(): boolean;
-  /** False while uploads wait for Wi-Fi. */
+  /** False while uploads wait for Wi-Fi, or for the backup's key. */
   mayUpload(): boolean;
   /** `file` is undefined once nothing of it waits to go up. */
   onFile(id: string, file?: UnsentFile): void;
@@ -79,7 +80,7 @@ export class UploadQueue {
     this.reviewed = this.reviewed.then(() => look);
   }
 
-  /** Call it when the connection or the Wi-Fi setting has changed. */
+  /** Call it when the connection has changed, or what `mayUpload` answers. */
   wake() {
     if (this.stopped) return;
     clearTimeout(this.backoff);
@@ -169,7 +170,7 @@ export class UploadQueue {
   }
 
   private async upload(record: Attachment) {
-    const {diary, mediaStore, onProgress} = this.parts;
+    const {diary, remoteMedia, onProgress} = this.parts;
     const {id} = record;
     const bytes = this.unsent.get(id);
     const control = new AbortController();
@@ -180,7 +181,7 @@ export class UploadQueue {
       // Two devices that import one photo make files of different sizes.
       if (bytes !== record.bytes)
         return await diary.amend('attachments', [id], () => ({bytes}));
-      await sendFile(mediaStore, record, {
+      await sendFile(remoteMedia, record, {
         signal,
         onProgress: fraction => onProgress(id, fraction),
       }).then(

@@ -10,6 +10,7 @@ import {deviceLock} from './deviceLock';
 import {documents} from './documents';
 import {files} from './files';
 import {inspectVideo} from './inspectVideo';
+import {keyStore} from './keyStore';
 import {createMapbox} from './mapbox';
 import {reminder} from './reminder';
 import {tracker} from './tracker';
@@ -18,6 +19,7 @@ import {tracker} from './tracker';
 export const createDeviceServices = ({mapboxToken}: {mapboxToken: string}) =>
   ({
     storage: AsyncStorage,
+    keyStore,
     reminder,
     recorder: createRecorder(AsyncStorage, tracker),
     deviceLock,

@@ -6,14 +6,15 @@ import {planRoll} from './planRoll';
 import {traceShot} from './traceShot';
 
 /** Back from an import that was cut short or undone. What it has left in the diary is unticked. */
-export async function reviewAgain({transfers, diary}: Account) {
+export async function reviewAgain(account: Account) {
+  const {transfers} = account;
   const {stage} = transfers.photos.state.getState();
   const ended = transfers.import.state.getState().stage;
   if (stage.step !== 'adding') return;
   const proposals = stage.roll.proposals.map(proposal => {
     const shots = proposal.shots.map(shot => ({
       ...shot,
-      added: traceShot(diary, shot.key).added,
+      added: traceShot(account, shot.key).added,
     }));
     const isAdded = shots.some(({added}) => added === 'here');
     return {...proposal, shots, ticked: proposal.ticked && !isAdded};
@@ -28,7 +29,7 @@ export async function reviewAgain({transfers, diary}: Account) {
 
 /** Hands the ticked proposals to the import, which shows the progress and the receipt. */
 export async function addRoll(account: Account) {
-  const {transfers, diary, services} = account;
+  const {transfers, services} = account;
   const importStep = () => transfers.import.state.getState().stage.step;
   const {stage} = transfers.photos.state.getState();
   if (stage.step !== 'review') return;
@@ -43,7 +44,7 @@ export async function addRoll(account: Account) {
   const adding = importPlan(
     account,
     `Photos of ${name}`,
-    planRoll(roll, name, diary),
+    planRoll(roll, name, account),
   );
   transfers.photos.show({step: 'adding', roll});
   await adding;

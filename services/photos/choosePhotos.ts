@@ -28,7 +28,7 @@ async function readInto(
   account: Account,
   job: Job,
 ): Promise<Roll> {
-  const {services, diary, transfers} = account;
+  const {services, transfers} = account;
   const keys = new Set(shotsOf(roll.proposals).map(({key}) => key));
   const shots: Shot[] = [];
   const leftOut: Omission[] = [...roll.leftOut];
@@ -43,7 +43,7 @@ async function readInto(
           services.files.remove(shot.pictureUri),
         );
       if (!keys.has(shot.key))
-        shots.push({...shot, added: traceShot(diary, shot.key).added});
+        shots.push({...shot, added: traceShot(account, shot.key).added});
       keys.add(shot.key);
     } catch (error) {
       leftOut.push({

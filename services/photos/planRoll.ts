@@ -3,16 +3,20 @@ import {planEntries} from '@/domain/import/plan';
 import {pinOf, type Proposal} from '@/domain/photos/proposals';
 import {tickedIn, type Roll} from '@/domain/photos/roll';
 import {isBlank} from '@/domain/text';
-import type {Diary} from '@/services/diary/diary';
+import type {Importer} from '@/services/encryption/importIds';
 
 import {traceShot} from './traceShot';
 
-function toFound(proposal: Proposal, {places}: Roll, diary: Diary): Found[] {
+function toFound(
+  proposal: Proposal,
+  {places}: Roll,
+  importer: Importer,
+): Found[] {
   const {shots, words} = proposal;
   const {when} = shots[0];
   if (!when) return [];
   const media = shots.map(({key, kind, name, size, uri}) => ({
-    id: traceShot(diary, key).freeId,
+    id: traceShot(importer, key).freeId,
     kind,
     name,
     file: {path: name, size, uri},
@@ -36,8 +40,12 @@ function toFound(proposal: Proposal, {places}: Roll, diary: Diary): Found[] {
 }
 
 /** `suggested` names the group to make, unless the diarist has chosen otherwise. */
-export function planRoll(roll: Roll, suggested: string | null, diary: Diary) {
-  const entries = tickedIn(roll).flatMap(each => toFound(each, roll, diary));
+export function planRoll(
+  roll: Roll,
+  suggested: string | null,
+  importer: Importer,
+) {
+  const entries = tickedIn(roll).flatMap(each => toFound(each, roll, importer));
   const groups =
     roll.groupId === undefined && suggested
       ? [{id: idFrom(entries[0].id, 'group'), name: suggested}]
@@ -53,6 +61,6 @@ export function planRoll(roll: Roll, suggested: string | null, diary: Diary) {
       groups,
       leftOut: roll.leftOut,
     },
-    diary.store.uid,
+    importer.diary.store.uid,
   );
 }

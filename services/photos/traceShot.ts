@@ -1,16 +1,18 @@
 import {idFrom} from '@/domain/import/found';
 import type {Shot} from '@/domain/photos/shots';
-import type {Diary} from '@/services/diary/diary';
+import {chooseImportIds, type Importer} from '@/services/encryption/importIds';
 
 /**
  * An attachment's id comes from its file, and from how often that has been
  * added. So any device can tell what is in the diary, with no list to keep.
  */
-export function traceShot(diary: Diary, key: string) {
+export function traceShot(importer: Importer, key: string) {
+  const {diary} = importer;
+  const chooseId = chooseImportIds(importer);
   const {store} = diary;
   let added: Shot['added'];
   for (let times = 0; ; times++) {
-    const freeId = idFrom('photos', key, times);
+    const freeId = chooseId('attachments', idFrom('photos', key, times));
     if (diary.canImport('attachments', freeId)) return {freeId, added};
 
     const attachment = store.record('attachments', freeId);

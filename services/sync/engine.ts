@@ -2,19 +2,23 @@ import pLimit from 'p-limit';
 
 import type {Preferences} from '@/domain/preferences';
 import {COLLECTIONS} from '@/domain/records/schemas';
-import type {Head} from '@/domain/records/userRecord';
+import type {Head, UserRecord} from '@/domain/records/userRecord';
 import {rewindForDamage, REWOUND} from '@/domain/sync/checkpoint';
+import {convertRecords} from '@/services/encryption/convertRecords';
+import type {Keyring} from '@/services/encryption/keyring';
+import {sealServer} from '@/services/encryption/sealedServer';
 
 import {HaltError} from './failure';
 import {pull} from './pull';
 import {push} from './push';
 import {
+  refetchUnopened,
   requeueAfterRemoval,
   requeueAfterRollback,
   requeueStuck,
 } from './requeue';
-import type {Round} from './round';
-import {interceptRequests} from './server';
+import type {Progress, Round} from './round';
+import {interceptRequests, type SyncServer} from './server';
 
 const MOST_LOST_RACES = 8;
 const SLOWEST_PACE = 1 / 32;
@@ -22,6 +26,9 @@ const SLOWEST_PACE = 1 / 32;
 const STAMP_EVERY_MS = 60_000;
 
 type Options = Omit<Round, 'pace'> & {
+  keyring: Keyring;
+  /** Hears how the sealing of earlier records goes, and null when it pauses or ends. */
+  onSealingProgress(progress: Progress | null): void;
   /** Has the server create the user record. */
   openAccount(): Promise<unknown>;
   /** Waits a random while, so that two racing devices fall out of step. */
@@ -37,15 +44,20 @@ type Options = Omit<Round, 'pace'> & {
 /** Pulls, merges and pushes on top, as docs/sync.md describes. */
 export class SyncEngine {
   private round: Round;
+  /** The server with its documents as they are stored, sealed or not. */
+  private link: SyncServer;
   private queue = pLimit(1);
   private waiting?: Promise<void>;
   private stopped = false;
+  private mustRefetch = false;
+  /** Names the last pass of conversion that came to its end. */
+  private converted?: string;
 
   constructor(private options: Options) {
     const failIfStopped = () => {
       if (this.stopped) throw new Error('Sync has stopped.');
     };
-    const server = interceptRequests(options.server, async (send, name) => {
+    this.link = interceptRequests(options.server, async (send, name) => {
       failIfStopped();
       try {
         return await send();
@@ -57,6 +69,7 @@ export class SyncEngine {
         failIfStopped();
       }
     });
+    const server = sealServer(this.link, options.keyring);
     this.round = {...options, server, pace: 1};
   }
 
@@ -70,7 +83,11 @@ export class SyncEngine {
   }
 
   retryStuck() {
-    return this.syncAfter(requeueStuck);
+    return this.syncAfter(store => {
+      this.mustRefetch = true;
+      this.converted = undefined;
+      return requeueStuck(store);
+    });
   }
 
   backUpAgain() {
@@ -103,6 +120,21 @@ export class SyncEngine {
     if (syncedAt === null || Math.abs(store.now() - syncedAt) > STAMP_EVERY_MS)
       await store.saveCheckpoint({syncedAt: store.now()});
     await this.options.onCaughtUp();
+    await this.convert(head);
+  }
+
+  /** A pass that loses a race is left to the next sync, or to the winner. */
+  private async convert({diaryId, converting}: UserRecord) {
+    const pass = `${diaryId}/${converting?.upTo}`;
+    if (!converting || pass === this.converted) return;
+    const {keyring, onSealingProgress} = this.options;
+    const isDone = await convertRecords(this.round, {
+      link: this.link,
+      keys: (await keyring.readKeys())!,
+      upTo: converting.upTo,
+      onProgress: onSealingProgress,
+    }).finally(() => onSealingProgress(null));
+    if (isDone) this.converted = pass;
   }
 
   private async exchangeRecords() {
@@ -116,6 +148,8 @@ export class SyncEngine {
         mark !== (head.mark ?? null) ||
         firstPullCount !== null;
       if (behind) await pull(this.round, head);
+      if (this.mustRefetch) await refetchUnopened(this.round);
+      this.mustRefetch = false;
 
       if (!(await push(this.round))) await this.options.pause(++lostRaces);
       // A record that changed during a pull has moved beyond it. Only a push

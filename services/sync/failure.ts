@@ -1,7 +1,12 @@
 import {causeOf} from '@/domain/failure';
 
 /** Why no retry can help until the diarist, or the server, has acted. */
-export type Halt = 'session-invalid' | 'being-deleted' | 'diary-removed';
+export type Halt =
+  | 'session-invalid'
+  | 'being-deleted'
+  | 'diary-removed'
+  | 'needs-words'
+  | 'encryption-undone';
 
 export class HaltError extends Error {
   constructor(readonly halt: Halt) {
@@ -13,6 +18,8 @@ const HALT_WORDS: Record<Halt, string> = {
   'session-invalid': 'Sign in again to sync.',
   'being-deleted': 'This account is being deleted.',
   'diary-removed': 'The server no longer holds this diary.',
+  'needs-words': 'Your backup is encrypted, and needs your twelve words.',
+  'encryption-undone': 'Your backup is no longer fully encrypted.',
 };
 
 const HALTS: Partial<Record<string, Halt>> = {

@@ -37,7 +37,8 @@ export function openSync(
   checkIn: CheckIn,
   media: Media,
 ) {
-  const {uid, services, preferences, presence, view, lifetime} = context;
+  const {uid, services, preferences, keyring, presence, view, lifetime} =
+    context;
   const {store} = context.diary;
   const state = createStore(initialSyncState);
   let runs = 0;
@@ -66,11 +67,13 @@ export function openSync(
   const engine = new SyncEngine({
     store,
     server: services.syncServer(uid),
+    keyring,
     newId: services.newId,
     openAccount: checkIn.send,
     pause: lostRaces => pause(Math.random() * RACE_JITTER_MS * lostRaces),
     onFirstPullProgress: firstPullProgress =>
       publish({firstPullProgress, failure: null}),
+    onSealingProgress: sealingProgress => publish({sealingProgress}),
     onCaughtUp: media.followSync,
     preferences,
   });
@@ -143,6 +146,9 @@ export function openSync(
   context.afterLoad(() => {
     store.subscribe(followCommit);
     presence.onWake(syncNow);
+    keyring.state.subscribe(({status}, before) => {
+      if (status === 'starting' || before.status === 'locked') void retry();
+    });
     lifetime.onEnd(
       preferences.state.subscribe(({unsent}) => {
         if (Object.keys(unsent).length) void syncNow();

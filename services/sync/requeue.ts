@@ -1,3 +1,4 @@
+import {isSealed} from '@/domain/encryption/envelope';
 import {toChange, tombstoneOf, type Row} from '@/domain/records/rows';
 import {COLLECTIONS, type Version} from '@/domain/records/schemas';
 import {REWOUND} from '@/domain/sync/checkpoint';
@@ -6,6 +7,9 @@ import {everyPart, revisionOf} from '@/domain/sync/revisions';
 import type {LocalStore} from '@/services/diary/localStore';
 
 import {applyPulled} from './pull';
+import type {Round} from './round';
+
+const IDS_AT_ONCE = 300;
 
 /** Gives what is stuck another chance: the app or the rules may be newer now. */
 export async function requeueStuck(store: LocalStore) {
@@ -17,6 +21,27 @@ export async function requeueStuck(store: LocalStore) {
       ),
     ),
   );
+}
+
+/** Asks again for what did not open, or was pulled by an app that had no key. */
+export async function refetchUnopened({store, server}: Round) {
+  const unopened = store.unreadable().filter(isSealed);
+  for (const name of COLLECTIONS) {
+    const ids = unopened.flatMap(({collection, id}) =>
+      collection === name ? id : [],
+    );
+    while (ids.length) {
+      const found = await server.readDocuments(
+        name,
+        ids.splice(0, IDS_AT_ONCE),
+      );
+      // Whatever has moved on comes with the next pull.
+      await applyPulled(
+        store,
+        found.filter(({seq}) => seq <= store.checkpoint.cursor),
+      );
+    }
+  }
 }
 
 /** The server may lack any part of it. Each keeps the time of its last edit. */

@@ -2,8 +2,7 @@ import type {LocalStore} from '@/services/diary/localStore';
 
 import type {SyncServer} from './server';
 
-/** In entries. */
-export type PullProgress = {done: number; total: number};
+export type Progress = {done: number; total: number};
 
 /** What one sync works with. */
 export type Round = {
@@ -12,6 +11,6 @@ export type Round = {
   newId(): string;
   /** The share of a full page or batch to ask of a slow link, up to 1. */
   pace: number;
-  /** Hears how the fetching of the whole diary goes, and null at its end. */
-  onFirstPullProgress(progress: PullProgress | null): void;
+  /** Hears how many entries of the whole diary have come, and null at its end. */
+  onFirstPullProgress(progress: Progress | null): void;
 };

@@ -27,7 +27,7 @@ export type SyncServer = {
   readDocuments(
     collection: Collection,
     ids: string[],
-  ): Promise<ServerDocument[]>;
+  ): Promise<(ServerDocument & Position)[]>;
   countEntries(): Promise<number>;
   /**
    * Moves the head and writes the documents, or does neither. False if refused,

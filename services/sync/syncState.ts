@@ -2,7 +2,7 @@ import type {Collection} from '@/domain/records/schemas';
 import {byCollection} from '@/services/diary/unsyncedIndex';
 
 import type {Halt} from './failure';
-import type {PullProgress} from './round';
+import type {Progress} from './round';
 
 export type SyncState = {
   running: boolean;
@@ -16,7 +16,9 @@ export type SyncState = {
   stuck: number;
   /** The fetch of the whole diary, on a new device or after damage. */
   firstPull: 'waiting' | 'running' | 'done';
-  firstPullProgress: PullProgress | null;
+  firstPullProgress: Progress | null;
+  /** Set while sync seals the records from before encryption. */
+  sealingProgress: Progress | null;
   /** Some stored pages or rows cannot be read, and the diarist is yet to dismiss it. */
   damaged: boolean;
 };
@@ -30,5 +32,6 @@ export const initialSyncState = (): SyncState => ({
   stuck: 0,
   firstPull: 'waiting',
   firstPullProgress: null,
+  sealingProgress: null,
   damaged: false,
 });

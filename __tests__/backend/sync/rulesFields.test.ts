@@ -149,6 +149,10 @@ test('each list in the rules is one of the schemas, no longer and no shorter', (
     PreferencesSchema,
   ];
   const inApp = [
+    // What a sealed attachment and version show, and the former's kinds.
+    ['kind', 'bytes', 'removedAt'],
+    ['entry', 'reason'],
+    SCHEMAS.attachments.entries.kind.options,
     ['seq', 'mark', 'previousMark'],
     COLLECTIONS,
     ...schemas.flatMap(({entries}) => [

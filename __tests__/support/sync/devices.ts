@@ -3,7 +3,7 @@ import {interceptRequests} from '@/services/sync/server';
 
 import {aDiary, anEntry, UID} from '../entries';
 import {createMemoryStorage} from '../memoryStorage';
-import {anEngine} from './engine';
+import {aKeyring, anEngine} from './engine';
 import {createMemoryServer} from './memoryServer';
 
 export const at = (time: string) => Date.parse(`2026-03-01T${time}:00Z`);
@@ -28,7 +28,9 @@ export async function aDevice(
     device.requests.push(name);
     return device.relay(send, name);
   });
+  const keyring = aKeyring(diary, (name, request) => server[name](request));
   const engine = anEngine(diary, link, {
+    keyring,
     openAccount: server.openAccount,
     onFirstPullProgress: progress => device.pullProgress.push(progress),
   });
@@ -38,6 +40,7 @@ export async function aDevice(
     diary,
     store,
     storage,
+    keyring,
     engine,
     entry,
     sync: () => engine.sync(),

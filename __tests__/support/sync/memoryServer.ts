@@ -1,3 +1,4 @@
+import {isReadable, isSealed} from '@/domain/encryption/envelope';
 import {DEFAULT_PREFERENCES} from '@/domain/preferences';
 import {isReservedId} from '@/domain/records/schemas';
 import type {Head, UserRecord} from '@/domain/records/userRecord';
@@ -39,7 +40,14 @@ export function createMemoryServer(
   let marks = new Set<string | undefined>();
   let head = user;
   let names = 0;
+  let carriedOver: Pick<UserRecord, 'keyId' | 'converting'> = {};
   const triggers: ((document: ServerDocument) => void)[] = [];
+  /** What the functions ask of the media server. A memory bucket takes these over. */
+  const bucket = {
+    waitMs: () => 0,
+    hasPlain: () => false as boolean,
+    empty() {},
+  };
 
   function store({collection, id, data}: ServerDocument, seq: number) {
     const document = {
@@ -75,11 +83,25 @@ export function createMemoryServer(
   const isOnTop = ({seq, mark, previousMark}: Head, top: UserRecord) =>
     seq === top.seq + 1 && (!mark || previousMark === (top.mark ?? null));
 
+  const peek = (collection: string, id: string) =>
+    stored.get(`${collection}/${id}`)?.data;
+
   const isValid = (document: ServerDocument) =>
     document.data.userId === uid &&
     !isReservedId(document.id) &&
-    !('expiresAt' in document.data) &&
-    readDocument(document);
+    [undefined, peek(document.collection, document.id)?.expiresAt].includes(
+      document.data.expiresAt as number,
+    ) &&
+    isSealed(document) === Boolean(head?.keyId) &&
+    (isSealed(document) || readDocument(document));
+
+  function removeDiary() {
+    const {keyId, converting} = head ?? carriedOver;
+    carriedOver = keyId ? {keyId, converting: converting && {upTo: 0}} : {};
+    head = undefined;
+    stored.clear();
+    marks.clear();
+  }
 
   const server: SyncServer = {
     readHead: async () => head && {...head},
@@ -97,6 +119,7 @@ export function createMemoryServer(
       const accepted =
         head?.diaryId === moved.diaryId &&
         !head.pendingDelete &&
+        [undefined, head.keyId].includes(moved.keyId) &&
         isOnTop(moved, head) &&
         documents.every(isValid);
       if (accepted) write(documents, moved);
@@ -113,8 +136,10 @@ export function createMemoryServer(
     /** As a Firestore trigger would, `trigger` hears of each document written. */
     onWrite: (trigger: (typeof triggers)[number]) =>
       void triggers.push(trigger),
-    peek: (collection: string, id: string) =>
-      stored.get(`${collection}/${id}`)?.data,
+    peek,
+    peekHead: () => head,
+    bucket,
+    listReadable: () => [...stored.values()].filter(isReadable),
 
     async openAccount() {
       head ??= {
@@ -126,6 +151,7 @@ export function createMemoryServer(
         pendingDelete: false,
         diaryId: `diary-${++names}`,
         seq: 0,
+        ...carriedOver,
       };
       head = {...head, lastActiveAt: now()};
       return {absence: null};
@@ -141,6 +167,36 @@ export function createMemoryServer(
             data: tombstone ?? {...document.data, expiresAt},
           })),
         );
+      if (head?.converting && endings.some(({tombstone}) => !tombstone))
+        head = {...head, converting: {upTo: head.seq}};
+    },
+
+    async startEncryption({keyId}: {keyId: string}) {
+      if (!head || head.pendingDelete || head.keyId) return;
+      write([]);
+      head = {...head, keyId, converting: {upTo: head.seq}};
+    },
+
+    async finishEncryption() {
+      const upTo = head?.converting?.upTo;
+      if (upTo === undefined) return {hasPlainRecords: false, waitMs: 0};
+      if (
+        [...stored.values()].some(each => each.seq <= upTo && isReadable(each))
+      )
+        return {hasPlainRecords: true, waitMs: 0};
+      const waitMs = bucket.waitMs();
+      if (!waitMs && !bucket.hasPlain())
+        head = {...head!, converting: undefined};
+      return {hasPlainRecords: false, waitMs};
+    },
+
+    async startOver({lostKeyId, keyId}: {lostKeyId: string; keyId: string}) {
+      if (head?.keyId === lostKeyId) {
+        head = {...head, keyId};
+        removeDiary();
+        bucket.empty();
+      } else if (head?.keyId && head.keyId !== keyId)
+        throw new Error('The backup is already being replaced.');
     },
 
     /** Returns what rolls the server back to this moment. */
@@ -154,11 +210,7 @@ export function createMemoryServer(
     },
 
     markForDeletion: () => void (head = {...head!, pendingDelete: true}),
-    removeDiary() {
-      head = undefined;
-      stored.clear();
-      marks.clear();
-    },
+    removeDiary,
     /** All that it stores, to look for words in. */
     text: () =>
       [...stored.values()].map(({data}) => JSON.stringify(data)).join(),

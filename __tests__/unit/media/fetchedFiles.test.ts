@@ -1,3 +1,4 @@
+import {signDownload} from '@/services/media/download';
 import {openFetchedFiles} from '@/services/media/fetchedFiles';
 
 import {UID} from '../../support/entries';
@@ -12,7 +13,8 @@ async function aCache() {
   parts.files.contents.set('source', Buffer.alloc(100));
   for (const name of 'abcdefgh')
     await parts.mediaStore.upload('source', `users/${UID}/${name}`, () => {});
-  const open = () => openFetchedFiles(UID, parts, 500);
+  const remoteMedia = {signDownload: path => signDownload(parts, path)};
+  const open = () => openFetchedFiles(UID, {...parts, remoteMedia}, 500);
   const kept = async () =>
     (await parts.files.list(`cache/media/${UID}`)).sort().join('');
   return {...parts, open, kept, cache: await open()};

@@ -10,11 +10,13 @@ type Deletion = {
   sweepAt: number | null;
 };
 
-/** Kept until the owner returns and is told. */
+/** Stands for a removed diary, until its owner returns and gets a new one. */
 type Dormancy = {
   lastActiveAt: number;
   /** Until then a removal may still be running, and no other may start. */
   claimedUntil: number;
+  /** For the new diary, or a device without the key would back it up readable. */
+  encryption?: Pick<UserRecord, 'keyId' | 'converting'>;
 };
 
 const collection =

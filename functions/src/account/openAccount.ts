@@ -27,12 +27,17 @@ const stamp = (uid: string, email = '') =>
           'This account is being deleted.',
         );
 
+      const tellIfAway = (lastActiveAt: number, removed: boolean) => ({
+        absence:
+          lastActiveAt <= dormancyCutoff('notice', now)
+            ? {lastActiveAt, removed}
+            : null,
+      });
       if (record) {
         const {diaryId, lastActiveAt} = record;
         if (diaryId === null) return null;
         transaction.update(reference, {email, lastActiveAt: now});
-        const wasAway = lastActiveAt <= dormancyCutoff('notice', now);
-        return {absence: wasAway ? {lastActiveAt, removed: false} : null};
+        return tellIfAway(lastActiveAt, false);
       }
 
       const dormancy = (await transaction.get(dormancies().doc(uid))).data();
@@ -45,10 +50,11 @@ const stamp = (uid: string, email = '') =>
         pendingDelete: false,
         diaryId: randomUUID(),
         seq: 0,
+        ...dormancy?.encryption,
       });
       if (!dormancy) return {absence: null};
       transaction.delete(dormancies().doc(uid));
-      return {absence: {lastActiveAt: dormancy.lastActiveAt, removed: true}};
+      return tellIfAway(dormancy.lastActiveAt, true);
     },
   );
 

@@ -19,12 +19,14 @@ const holdsFiles = (attachment: DocumentSnapshot) =>
 /**
  * Asks at the last moment, since an undone import may have been imported again
  * under the same ids. A file with no record stays: after a restore of the
- * database it may be the last copy.
+ * database it may be the last copy. True if the files went.
  */
 export async function removeIfDeleted(uid: string, id: string, keys: string[]) {
-  if (!keys.length) return;
+  if (!keys.length) return false;
   const attachment = await readAttachment(uid, id);
-  if (attachment.exists && !holdsFiles(attachment)) await removeKeys(keys);
+  const isDeleted = attachment.exists && !holdsFiles(attachment);
+  if (isDeleted) await removeKeys(keys);
+  return isDeleted;
 }
 
 /** By listing, because a tombstone does not say which files it had. */

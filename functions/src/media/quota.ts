@@ -17,12 +17,17 @@ type Usage = {
   countedIn: number;
   /** Bytes signed in each of the last two periods, which may be yet to land. */
   signed: Record<number, number>;
+  /** When an upload was last signed for a file that is not sealed. */
+  plainSignedAt: number;
   /** The operator's exception for this account. */
   quotaGb: number;
 };
 
 const usageOf = (uid: string): DocumentReference<Partial<Usage>> =>
   users().doc(uid).collection('usage').doc('media');
+
+export const readPlainSignedAt = async (uid: string) =>
+  (await usageOf(uid).get()).data()?.plainSignedAt ?? 0;
 
 function quotaOf({quotaGb}: Partial<Usage>) {
   const gigabytes = Number(
@@ -34,6 +39,9 @@ function quotaOf({quotaGb}: Partial<Usage>) {
     "The media server's limit for an account is not a number.",
   );
 }
+
+export const notePlainSigning = (uid: string) =>
+  usageOf(uid).set({plainSignedAt: Date.now()}, {merge: true});
 
 async function countBytes(prefix: string) {
   let sum = 0;

@@ -87,6 +87,9 @@ const applyEndings = (
     if (!head?.diaryId || head.pendingDelete) return;
 
     const seq = moveHead(transaction, user, head);
+    // A record that is only dated moves up as it is, and may still be readable.
+    if (head.converting && endings.some(({tombstone}) => !tombstone))
+      transaction.update(user, 'converting.upTo', seq);
     for (const {document, tombstone, expiresAt} of endings) {
       const target = user.collection(document.collection).doc(document.id);
       if (tombstone) transaction.set(target, {...tombstone, seq});
