@@ -6,11 +6,13 @@ import {expect, test} from './support/test';
 import type {Inspect} from './support/tour';
 import {tourEmptyDiary} from './support/tourEmpty';
 import {tourFilledDiary} from './support/tourFilled';
+import {tourFinding} from './support/tourFinding';
 import {tourWriting} from './support/tourWriting';
 
 const TOURS = {
   'an empty diary': tourEmptyDiary,
   writing: tourWriting,
+  finding: tourFinding,
   'a filled diary': tourFilledDiary,
 };
 

@@ -106,3 +106,73 @@ test('the calendar jumps to a year and opens a day, from which the diary can be 
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', {name: 'Calendar'})).toBeVisible();
 });
+
+test('a tag completes as it is typed, opens a search, and a slip is mended', async ({
+  openDevice,
+}) => {
+  const {page} = await openDevice({
+    entries: [
+      anEntry({at: '2025-04-03', body: 'Ramen later'}),
+      anEntry({at: '2025-04-02', body: 'Five miles. #run'}),
+      anEntry({at: '2025-04-01', body: '#running late'}),
+    ],
+  });
+  await openTab(page, 'Search');
+  await field(page, 'Search your diary').fill('raman april');
+  await button(page, 'ramen april 1 entry').click();
+  await expect(cards(page).getByTestId('mark')).toHaveText([
+    'Ramen',
+    'April 2025',
+  ]);
+
+  await cards(page).click();
+  await button(page, 'Edit').click();
+  await field(page, 'Body').click();
+  for (const key of ['Home', 'Control+ArrowRight'])
+    await page.keyboard.press(key);
+  await button(page, 'Add a tag').click();
+  await page.keyboard.type('r');
+  await button(page, '#run · 1 entry').click();
+  await page.keyboard.type('much ');
+  await expect(field(page, 'Body')).toHaveValue('Ramen #run much later');
+  await button(page, 'Save').click();
+
+  await page.getByRole('link', {name: '#run'}).click();
+  await expect(cards(page)).toHaveText([/Ramen/, /Five miles/]);
+});
+
+test('the grid goes to a year, and its viewer crosses entries and opens their words', async ({
+  openDevice,
+}) => {
+  const entries = Array.from({length: 240}, (_, month) =>
+    anEntry({
+      at: new Date(Date.UTC(2005, month, 1)).toISOString(),
+      body: `Month ${month + 1}`,
+    }),
+  );
+  const {page} = await openDevice({
+    entries,
+    attachments: entries.map(({id}) => anAttachment({entryId: id})),
+  });
+  await openTab(page, 'Search');
+  await page.getByRole('radio', {name: 'Photos'}).click();
+  await expect(text(page, '240 photos')).toBeVisible();
+  expect(await page.getByTestId('grid-photo').count()).toBeLessThan(20);
+
+  const handle = button(page, /Go to another year/);
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(350, page.viewportSize().height - 1, {steps: 10});
+  await page.mouse.up();
+  await expect(text(page, 'December 2005')).toBeInViewport();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 50);
+  await handle.click();
+  await chip(page, '2010').click();
+  await expect(text(page, 'December 2010')).toBeInViewport();
+
+  await button(page, 'Photo · 1 Dec 2010').click();
+  await button(page, 'Next photo or video').click();
+  await button(page, /^Open the entry.*1 November 2010/).click();
+  await expect(text(page, /^Month 71$/)).toBeVisible();
+});

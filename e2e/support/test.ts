@@ -38,6 +38,7 @@ export const test = base.extend({
         entries = [],
         groups = [],
         versions = [],
+        attachments = [],
         signedIn = true,
         paintsMap = false,
         ...options
@@ -56,7 +57,12 @@ export const test = base.extend({
           uncaught.push(error.stack ?? error.message),
         );
         if (entries.length || groups.length)
-          await seed(page, account.uid, {entries, groups, versions});
+          await seed(page, account.uid, {
+            entries,
+            groups,
+            versions,
+            attachments,
+          });
         await page.goto('/');
         if (signedIn) await signIn(page);
         return {page, context, account};
