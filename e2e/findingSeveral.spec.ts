@@ -57,7 +57,7 @@ test('625 entries get one place in under 10 taps, and an edit from another devic
   await button(page, 'Clear filters').click();
   for (const each of [page, other.page]) {
     await query(each).fill('japan');
-    await expect(cards(each).first()).toHaveText(/Rewritten.*Japan/);
+    await expect(button(each, /^Rewritten on the train.*Kyoto/)).toBeVisible();
     await expect(text(each, /^625 entries$/)).toBeVisible();
     await expect(text(each, /changed on two devices/)).toBeHidden();
   }

@@ -11,6 +11,7 @@ import EntryList from '@/components/timeline/EntryList';
 import {useDiaryMonth} from '@/hooks/calendar/useDiaryMonth';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
+import {showEntry} from '@/services/navigation';
 import {startEntry} from '@/store/writingStore';
 
 export default function CalendarRoute() {
@@ -40,6 +41,8 @@ export default function CalendarRoute() {
         <EntryList
           period="day"
           entries={entries}
+          // A day is a way into the whole diary, and no list to keep to.
+          onPress={showEntry}
           actions={
             !day && (
               <ReadLink title={formats.monthAndYear(month)} entries={entries} />

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, type ReactNode} from 'react';
 
 import Button from '@/components/common/Button';
 import StackScreen from '@/components/common/StackScreen';
@@ -17,14 +17,20 @@ type Props = {
   hint?: string;
   /** Its pin and route are shown, and the map opens on them. */
   entry?: Entry;
+  /** The button's label. */
+  action?: string;
   onPlace(at: Region): void;
+  /** Above the button. */
+  children?: ReactNode;
 };
 
 export default function PinPlacer({
   title,
   hint = 'Tap the spot, or bring it under the crosshair.',
   entry,
+  action = 'Put the pin here',
   onPlace,
+  children,
 }: Props) {
   const pins = entry && hasPlace(entry) ? [entry] : [];
   const crosshair = useCrosshair(pins[0]);
@@ -46,9 +52,10 @@ export default function PinPlacer({
         onPress={point => crosshair.aimAt(point)}
       >
         <Readout value={formatPoint(crosshair.centre)} hint={hint} />
+        {children}
         <Button
           icon="map-marker"
-          label="Put the pin here"
+          label={action}
           onPress={() => onPlace(crosshair.centre)}
         />
       </CrosshairMap>

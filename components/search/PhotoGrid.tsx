@@ -83,7 +83,7 @@ export default function PhotoGrid({source, filter, entries, empty}: Props) {
   const {width} = useWindowDimensions();
   const columns = Math.max(FEWEST_COLUMNS, Math.ceil(width / WIDEST_CELL));
   const layOut = useCallback(
-    (head: Timeline) => layOutPhotos(head, source.attachments, columns),
+    (head: Timeline) => layOutPhotos(head, source.albums, columns),
     [source, columns],
   );
   return (

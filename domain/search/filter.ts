@@ -1,12 +1,6 @@
 import {hasPlace} from '../entry';
-import type {
-  Attachment,
-  Entry,
-  Group,
-  Kind,
-  Mood,
-  Weather,
-} from '../records/schemas';
+import type {Entry, Group, Kind, Mood, Weather} from '../records/schemas';
+import type {AttachmentsByEntry} from '../story/covers';
 import {tagsOf} from '../tags';
 import type {Timeline} from '../timeline';
 import {fold} from './fold';
@@ -35,8 +29,7 @@ export type SearchFilter = Facets & {text: string};
 export type SearchSource = {
   entries: Timeline;
   groups: readonly Group[];
-  /** By entry. */
-  attachments: ReadonlyMap<string, readonly Attachment[]>;
+  albums: AttachmentsByEntry;
 };
 
 /** Far more than anyone types, and a bound on what a paste can cost. */
@@ -77,10 +70,7 @@ const anyOf = <T>(chosen: readonly T[], read: (entry: Entry) => T | null) =>
   chosen.length > 0 && ((entry: Entry) => chosen.includes(read(entry) as T));
 
 /** A test for each facet that is set, the cheapest first. */
-export function facetTests(
-  facets: Facets,
-  {groups, attachments}: SearchSource,
-) {
+export function facetTests(facets: Facets, {groups, albums}: SearchSource) {
   const {from, to} = facets;
   const tags = facets.tags.map(fold);
   const living = new Set<string | null>(groups.map(({id}) => id));
@@ -97,7 +87,7 @@ export function facetTests(
     from !== null && (entry => entry.localDate >= from),
     to !== null && (entry => entry.localDate <= to),
     anyOf(facets.years, entry => entry.localDate.slice(0, 4)),
-    facets.withPhotos && (({id}) => !!attachments.get(id)?.length),
+    facets.withPhotos && (({id}) => !!albums.get(id)?.length),
     tags.length > 0 &&
       (({body}) => tagsOf(body).some(tag => tags.includes(fold(tag)))),
   ];

@@ -1,8 +1,6 @@
 import type {Attachment, Entry} from '../records/schemas';
+import type {AttachmentsByEntry} from '../story/covers';
 import type {Timeline} from '../timeline';
-import type {SearchSource} from './filter';
-
-type Attachments = SearchSource['attachments'];
 
 export type PhotoCell = {entry: Entry; attachment: Attachment};
 
@@ -13,10 +11,10 @@ export type PhotoRow = {
 };
 
 /** The entries that have photos or videos, and how many of those there are. */
-export function findPictured(timeline: Timeline, attachments: Attachments) {
+export function findPictured(timeline: Timeline, albums: AttachmentsByEntry) {
   let count = 0;
   const entries = timeline.filter(({id}) => {
-    const own = attachments.get(id)?.length ?? 0;
+    const own = albums.get(id)?.length ?? 0;
     count += own;
     return own > 0;
   });
@@ -26,13 +24,13 @@ export function findPictured(timeline: Timeline, attachments: Attachments) {
 /** Each month begins a row. */
 export function layOutPhotos(
   timeline: Timeline,
-  attachments: Attachments,
+  albums: AttachmentsByEntry,
   columns: number,
 ) {
   const rows: PhotoRow[] = [];
   for (const entry of timeline) {
     const month = entry.localDate.slice(0, 7);
-    for (const attachment of attachments.get(entry.id) ?? []) {
+    for (const attachment of albums.get(entry.id) ?? []) {
       let row = rows.at(-1);
       const opensMonth = !row?.cells[0].entry.localDate.startsWith(month);
       if (!row || opensMonth || row.cells.length === columns) {

@@ -28,11 +28,11 @@ export class Searcher {
   /** Another source object stands for a changed diary. */
   open(source: SearchSource) {
     if (source !== this.current?.source) {
-      const {entries, groups, attachments} = source;
+      const {entries, groups, albums} = source;
       const earlier = this.current?.diary.corpus;
       const corpus =
         earlier?.timeline === entries ? earlier : new Corpus(entries, earlier);
-      const diary = {entries, groups, attachments, corpus, months: this.months};
+      const diary = {entries, groups, albums, corpus, months: this.months};
       this.current = {source, diary};
       this.scans = [];
     }

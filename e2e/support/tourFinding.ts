@@ -11,6 +11,7 @@ export async function tourFinding(openDevice, inspect: Inspect) {
       at: `${2025 - index}-04-12T12:00Z`,
       body: 'Ramen, as told at https://example.com. #food',
       countryCode: 'JP',
+      lookedUp: true,
       starred: true,
       ...(index === 1 && {kind: 'walk', route: '_p~iF~ps|U_ulLnnqC'}),
     }),

@@ -60,7 +60,7 @@ export function useSearchResults() {
   const shown = useMemo(
     () =>
       inGrid
-        ? findPictured(entries, source.attachments)
+        ? findPictured(entries, source.albums)
         : {entries, count: entries.length},
     [inGrid, entries, source],
   );

@@ -8,19 +8,19 @@ import {useDiaryStore} from '@/store/diaryStore';
 const NOTHING_YET: SearchSource = {
   entries: [],
   groups: [],
-  attachments: new Map(),
+  albums: new Map(),
 };
 
 /**
  * A new object for each change that can alter the results. Every upload changes
- * the attachments, so they are followed only when photos matter.
+ * the albums, so unless photos matter, the map that changes in place stands in.
  */
 export function useSearchSource(followsPhotos: boolean): SearchSource {
   const isFocused = useIsFocused();
   const source = useDiaryStore(
-    useShallow(({entries, groups, attachments, mediaRevision}) =>
+    useShallow(({entries, groups, attachments, albums}) =>
       isFocused
-        ? {entries, groups, attachments, at: followsPhotos && mediaRevision}
+        ? {entries, groups, albums: followsPhotos ? albums : attachments}
         : undefined,
     ),
   );

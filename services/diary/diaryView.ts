@@ -30,8 +30,6 @@ export type DiaryState = {
   attachments: Map<string, readonly Attachment[]>;
   /** The same, but another object after each change, for what reads many entries'. */
   albums: AttachmentsByEntry;
-  /** Rises whenever that map changes, for whatever reads all of it. */
-  mediaRevision: number;
 };
 
 export const initialDiaryState = (): DiaryState => ({
@@ -43,7 +41,6 @@ export const initialDiaryState = (): DiaryState => ({
   versions: [],
   attachments: new Map(),
   albums: new Map(),
-  mediaRevision: 0,
 });
 
 /** Records gone and added; null if at most their sync state changed. */
@@ -123,7 +120,6 @@ export function createDiaryView(store: LocalStore) {
       groups: sortGroups(store.records('groups')),
       ...listVersions(),
       ...reviseAttachments(new Map(), [], store.records('attachments')),
-      mediaRevision: state.getState().mediaRevision + 1,
     });
 
   const ready = store.loaded.then(() => {

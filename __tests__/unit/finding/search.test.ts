@@ -17,9 +17,9 @@ import {anEntry} from '../../support/entries';
 const groups = [{id: 'g', name: 'Summer Holidays'}];
 const {longMonth} = createFormats({locale: 'pt-PT'});
 
-const search = (entries, filter, attachments = new Map()) =>
+const search = (entries, filter, albums = new Map()) =>
   new Searcher(longMonth)
-    .begin({entries, groups, attachments}, {...NO_FILTER, ...filter})
+    .begin({entries, groups, albums}, {...NO_FILTER, ...filter})
     .advance(Infinity).matches;
 
 const finds = (text, fields) => search([anEntry(fields)], {text}).length === 1;
@@ -195,11 +195,11 @@ describe('filters', () => {
     [{withPhotos: true}, {id: 'pictured'}, {id: 'emptied'}],
   ])('%j keeps %j and not %j', (filter, kept, left) => {
     const two = [anEntry(kept), anEntry(left)];
-    const attachments = new Map([
+    const albums = new Map([
       ['pictured', [{}]],
       ['emptied', []],
     ]);
-    expect(search(two, filter, attachments)).toEqual([two[0]]);
+    expect(search(two, filter, albums)).toEqual([two[0]]);
   });
 
   test('only a reversed range is an error', () => {

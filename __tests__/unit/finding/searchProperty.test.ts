@@ -62,7 +62,7 @@ function holds(entry, groups, {quoted, exact, text}) {
 const admits = (chosen, ...values) =>
   !chosen.length || values.some(value => chosen.includes(value));
 
-const reference = (entries, {groups, attachments}, filter) =>
+const reference = (entries, {groups, albums}, filter) =>
   entries
     .filter(
       entry =>
@@ -80,7 +80,7 @@ const reference = (entries, {groups, attachments}, filter) =>
         entry.localDate <= (filter.to ?? '9') &&
         (!filter.starred || entry.starred) &&
         (!filter.noPlace || entry.lat === null) &&
-        (!filter.withPhotos || attachments.has(entry.id)),
+        (!filter.withPhotos || albums.has(entry.id)),
     )
     .sort(newestFirst);
 
@@ -154,7 +154,7 @@ test('search equals a plain filter through typing, edits, deletes and pulls', ()
     fc.property(fc.array(entry, {minLength: 10}), steps, (first, rest) => {
       const searcher = new Searcher();
       const byId = new Map();
-      let source = {entries: [], groups: GROUPS, attachments: new Map()};
+      let source = {entries: [], groups: GROUPS, albums: new Map()};
       let filter = NO_FILTER;
 
       for (const [change, stride] of [[{saved: first}, 1], ...rest]) {
@@ -177,8 +177,8 @@ test('search equals a plain filter through typing, edits, deletes and pulls', ()
           source = {...source, entries: reviseTimeline(timeline, gone, added)};
         }
         if (groups) {
-          const attachments = new Map(pictured.map(key => [key, [{}]]));
-          source = {...source, groups, attachments};
+          const albums = new Map(pictured.map(key => [key, [{}]]));
+          source = {...source, groups, albums};
         }
         filter = {
           ...filter,

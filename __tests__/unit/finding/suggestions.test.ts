@@ -9,7 +9,7 @@ import {anEntry} from '../../support/entries';
 
 function searching(entries, groups = []) {
   const searcher = new Searcher();
-  const source = {entries, groups, attachments: new Map()};
+  const source = {entries, groups, albums: new Map()};
   return {
     search: filter =>
       searcher.begin(source, {...NO_FILTER, ...filter}).advance(Infinity)
