@@ -98,11 +98,11 @@ test('the calendar jumps to a year and opens a day, from which the diary can be 
     .click();
   await expect(cards(page)).toHaveText([/A leap day/]);
   await cards(page).click();
-  await button(page, 'Previous entry · 1 Feb 2012').click();
+  await button(page, 'Previous · 1 Feb 2012').click();
   await expect(text(page, 'The first page')).toBeVisible();
-  await expect(button(page, 'Previous entry')).toBeDisabled();
-  await button(page, 'Next entry · 29 Feb 2012').click();
-  await button(page, 'Next entry · 10 Aug 2019').click();
+  await expect(button(page, 'Previous')).toBeDisabled();
+  await button(page, 'Next · 29 Feb 2012').click();
+  await button(page, 'Next · 10 Aug 2019').click();
   await expect(text(page, 'Years later')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('heading', {name: 'Calendar'})).toBeVisible();
@@ -163,7 +163,7 @@ test('the grid goes to a year, and its viewer crosses entries and opens their wo
   const handle = button(page, /Go to another year/);
   await handle.hover();
   await page.mouse.down();
-  await page.mouse.move(350, page.viewportSize().height - 1, {steps: 10});
+  await page.mouse.move(350, page.viewportSize().height - 1, {steps: 30});
   await page.mouse.up();
   await expect(text(page, 'December 2005')).toBeInViewport();
   await page.mouse.move(200, 500);

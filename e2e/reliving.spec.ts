@@ -41,9 +41,9 @@ test('a trip finds itself, reads with its map, keeps to itself, plays, and becom
 
   const place = await button(page, /^Temples/).boundingBox();
   await button(page, /^Temples/).click();
-  await button(page, /^Next entry/).click();
+  await button(page, /^Next ·/).click();
   await expect(text(page, 'The ferry')).toBeVisible();
-  await expect(button(page, 'Next entry')).toBeDisabled();
+  await expect(button(page, 'Next')).toBeDisabled();
   await button(page, 'Back').click();
   await expect
     .poll(() => button(page, /^Temples/).boundingBox())

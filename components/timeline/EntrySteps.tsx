@@ -33,7 +33,7 @@ function Step({to, way}: StepProps) {
   const date = to && formats.shortDate(to.localDate);
   return (
     <Tap
-      aria-label={dotted(`${way} entry`, date)}
+      aria-label={dotted(way, date)}
       disabled={!to}
       className={`flex-1 items-center gap-1 px-2 py-2 ${row}`}
       onPress={() => {
