@@ -172,7 +172,7 @@ test('the grid goes to a year, and its viewer crosses entries and opens their wo
   await chip(page, '2010').click();
   await expect(text(page, 'December 2010')).toBeInViewport();
 
-  await button(page, 'Photo · 1 Dec 2010').click();
+  await button(page, /^Photo.* 1 Dec 2010/).click();
   await button(page, 'Next photo or video').click();
   await button(page, /^Open the entry.*1 November 2010/).click();
   await expect(text(page, /^Month 71$/)).toBeVisible();

@@ -10,6 +10,7 @@ import {
   text,
   writeAndSave,
 } from './support/actions';
+import {reconnectInTurn} from './support/storage';
 import {expect, test} from './support/test';
 
 const query = page => field(page, 'Search your diary');
@@ -25,7 +26,7 @@ test('625 entries get one place in under 10 taps, and an edit from another devic
       lng: null,
     }),
   );
-  const {page, account} = await openDevice({entries});
+  const {page, context, account} = await openDevice({entries});
   const other = await openDevice({account});
   await openTab(other.page, 'Search');
   await expect(text(other.page, /^625 entries$/)).toBeVisible();
@@ -52,7 +53,7 @@ test('625 entries get one place in under 10 taps, and an edit from another devic
   await expect(text(page, 'Placed 625 entries.')).toBeVisible();
   expect(await page.evaluate(() => window.taps)).toBe(9);
 
-  await other.context.setOffline(false);
+  await reconnectInTurn([{page, context}, other, {page, context}]);
   await button(other.page, 'Back').click();
   await button(page, 'Clear filters').click();
   for (const each of [page, other.page]) {

@@ -2,7 +2,7 @@ import {anEntry} from '@/__tests__/support/entries';
 
 import {button, cards, openTab, text, writeAndSave} from './support/actions';
 import {drawnPins, longPress} from './support/map';
-import {storedValues} from './support/storage';
+import {reconnectInTurn, storedValues} from './support/storage';
 import {expect, test} from './support/test';
 
 async function openOnlyEntry(page) {
@@ -17,16 +17,6 @@ async function editOffline({page, context}, body: string) {
 }
 
 const stored = async page => Object.values(await storedValues(page)).join();
-
-async function reconnectInTurn(devices) {
-  for (const {page, context} of devices) {
-    await context.setOffline(true);
-    await context.setOffline(false);
-    await expect
-      .poll(() => stored(page))
-      .not.toContain('"syncState":"pending"');
-  }
-}
 
 test('acceptance 7: an entry written offline is pending, goes up, and reaches a second device', async ({
   openDevice,

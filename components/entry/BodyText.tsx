@@ -1,6 +1,5 @@
-import {openURL} from 'expo-linking';
 import {memo} from 'react';
-import {Text} from 'react-native';
+import {Linking, Text} from 'react-native';
 
 import {splitBody} from '@/domain/tags';
 import {notify} from '@/store/noticeStore';
@@ -15,7 +14,7 @@ const LINKS = {
     look: 'text-accent underline',
     open: (address: string) =>
       // A keyboard may have capitalised it, and Android knows no Https.
-      openURL(address.replace(/^H/, 'h')).catch(() =>
+      Linking.openURL(address.replace(/^H/, 'h')).catch(() =>
         notify({message: 'That address could not be opened.', alert: true}),
       ),
   },

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import {expect, type BrowserContext, type Page} from '@playwright/test';
 
 type Pair = [key: string, value: string];
 
@@ -40,4 +40,17 @@ export async function storeForLaunch(page: Page, values: Iterable<Pair>) {
   await page.route('**/blank', route => route.fulfill({body: ''}), {times: 1});
   await page.goto('/blank');
   await storeValues(page, values);
+}
+
+/** Each syncs, and has sent all that it had before the next begins. */
+export async function reconnectInTurn(
+  devices: {page: Page; context: BrowserContext}[],
+) {
+  for (const {page, context} of devices) {
+    await context.setOffline(true);
+    await context.setOffline(false);
+    await expect
+      .poll(async () => Object.values(await storedValues(page)).join())
+      .not.toContain('"syncState":"pending"');
+  }
 }
