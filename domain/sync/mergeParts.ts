@@ -1,12 +1,7 @@
 import {dequal} from 'dequal';
 
 import {partsOf, takeParts, type Part} from './parts';
-import {
-  partRevisionOf,
-  revisionOf,
-  saysTheSame,
-  unsentParts,
-} from './revisions';
+import {partRevisionOf, revisionOf, unsentParts} from './revisions';
 import {
   isLater,
   latestOf,
@@ -23,11 +18,11 @@ export const isOnTopOf = (ours: Row, theirs: Row) =>
 export function unseenParts(loser: Row, winner: Row, parts: Part[]) {
   if (loser.origin === 'automatic' || isOnTopOf(winner, loser)) return [];
   const timeOf = readEditTimes(loser);
-  return parts.filter(part => {
-    const revision = partRevisionOf(loser, part);
-    const bases = winner.unsentParts?.[part] ?? [];
-    return timeOf(part) && !bases.some(base => saysTheSame(base, revision));
-  });
+  return parts.filter(
+    part =>
+      timeOf(part) &&
+      !winner.unsentParts?.[part]?.includes(partRevisionOf(loser, part)),
+  );
 }
 
 /**

@@ -43,12 +43,8 @@ export function revisionOf(record: Row['record']): Revision {
 export function partRevisionOf(row: Row, part: Part): Revision {
   const {record} = row;
   const values = valuesOf(isEntry(record) ? contentOf(record) : record, part);
-  return `${sourceId(JSON.stringify(values))}/${readEditTimes(row)(part)}`;
+  return sourceId(JSON.stringify([readEditTimes(row)(part), values]));
 }
-
-/** Whether two revisions of a part differ at most in their time. */
-export const saysTheSame = (revision: Revision, other: Revision) =>
-  revision.split('/')[0] === other.split('/')[0];
 
 export const everyPart = (record: Row['record']): Record<Part, Revision[]> =>
   Object.fromEntries(partsOf(record).map(part => [part, []]));

@@ -84,7 +84,11 @@ export function restorePlanner(replica: Replica) {
       ...takeParts(entry, current ?? entry, OUTLAST_A_RESTORE),
       updatedAt: deletedAt.get(entry.id) ?? entry.updatedAt,
     };
-    if (!row || !current) return [planEdit(replica, 'entries', next, entry)];
+    // Its parts stay old, so that a rewrite wins. But they are not the very ones
+    // that another device may have replaced, or that device would keep no version.
+    const returning = {...entry, updatedAt: entry.updatedAt + 1};
+    if (!row || !current)
+      return [planEdit(replica, 'entries', next, returning)];
     return [
       ...(hasSameContent(current, next)
         ? []

@@ -76,6 +76,17 @@ const contract = createStore => () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
+  test("the listing has the diarist's files with their sizes, and nobody else's", async () => {
+    const other = await aDiarist(createStore);
+    const folder = `users/${other.uid}/`;
+    expect(await other.store.list(folder)).toEqual([]);
+    const {path} = await other.attachment();
+    await other.put(path);
+    expect(await other.store.list(folder)).toEqual([
+      {name: path.replace(folder, ''), bytes: 100},
+    ]);
+  });
+
   test('a second upload replaces the first', async () => {
     const {path} = await me.attachment();
     await me.put(path);
@@ -152,6 +163,11 @@ describe('the functions', () => {
       client.call('signMediaDownloads', {paths: [`users/${client.uid}/a.jpg`]}),
     ).rejects.toMatchObject(refusal('unauthenticated'));
   });
+
+  test("another user's folder is not listed", () =>
+    expect(
+      me.call('listMedia', {path: 'users/stranger/', after: null}),
+    ).rejects.toMatchObject({code: 'functions/permission-denied'}));
 
   test('no upload is signed past the size limit', async () => {
     const {path} = await me.attachment('video');

@@ -9,8 +9,13 @@ import {renderApp, settle} from '../../support/renderApp';
 test('a thumbnail loads by itself when an outage ends', async () => {
   const {files, mediaStore} = await renderApp({url: '/settings'});
   const photo = anAttachment({id: 'a', remotePath: `users/${UID}/a.jpg`});
-  files.contents.set(`documents/fake-media-server/users/${UID}/a.thumb.jpg`, jpegOf());
-  const outage = jest.spyOn(mediaStore, 'getUrl').mockRejectedValue(new Error('Down'));
+  files.contents.set(
+    `documents/fake-media-server/users/${UID}/a.thumb.jpg`,
+    jpegOf(),
+  );
+  const outage = jest
+    .spyOn(mediaStore, 'getUrl')
+    .mockRejectedValue(new Error('Down'));
 
   const {result} = renderHook(() => useAttachmentUri(photo, 'thumbnail'));
   await settle();

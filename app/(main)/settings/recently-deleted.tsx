@@ -19,6 +19,7 @@ export default function RecentlyDeletedRoute() {
           <Button
             look="link"
             label="Empty"
+            className="mr-2"
             onPress={() => eraseDeleted(items)}
           />
         ) : null
