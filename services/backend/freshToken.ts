@@ -8,6 +8,9 @@ export const withFreshToken = <T>(auth: Auth, send: () => Promise<T>) =>
   send().catch(async (error: {code?: string}) => {
     if (!auth.currentUser || !String(error.code).endsWith('unauthenticated'))
       throw error;
-    await auth.currentUser.getIdToken(true);
+    await auth.currentUser.getIdToken(true).catch((refusal: typeof error) => {
+ // With no network nothing is known. Any other failure bears the 401 out.
+ throw refusal.code === 'auth/network-request-failed' ? refusal : error;
+ });
     return send();
   });
