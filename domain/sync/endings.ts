@@ -36,7 +36,7 @@ export type StoredDocument = {
 };
 
 /** The document becomes the tombstone, or else gains or loses its `expiresAt`. */
-export type Ending = {
+type Ending = {
   document: StoredDocument;
   tombstone?: ClearFields & {id: string};
   expiresAt?: number;

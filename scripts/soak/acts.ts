@@ -54,10 +54,10 @@ const passAMonth: Act = async scene => {
   await endDeleted(scene);
 };
 
-const backUpOrRollBack: Act = async ({world, ledger, photos}) => {
+const rollBackServer: Act = async ({world, ledger, photos}) => {
   const {rollBack, server} = world;
-  world.rollBack = rollBack ? undefined : server.takeBackup();
   if (!rollBack) return;
+  world.rollBack = undefined;
   ledger.rolledBack = true;
   photos.disasters++;
   rollBack();
@@ -87,7 +87,7 @@ export const ACTS: {weight: number; value: Act}[] = [
   {weight: 2, value: ({media}) => media.retryUploads()},
   {weight: 4, value: endDeleted},
   {weight: 1, value: passAMonth},
-  {weight: 1.5, value: backUpOrRollBack},
+  {weight: 0.8, value: rollBackServer},
   {weight: 0.3, value: loseAFile},
   {weight: 7, value: ({world, device}) => (device.online = world.chance(0.65))},
   {

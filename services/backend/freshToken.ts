@@ -9,8 +9,8 @@ export const withFreshToken = <T>(auth: Auth, send: () => Promise<T>) =>
     if (!auth.currentUser || !String(error.code).endsWith('unauthenticated'))
       throw error;
     await auth.currentUser.getIdToken(true).catch((refusal: typeof error) => {
- // With no network nothing is known. Any other failure bears the 401 out.
- throw refusal.code === 'auth/network-request-failed' ? refusal : error;
- });
+      // With no network nothing is known. Any other failure bears the 401 out.
+      throw refusal.code === 'auth/network-request-failed' ? refusal : error;
+    });
     return send();
   });

@@ -138,15 +138,23 @@ export function createSweeper(
       const standingOf = findStanding();
       const returning: Attachment[] = [];
       const unwanted: string[] = [];
+      const ofGoneEntries = new Map<string, string>();
       for (const id of [...unswept]) {
         const attachment = rowOf(id)?.returnable;
         const standing = attachment && standingOf(attachment.entryId);
+        if (attachment && !standing) ofGoneEntries.set(id, attachment.entryId);
         if (!standing || !(await secureFile(attachment))) unwanted.push(id);
         // The server ended it before it heard that its entry is back.
         else if (standing === 'synced') returning.push(attachment);
       }
       const sent = await Promise.all(unwanted.map(own.findNames));
-      const gone = await removeFiles(unwanted);
+      // An editor that was left open may have saved its entry meanwhile.
+      const isBack = (id: string) =>
+        !!store.record('entries', ofGoneEntries.get(id) ?? '');
+      const gone = await removeFiles(
+        unwanted,
+        id => isNeeded(id) || isBack(id),
+      );
       // The server's own sweep finds whatever this leaves.
       if (gone.length) withdraw(sent.flat()).catch(() => {});
       await store.commit(() => [
