@@ -14,8 +14,9 @@ const changeGroups: Act = async ({world, ledger, diary}) => {
 
   const {id, name: text} = world.pick(groups)!;
   const name = `${text} ${ledger.newWord()}`;
-  if (world.chance(0.5)) return diary.moveGroup(id, world.pick([0, 1])!);
-  if (world.chance(0.6) && name.length <= LIMITS.groupName) {
+  if (world.chance(0.4))
+    return Promise.all(groups.map(group => diary.moveGroup(group.id, 0)));
+  if (world.chance(0.4) && name.length <= LIMITS.groupName) {
     ledger.triedToEdit.add(id);
     await diary.saveGroup({id, name, color});
     return ledger.replaced.push({id, text});
