@@ -2,7 +2,7 @@ import {LIMITS} from './limits';
 import {fold} from './search/fold';
 
 /** A stretch of a body. The body itself stays plain text. */
-export type BodyPart = {text: string; kind: 'text' | 'tag' | 'address'};
+type BodyPart = {text: string; kind: 'text' | 'tag' | 'address'};
 
 // The joiners stand inside Persian and Indic words.
 const WORD = '[\\p{L}\\p{M}\\p{N}_\\u200c\\u200d]+';

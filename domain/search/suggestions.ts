@@ -13,7 +13,7 @@ import {termsOf, type Term} from './terms';
 import type {Entry} from '../records/schemas';
 
 /** A search that has matches, and how many. */
-export type Suggestion = {filter: SearchFilter; count: number};
+type Suggestion = {filter: SearchFilter; count: number};
 
 /** Work that pauses now and then, so that it can be done in slices. */
 type Steps<Result> = Generator<undefined, Result>;
