@@ -13,7 +13,7 @@ import AttachmentSheet from './AttachmentSheet';
 import AttachmentTile, {TILE_SIZE} from './AttachmentTile';
 import {describeAttachment} from './looks';
 
-export const TILE_GAP = 6;
+const TILE_GAP = 6;
 
 type Props = {
   id: string;

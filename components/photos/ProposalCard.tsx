@@ -63,12 +63,15 @@ export default memo(function ProposalCard({proposal, place, onOpen}: Props) {
         <IconButton
           icon="dots-horizontal"
           tone="soft"
-          label={`Change ${place}, ${detail}`}
+          label={`Change ${place}, ${countShots(shots)}`}
           onPress={open}
         />
       </View>
+      {/* A larger target for what the button above does, so it is not announced. */}
       <Tap
-        aria-label={dotted(countShots(shots), words)}
+        role={undefined}
+        accessible={false}
+        tabIndex={-1}
         className="gap-2 pr-2.5 pt-1.5"
         onPress={open}
       >

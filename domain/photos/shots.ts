@@ -24,7 +24,7 @@ export type Shot = Capture & {
   added?: 'here' | 'removed';
 };
 
-export type DatedShot = Shot & {when: When};
+type DatedShot = Shot & {when: When};
 
 export const isDated = (shot: Shot): shot is DatedShot => Boolean(shot.when);
 

@@ -4,6 +4,7 @@ import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {useDiaryStore} from '@/store/diaryStore';
 
 import {anEntry} from '../../support/entries';
+import {groupsNamed} from '../../support/groups';
 import {createMemoryStorage} from '../../support/memoryStorage';
 import {press, renderApp, settle} from '../../support/renderApp';
 
@@ -136,6 +137,17 @@ test('an untouched draft closes without a question', async () => {
   await press('Cancel');
   expect(screen.queryByText('Discard changes?')).toBeNull();
   expect(screen.getByRole('tab', {name: 'Map'})).toBeOnTheScreen();
+});
+
+test("an entry's map and group open", async () => {
+  const [group] = groupsNamed('Food');
+  const entry = anEntry({groupId: group.id});
+  await renderApp({entries: [entry], groups: [group], url: `/entry/${entry.id}`});
+  await press('Open the map');
+  expect(screen.getByLabelText('Map around this entry').props.region.lat).toBeCloseTo(entry.lat);
+  await press('Back');
+  await press('Group: Food');
+  expect(screen.getSearchParams().of).toBe(`group:${group.id}`);
 });
 
 test('deleting an entry asks first', async () => {
