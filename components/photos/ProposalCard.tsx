@@ -6,7 +6,6 @@ import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import LinkLine from '@/components/common/LinkLine';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {changeProposal, type Proposal} from '@/domain/photos/proposals';
 import {isDated} from '@/domain/photos/shots';
 import {haptics} from '@/services/haptics';

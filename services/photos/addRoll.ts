@@ -1,4 +1,5 @@
-import {suggestGroupName} from '@/domain/photos/roll';
+import {shotsOf} from '@/domain/photos/proposals';
+import {suggestGroupName, type Roll} from '@/domain/photos/roll';
 import type {Account} from '@/services/account/openAccount';
 import {importPlan} from '@/services/import/importFlow';
 
@@ -27,6 +28,19 @@ export async function reviewAgain(account: Account) {
   await transfers.import.reset();
 }
 
+/** Removes the copies that a kill left without an entry, of photos that now have one. */
+async function removeStrays(account: Account, {proposals}: Roll) {
+  const {diary, transfers} = account;
+  const {history} = transfers.history.state.getState();
+  const ids = shotsOf(proposals)
+    .map(({key}) => traceShot(account, key))
+    .flatMap(({added, strays}) => (added === 'here' ? strays : []))
+    // One from another device may only have arrived ahead of its entry.
+    .filter(stray => history.some(past => past.importedAt === stray.updatedAt))
+    .map(({id}) => id);
+  if (ids.length) await diary.remove('attachments', ids);
+}
+
 /** Hands the ticked proposals to the import, which shows the progress and the receipt. */
 export async function addRoll(account: Account) {
   const {transfers, services} = account;
@@ -48,5 +62,8 @@ export async function addRoll(account: Account) {
   );
   transfers.photos.show({step: 'adding', roll});
   await adding;
+  await removeStrays(account, roll).catch(
+    account.report('Spare copies of some photos were not removed.'),
+  );
   if (importStep() === 'start') await reviewAgain(account);
 }

@@ -142,9 +142,15 @@ test('an untouched draft closes without a question', async () => {
 test("an entry's map and group open", async () => {
   const [group] = groupsNamed('Food');
   const entry = anEntry({groupId: group.id});
-  await renderApp({entries: [entry], groups: [group], url: `/entry/${entry.id}`});
+  await renderApp({
+    entries: [entry],
+    groups: [group],
+    url: `/entry/${entry.id}`,
+  });
   await press('Open the map');
-  expect(screen.getByLabelText('Map around this entry').props.region.lat).toBeCloseTo(entry.lat);
+  expect(
+    screen.getByLabelText('Map around this entry').props.region.lat,
+  ).toBeCloseTo(entry.lat);
   await press('Back');
   await press('Group: Food');
   expect(screen.getSearchParams().of).toBe(`group:${group.id}`);

@@ -105,6 +105,8 @@ test('a recording stays until the draft that takes it is on the disk', async () 
 test('with an accuracy of 65 m, the bar says that the signal is weak', async () => {
   await renderApp();
   await press('Record a walk');
-  await act(() => services().recorder.addFixes([{...START, accuracyM: 65, at: Date.now()}]));
+  await act(() =>
+    services().recorder.addFixes([{...START, accuracyM: 65, at: Date.now()}]),
+  );
   expect(screen.getByText(/Weak signal/)).toBeOnTheScreen();
 });

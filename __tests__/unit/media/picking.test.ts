@@ -1,4 +1,5 @@
 import {LIMITS} from '@/domain/limits';
+import {offerOf} from '@/domain/media/offer';
 
 import {jpegOf} from '../../support/fakeMedia';
 import {anAccount} from '../../support/nodeAccount';
@@ -63,7 +64,7 @@ test("a video's date and place are offered for its entry", async () => {
   const notes = androidNotes('+35.6586+139.7454/');
   const video = aVideo({utc: '2024-04-02T23:30:00Z', notes});
   const id = await draftWith(account, aPick(account, 'film.mp4', video));
-  expect(account.picks.state.getState()[id].offer).toMatchObject({
+  expect(offerOf(account.drafts.get(id))).toMatchObject({
     when: {localDate: '2024-04-03', tzOffsetMin: 540},
     point: {lat: 35.6586, lng: 139.7454},
   });

@@ -240,6 +240,7 @@ test('after a kill at any write, choosing the same photos adds each exactly once
       await add(account);
     expect(mediaCounts(account)).toEqual([6, 2, 3, 1, 5, 7, 4, 3, 4, 5]);
     expect(diaryOf(account).groups).toHaveLength(1);
+    expect(account.diary.store.records('attachments')).toHaveLength(40);
   }
 });
 
