@@ -1,4 +1,4 @@
-import {router, useLocalSearchParams} from 'expo-router';
+import {useLocalSearchParams} from 'expo-router';
 
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
@@ -9,6 +9,7 @@ import TripList from '@/components/trips/TripList';
 import {tripsIn} from '@/domain/trips/trips';
 import {useDiaryIsLoading} from '@/hooks/timeline/useTimeline';
 import {useTrips} from '@/hooks/trips/useTrips';
+import {startFromPhotos} from '@/store/photosStore';
 
 export default function TripsRoute() {
   const {year} = useLocalSearchParams<{year?: string}>();
@@ -29,10 +30,7 @@ export default function TripsRoute() {
               icon="bag-suitcase-outline"
               title={year ? 'No trips that year' : 'No trips yet'}
               hint="Trips find themselves. Write on two days away from home, or add a holiday from your photos, and it appears here."
-              action={{
-                label: 'Go to the map',
-                onPress: () => router.dismissTo('/'),
-              }}
+              action={{label: 'Add from photos', onPress: startFromPhotos}}
             />
           </NothingInDiary>
         </ScrollBody>

@@ -8,7 +8,7 @@ import {
 } from './camera';
 import {collectionOf, lineFeature} from './features';
 import type {Entry, Point} from '../records/schemas';
-import {decodeRoute} from '../walks/route';
+import {decodeRoute, startsOf} from '../walks/route';
 import {thinLine} from '../walks/thinning';
 
 /** A shorter line would lie hidden under its own pin. */
@@ -19,12 +19,6 @@ const FINEST_M = 1;
 export const ROUTES_BUDGET = 2_000_000;
 
 type Drawn = {bounds: Bounds; zoom: number; feature: string};
-
-/** Where each stretch begins, read from its first few characters. */
-const startsOf = (route: string) =>
-  route
-    .split(' ')
-    .flatMap(line => decodeRoute(line.slice(0, 24))[0]?.[0] ?? []);
 
 const overlap = (a: Bounds, b: Bounds) =>
   a.south <= b.north &&

@@ -88,7 +88,12 @@ function* searchForTrips(timeline: Timeline, today: string) {
 export function beginTripSearch(timeline: Timeline, today: string) {
   const search = searchForTrips(timeline, today);
   let trips: Trip[] | undefined;
-  const advance = () => (trips ??= search.next().value);
+  function advance() {
+    const {done, value} = search.next();
+    // A search that a damaged row broke off has ended too, with nothing.
+    if (done) trips ??= value ?? [];
+    return trips;
+  }
   return {
     timeline,
     *steps() {

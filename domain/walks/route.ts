@@ -78,6 +78,14 @@ export const decodeRoute = (route: string | null): Point[][] =>
     ),
   );
 
+/** Where each stretch begins, without decoding the rest. */
+export const startsOf = (route: string) =>
+  route.split(SEPARATOR).flatMap(line =>
+    decode(line.slice(0, LONGEST_POINT))
+      .slice(0, 1)
+      .map(([lat, lng]): Point => ({lat, lng})),
+  );
+
 /**
  * GeoJSON coordinates, [lng, lat], of a MultiLineString. Longitudes run on past
  * ±180, so that each step goes the short way, the first of them from `nearLng`.

@@ -6,6 +6,9 @@ import {createRouteCollector} from '@/domain/map/routesInView';
 import type {Timeline} from '@/domain/timeline';
 import {inSlices} from '@/services/slices';
 
+/** The pins are drawn first. */
+const WAIT_MS = 250;
+
 /** GeoJSON of the entries' routes that the map can show, worked out between frames. */
 export function useRoutesInView(entries?: Timeline, window?: MapWindow) {
   const [routes, setRoutes] = useState(NO_FEATURES);
@@ -14,13 +17,16 @@ export function useRoutesInView(entries?: Timeline, window?: MapWindow) {
   useEffect(() => {
     if (!entries || !window) return;
     let wanted = true;
-    const collector = createRouteCollector(window, last.current?.drawn);
-    void inSlices(entries, collector.add, () => wanted).then(() => {
-      if (!wanted) return;
+    const timer = setTimeout(async () => {
+      const collector = createRouteCollector(window, last.current?.drawn);
+      if (!(await inSlices(entries, collector.add, () => wanted))) return;
       last.current = collector;
       setRoutes(collector.geojson());
-    });
-    return () => void (wanted = false);
+    }, WAIT_MS);
+    return () => {
+      wanted = false;
+      clearTimeout(timer);
+    };
   }, [entries, window]);
 
   return routes;

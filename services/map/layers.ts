@@ -194,18 +194,32 @@ export const clusterLayers = (scheme: Scheme): MapLayer[] => [
 
 const ROUND = {'line-cap': 'round', 'line-join': 'round'} as const;
 
+/** Finer from afar, where a town's walks would otherwise run together. */
+const lineWidth = (closeUp: number): Expression => [
+  'interpolate',
+  ['linear'],
+  ['zoom'],
+  11,
+  closeUp * 0.4,
+  14,
+  closeUp,
+];
+
 export const lineLayers = (id: string, scheme: Scheme): MapLayer[] => [
   {
     id: `${id}-casing`,
     type: 'line',
     layout: ROUND,
-    paint: {'line-color': PALETTES[scheme].raised, 'line-width': 7.5},
+    paint: {
+      'line-color': PALETTES[scheme].raised,
+      'line-width': lineWidth(7.5),
+    },
   },
   {
     id: `${id}-line`,
     type: 'line',
     layout: ROUND,
-    paint: {'line-color': tintColor(scheme), 'line-width': 4.5},
+    paint: {'line-color': tintColor(scheme), 'line-width': lineWidth(4.5)},
   },
 ];
 

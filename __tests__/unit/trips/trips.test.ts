@@ -234,3 +234,9 @@ test('in a varied life, every stay lies in a trip and no entry in two', () => {
   expect(stays.filter(stay => !inTrips.includes(stay))).toEqual([]);
   expect(new Set(inTrips).size).toBe(inTrips.length);
 });
+
+test('a search that a damaged row broke off still ends', () => {
+  const search = beginTripSearch([null], '2027-01-08');
+  expect(() => [...search.steps()]).toThrow();
+  expect(search.finish()).toEqual([]);
+});

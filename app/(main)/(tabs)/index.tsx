@@ -18,9 +18,7 @@ export default function MapRoute() {
   const {target, showsPosition} = useMapCamera();
   const pin = useDraftPin();
   const addsPhotos = usePhotosStore(({stage}) => stage.step === 'adding');
-  const {period, setPeriod, entries} = useMapPeriod(
-    pin !== undefined || addsPhotos,
-  );
+  const {period, setPeriod, entries} = useMapPeriod(pin?.id || addsPhotos);
   const track = useLiveRoute();
 
   return (
