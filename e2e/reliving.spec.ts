@@ -30,7 +30,10 @@ test('a trip finds itself, reads with its map, keeps to itself, plays, and becom
   });
   await button(page, 'Trips').click();
   await expect(page.getByTestId('route-cover')).toHaveCount(1);
-  await button(page, /^Japan · 10–15 March · 3 cities · 4 entries/).click();
+  await button(
+    page,
+    'Japan most often calm 10–15 March · 3 cities · 4 entries',
+  ).click();
   await expect(heading(page, /^Day 1 · .*10 March · Tokyo/)).toBeInViewport();
 
   await expect.poll(() => drawnPins(page)).toHaveLength(3);
@@ -91,7 +94,7 @@ test('the Map shows one year, and each part of that year opens its entries', asy
     ['1 trip', heading(page, '2026 · 1 trip, 6 days away')],
     ['3 new cities', heading(page, 'New cities in 2026')],
     [/Most often calm/, heading(page, 'Calm in 2026')],
-    [/^Read March/, heading(page, 'March 2026')],
+    [/^Read Mar/, heading(page, 'March 2026')],
     ['Read the year', button(page, /^Week 3/)],
   ]) {
     await button(page, name).click();

@@ -19,10 +19,10 @@ export default function ViewerCaption({entryId, set}: Props) {
   const entry = useDiaryStore(selectEntry(entryId));
   if (!entry) return null;
   const title = entry.title ?? placeLabel(entry);
-  const date = formats.longDate(entry.localDate);
+  const detail = dotted(formats.longDate(entry.localDate), excerpt(entry.body));
   return (
     <Tap
-      aria-label={dotted('Open the entry', title, date)}
+      aria-label={dotted('Open the entry', title, detail)}
       className="flex-row items-center gap-3 px-4 pt-3"
       onPress={() => showEntry(entryId, set)}
     >
@@ -40,7 +40,7 @@ export default function ViewerCaption({entryId, set}: Props) {
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="text-caption text-white/80"
         >
-          {dotted(date, excerpt(entry.body))}
+          {detail}
         </Text>
       </View>
       <Icon name="chevron-right" color="white" />

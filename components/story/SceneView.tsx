@@ -28,7 +28,7 @@ export default function SceneView({entry, photo, photos, onPress}: Props) {
   return (
     <Tap
       testID="scene"
-      aria-label={dotted(name, when, words)}
+      aria-label={dotted(when, name, words)}
       className="flex-1 justify-center overflow-hidden"
       onPress={onPress}
     >

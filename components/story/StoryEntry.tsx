@@ -45,9 +45,9 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
       <Tap
         aria-label={dotted(
           name,
+          facts,
           mood && MOOD_LOOKS[mood].label,
           starred && 'Starred',
-          facts,
           weather && WEATHER_LOOKS[weather].label,
         )}
         className="flex-row items-center gap-2.5"

@@ -33,11 +33,7 @@ export default memo(function TripCard({trip}: {trip: Trip}) {
   );
 
   return (
-    <Tap
-      testID="trip"
-      aria-label={dotted(name, facts, describeMoods(tally))}
-      onPress={() => showStory(setOfTrip(trip))}
-    >
+    <Tap testID="trip" onPress={() => showStory(setOfTrip(trip))}>
       <Card className="overflow-hidden">
         {lead ? (
           <View className="w-full flex-row gap-0.5" style={{aspectRatio: 2.2}}>
@@ -61,7 +57,11 @@ export default memo(function TripCard({trip}: {trip: Trip}) {
               {name}
             </Text>
             {tally.hasMoods() && (
-              <View className="h-1.5 w-20 justify-center overflow-hidden rounded-full">
+              <View
+                role="img"
+                aria-label={describeMoods(tally)}
+                className="h-1.5 w-20 justify-center overflow-hidden rounded-full"
+              >
                 <MoodBar tally={tally} most={tally.entries} />
               </View>
             )}

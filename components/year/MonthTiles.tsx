@@ -33,7 +33,7 @@ function MonthTile({month, entries, photo}: YearReview['months'][number]) {
   );
   return (
     <Tap
-      aria-label={`Read ${formats.longMonth(date)}, ${formats.entries(entries.length)}`}
+      aria-label={`Read ${formats.month(date)} ${month.slice(0, 4)}, ${formats.entries(entries.length)}`}
       className="flex-1 overflow-hidden rounded-xl bg-raised"
       onPress={() => showStory(`month:${month}`)}
     >

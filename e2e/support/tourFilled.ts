@@ -122,7 +122,13 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await stop('Groups', page.getByTestId('group'));
   await press(/^Travel/, 'Edit group');
   await stop('Edit group', sheet('Edit group'));
-  await press('Close', 'Back', /^Import and export/, /^Export an archive/);
+  await press(
+    'Close',
+    'Back',
+    'Back',
+    /^Import and export/,
+    /^Export an archive/,
+  );
   await stop('Export', button(page, 'Make the archive'));
   await press(/^Whole diary/);
   await stop('Export, which entries', sheet('Which entries?'));
