@@ -85,6 +85,14 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
         ? clock.replace(/^0/, '')
         : `${Math.floor(whole / 3600)}:${clock}`;
     },
+    /** The metres in the longest round distance up to this one, for a map's scale. */
+    roundDistance(metres: number) {
+      const imperial =
+        metres < 0.1 * METRES_PER_MILE ? METRES_PER_FOOT : METRES_PER_MILE;
+      const unit = miles ? imperial : 1;
+      const power = unit * 10 ** Math.floor(Math.log10(metres / unit));
+      return power * ([5, 2].find(step => step * power <= metres) ?? 1);
+    },
     distance(metres: number) {
       const long = metres / (miles ? METRES_PER_MILE : 1000);
       if (miles && long < 0.1)

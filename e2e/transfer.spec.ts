@@ -124,5 +124,5 @@ test('a search goes out as an archive and as a book that prints', async ({
   await book.setContent(html);
   await expect(book.getByText(body)).toBeVisible();
   const pdf = await book.pdf({preferCSSPageSize: true});
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(5);
 });

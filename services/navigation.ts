@@ -30,3 +30,9 @@ export const showStory = (of: EntrySet) =>
 
 export const playStory = (of: EntrySet) =>
   router.push({pathname: '/story/play', params: {of}});
+
+export const showBook = (of: EntrySet) =>
+  router.push({pathname: '/settings/export', params: {as: 'pdf', of}});
+
+export const showPostcard = (params: {entry: string} | {of: EntrySet}) =>
+  router.push({pathname: '/postcard', params});

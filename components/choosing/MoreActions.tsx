@@ -8,9 +8,10 @@ import TagForm from '@/components/tags/TagForm';
 import {addTag, setFields} from '@/domain/bulkEdits';
 import {useAllChosen} from '@/hooks/choosing/useAllChosen';
 import {formats} from '@/services/formats';
+import {showBook} from '@/services/navigation';
 import {useChosenCount} from '@/store/choiceStore';
 
-import {editChosen, exportChosen} from './bulkActions';
+import {editChosen, exportChosen, holdChosen} from './bulkActions';
 
 export default function MoreActions({onClose}: {onClose(): void}) {
   const count = useChosenCount();
@@ -52,6 +53,14 @@ export default function MoreActions({onClose}: {onClose(): void}) {
                   `${entries} ${hides ? 'will not' : 'can'} resurface.`,
               )
             }
+          />
+          <Row
+            icon="book-open-page-variant-outline"
+            label="Make a book"
+            onPress={() => {
+              onClose();
+              showBook(holdChosen());
+            }}
           />
           <Row
             icon="export-variant"

@@ -63,10 +63,12 @@ export async function askToDeleteChosen(count: number) {
     );
 }
 
+export const holdChosen = () => holdEntries('Chosen entries', chosenEntries());
+
 export const exportChosen = () =>
   router.push({
     pathname: '/settings/export',
-    params: {of: holdEntries('Chosen entries', chosenEntries())},
+    params: {of: holdChosen()},
   });
 
 /** Opens the map on which the chosen entries, or else these, get a place. */

@@ -18,6 +18,7 @@ import {goBack} from '@/services/navigation';
 import {DiscButton} from './Disc';
 import {describeAttachment, FILL} from './looks';
 import Pager from './Pager';
+import SharePhotoButton from './SharePhotoButton';
 import Slide from './Slide';
 import ViewerCaption from './ViewerCaption';
 
@@ -89,6 +90,7 @@ export default function MediaViewer({attachments, firstId, set}: Props) {
               label="Zoom in"
               onPress={() => zoomBy(ZOOM_STEP)}
             />
+            <SharePhotoButton photo={shown} />
           </>
         )}
       </View>

@@ -2,10 +2,10 @@ import {Image} from 'expo-image';
 
 import {FILL} from './looks';
 
-type Props = {uri: string; fit?: 'cover' | 'contain'};
+type Props = {uri: string; fit?: 'cover' | 'contain'; onDisplay?(): void};
 
 /** Fills its parent, which carries the label. */
-export default function Picture({uri, fit = 'cover'}: Props) {
+export default function Picture({uri, fit = 'cover', onDisplay}: Props) {
   return (
     <Image
       source={{uri}}
@@ -17,6 +17,7 @@ export default function Picture({uri, fit = 'cover'}: Props) {
       accessibilityIgnoresInvertColors
       draggable={false}
       style={FILL}
+      onDisplay={onDisplay}
     />
   );
 }

@@ -1,28 +1,37 @@
-import {memo, useCallback, type ReactElement} from 'react';
+import {memo, useCallback} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
 import {dotted} from '@/components/entry/describeEntry';
 import {MEDIA_LOOKS} from '@/components/media/looks';
 import Thumbnail from '@/components/media/Thumbnail';
-import LongList, {isWorthScrubbing} from '@/components/timeline/LongList';
+import LongList, {
+  isWorthScrubbing,
+  type LongListProps,
+} from '@/components/timeline/LongList';
 import PeriodHeading from '@/components/timeline/PeriodHeading';
+import type {Attachment} from '@/domain/records/schemas';
 import {
   layOutPhotos,
   type PhotoCell,
   type PhotoRow,
 } from '@/domain/search/photoRows';
+import type {AttachmentsByEntry} from '@/domain/story/covers';
 import type {Timeline} from '@/domain/timeline';
-import type {SearchResults} from '@/hooks/search/useSearchResults';
 import {formats} from '@/services/formats';
-import {showMedia} from '@/services/navigation';
 
 const FEWEST_COLUMNS = 3;
 /** A thumbnail is still sharp at this size. */
 const WIDEST_CELL = 150;
 const CORNER = 14;
 
-const Cell = memo(function Cell({entry, attachment}: PhotoCell) {
+type Pressable = {onPress(attachment: Attachment): void};
+
+const Cell = memo(function Cell({
+  entry,
+  attachment,
+  onPress,
+}: PhotoCell & Pressable) {
   return (
     <Tap
       testID="grid-photo"
@@ -32,7 +41,7 @@ const Cell = memo(function Cell({entry, attachment}: PhotoCell) {
         formats.shortDate(entry.localDate),
       )}
       className="aspect-square"
-      onPress={() => showMedia(attachment, 'search', 'newest')}
+      onPress={() => onPress(attachment)}
     >
       <Thumbnail fills attachment={attachment} />
     </Tap>
@@ -51,7 +60,9 @@ function cornersOf({cells, opensMonth, closesMonth}: PhotoRow, column: number) {
   };
 }
 
-function Row({row, columns}: {row: PhotoRow; columns: number}) {
+type RowProps = Pressable & {row: PhotoRow; columns: number};
+
+function Row({row, columns, onPress}: RowProps) {
   const {cells, opensMonth, closesMonth} = row;
   return (
     <View className={`px-4 ${closesMonth ? 'pb-2' : 'pb-0.5'}`}>
@@ -66,7 +77,7 @@ function Row({row, columns}: {row: PhotoRow; columns: number}) {
             className="flex-1 overflow-hidden"
             style={cornersOf(row, column)}
           >
-            {cells[column] && <Cell {...cells[column]} />}
+            {cells[column] && <Cell {...cells[column]} onPress={onPress} />}
           </View>
         ))}
       </View>
@@ -74,29 +85,24 @@ function Row({row, columns}: {row: PhotoRow; columns: number}) {
   );
 }
 
-type Props = Pick<SearchResults, 'source' | 'filter' | 'entries'> & {
-  empty: ReactElement;
-};
+type Props = LongListProps & Pressable & {albums: AttachmentsByEntry};
 
 /** The entries' photos and videos, under a heading for each month. */
-export default function PhotoGrid({source, filter, entries, empty}: Props) {
+export default function PhotoGrid({albums, onPress, ...list}: Props) {
   const {width} = useWindowDimensions();
   const columns = Math.max(FEWEST_COLUMNS, Math.ceil(width / WIDEST_CELL));
   const layOut = useCallback(
-    (head: Timeline) => layOutPhotos(head, source.albums, columns),
-    [source, columns],
+    (head: Timeline) => layOutPhotos(head, albums, columns),
+    [albums, columns],
   );
   return (
     <LongList
-      aboveBar
-      scrubbed={isWorthScrubbing(entries)}
-      entries={entries}
-      subject={filter}
+      {...list}
+      scrubbed={isWorthScrubbing(list.entries)}
       layOut={layOut}
       keyOf={({cells}) => cells[0].attachment.id}
       entryOf={({cells}) => cells[0].entry}
-      renderRow={row => <Row row={row} columns={columns} />}
-      empty={empty}
+      renderRow={row => <Row row={row} columns={columns} onPress={onPress} />}
     />
   );
 }

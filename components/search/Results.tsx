@@ -3,7 +3,9 @@ import {View} from 'react-native';
 
 import EntriesMap from '@/components/map/EntriesMap';
 import {hasPlace} from '@/domain/entry';
+import type {Attachment} from '@/domain/records/schemas';
 import type {SearchResults} from '@/hooks/search/useSearchResults';
+import {showMedia} from '@/services/navigation';
 import {useIsChoosing} from '@/store/choiceStore';
 import {useSearchStore} from '@/store/searchStore';
 
@@ -11,6 +13,9 @@ import NoResults from './NoResults';
 import PhotoGrid from './PhotoGrid';
 import ResultList from './ResultList';
 import UnpinnedNote from './UnpinnedNote';
+
+const showAmongResults = (attachment: Attachment) =>
+  showMedia(attachment, 'search', 'newest');
 
 export default memo(function Results(results: SearchResults) {
   const {entries} = results;
@@ -21,7 +26,7 @@ export default memo(function Results(results: SearchResults) {
     [view, entries],
   );
   const hasMap = view === 'map' && unpinned.length < entries.length;
-  const List = view === 'photos' ? PhotoGrid : ResultList;
+  const empty = <NoResults {...results} />;
   return (
     <>
       {unpinned.length > 0 && (
@@ -31,7 +36,18 @@ export default memo(function Results(results: SearchResults) {
         <EntriesMap fit entries={entries} />
       ) : (
         <View className="flex-1">
-          <List {...results} empty={<NoResults {...results} />} />
+          {view === 'photos' ? (
+            <PhotoGrid
+              aboveBar
+              entries={entries}
+              albums={results.source.albums}
+              subject={results.filter}
+              empty={empty}
+              onPress={showAmongResults}
+            />
+          ) : (
+            <ResultList {...results} empty={empty} />
+          )}
         </View>
       )}
     </>

@@ -1,27 +1,20 @@
 import {memo} from 'react';
 import {Text, View} from 'react-native';
 
-import Figure, {counted} from '@/components/atlas/Figure';
+import Figure from '@/components/atlas/Figure';
 import Button from '@/components/common/Button';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {EntrySet} from '@/domain/entrySet';
-import type {Story} from '@/domain/story/story';
+import {listFigures} from '@/domain/story/figures';
+import {isJourney, type Story} from '@/domain/story/story';
 import {formats} from '@/services/formats';
 import {playStory} from '@/services/navigation';
-
-import {isJourney} from './describeStory';
 
 type Props = {story: Story; set: EntrySet};
 
 export default memo(function StoryHeader({story, set}: Props) {
-  const {title, first, last, cities, metres, photos, entries} = story;
-  const figures = [
-    counted(isJourney(story, set) ? story.days : story.daysWritten, 'day'),
-    cities > 0 && counted(cities, 'city', 'cities'),
-    metres > 0 && {value: formats.distance(metres), unit: 'travelled'},
-    photos > 0 && counted(photos, 'photo'),
-    counted(entries.length, 'entry', 'entries'),
-  ].filter(figure => figure !== false);
+  const {title, first, last, entries} = story;
+  const figures = listFigures(story, isJourney(story, set), formats);
 
   return (
     <View className="px-4 pt-4">

@@ -8,6 +8,7 @@ import Sheet from '@/components/common/Sheet';
 import {GROUP_ICON} from '@/components/groups/groupLook';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Story} from '@/domain/story/story';
+import {showBook, showPostcard} from '@/services/navigation';
 
 import EditGroupButton from './EditGroupButton';
 import KeepAsGroup from './KeepAsGroup';
@@ -41,6 +42,16 @@ export default function StoryMenu({set, story}: Props) {
             <KeepAsGroup story={story} onDone={close} />
           ) : (
             <View>
+              <Row
+                icon="book-open-page-variant-outline"
+                label="Make a book"
+                onPress={leaveFor(() => showBook(set))}
+              />
+              <Row
+                icon="postage-stamp"
+                label="Share a postcard"
+                onPress={leaveFor(() => showPostcard({of: set}))}
+              />
               {set.startsWith('trip:') && (
                 <Row
                   icon={GROUP_ICON}

@@ -3,13 +3,8 @@ import {yearOf} from '@/domain/calendar';
 import {daysBetween} from '@/domain/dates';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
-import type {Story} from '@/domain/story/story';
+import {isJourney, type Story} from '@/domain/story/story';
 import {formats} from '@/services/formats';
-
-/** A trip, or a group that was written in on most days, as one kept from a trip is. */
-export const isJourney = ({days, daysWritten}: Story, set: EntrySet) =>
-  set.startsWith('trip:') ||
-  (set.startsWith('group:') && days > 1 && daysWritten * 2 >= days);
 
 /** "Day 5 · Saturday 5 December · Hakone" */
 export function describeDay(

@@ -14,11 +14,14 @@ import {reportFailure} from '@/store/noticeStore';
 import {EXPORT_LOOKS} from './exportLooks';
 import Omissions from './Omissions';
 
-type Props = {exported: Exported; shared: boolean};
+type Props = {exported: Exported; shared: string[]};
 
 export default function ExportReady({exported, shared}: Props) {
-  const {kind, name, bytes, entries, omissions} = exported;
+  const {kind, files, entries, omissions} = exported;
+  const bytes = files.reduce((sum, file) => sum + file.bytes, 0);
   const megabytes = formats.number(Math.max(0.1, bytes / MB));
+  const several = files.length > 1;
+  const next = files.find(({name}) => !shared.includes(name));
   return (
     <>
       <Panel
@@ -27,23 +30,27 @@ export default function ExportReady({exported, shared}: Props) {
         detail={dotted(formats.entries(entries), `${megabytes} MB`)}
       >
         <Text className="text-label text-ink">
-          Save {name} somewhere safe. Inkmile removes its own copy when you
-          leave this screen.
+          Save {several ? `each of its ${files.length} volumes` : files[0].name}{' '}
+          somewhere safe. Inkmile removes its own copy when you leave this
+          screen.
         </Text>
       </Panel>
       <Omissions label="Not included" omissions={omissions} />
       <View className="grow justify-end gap-3">
-        <Button
-          look={shared ? 'plain' : 'main'}
-          icon="export-variant"
-          label="Save or share"
-          onPress={() =>
-            shareExport(currentAccount()).catch(
-              reportFailure('The file was not shared.'),
-            )
-          }
-        />
-        {shared && <Button label="Done" onPress={goBack} />}
+        {files.map(({name}, at) => (
+          <Button
+            key={name}
+            look={name === next?.name ? 'main' : 'plain'}
+            icon={several && shared.includes(name) ? 'check' : 'export-variant'}
+            label={`Save or share${several ? ` volume ${at + 1}` : ''}`}
+            onPress={() =>
+              shareExport(currentAccount(), name).catch(
+                reportFailure('The file was not shared.'),
+              )
+            }
+          />
+        ))}
+        {!next && <Button label="Done" onPress={goBack} />}
       </View>
     </>
   );

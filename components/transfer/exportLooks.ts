@@ -4,9 +4,6 @@ export const EXPORT_LOOKS = {
     icon: 'folder-zip-outline',
     offer: 'Export an archive',
     contents: 'Every word, place and photo in one ZIP',
-    about:
-      'It imports back into Inkmile whole, and holds Markdown to read and GeoJSON for other maps.',
-    action: 'Make the archive',
     working: 'Making the archive',
     ready: 'Your archive is ready',
   },
@@ -14,11 +11,11 @@ export const EXPORT_LOOKS = {
     label: 'Book',
     icon: 'book-open-page-variant-outline',
     offer: 'Make a book',
-    contents: 'A year, group or search as a PDF',
-    about:
-      'A5 pages with a cover, and each entry’s date, place, mood, photos and route.',
-    action: 'Make the book',
+    contents: 'A year, trip or group, laid out for print',
     working: 'Making the book',
     ready: 'Your book is ready',
   },
 } as const;
+
+export const NO_PASSWORD =
+  'The file is made on this device. It has no password, so choose with care where it goes.';

@@ -9,18 +9,31 @@ import type {Timeline} from '@/domain/timeline';
 import {useScheme} from '@/hooks/common/useTheme';
 import {tintOf} from '@/services/map/markers';
 
-const SIZE = {width: 358, height: 120};
 /** More than this many are dots, since their numbers would cover each other. */
 const MOST_NUMBERED = 9;
 
+type Props = {
+  entries: Timeline;
+  width?: number;
+  height?: number;
+  /** In the light colours, whatever the theme. */
+  onPaper?: boolean;
+};
+
 /** The cover of entries with no photo: their stops, on the bundled land. */
-export default function RouteCover({entries}: {entries: Timeline}) {
-  const scheme = useScheme();
+export default function RouteCover({
+  entries,
+  width = 358,
+  height = 120,
+  onPaper,
+}: Props) {
+  const theme = useScheme();
+  const scheme = onPaper ? 'light' : theme;
   const {accent, paper} = PALETTES[scheme];
   const colors = MAP_COLORS[scheme];
   const {land, legs, stops} = useMemo(
-    () => drawRoutePicture(stopsOf(entries, TOWN_M), SIZE),
-    [entries],
+    () => drawRoutePicture(stopsOf(entries, TOWN_M), {width, height}),
+    [entries, width, height],
   );
   const numbered = stops.length > 1 && stops.length <= MOST_NUMBERED;
 
@@ -29,18 +42,14 @@ export default function RouteCover({entries}: {entries: Timeline}) {
       aria-hidden
       testID="route-cover"
       style={{
-        aspectRatio: SIZE.width / SIZE.height,
+        aspectRatio: width / height,
         backgroundColor: colors.water,
       }}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}
-      >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
         <Path
           d={land}
-          fill={colors.land}
+          fill={scheme === 'dark' ? PALETTES.dark.rail : colors.land}
           stroke={colors.line}
           strokeWidth={0.5}
           strokeLinejoin="round"

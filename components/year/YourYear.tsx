@@ -8,7 +8,7 @@ import {newCitiesIn} from '@/domain/atlas/places';
 import {reviewYear} from '@/domain/atlas/year';
 import {useAttachments} from '@/hooks/media/useAttachments';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
-import {showStory} from '@/services/navigation';
+import {showBook, showStory} from '@/services/navigation';
 
 import MonthTiles from './MonthTiles';
 import MoodGrid from './MoodGrid';
@@ -50,6 +50,12 @@ export default function YourYear({atlas, year, trips}: Props) {
           label="Read the year"
           className="grow"
           onPress={() => showStory(`year:${year}`)}
+        />
+        <Button
+          look="plain"
+          label="Make a book"
+          className="grow"
+          onPress={() => showBook(`year:${year}`)}
         />
       </View>
     </View>

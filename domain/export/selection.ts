@@ -8,6 +8,7 @@ import type {Omission} from '../import/found';
 import {labelOf} from '../import/parts';
 import {kindLabel} from '../kindLabel';
 import type {Attachment, Entry, Group} from '../records/schemas';
+import type {AttachmentsByEntry} from '../story/covers';
 import {Cancelled} from '../transfer/job';
 import {describeLength} from '../walks/describeLength';
 
@@ -17,8 +18,7 @@ export type Selection = {
   /** Oldest first. */
   entries: readonly Entry[];
   groups: ReadonlyMap<string | null, Group>;
-  /** By entry, in order. */
-  attachments: ReadonlyMap<string, readonly Attachment[]>;
+  attachments: AttachmentsByEntry;
   formats: Formats;
 };
 

@@ -40,3 +40,13 @@ export function coverPhotos(
     ...albums.flatMap(album => album.slice(1)),
   ].slice(0, count);
 }
+
+/** The wanted photo while it is among the entries' own, and else one that stands for them. */
+export const chooseCover = (
+  entries: Timeline,
+  attachments: AttachmentsByEntry,
+  wanted?: Attachment,
+) =>
+  (wanted && entries.some(({id}) => id === wanted.entryId)
+    ? attachments.get(wanted.entryId)?.find(({id}) => id === wanted.id)
+    : undefined) ?? coverPhotos(entries, attachments, 1).at(0);

@@ -10,7 +10,7 @@ import type {Point} from '../records/schemas';
 import {linesOf, type Segments} from '../walks/route';
 
 /** A lone stop needs enough coast around it to say where it is. */
-const COUNTRY_ZOOM = 2.8;
+const countryZoom = ({height}: Size) => Math.log2(height / 17);
 
 /** A map of some stops that needs no tiles, as SVG path data and positions. */
 export function drawRoutePicture<S extends Point>(
@@ -20,10 +20,10 @@ export function drawRoutePicture<S extends Point>(
   const fitted = regionToFit(stops, size);
   const region: Region = {
     ...fitted,
-    zoom:
-      stops.length > 1
-        ? Math.min(fitted.zoom, CLOSEST_LAND_ZOOM)
-        : COUNTRY_ZOOM,
+    zoom: Math.min(
+      stops.length > 1 ? fitted.zoom : countryZoom(size),
+      CLOSEST_LAND_ZOOM,
+    ),
   };
   const project = createProjection(region, size);
   const place = (segments: Segments) =>

@@ -1,4 +1,4 @@
-import type {TitledEntries} from '../entrySet';
+import type {EntrySet, TitledEntries} from '../entrySet';
 import {oldestFirst} from '../timeline';
 import type {AttachmentsByEntry} from './covers';
 import {metresTravelled, stopsOf} from './stops';
@@ -21,3 +21,11 @@ export function composeStory(
 }
 
 export type Story = NonNullable<ReturnType<typeof composeStory>>;
+
+/** A trip, or a group that was written in on most days, as one kept from a trip is. */
+export const isJourney = ({days, daysWritten}: Story, set: EntrySet) =>
+  set.startsWith('trip:') ||
+  (set.startsWith('group:') &&
+    days > 1 &&
+    days <= 366 &&
+    daysWritten * 2 >= days);

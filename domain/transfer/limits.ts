@@ -19,5 +19,8 @@ export const TRANSFER_LIMITS = {
   /** Of a Google Timeline. */
   visits: 500_000,
   bookEntries: 3000,
-  bookPhotos: 1000,
+  /** Of the HTML in one print. Android's WebView takes about twice as much. */
+  printBytes: 8 * MB,
+  /** Of the entries' pages in one PDF, which is joined in memory. */
+  volumeBytes: 60 * MB,
 } as const;

@@ -5,9 +5,8 @@ import {isFiltering} from '@/domain/search/filter';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useEntrySet} from '@/hooks/timeline/useEntrySet';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
-import {startExport} from '@/services/export/exportFlow';
 import type {DocumentKind} from '@/services/files/documents';
-import {currentAccount} from '@/store/accountStore';
+import {forgetBook} from '@/store/bookStore';
 import {useDiaryStore} from '@/store/diaryStore';
 import {useExportStore} from '@/store/exportStore';
 import {useSearchStore} from '@/store/searchStore';
@@ -38,6 +37,8 @@ export function useExportChoice(
     chosen ?? (kind === 'pdf' && years.length ? `year:${years[0]}` : 'diary');
 
   const {title, entries} = useEntrySet(scope);
+  // A title and a cover are chosen for one set of entries.
+  useEffect(() => forgetBook, [scope]);
 
   return {
     kind,
@@ -47,7 +48,6 @@ export function useExportChoice(
     label: LABELS[scope] ?? title,
     count: entries.length,
     offered: {years, groups, search: isFiltering(filter)},
-    start: () => startExport(currentAccount(), kind, title, entries),
   };
 }
 

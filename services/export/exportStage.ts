@@ -6,13 +6,23 @@ import type {StartStage} from '@/services/transfer/transfer';
 export type Exported = {
   kind: DocumentKind;
   folder: FilePath;
-  name: string;
-  bytes: number;
+  /** An archive, or each of a book's volumes. */
+  files: {name: string; bytes: number}[];
   entries: number;
   omissions: Omission[];
+};
+
+/** A book waits here, before anything is printed, if pictures cannot be had. */
+export type MissingStage = {
+  step: 'missing';
+  omissions: Omission[];
+  tryAgain(): void;
+  goWithout(): void;
 };
 
 export type ExportStage =
   | StartStage
   | {step: 'working'}
-  | {step: 'ready'; exported: Exported; shared: boolean};
+  | MissingStage
+  /** `shared` names the files that have been to the share sheet. */
+  | {step: 'ready'; exported: Exported; shared: string[]};

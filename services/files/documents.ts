@@ -1,6 +1,7 @@
-import type {Paper} from '@/domain/export/book/styles';
+import type {Paper} from '@/domain/export/book/paper';
+import type {Job} from '@/domain/transfer/job';
 
-import type {FileRef} from './files';
+import type {FilePath, FileRef, Files} from './files';
 
 export type DocumentKind = 'zip' | 'pdf';
 
@@ -10,6 +11,12 @@ export type Documents = {
   pick(): Promise<{uri: FileRef; name: string} | null>;
   /** A PDF in the cache, for the caller to move or remove. */
   print(html: string, paper: Paper): Promise<FileRef>;
+  /** Makes one file of several that `print` made. */
+  join(
+    parts: FileRef[],
+    to: FilePath,
+    options: {title: string; files: Files; job: Job},
+  ): Promise<void>;
   share(file: {
     uri: string;
     name: string;

@@ -3,6 +3,7 @@ import {printToFileAsync} from 'expo-print';
 import {shareAsync} from 'expo-sharing';
 
 import type {Documents} from '@/services/files/documents';
+import {joinPdfs} from '@/services/files/joinPdfs';
 
 const TYPES = {
   zip: {mimeType: 'application/zip', UTI: 'public.zip-archive'},
@@ -31,6 +32,8 @@ export const documents: Documents = {
     });
     return uri;
   },
+
+  join: joinPdfs,
 
   share: ({uri, kind}) => shareAsync(uri, TYPES[kind]),
 };

@@ -1,6 +1,7 @@
+import {PDFDocument} from '@cantoo/pdf-lib';
 import {getDocumentAsync} from 'expo-document-picker';
 import {printToFileAsync} from 'expo-print';
-import {act, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {shareAsync} from 'expo-sharing';
 import {unzipSync} from 'fflate';
 
@@ -120,33 +121,51 @@ test('an archive says that it lacks a draft and a removed photo', async () => {
   expect(screen.getByText(/versions and Recently deleted/)).toBeOnTheScreen();
 });
 
-test('a book of the latest year is printed on A5, and a failure is shown', async () => {
+test('a book of the latest year is printed as it was chosen and joined, and a failure is shown', async () => {
   const app = await renderApp({
     documents,
     url: '/settings/export?as=pdf',
     entries: [
       anEntry({body: 'This year'}),
+      anEntry({body: 'A dull day'}),
+      anEntry({body: 'A bad day', resurface: false}),
       anEntry({body: 'Long ago', at: '2001-01-01T10:00:00Z'}),
     ],
   });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Our year');
+  await press('A4', 'radio');
+  await press(/^Leave out/);
+  await press(/^A dull day/, 'checkbox');
+  await press('Done');
+  expect(
+    screen.getByLabelText('Cover: Our year, 4 May 2024'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('About 5 pages')).toBeOnTheScreen();
+
   printToFileAsync.mockRejectedValueOnce(new Error('ENOSPC'));
   await press('Make the book');
   await screen.findByText(
     /Nothing was exported. This device is out of storage/,
   );
 
-  app.files.contents.set('cache/Print/made.pdf', bytesOf('%PDF'));
-  printToFileAsync.mockResolvedValue({uri: 'cache/Print/made.pdf'});
+  const onePage = await (await PDFDocument.create()).save();
+  printToFileAsync.mockReset().mockImplementation(async () => {
+    app.files.contents.set('cache/Print/made.pdf', onePage);
+    return {uri: 'cache/Print/made.pdf'};
+  });
   await press('Make the book');
   await screen.findByText('Your book is ready');
 
-  const [{html, ...paper}] = printToFileAsync.mock.lastCall;
-  expect([html.includes('This year'), html.includes('Long ago')]).toEqual([
-    true,
-    false,
+  const [[entries], [cover]] = printToFileAsync.mock.calls;
+  expect(entries.html.match(/This year|A \w+ day|Long ago/g)).toEqual([
+    'This year',
   ]);
-  expect(paper).toMatchObject({width: 420, height: 595});
-  expect(leftovers(app)).toEqual([
-    expect.stringMatching(/^cache\/temporary\/.*\.pdf$/),
-  ]);
+  expect(entries).toMatchObject({width: 595, height: 842, margins: {top: 52}});
+  expect(cover.margins.top).toBe(0);
+  const [path, ...others] = leftovers(app);
+  expect([path, others]).toEqual([expect.stringMatching(/Our year\.pdf$/), []]);
+  const joined = await PDFDocument.load(
+    new Uint8Array(app.files.contents.get(path)),
+  );
+  expect([joined.getTitle(), joined.getPageCount()]).toEqual(['Our year', 3]);
 });

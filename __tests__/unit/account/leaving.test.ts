@@ -1,6 +1,7 @@
 import {createDevicePreferences} from '@/services/account/preferences';
 import {createSession} from '@/services/account/session';
-import {startExport} from '@/services/export/exportFlow';
+import {makeArchive} from '@/services/export/makeArchive';
+import {makeBook} from '@/services/export/makeBook';
 import {chooseFile} from '@/services/import/importFlow';
 
 import {
@@ -11,6 +12,7 @@ import {
   WORDS,
 } from '../../support/accountWorld';
 import {anEntry, UID} from '../../support/entries';
+import {printingInto} from '../../support/fakeDocuments';
 import {createNodeServices} from '../../support/nodeAccount';
 import {runToEnd, settle} from '../../support/nodeEditing';
 import {aDayOneEntry, bytesOf, journalOf} from '../../support/transferFiles';
@@ -123,24 +125,22 @@ function chooseJournal() {
   return chooseFile(account);
 }
 
-function exportAs(kind) {
-  const uri = 'cache/Print/made.pdf';
-  account.services.documents.print.mockImplementation(async html => {
-    world.files.contents.set(uri, bytesOf(html));
-    return uri;
-  });
-  return startExport(
-    account,
-    kind,
-    'My diary',
-    account.view.state.getState().entries,
+const wholeDiary = () => ({
+  title: 'My diary',
+  entries: account.view.state.getState().entries,
+});
+
+function printDiary() {
+  account.services.documents.print.mockImplementation(
+    printingInto(world.files),
   );
+  return makeBook(account, {...wholeDiary(), set: 'diary', paper: 'a5'});
 }
 
 test.each([
   ['a chosen file', 'import', chooseJournal],
-  ['an archive', 'export', () => exportAs('zip')],
-  ['a book', 'export', () => exportAs('pdf')],
+  ['an archive', 'export', () => makeArchive(account, 'diary', wholeDiary())],
+  ['a book', 'export', printDiary],
 ])('signing out removes %s whose %s is still open', async (_, way, make) => {
   await account.diary.put('entries', secrets());
   await runToEnd(make());

@@ -7,6 +7,7 @@ import StackScreen from '@/components/common/StackScreen';
 import EntryPage from '@/components/entry/EntryPage';
 import EntrySteps from '@/components/timeline/EntrySteps';
 import {useEntryDetail} from '@/hooks/entry/useEntryDetail';
+import {showPostcard} from '@/services/navigation';
 import {toggleEntryFlag} from '@/store/diaryStore';
 
 export default function EntryRoute() {
@@ -35,6 +36,11 @@ export default function EntryRoute() {
         tone={entry.starred ? 'accent' : 'ink'}
         label={entry.starred ? 'Remove star' : 'Star'}
         onPress={() => toggleEntryFlag(id, 'starred')}
+      />
+      <IconButton
+        icon="export-variant"
+        label="Share"
+        onPress={() => showPostcard({entry: id})}
       />
       <IconButton icon="pencil-outline" label="Edit" onPress={edit} />
     </>

@@ -1,5 +1,6 @@
 import {useLocalSearchParams} from 'expo-router';
 
+import MissingPictures from '@/components/book/MissingPictures';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import ExportForm from '@/components/transfer/ExportForm';
@@ -16,9 +17,12 @@ export default function ExportRoute() {
   const choice = useExportChoice(as === 'pdf' ? as : 'zip', parseEntrySet(of));
   const {icon, working} = EXPORT_LOOKS[choice.kind];
   return (
-    <StackScreen title="Export">
-      <ScrollBody>
-        {stage.step === 'start' && <ExportForm choice={choice} {...stage} />}
+    <StackScreen title={as === 'pdf' ? 'Make a book' : 'Export'}>
+      {/* Each stage starts at its top. */}
+      <ScrollBody key={stage.step}>
+        {stage.step === 'start' && (
+          <ExportForm choice={choice} onlyBook={as === 'pdf'} {...stage} />
+        )}
         {stage.step === 'working' && (
           <Working
             icon={icon}
@@ -28,6 +32,7 @@ export default function ExportRoute() {
             onCancel={closeExport}
           />
         )}
+        {stage.step === 'missing' && <MissingPictures {...stage} />}
         {stage.step === 'ready' && <ExportReady {...stage} />}
       </ScrollBody>
     </StackScreen>

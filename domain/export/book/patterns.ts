@@ -1,0 +1,87 @@
+import {SPACE} from './paper';
+
+/** Pictures are known here by their aspects alone. One, or two above each other. */
+type Stack = number[];
+
+/** Its width is `aspect` times its height, and `gaps` more. */
+type Row = {stacks: Stack[]; aspect: number; gaps: number};
+
+export type Frame = {x: number; y: number; width: number; height: number};
+
+const GAP = SPACE.betweenPictures;
+const MOST_IN_A_ROW = 4;
+
+const sum = <T>(items: readonly T[], amountOf: (item: T) => number) =>
+  items.reduce((total, item) => total + amountOf(item), 0);
+
+const aspectOf = (stack: Stack) => 1 / sum(stack, aspect => 1 / aspect);
+
+const toRow = (stacks: Stack[]): Row => ({
+  stacks,
+  aspect: sum(stacks, aspectOf),
+  gaps: GAP * (sum(stacks, one => 1 - (one.length - 1) * aspectOf(one)) - 1),
+});
+
+/** Each way of cutting the items into runs of up to `longest`, in their order. */
+function divide<T>(items: readonly T[], longest: number): T[][][] {
+  if (!items.length) return [[]];
+  return items
+    .slice(0, longest)
+    .flatMap((_, last) =>
+      divide(items.slice(last + 1), longest).map(rest => [
+        items.slice(0, last + 1),
+        ...rest,
+      ]),
+    );
+}
+
+function frameRows(rows: Row[], rowWidth: number) {
+  const frames: Frame[] = [];
+  let top = 0;
+  for (const {stacks, aspect, gaps} of rows) {
+    const rowHeight = (rowWidth - gaps) / aspect;
+    let x = 0;
+    for (const stack of stacks) {
+      const width = aspectOf(stack) * (rowHeight - (stack.length - 1) * GAP);
+      let y = top;
+      for (const own of stack) {
+        frames.push({x, y, width, height: width / own});
+        y += width / own + GAP;
+      }
+      x += width + GAP;
+    }
+    top += rowHeight + GAP;
+  }
+  return frames;
+}
+
+/** Each way in which the pictures fill rows of one width, uncropped and in order. */
+export const listPatterns = (aspects: readonly number[]) =>
+  divide(aspects, 2)
+    .flatMap(stacks => divide(stacks, MOST_IN_A_ROW))
+    // A stack that is alone in its row would be two rows over again.
+    .filter(rows => rows.every(row => row.length > 1 || row[0].length === 1))
+    .map(stacks => {
+      const rows = stacks.map(toRow);
+      const tallness = sum(rows, ({aspect}) => 1 / aspect);
+      const gaps = sum(rows, row => GAP - row.gaps / row.aspect) - GAP;
+      return {
+        tallness,
+        widthAt: (height: number) => (height - gaps) / tallness,
+        framesAt: (width: number) => frameRows(rows, width),
+      };
+    });
+
+/** Two pictures of one area, from the top left to the bottom right. */
+export function stagger(
+  aspects: readonly number[],
+  width: number,
+  height: number,
+) {
+  const side = (height - GAP) / sum(aspects, aspect => aspect ** -0.5);
+  const [first, second] = aspects.map(aspect => {
+    const own = Math.min(width, side * Math.sqrt(aspect));
+    return {x: 0, y: 0, width: own, height: own / aspect};
+  });
+  return [first, {...second, x: width - second.width, y: first.height + GAP}];
+}
