@@ -1,16 +1,18 @@
 import {convertFiles} from '@/services/encryption/convertFiles';
+import {haltOf} from '@/services/sync/failure';
 
 import type {Act} from './scene';
 
-/** The diarist does what the app asks: types the words, or backs up again. */
-export const answerApp: Act = async ({secrets, device, keyring, engine}) => {
-  const status = await keyring.readStatus();
-  if (status === 'locked')
+/** Syncs, and does what the app then asks: types the words, or backs up again. */
+export const answerApp: Act = async scene => {
+  const {secrets, device, keyring, engine} = scene;
+  const halt = await engine.retryStuck().catch(haltOf);
+  if (!halt || device.isOld) return;
+  if (halt === 'needs-words')
     for (const words of secrets.words) await keyring.unlock(words);
-  if (status === 'undone') await keyring.encryptAgain();
-  await engine.retryStuck().catch(({halt}) => {
-    if (halt === 'diary-removed' && !device.isOld) return engine.backUpAgain();
-  });
+  if (halt === 'encryption-undone') await keyring.encryptAgain();
+  if (halt === 'diary-removed') await engine.backUpAgain();
+  await answerApp(scene);
 };
 
 /** Each time with new words, so two devices race with different keys. */
