@@ -5,6 +5,7 @@ import {PALETTES, type Scheme} from '@/constants/theme';
 import {expect, test} from './support/test';
 import type {Inspect} from './support/tour';
 import {tourEmptyDiary} from './support/tourEmpty';
+import {tourEncryption} from './support/tourEncryption';
 import {tourFilledDiary} from './support/tourFilled';
 import {tourFinding} from './support/tourFinding';
 import {tourWriting} from './support/tourWriting';
@@ -12,6 +13,7 @@ import {tourWriting} from './support/tourWriting';
 const TOURS = {
   'an empty diary': tourEmptyDiary,
   writing: tourWriting,
+  encryption: tourEncryption,
   finding: tourFinding,
   'a filled diary': tourFilledDiary,
 };

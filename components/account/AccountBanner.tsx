@@ -1,13 +1,16 @@
 import Banner from '@/components/common/Banner';
+import {showEncryption} from '@/components/encryption/showEncryption';
 import {useSignIn} from '@/hooks/account/useSignIn';
 import {useBusy} from '@/hooks/common/useBusy';
 import {backUpAgain} from '@/services/account/backup';
 import {currentAccount} from '@/store/accountStore';
+import {encryptAgain, useEncryptionStatus} from '@/store/encryptionStore';
 import {useSyncStore} from '@/store/syncStore';
 
 /** Says what the diarist must do before the diary can be backed up again. */
 export default function AccountBanner() {
   const halt = useSyncStore(state => state.halt);
+  const encryption = useEncryptionStatus();
   const signIn = useSignIn();
   const [backingUp, backUp] = useBusy(() => backUpAgain(currentAccount()));
 
@@ -24,6 +27,23 @@ export default function AccountBanner() {
           label: signIn.busy ? 'Signing in…' : 'Sign in again',
           onPress: signIn.start,
         }}
+      />
+    );
+  if (encryption === 'locked')
+    return (
+      <Banner
+        icon="key-outline"
+        message="Your backup is encrypted. This device needs your twelve words to sync."
+        action={{label: 'Enter my words', onPress: showEncryption}}
+      />
+    );
+  if (encryption === 'undone')
+    return (
+      <Banner
+        alert
+        icon="shield-alert-outline"
+        message="The server has gone back to a backup from before encryption. Your diary is safe here."
+        action={{label: 'Encrypt it again', onPress: encryptAgain}}
       />
     );
   if (halt === 'diary-removed')

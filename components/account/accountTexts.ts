@@ -1,3 +1,4 @@
+import {STILL_VISIBLE} from '@/components/encryption/encryptionTexts';
 import {DORMANCY} from '@/domain/account/dormancy';
 
 export const DORMANCY_GUIDANCE = `If you do not open Inkmile or sign in for ${DORMANCY.notice} months, you get a notice the next time you do. After ${DORMANCY.removal} months, your diary is removed from the server. A device that still holds it keeps it.`;
@@ -20,7 +21,27 @@ export const DELETION_GUIDANCE = [
   },
 ] as const;
 
-export const PRIVACY_FACTS = {
+const OPERATORS = {
+  plain: {
+    icon: 'server-outline',
+    title: 'Those who run the servers could',
+    text: 'Your diary is encrypted on its way there. “Encrypt my backup” keeps it from them too.',
+  },
+  partly: {
+    icon: 'server-outline',
+    title: 'Those who run the servers, for now',
+    text: 'What you save is sealed, but they could still read some of what was backed up before.',
+  },
+  sealed: {
+    icon: 'shield-check-outline',
+    title: 'Nobody else',
+    text: 'Your backup is sealed on your devices. Those who run the servers cannot open it.',
+  },
+} as const;
+
+type Secrecy = keyof typeof OPERATORS;
+
+export const listPrivacyFacts = (secrecy: Secrecy) => ({
   'What is stored where': [
     {
       icon: 'cellphone',
@@ -52,14 +73,11 @@ export const PRIVACY_FACTS = {
     {
       icon: 'account-outline',
       title: 'You',
-      text: 'And anyone who can sign in to your Google account. Nothing is shared with other diarists.',
+      text: `And anyone who can sign in to your Google account${secrecy === 'sealed' ? ' and has your twelve words' : ''}. Nothing is shared with other diarists.`,
     },
-    {
-      icon: 'server-outline',
-      title: 'Those who run the servers could',
-      text: 'Your diary is encrypted on its way there, but not end to end.',
-    },
+    OPERATORS[secrecy],
   ],
+  ...(secrecy !== 'plain' && {'What the servers still see': STILL_VISIBLE}),
   'Maps and places': [
     {
       icon: 'map-outline',
@@ -69,7 +87,7 @@ export const PRIVACY_FACTS = {
     {
       icon: 'crosshairs-gps',
       title: 'Your location',
-      text: "It is read while you use the app or record a walk. Pins and place searches go to Inkmile's own server to be given names.",
+      text: "It is read while you use the app or record a walk. Pins are named on this device. For that, Inkmile's server sees which squares of about 100 km it fetches, and any search of the world's places.",
     },
   ],
-} as const;
+} as const);

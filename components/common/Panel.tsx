@@ -12,7 +12,7 @@ type Props = {
   tone?: Tone;
   title: string;
   detail?: string;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** The card that says where a backup, an import or an export stands. */

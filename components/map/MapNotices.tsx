@@ -5,10 +5,12 @@ import AccountBanner from '@/components/account/AccountBanner';
 import SaveAreaButton from '@/components/areas/SaveAreaButton';
 import Banner from '@/components/common/Banner';
 import SafeArea from '@/components/common/SafeArea';
+import EncryptionOffer from '@/components/encryption/EncryptionOffer';
 import FirstSteps from '@/components/photos/FirstSteps';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import SyncBanners from '@/components/sync/SyncBanners';
 import RecordingBar from '@/components/walks/RecordingBar';
+import {isWorthProtecting} from '@/domain/encryption/offers';
 import {useDiaryStore} from '@/store/diaryStore';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -20,6 +22,8 @@ function DiaryState() {
     ({entries, damaged}) => !entries.length && !damaged,
   );
   const arrived = useSyncStore(state => state.firstPull === 'done');
+  const isGrown = useDiaryStore(({entries}) => isWorthProtecting(entries));
+  if (isGrown) return <EncryptionOffer occasion="diary" />;
   if (loading)
     return <Banner icon="book-open-outline" message="Opening your diary…" />;
   return isEmpty && arrived ? (

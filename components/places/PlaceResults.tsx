@@ -32,6 +32,7 @@ const TALLEST = 0.4;
 function remark({status, places, outOfRange}: PlaceSearchState) {
   if (outOfRange) return OUT_OF_RANGE_MESSAGE;
   if (status === 'searching') return 'Searching…';
+  if (status === 'unasked') return 'Only this device was searched.';
   if (status === 'offline')
     return "You're offline, so only your own places and saved areas are searched.";
   if (status === 'failed')
@@ -82,6 +83,9 @@ export default function PlaceResults({search, onChoose}: Props) {
             <ActivityIndicator aria-hidden color={palette.accent} />
           )}
           <Text className="flex-1 py-2 text-sm text-soft">{message}</Text>
+          {search.status === 'unasked' && (
+            <Button look="link" label="Search the world" onPress={search.searchWorld} />
+          )}
           {search.status === 'failed' && (
             <Button look="link" label="Try again" onPress={search.retry} />
           )}

@@ -16,7 +16,9 @@ function ArrivalBanner() {
     Boolean(state.firstPullProgress?.total),
   );
   if (useDiaryIsLoading() || !arrival) return null;
-  const {icon, title, hint, failed} = arrival;
+  const {icon, title, hint, cause} = arrival;
+  // The account's own banner asks for the words.
+  if (cause === 'locked') return null;
   return (
     <>
       {counted && (
@@ -24,7 +26,7 @@ function ArrivalBanner() {
           <FirstPullProgress />
         </Card>
       )}
-      {failed ? (
+      {cause === 'failed' ? (
         <Banner
           icon={icon}
           message={`${title}. ${hint}`}

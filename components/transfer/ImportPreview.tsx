@@ -3,7 +3,9 @@ import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
+import EncryptionOffer from '@/components/encryption/EncryptionOffer';
 import {dotted} from '@/components/entry/describeEntry';
+import {LARGE_IMPORT} from '@/domain/encryption/offers';
 import {isSettled, listQuestions, type Choices} from '@/domain/import/choices';
 import {countEntries} from '@/domain/import/plan';
 import {useToday} from '@/hooks/common/useToday';
@@ -67,6 +69,7 @@ export default function ImportPreview({
         />
       </Panel>
 
+      {count >= LARGE_IMPORT && <EncryptionOffer occasion="import" />}
       <ArchiveRestore
         counts={toRestore}
         offer={{

@@ -22,10 +22,10 @@ export const splitWords = (text: string): string[] =>
 const wordsStarting = (start: string) =>
   wordlist.filter(word => word.startsWith(start));
 
-const findWord = (typed: string) =>
-  wordsStarting(typed).find(
-    word => word === typed || typed.length >= TELLING_LETTERS,
-  );
+function findWord(typed: string) {
+  if (wordlist.includes(typed)) return typed;
+  if (typed.length >= TELLING_LETTERS) return wordsStarting(typed).at(0);
+}
 
 const LAST_WORD = /\p{L}*$/u;
 

@@ -5,6 +5,7 @@ import type {FoundPlace} from '@/domain/places/place';
 import {searchNames} from '@/domain/places/search';
 import {useAccount} from '@/hooks/account/useAccount';
 import {withTimeout} from '@/services/backend/timeout';
+import {useEncryptionStatus} from '@/store/encryptionStore';
 import {lastRegion} from '@/store/mapStore';
 import {usePresenceStore} from '@/store/presenceStore';
 
@@ -12,18 +13,23 @@ const TYPING_PAUSE_MS = 250;
 /** After this long, the cells on the device answer until the server does. */
 const SLOW_MS = 1000;
 
-type SearchStatus = 'answered' | 'searching' | 'offline' | 'failed';
+type SearchStatus = 'answered' | 'searching' | 'unasked' | 'offline' | 'failed';
 
 type Answer = {request: string; places: FoundPlace[]; status: SearchStatus};
 
-/** Asks the server, and the kept cells if it is slow or out of reach. */
+/**
+ * Asks the server, and the kept cells if it is slow or out of reach. Typing also
+ * names private places, so an encrypted diary asks the server only when told to.
+ */
 export function useWorldSearch(query: string) {
   const {naming, services} = useAccount();
   const online = usePresenceStore(state => state.online);
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<Answer>();
   const keptNames = useRef<Promise<NameIndex[]>>(undefined);
-  const request = [query, online, attempt].join();
+  const [allowed, setAllowed] = useState<string>();
+  const maySend = useEncryptionStatus() === 'off' || allowed === query;
+  const request = [query, online, attempt, maySend].join();
 
   useEffect(() => {
     if (!query) {
@@ -41,6 +47,7 @@ export function useWorldSearch(query: string) {
     }
 
     async function search() {
+      if (!maySend) return show(await searchKept(), 'unasked');
       // It asks even when the phone says it is offline, which is only a hint.
       const asking = services.api
         .searchPlaces(query, lastRegion())
@@ -62,7 +69,7 @@ export function useWorldSearch(query: string) {
       current = false;
       clearTimeout(timer);
     };
-  }, [naming, services, query, online, request]);
+  }, [naming, services, query, online, maySend, request]);
 
   const isStale = query !== '' && answer?.request !== request;
   const shown = query ? answer : undefined;
@@ -71,6 +78,7 @@ export function useWorldSearch(query: string) {
     /** The places are an earlier query's, which stay so that the list does not jump. */
     isStale,
     status: isStale ? 'searching' : (shown?.status ?? 'answered'),
+    searchWorld: () => setAllowed(query),
     retry: () => setAttempt(attempt + 1),
   };
 }

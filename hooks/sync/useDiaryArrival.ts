@@ -1,3 +1,4 @@
+import {useEncryptionStatus} from '@/store/encryptionStore';
 import {usePresenceStore} from '@/store/presenceStore';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -6,18 +7,26 @@ export function useDiaryArrival() {
   const online = usePresenceStore(state => state.online);
   const arrived = useSyncStore(state => state.firstPull === 'done');
   const failure = useSyncStore(state => (arrived ? null : state.failure));
+  const isLocked = useEncryptionStatus() === 'locked';
   if (arrived) return null;
+  if (isLocked)
+    return {
+      icon: 'key-outline',
+      title: 'Your diary is encrypted',
+      hint: 'It arrives once you have typed your twelve words.',
+      cause: 'locked',
+    } as const;
   if (!failure)
     return {
       icon: 'cloud-download-outline',
       title: 'Your diary is on its way',
       hint: 'Entries show as they arrive from your backup.',
-      failed: false,
+      cause: 'fetching',
     } as const;
   return {
     icon: online ? 'cloud-alert-outline' : 'cloud-off-outline',
     title: 'Your diary has not arrived yet',
     hint: online ? failure : 'It is fetched as soon as you are connected.',
-    failed: true,
+    cause: 'failed',
   } as const;
 }

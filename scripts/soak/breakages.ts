@@ -73,6 +73,22 @@ export const BREAKAGES = {
     safeguard: '!isHeld(each)',
     instead: 'false',
   },
+  // The rest show only with --encrypted.
+  'remember-key': {
+    file: 'domain/encryption/stage.ts',
+    safeguard: 'before?.keyId ?? heldKeyId',
+    instead: 'heldKeyId',
+  },
+  'open-after-update': {
+    file: 'services/sync/engine.ts',
+    safeguard: 'await refetchUnopened(this.round)',
+    instead: '',
+  },
+  'follow-expiry': {
+    file: '__tests__/support/sync/memoryServer.ts',
+    safeguard: 'endings.some(({tombstone}) => !tombstone)',
+    instead: 'false',
+  },
 };
 
 export type Breakage = keyof typeof BREAKAGES;

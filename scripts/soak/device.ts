@@ -85,9 +85,12 @@ export class Device {
     const relay = <T>(send: () => Promise<T>) =>
       app === this.app ? this.carry(send).finally(turn) : turn().then(send);
 
+    const noteSending = (isPlain: boolean) =>
+      (this.sentPlain ||= isPlain && this.knowsOfKey && app === this.app);
+
     const services = {
       ...this.diskServices(turn),
-      mediaStore: this.mediaStore(relay),
+      mediaStore: this.mediaStore(relay, noteSending),
       cipher: nodeCipher,
       api: createFunctionsApi((name, request) =>
         relay(() => Object(world.server)[name](request)),
@@ -114,7 +117,7 @@ export class Device {
       });
     });
     const push: SyncServer['push'] = (head, documents) => {
-      this.sentPlain ||= this.knowsOfKey && !documents.every(isSealed);
+      noteSending(!documents.every(isSealed));
       return server.push(head, documents);
     };
     const engine = anEngine(
@@ -180,11 +183,12 @@ export class Device {
 
   private mediaStore(
     relay: <T>(send: () => Promise<T>) => Promise<T>,
+    noteSending: (isPlain: boolean) => void,
   ): MediaStore {
     const store = this.world.bucket.storeFor(this.files.contents);
     return {
       upload: (file, path, onProgress) => {
-        this.sentPlain ||= this.knowsOfKey && !parseStoredName(path).keyId;
+        noteSending(!parseStoredName(path).keyId);
         return relay(() => store.upload(file, path, onProgress));
       },
       getUrl: path => relay(() => store.getUrl(path)),

@@ -4,6 +4,7 @@ import type {Identity} from '@/services/auth/auth';
 import {checkRows} from '@/services/diary/checkRows';
 import {openDrafts} from '@/services/drafts/openDrafts';
 import {openConversion} from '@/services/encryption/openConversion';
+import {openOffers} from '@/services/encryption/openOffers';
 import {openLock} from '@/services/lock/openLock';
 import {openMedia} from '@/services/media/openMedia';
 import {openPicks} from '@/services/picks/openPicks';
@@ -38,6 +39,7 @@ async function openEngines(context: AccountContext) {
   const checkIn = openCheckIn(context);
   const sync = openSync(context, checkIn, media);
   const conversion = openConversion(context, sync, media);
+  const encryptionOffers = openOffers(context);
   const backupAlarm = openBackupAlarm(context, sync, media);
   const naming = openNaming(context, sync, drafts);
   const areas = openAreas(context, naming.cells);
@@ -79,6 +81,7 @@ async function openEngines(context: AccountContext) {
     checkIn,
     sync,
     conversion,
+    encryptionOffers,
     backupAlarm,
     naming,
     areas,

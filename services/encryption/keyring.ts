@@ -22,6 +22,8 @@ export const initialKeyringState = () => ({
   status: 'unknown' as EncryptionStatus,
   /** This device holds words, but the backup has others. */
   hasVoidWords: false,
+  /** Of the backup, whether or not this device can open it. */
+  secrecy: 'plain' as 'plain' | 'partly' | 'sealed',
 });
 
 /** One account's key on this device, held against the key that its backup has. */
@@ -40,12 +42,25 @@ export function createKeyring(
     if (stored === undefined) return;
     const read = readWords(stored ?? '');
     held = 'words' in read ? await createKeys(cipher, uid, read.words) : null;
+    // A kill may have come between storing the key and noting it.
+    if (held && !store.checkpoint.encryption) await noteStart(held).catch(() => {});
   }
 
   function findStatus(): EncryptionStatus {
     const note = store.checkpoint.encryption;
     if (!note) return held ? 'starting' : 'off';
     return note.keyId === held?.keyId ? note.stage : 'locked';
+  }
+
+  function publish() {
+    const status = findStatus();
+    const isSealed = store.checkpoint.encryption?.stage === 'on';
+    const next = {
+      status,
+      hasVoidWords: status === 'locked' && Boolean(held),
+      secrecy: isSealed ? 'sealed' : status === 'off' ? 'plain' : 'partly',
+    } as const;
+    if (!dequal(next, state.getState())) state.setState(next);
   }
 
   const inTurn = <T>(work: (status: EncryptionStatus) => T | Promise<T>) =>
@@ -55,9 +70,7 @@ export function createKeyring(
       try {
         return await work(findStatus());
       } finally {
-        const status = findStatus();
-        const next = {status, hasVoidWords: status === 'locked' && !!held};
-        if (!dequal(next, state.getState())) state.setState(next);
+        publish();
       }
     });
 

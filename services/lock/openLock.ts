@@ -91,6 +91,14 @@ export async function openLock({
     state,
     unlock,
 
+    /** For one secret, whether or not the lock is on. A device with no passcode passes. */
+    async confirmOwner(reason: string) {
+      const isOwner = (await verifyOwner(reason)) !== 'refused';
+      // Android's passcode screen locked the diary by covering it.
+      if (isOwner) setState({locked: false});
+      return isOwner;
+    },
+
     /** Android's new window is not hidden, though the library believes that it is. */
     async coverNewWindow() {
       if (getState().enabled) await showWindow().then(hideWindow);

@@ -126,11 +126,12 @@ export class SyncEngine {
   /** A pass that loses a race is left to the next sync, or to the winner. */
   private async convert({diaryId, converting}: UserRecord) {
     const pass = `${diaryId}/${converting?.upTo}`;
-    if (!converting || pass === this.converted) return;
     const {keyring, onSealingProgress} = this.options;
+    const keys = await keyring.readKeys();
+    if (!keys || !converting || pass === this.converted) return;
     const isDone = await convertRecords(this.round, {
       link: this.link,
-      keys: (await keyring.readKeys())!,
+      keys,
       upTo: converting.upTo,
       onProgress: onSealingProgress,
     }).finally(() => onSealingProgress(null));

@@ -1,43 +1,23 @@
-import {View} from 'react-native';
+import {useState} from 'react';
 
-import AccountBanner from '@/components/account/AccountBanner';
-import BackupVerdict from '@/components/account/BackupVerdict';
-import Button from '@/components/common/Button';
+import SignOutChoices from '@/components/account/SignOutChoices';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
-import ExportFirstButton from '@/components/transfer/ExportFirstButton';
-import {useSignOut} from '@/hooks/account/useSignOut';
-import {goBack} from '@/services/navigation';
+import WordsBeforeLeaving from '@/components/encryption/WordsBeforeLeaving';
+import {COMPLETIONS_HEIGHT} from '@/components/encryption/WordsForm';
+import {holdsKey} from '@/domain/encryption/stage';
+import {useEncryptionStatus} from '@/store/encryptionStore';
 
 export default function SignOutRoute() {
-  const {onlyHere, backUp, leaving, leave} = useSignOut();
+  const hasWords = holdsKey(useEncryptionStatus());
+  const [proven, setProven] = useState(false);
   return (
     <StackScreen title="Sign out">
-      <ScrollBody>
-        <BackupVerdict onlyHere={onlyHere} />
-        {onlyHere === null && (
-          <Button label="Sign out" busy={leaving} onPress={leave} />
-        )}
-        {onlyHere && (
-          <>
-            <AccountBanner />
-            <View className="grow justify-end gap-3">
-              <Button
-                look="plain"
-                icon="cloud-upload-outline"
-                label="Try backing up again"
-                onPress={backUp}
-              />
-              <ExportFirstButton />
-              <Button
-                look="danger"
-                label="Sign out anyway"
-                busy={leaving}
-                onPress={leave}
-              />
-              <Button label="Stay signed in" onPress={goBack} />
-            </View>
-          </>
+      <ScrollBody keyboardBar={COMPLETIONS_HEIGHT}>
+        {hasWords && !proven ? (
+          <WordsBeforeLeaving onProven={() => setProven(true)} />
+        ) : (
+          <SignOutChoices />
         )}
       </ScrollBody>
     </StackScreen>
