@@ -8,8 +8,20 @@ import {PORTS, PROJECT_ID} from '@/dev/addresses';
 import {COLLECTIONS} from '@/domain/records/schemas';
 import {listPage, signUrl} from '@/functions/src/media/bucket';
 
-import {button, cards, openTab, signIn, text, writeAndSave} from './support/actions';
-import {confirmNewWords, openEncryption, shownWords, wordsField} from './support/encryption';
+import {
+  button,
+  cards,
+  openTab,
+  signIn,
+  text,
+  writeAndSave,
+} from './support/actions';
+import {
+  confirmNewWords,
+  openEncryption,
+  shownWords,
+  wordsField,
+} from './support/encryption';
 import {longPress} from './support/map';
 import {attach, playVideo, shownPhoto} from './support/media';
 import {expect, test} from './support/test';
@@ -27,13 +39,18 @@ async function readServers(uid: string) {
   const {files} = await listPage(`users/${uid}/`);
   const texts = await Promise.all([
     asAdmin(uid),
-    ...[...COLLECTIONS, 'marks', 'usage'].map(name => asAdmin(`${uid}/${name}`)),
+    ...[...COLLECTIONS, 'marks', 'usage'].map(name =>
+      asAdmin(`${uid}/${name}`),
+    ),
     ...files.map(async ({key}) => {
       const response = await fetch(await signUrl('GET', key));
       return Buffer.from(await response.arrayBuffer()).toString('latin1');
     }),
   ]);
-  return {files: files.length, markers: new Set(texts.join().match(MARKERS)).size};
+  return {
+    files: files.length,
+    markers: new Set(texts.join().match(MARKERS)).size,
+  };
 }
 
 async function saveWithMedia(page: Page, body: string) {
@@ -42,12 +59,16 @@ async function saveWithMedia(page: Page, body: string) {
   await writeAndSave(page, body);
 }
 
-test('nothing from before or after turning encryption on can be read on the servers, and a second browser reads it all', async ({openDevice}) => {
+test('nothing from before or after turning encryption on can be read on the servers, and a second browser reads it all', async ({
+  openDevice,
+}) => {
   test.skip(!process.env.MEDIA_BUCKET_URL, 'MEDIA_BUCKET_URL is not set.');
   test.slow();
   async function openWithServer(options) {
     const device = await openDevice({...options, signedIn: false});
-    await device.page.evaluate(() => localStorage.setItem('mediaStore', 'real'));
+    await device.page.evaluate(() =>
+      localStorage.setItem('mediaStore', 'real'),
+    );
     await device.page.reload();
     await signIn(device.page);
     return device;
@@ -64,7 +85,10 @@ test('nothing from before or after turning encryption on can be read on the serv
     groupId: 'group',
   });
   const groups = [{...groupsNamed('Marmalade group')[0], id: 'group'}];
-  const {page, context, account} = await openWithServer({entries: [walk], groups});
+  const {page, context, account} = await openWithServer({
+    entries: [walk],
+    groups,
+  });
   const {uid} = account;
   async function rewriteWalk(body: string) {
     await page.goto(`/entry/${walk.id}`);
@@ -77,7 +101,10 @@ test('nothing from before or after turning encryption on can be read on the serv
   await saveWithMedia(page, 'Marmalade before');
   await expect.poll(() => readServers(uid)).toEqual({files: 4, markers: 6});
   // The hour in which a plain upload could still land has passed.
-  await asAdmin(`${uid}/usage/media?updateMask.fieldPaths=plainSignedAt`, {method: 'PATCH', body: '{}'});
+  await asAdmin(`${uid}/usage/media?updateMask.fieldPaths=plainSignedAt`, {
+    method: 'PATCH',
+    body: '{}',
+  });
 
   await openEncryption(page);
   await button(page, 'Make my twelve words').click();
@@ -104,7 +131,9 @@ test('nothing from before or after turning encryption on can be read on the serv
   await button(other, 'Enter my words').click();
   await wordsField(other).fill(OTHER_WORDS);
   await button(other, 'Unlock').click();
-  await expect(text(other, 'These words do not open this backup')).toBeVisible();
+  await expect(
+    text(other, 'These words do not open this backup'),
+  ).toBeVisible();
   const last = words.split(' ').pop();
   await wordsField(other).fill(words.slice(0, -last.length) + last.slice(0, 4));
   await button(other, last).click();
@@ -114,7 +143,10 @@ test('nothing from before or after turning encryption on can be read on the serv
   await expect(cards(other)).toHaveCount(4);
   for (const hasText of ['Marmalade before', 'Marmalade after']) {
     await cards(other).filter({hasText}).click();
-    await expect(shownPhoto(other, 'View Photo 1 of 2')).toHaveJSProperty('naturalWidth', 720);
+    await expect(shownPhoto(other, 'View Photo 1 of 2')).toHaveJSProperty(
+      'naturalWidth',
+      720,
+    );
     await button(other, 'Next photo or video').click();
     await playVideo(other);
     await button(other, 'Back').click();

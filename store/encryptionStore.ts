@@ -28,4 +28,6 @@ export const answerOffer = (offer: Offer) =>
 export const retryConversion = () => currentAccount().conversion.retry();
 
 export const encryptAgain = () =>
-  currentAccount().keyring.encryptAgain().catch(reportFailure('Encryption did not start.'));
+  currentAccount()
+    .keyring.encryptAgain()
+    .catch(reportFailure('Encryption did not start.'));

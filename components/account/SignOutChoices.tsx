@@ -12,31 +12,31 @@ export default function SignOutChoices() {
   const {onlyHere, backUp, leaving, leave} = useSignOut();
   return (
     <>
-        <BackupVerdict onlyHere={onlyHere} />
-        {onlyHere === null && (
-          <Button label="Sign out" busy={leaving} onPress={leave} />
-        )}
-        {onlyHere && (
-          <>
-            <AccountBanner />
-            <View className="grow justify-end gap-3">
-              <Button
-                look="plain"
-                icon="cloud-upload-outline"
-                label="Try backing up again"
-                onPress={backUp}
-              />
-              <ExportFirstButton />
-              <Button
-                look="danger"
-                label="Sign out anyway"
-                busy={leaving}
-                onPress={leave}
-              />
-              <Button label="Stay signed in" onPress={goBack} />
-            </View>
-          </>
-        )}
+      <BackupVerdict onlyHere={onlyHere} />
+      {onlyHere === null && (
+        <Button label="Sign out" busy={leaving} onPress={leave} />
+      )}
+      {onlyHere && (
+        <>
+          <AccountBanner />
+          <View className="grow justify-end gap-3">
+            <Button
+              look="plain"
+              icon="cloud-upload-outline"
+              label="Try backing up again"
+              onPress={backUp}
+            />
+            <ExportFirstButton />
+            <Button
+              look="danger"
+              label="Sign out anyway"
+              busy={leaving}
+              onPress={leave}
+            />
+            <Button label="Stay signed in" onPress={goBack} />
+          </View>
+        </>
+      )}
     </>
   );
 }

@@ -41,53 +41,54 @@ const OPERATORS = {
 
 type Secrecy = keyof typeof OPERATORS;
 
-export const listPrivacyFacts = (secrecy: Secrecy) => ({
-  'What is stored where': [
-    {
-      icon: 'cellphone',
-      title: 'On this device',
-      text: 'Your entries, drafts, photos and videos, and the maps you have viewed. Signing out removes them.',
-    },
-    {
-      icon: 'cloud-outline',
-      title: "On Inkmile's servers",
-      text: "A backup of your diary, with its places, your email address, your settings and when you last opened the app. Words are kept in Google's Firebase, and photos and videos on Inkmile's media server.",
-    },
-    {
-      icon: 'server-outline',
-      title: "In the servers' logs",
-      text: 'Firebase and the media server see your IP address, and may log it with the time and kind of each request. Logs hold none of your words or places, and can outlast your account.',
-    },
-    {
-      icon: 'cloud-remove-outline',
-      title: 'After you delete your account',
-      text: 'Its random id and the date stay for good, so that your other devices learn to clear themselves.',
-    },
-    {
-      icon: 'eye-off-outline',
-      title: 'Nowhere else',
-      text: 'Inkmile has no analytics, advertising or crash reporting.',
-    },
-  ],
-  'Who can read it': [
-    {
-      icon: 'account-outline',
-      title: 'You',
-      text: `And anyone who can sign in to your Google account${secrecy === 'sealed' ? ' and has your twelve words' : ''}. Nothing is shared with other diarists.`,
-    },
-    OPERATORS[secrecy],
-  ],
-  ...(secrecy !== 'plain' && {'What the servers still see': STILL_VISIBLE}),
-  'Maps and places': [
-    {
-      icon: 'map-outline',
-      title: 'What Mapbox sees',
-      text: 'Mapbox supplies the maps. It sees your IP address, your kind of device and the areas you view, including those around an entry, and it counts you as a user. It gets no entries or pins, and its location telemetry is off.',
-    },
-    {
-      icon: 'crosshairs-gps',
-      title: 'Your location',
-      text: "It is read while you use the app or record a walk. Pins are named on this device. For that, Inkmile's server sees which squares of about 100 km it fetches, and any search of the world's places.",
-    },
-  ],
-} as const);
+export const listPrivacyFacts = (secrecy: Secrecy) =>
+  ({
+    'What is stored where': [
+      {
+        icon: 'cellphone',
+        title: 'On this device',
+        text: 'Your entries, drafts, photos and videos, and the maps you have viewed. Signing out removes them.',
+      },
+      {
+        icon: 'cloud-outline',
+        title: "On Inkmile's servers",
+        text: "A backup of your diary, with its places, your email address, your settings and when you last opened the app. Words are kept in Google's Firebase, and photos and videos on Inkmile's media server.",
+      },
+      {
+        icon: 'server-outline',
+        title: "In the servers' logs",
+        text: 'Firebase and the media server see your IP address, and may log it with the time and kind of each request. Logs hold none of your words or places, and can outlast your account.',
+      },
+      {
+        icon: 'cloud-remove-outline',
+        title: 'After you delete your account',
+        text: 'Its random id and the date stay for good, so that your other devices learn to clear themselves.',
+      },
+      {
+        icon: 'eye-off-outline',
+        title: 'Nowhere else',
+        text: 'Inkmile has no analytics, advertising or crash reporting.',
+      },
+    ],
+    'Who can read it': [
+      {
+        icon: 'account-outline',
+        title: 'You',
+        text: `And anyone who can sign in to your Google account${secrecy === 'sealed' ? ' and has your twelve words' : ''}. Nothing is shared with other diarists.`,
+      },
+      OPERATORS[secrecy],
+    ],
+    ...(secrecy !== 'plain' && {'What the servers still see': STILL_VISIBLE}),
+    'Maps and places': [
+      {
+        icon: 'map-outline',
+        title: 'What Mapbox sees',
+        text: 'Mapbox supplies the maps. It sees your IP address, your kind of device and the areas you view, including those around an entry, and it counts you as a user. It gets no entries or pins, and its location telemetry is off.',
+      },
+      {
+        icon: 'crosshairs-gps',
+        title: 'Your location',
+        text: "It is read while you use the app or record a walk. Pins are named on this device. For that, Inkmile's server sees which squares of about 100 km it fetches, and any search of the world's places.",
+      },
+    ],
+  }) as const;

@@ -15,7 +15,8 @@ function useStep() {
   const {files, confirmsAt} = useConversionStore(state => state);
   const progress = records ?? files;
   const fraction = progress?.total ? progress.done / progress.total : 0;
-  if (confirmsAt && !records) return {label: 'Last check', step: 3, fraction: 1};
+  if (confirmsAt && !records)
+    return {label: 'Last check', step: 3, fraction: 1};
   return files && !records
     ? {label: 'Photos and videos', step: 2, fraction}
     : {label: 'Entries', step: 1, fraction};
@@ -55,7 +56,14 @@ export default function ConversionPanel() {
         <ProgressBar label={label} fraction={fraction} />
       </View>
       {wait ? <Text className="text-label text-ink">{wait}</Text> : null}
-      {failure && <Button look="plain" label="Try again" busy={retrying} onPress={retry} />}
+      {failure && (
+        <Button
+          look="plain"
+          label="Try again"
+          busy={retrying}
+          onPress={retry}
+        />
+      )}
     </Panel>
   );
 }

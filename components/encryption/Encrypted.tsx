@@ -20,7 +20,9 @@ export default function Encrypted() {
           detail="The server has confirmed that nothing readable is left. It opens only with your twelve words."
         />
       )}
-      {(status === 'starting' || status === 'converting') && <ConversionPanel />}
+      {(status === 'starting' || status === 'converting') && (
+        <ConversionPanel />
+      )}
       <OwnWords />
       <Explanation label="What the servers still see" points={STILL_VISIBLE} />
     </>

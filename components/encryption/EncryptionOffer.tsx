@@ -18,7 +18,9 @@ const MESSAGES: Record<Offer, string> = {
 export default function EncryptionOffer({occasion}: {occasion: Offer}) {
   const isOff = useEncryptionStatus() === 'off';
   const isNew = useOffersStore(state => !state.answered.includes(occasion));
-  const isSyncing = useSyncStore(state => state.firstPull === 'done' && !state.halt);
+  const isSyncing = useSyncStore(
+    state => state.firstPull === 'done' && !state.halt,
+  );
   if (!isOff || !isNew || !isSyncing) return null;
 
   function accept() {

@@ -70,7 +70,9 @@ export default function LostWords({onFound}: {onFound(): void}) {
         {!cost && <FieldError message={failure} />}
         <Button
           look={cost ? 'danger' : 'plain'}
-          label={cost ? 'Start over with new words' : 'See what starting over costs'}
+          label={
+            cost ? 'Start over with new words' : 'See what starting over costs'
+          }
           busy={weighing}
           onPress={cost ? () => setBegun(true) : weigh}
         />

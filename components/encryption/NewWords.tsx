@@ -25,15 +25,25 @@ export default function NewWords({action, onConfirmed}: Props) {
           title="Now type them back"
           detail="From your own copy, to be sure that it works."
         >
-          <WordsForm action={{label: action}} expected={words} onSubmit={onConfirmed} />
+          <WordsForm
+            action={{label: action}}
+            expected={words}
+            onSubmit={onConfirmed}
+          />
         </Panel>
-        <Button look="link" label="See the words again" onPress={() => setConfirming(false)} />
+        <Button
+          look="link"
+          label="See the words again"
+          onPress={() => setConfirming(false)}
+        />
       </>
     );
   return (
     <>
       <View className="gap-1">
-        <Text className="text-heading font-bold text-ink">Your twelve words</Text>
+        <Text className="text-heading font-bold text-ink">
+          Your twelve words
+        </Text>
         <Text className="text-label text-soft">
           Write them down in this order, or print them. Keep them away from this
           device, so that you cannot lose both at once.

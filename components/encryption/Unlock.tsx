@@ -42,7 +42,11 @@ export default function Unlock() {
       >
         <WordsForm action={{label: 'Unlock'}} onSubmit={unlock} />
       </Panel>
-      <Button look="link" label="I lost my words" onPress={() => setLost(true)} />
+      <Button
+        look="link"
+        label="I lost my words"
+        onPress={() => setLost(true)}
+      />
     </>
   );
 }

@@ -4,9 +4,7 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useBusy} from '@/hooks/common/useBusy';
-import {
-  shareWordsSheet,
-} from '@/services/encryption/shareWordsSheet';
+import {shareWordsSheet} from '@/services/encryption/shareWordsSheet';
 import {reportFailure} from '@/store/noticeStore';
 
 export default function WordsCard({words}: {words: string}) {
@@ -19,7 +17,11 @@ export default function WordsCard({words}: {words: string}) {
 
   return (
     <Card className="gap-3 p-4">
-      <View role="list" aria-label="Your twelve words" className="flex-row flex-wrap justify-between gap-y-2">
+      <View
+        role="list"
+        aria-label="Your twelve words"
+        className="flex-row flex-wrap justify-between gap-y-2"
+      >
         {words.split(' ').map((word, index) => (
           <View
             key={index}

@@ -84,7 +84,11 @@ export default function PlaceResults({search, onChoose}: Props) {
           )}
           <Text className="flex-1 py-2 text-sm text-soft">{message}</Text>
           {search.status === 'unasked' && (
-            <Button look="link" label="Search the world" onPress={search.searchWorld} />
+            <Button
+              look="link"
+              label="Search the world"
+              onPress={search.searchWorld}
+            />
           )}
           {search.status === 'failed' && (
             <Button look="link" label="Try again" onPress={search.retry} />

@@ -16,10 +16,5 @@ export default function NothingInDiary({children}: {children: ReactNode}) {
   const arrival = useDiaryArrival();
   if (!arrival) return children;
   const {cause, ...words} = arrival;
-  return (
-    <EmptyState
-      {...words}
-      action={ACTIONS[cause]}
-    />
-  );
+  return <EmptyState {...words} action={ACTIONS[cause]} />;
 }

@@ -8,5 +8,7 @@ export const LARGE_IMPORT = 100;
 /** By what the diarist wrote here, since an import makes its own offer. */
 export function isWorthProtecting(entries: readonly Entry[]) {
   let written = 0;
-  return entries.some(({id}) => !isSourceId(id) && ++written >= WORTH_PROTECTING);
+  return entries.some(
+    ({id}) => !isSourceId(id) && ++written >= WORTH_PROTECTING,
+  );
 }

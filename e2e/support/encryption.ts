@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 
 import {button, field, openTab} from './actions';
 
-export const wordsField = (page: Page) => field(page, 'Your twelve words').last();
+export const wordsField = (page: Page) =>
+  field(page, 'Your twelve words').last();
 
 export async function shownWords(page: Page) {
   const list = page.getByRole('list', {name: 'Your twelve words'});
@@ -12,7 +13,9 @@ export async function shownWords(page: Page) {
 export async function openEncryption(page: Page) {
   await openTab(page, 'Settings');
   await button(page, /^Privacy and lock/).click();
-  await button(page, /^(Encrypt my backup|Backup encryption)/).last().click();
+  await button(page, /^(Encrypt my backup|Backup encryption)/)
+    .last()
+    .click();
 }
 
 /** From the screen that shows new words, which it resolves to. */

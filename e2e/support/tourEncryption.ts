@@ -34,7 +34,9 @@ export async function tourEncryption(openDevice, inspect: Inspect) {
   await stop('Encrypting, offline', text(page, 'when you are connected'));
   await context.setOffline(false);
   await stop('Encrypted', text(page, 'Your backup is encrypted'));
-  expect((await fakeServerFiles(page)).map(name => name.split('.').pop())).toEqual(['sealed', 'sealed']);
+  expect(
+    (await fakeServerFiles(page)).map(name => name.split('.').pop()),
+  ).toEqual(['sealed', 'sealed']);
 
   await storeValues(page, [[`keyStore/${account.uid}`, '']]);
   await page.goto('/');
@@ -64,5 +66,7 @@ export async function tourEncryption(openDevice, inspect: Inspect) {
   await press('Continue');
   await expect(text(page, 'Everything is backed up')).toBeVisible();
   await press('Sign out');
-  await expect.poll(async () => JSON.stringify(await storedValues(page))).not.toContain(words);
+  await expect
+    .poll(async () => JSON.stringify(await storedValues(page)))
+    .not.toContain(words);
 }

@@ -43,7 +43,8 @@ export function createKeyring(
     const read = readWords(stored ?? '');
     held = 'words' in read ? await createKeys(cipher, uid, read.words) : null;
     // A kill may have come between storing the key and noting it.
-    if (held && !store.checkpoint.encryption) await noteStart(held).catch(() => {});
+    if (held && !store.checkpoint.encryption)
+      await noteStart(held).catch(() => {});
   }
 
   function findStatus(): EncryptionStatus {

@@ -10,7 +10,10 @@ import {press, renderApp, settle} from '../../support/renderApp';
 import {aDayOneEntry, journalOf} from '../../support/transferFiles';
 
 const url = '/settings/encryption';
-const cipher = {...nodeCipher, randomBytes: length => new Uint8Array(length).fill(0x7f)};
+const cipher = {
+  ...nodeCipher,
+  randomBytes: length => new Uint8Array(length).fill(0x7f),
+};
 const status = () => currentAccount().keyring.state.getState().status;
 const turnOn = () => act(() => currentAccount().keyring.turnOn(WORDS));
 
@@ -75,7 +78,8 @@ test('it is offered before a large import, whose preview waits meanwhile', async
 test('what is typed into place search stays on the device until it is sent', async () => {
   const {call} = await renderApp();
   await turnOn();
-  const searches = () => call.mock.calls.filter(([name]) => name === 'searchPlaces');
+  const searches = () =>
+    call.mock.calls.filter(([name]) => name === 'searchPlaces');
   async function type(text) {
     fireEvent.changeText(screen.getByLabelText('Search for a place'), text);
     await settle(2000);
