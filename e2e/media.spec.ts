@@ -176,10 +176,10 @@ test('a transparent PNG goes on white', async ({openDevice}) => {
     [0, 0, 255, 255],
     [0, 0, 0, 0],
   ];
-  // An odd width, since the rows of a bitmap are padded.
-  const [width, height] = [41, 40];
+  // Several strips, of an odd width, since the rows of a bitmap are padded.
+  const [width, height] = [301, 300];
   const rgba = Array.from({length: width * height}, (_, at) =>
-    at % width > 20 ? clear : at < width * 20 ? red : blue,
+    at % width > 150 ? clear : at < width * 150 ? red : blue,
   );
   const png = UPNG.encode(
     [new Uint8Array(rgba.flat()).buffer],
@@ -193,7 +193,7 @@ test('a transparent PNG goes on white', async ({openDevice}) => {
   await openOnlyEntry(page);
   await button(page, 'View Photo 1 of 1').click();
   expect(await examine(shownPhoto(page, 'Photo 1 of 1'))).toMatchObject({
-    size: '41x40',
+    size: '301x300',
     corners: ['100', '111', '001', '111'],
   });
   expect(await storedFiles(page)).toHaveLength(2);

@@ -2,7 +2,7 @@ import {deviceZone, newId} from './device';
 import {expoCipher} from './encryption/expoCipher';
 import {formats} from './formats';
 import {haptics} from './haptics';
-import {encodeJpeg, encodePng} from './media/jpeg';
+import {encodeJpeg, encodePngStrips} from './media/jpeg';
 import {picker} from './picks/picker';
 import {watchPresence} from './presence/watchPresence';
 import type {Services} from './services';
@@ -16,7 +16,7 @@ export const expoServices = {
   formats,
   haptics,
   encodeJpeg,
-  encodePng,
+  encodePngStrips,
   picker,
   watchPresence,
 } satisfies Partial<Services>;

@@ -10,7 +10,7 @@ import type {Files} from './files/files';
 import type {haptics} from './haptics';
 import type {DeviceLock} from './lock/deviceLock';
 import type {MapService} from './map/mapView';
-import type {encodeJpeg, encodePng, InspectVideo} from './media/jpeg';
+import type {encodeJpeg, encodePngStrips, InspectVideo} from './media/jpeg';
 import type {MediaStore} from './media/mediaStore';
 import type {picker} from './picks/picker';
 import type {WatchPresence} from './presence/presence';
@@ -49,7 +49,7 @@ export type Services = {
   mediaStore: MediaStore;
   picker: typeof picker;
   encodeJpeg: typeof encodeJpeg;
-  encodePng: typeof encodePng;
+  encodePngStrips: typeof encodePngStrips;
   inspectVideo: InspectVideo;
   syncServer(uid: string): SyncServer;
   map: MapService;

@@ -1,5 +1,11 @@
 import {LIMITS} from '@/domain/limits';
-import {decodePng, isOpaque, paintOnWhite} from '@/domain/media/onWhite';
+import {
+  decodePng,
+  isOpaque,
+  joinAsBmp,
+  paintOnWhite,
+  type Pixels,
+} from '@/domain/media/onWhite';
 import {TEMPORARY_FOLDER} from '@/services/files/files';
 import {readPart, withReader} from '@/services/files/readPart';
 import type {Services} from '@/services/services';
@@ -14,25 +20,25 @@ const GLANCE_EDGE = 64;
  * place, which on Android is black. Null for an image with none.
  */
 export async function copyOnWhite(
-  {files, encodePng, newId}: Services,
+  {files, encodePngStrips, newId}: Services,
   uri: string,
 ) {
-  async function pixelsWithin(edge: number) {
-    const png = await encodePng(uri, edge);
-    try {
-      return decodePng(
-        await withReader(files, png.uri, file => file.read(0, file.size)),
-      );
-    } finally {
-      await files.remove(png.uri);
-    }
+  async function mapStrips<T>(edge: number, work: (strip: Pixels) => T) {
+    const results: T[] = [];
+    await encodePngStrips(uri, edge, async png => {
+      const bytes = await withReader(files, png, file =>
+        file.read(0, file.size),
+      ).finally(() => files.remove(png));
+      results.push(work(decodePng(bytes)));
+    });
+    return results;
   }
 
   const signature = String.fromCharCode(...(await readPart(files, uri, 0, 4)));
   if (!CAN_BE_CLEAR.test(signature)) return null;
-  if (isOpaque(await pixelsWithin(GLANCE_EDGE))) return null;
+  if ((await mapStrips(GLANCE_EDGE, isOpaque)).every(Boolean)) return null;
 
-  const bmp = paintOnWhite(await pixelsWithin(LIMITS.photoEdge));
+  const bmp = joinAsBmp(await mapStrips(LIMITS.photoEdge, paintOnWhite));
   const copy = `${TEMPORARY_FOLDER}/${newId()}.bmp` as const;
   const writer = await files.write(copy);
   await writer.write(bmp).finally(writer.close);
