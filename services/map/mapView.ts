@@ -46,7 +46,7 @@ export type MapViewProps = {
   scheme: Scheme;
   /** Bottom first. */
   sources: MapSource[];
-  /** Files that layers name, besides the markers. */
+  /** Photos that layers name, besides the markers. Each is a JPEG in a data URI. */
   images?: readonly {image: string; uri: string}[];
   /** The camera starts here, and moves whenever this is another object. */
   region: Region;

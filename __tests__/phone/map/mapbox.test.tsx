@@ -227,3 +227,18 @@ test('a large diary is still drawn on a full disk', () => {
   ).toHaveLength(1000);
   expect(mockDisk.files.size).toBe(0);
 });
+
+test("a pin's photo is a file while it is shown, since Android would log a data URI", () => {
+  const [dusk, pier] = ['dusk', 'pier'].map(image => ({
+    image,
+    uri: `data:image/jpeg;base64,${image}`,
+  }));
+  const {change} = showMap({images: [dusk, pier]});
+  const {images} = native('RNMBXImages');
+  expect(JSON.stringify(images)).not.toContain('data:');
+
+  change({images: [pier]});
+  expect([...mockDisk.files]).toEqual([[images.pier.uri, 'pier']]);
+  screen.unmount();
+  expect(mockDisk.files.size).toBe(0);
+});

@@ -9,6 +9,7 @@ import type {MapViewProps} from '@/services/map/mapView';
 import Anchors from './Anchors';
 import MapboxSource from './MapboxSource';
 import {useMapStyle} from './mapStyle';
+import {useImageFiles} from './sourceFiles';
 
 const creditsAbove = (covered: number) => ({
   logoPosition: {bottom: covered + 4, left: 8},
@@ -66,16 +67,8 @@ export default function MapboxView({
   onMove,
 }: MapViewProps) {
   const mapStyle = useMapStyle({scheme, plain, onStyleFailure});
-  // As objects, since iOS ignores a plain string.
-  const allImages = useMemo(
-    () => ({
-      ...MARKER_IMAGES,
-      ...Object.fromEntries(
-        (images ?? []).map(({image, uri}) => [image, {uri, scale: 1}]),
-      ),
-    }),
-    [images],
-  );
+  const photos = useImageFiles(images);
+  const allImages = useMemo(() => ({...MARKER_IMAGES, ...photos}), [photos]);
   return (
     <MapView
       accessibilityLabel={label}
