@@ -1,12 +1,20 @@
 import {act, screen, within} from 'expo-router/testing-library';
-import {AccessibilityInfo, Keyboard, Modal, Platform} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Modal,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import {FullWindowOverlay} from 'react-native-screens';
 
 import {groupsNamed} from '@/__tests__/support/groups';
-import {press, renderApp} from '@/__tests__/support/renderApp';
+import {press, renderApp, settle} from '@/__tests__/support/renderApp';
+import {aPhoto} from '@/__tests__/support/roll';
 import {showEditor} from '@/services/navigation';
 import {draftNewEntry} from '@/store/draftStore';
 import {notify} from '@/store/noticeStore';
+import {startFromPhotos} from '@/store/photosStore';
 
 const announced = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
@@ -27,6 +35,26 @@ test('a question that follows a sheet is no modal on iOS, which is still dismiss
   ).toBeTruthy();
   await press('Delete');
   expect(screen.getByText('No groups yet')).toBeTruthy();
+});
+
+// A touch in a modal still passes the scroll views that are above it in React's tree.
+test("the list of proposals leaves the first tap to a new group's sheet", async () => {
+  const {files, picker} = await renderApp();
+  const uri = 'cache/ImagePicker/a.jpg';
+  files.contents.set(uri, aPhoto('2024-12-01 09:15').buffer);
+  jest.spyOn(picker, 'pickMany').mockResolvedValue([{uri, kind: 'photo'}]);
+  act(startFromPhotos);
+  await settle(1500);
+  await press(/^Group/);
+  await press('New group');
+
+  const around = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter(view => within(view).queryByText('Create group'));
+  expect(around.map(({props}) => props.keyboardShouldPersistTaps)).toEqual([
+    'handled',
+    'handled',
+  ]);
 });
 
 test('a refused save puts the keyboard away, and a screen reader says why', async () => {

@@ -44,6 +44,8 @@ export default function RollReview({
           extraData={roll}
           keyExtractor={({key}) => key}
           maintainVisibleContentPosition={STAY_AT_OFFSET}
+          // Or it takes the first tap in the header's sheet while the keyboard is up.
+          keyboardShouldPersistTaps="handled"
           CellRendererComponent={ListCell}
           ListHeaderComponent={<RollHeader roll={roll} failure={failure} />}
           renderItem={({item, index}) => {
