@@ -38,21 +38,34 @@ export default function TrimSlider({
         label={`${end} earlier`}
         onPress={() => onChange(value - step)}
       />
-      <Slider
+      {/* On a phone the library passes no label or value on to a screen reader. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
         aria-label={end}
         aria-valuemin={0}
         aria-valuemax={Math.round(length)}
         aria-valuenow={Math.round(value)}
         aria-valuetext={formats.distance(value)}
-        style={{flex: 1, height: 44}}
-        value={value}
-        minimumValue={0}
-        maximumValue={length}
-        thumbTintColor={accent}
-        minimumTrackTintColor={isStart ? off : accent}
-        maximumTrackTintColor={isStart ? accent : off}
-        onValueChange={onChange}
-      />
+        accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+        onAccessibilityAction={({nativeEvent: {actionName}}) =>
+          onChange(value + (actionName === 'increment' ? step : -step))
+        }
+        className="flex-1"
+      >
+        <View aria-hidden>
+          <Slider
+            style={{height: 44}}
+            value={value}
+            minimumValue={0}
+            maximumValue={length}
+            thumbTintColor={accent}
+            minimumTrackTintColor={isStart ? off : accent}
+            maximumTrackTintColor={isStart ? accent : off}
+            onValueChange={onChange}
+          />
+        </View>
+      </View>
       <IconButton
         icon="chevron-right"
         label={`${end} later`}

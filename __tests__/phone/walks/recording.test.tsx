@@ -110,3 +110,16 @@ test('with an accuracy of 65 m, the bar says that the signal is weak', async () 
   );
   expect(screen.getByText(/Weak signal/)).toBeOnTheScreen();
 });
+
+test('a screen reader hears which end a slider trims, and can move it', async () => {
+  await renderApp();
+  await press('Record a walk');
+  await walk40Metres();
+  await pressEach('Stop', 'Keep walk', 'Trim route');
+  const end = () => screen.getByRole('adjustable', {name: 'End'});
+  for (let swipes = 0; swipes < 5; swipes++)
+    fireEvent(end(), 'accessibilityAction', {
+      nativeEvent: {actionName: 'decrement'},
+    });
+  expect(end()).toHaveAccessibilityValue({text: /^(38 m|125 ft)$/});
+});
