@@ -13,6 +13,8 @@ export const WALK_TASK = 'inkmile-walk';
  * "while using" permission alone.
  */
 export const tracker: Tracker = {
+  // The library's foreground service holds no wake lock.
+  sleepsBetweenFixes: Platform.OS === 'android',
   async prepare() {
     if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
     const {granted, ios, android} = await askIfOpen(

@@ -35,7 +35,7 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
   const queue = pLimit(1);
   const storageOf = (uid: string) => createRecordingStorage(storage, uid);
 
-  const takeClockJump = watchClock();
+  const takeClockJump = watchClock(tracker);
 
   /** For a step that stores it again. */
   async function load(uid: string) {

@@ -8,4 +8,6 @@ export type Tracker = {
   /** Either may be called twice in a row. */
   start(): Promise<void>;
   stop(): Promise<void>;
+  /** The device may sleep as soon as it has handed over a position. */
+  sleepsBetweenFixes?: boolean;
 };

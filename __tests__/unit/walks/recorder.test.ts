@@ -205,3 +205,12 @@ test.each([-60, -3, 3, 60])(
     expect(elapsedMs(await recorder.read(UID), Date.now())).toBe(18_000);
   },
 );
+
+test('a rest that the phone sleeps through stays on the stopwatch', async () => {
+  recorder = createRecorder(storage, {...tracker, sleepsBetweenFixes: true});
+  await pass(northwards(0, 10, 20));
+  // Only the wall clock runs on during sleep.
+  jest.setSystemTime(Date.now() + 10 * MINUTE_MS);
+  await pass(northwards(30));
+  expect(elapsedMs(await recorder.read(UID), Date.now())).toBe(612_000);
+});
