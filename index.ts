@@ -2,6 +2,7 @@
 import '@/tasks/walkTask';
 
 import {registerRootComponent} from 'expo';
+import {openURL} from 'expo-linking';
 import {initializeApp} from 'firebase/app';
 import {initializeAuth} from 'firebase/auth';
 import {createElement} from 'react';
@@ -39,6 +40,7 @@ function createReleaseApp() {
     ...device,
     ...backend,
     mediaStore: createSignedMediaStore(backend.api, device.files),
+    openPrivacyPolicy: () => openURL(settings.PRIVACY_POLICY_URL),
   });
 }
 

@@ -7,6 +7,7 @@ const read = () => ({
   GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID ?? '',
   APP_LINK_HOST: process.env.EXPO_PUBLIC_APP_LINK_HOST ?? '',
   MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? '',
+  PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? '',
 });
 
 /** What .env held when the app was built, and the names that it lacked. */

@@ -58,6 +58,7 @@ export type Services = {
   reminder: ReminderService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   openSystemSettings(): void;
+  openPrivacyPolicy(): Promise<unknown>;
   /** Makes the system's own controls, such as the keyboard, follow the theme. */
   applyTheme(theme: 'light' | 'dark' | 'system'): void;
 };

@@ -49,6 +49,7 @@ export const createFakeServices = ({
   ...createFakeMedia(overrides.files),
   documents: createFakeDocuments(),
   openSystemSettings: jest.fn(),
+  openPrivacyPolicy: jest.fn(async () => {}),
   applyTheme: jest.fn(),
   ...overrides,
 });

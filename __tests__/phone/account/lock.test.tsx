@@ -227,3 +227,10 @@ test('a device that has lost its passcode opens the diary, and cannot lock it an
   expect(isOn()).toBe(false);
   expect(screen.getByText(/This device has no passcode/)).toBeOnTheScreen();
 });
+
+test('the Privacy screen opens the privacy policy, or says that it could not', async () => {
+  const {openPrivacyPolicy} = await renderApp({url: '/settings/privacy'});
+  openPrivacyPolicy.mockRejectedValue(new Error('No browser'));
+  await press(/^Privacy policy/);
+  expect(screen.getByText(/policy could not be opened/)).toBeOnTheScreen();
+});

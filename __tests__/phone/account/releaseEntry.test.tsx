@@ -5,12 +5,13 @@ import {persistence as Persistence} from '@/services/phone/authPersistence';
 
 import {createTestServices} from '../../support/testServices';
 
-const mockExpo = {registerRootComponent: jest.fn()};
+const mockExpo = {registerRootComponent: jest.fn(), openURL: jest.fn()};
 
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   registerRootComponent: root => mockExpo.registerRootComponent(root),
 }));
+jest.mock('expo-linking', () => ({openURL: url => mockExpo.openURL(url)}));
 jest.mock('@rnmapbox/maps', () => ({
   setAccessToken: jest.fn(async () => {}),
   setTelemetryEnabled: jest.fn(),
@@ -54,6 +55,14 @@ test('the settings of .env.example are enough to build every service', () => {
   expect(Object.keys(registered()).sort()).toEqual(
     Object.keys(services).sort(),
   );
+});
+
+test('the privacy policy is the one at the address in the settings', () => {
+  const url = 'https://inkmile.example/privacy';
+  process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = url;
+  jest.isolateModules(() => require('@/index'));
+  registered().openPrivacyPolicy();
+  expect(mockExpo.openURL).toHaveBeenCalledWith(url);
 });
 
 test("the keychain takes Firebase's keys", async () => {

@@ -1,5 +1,6 @@
 import {listPrivacyFacts} from '@/components/account/accountTexts';
 import Explanation from '@/components/account/Explanation';
+import PolicyLink from '@/components/account/PolicyLink';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import EncryptionSection from '@/components/encryption/EncryptionSection';
@@ -16,6 +17,7 @@ export default function PrivacyRoute() {
         {Object.entries(listPrivacyFacts(secrecy)).map(([label, points]) => (
           <Explanation key={label} label={label} points={points} />
         ))}
+        <PolicyLink />
       </ScrollBody>
     </StackScreen>
   );
