@@ -10,7 +10,7 @@ import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
 import type {Term} from '@/domain/search/terms';
-import {excerpt, splitHeadline} from '@/domain/text';
+import {splitHeadline} from '@/domain/text';
 import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
@@ -18,7 +18,7 @@ import {showEntry} from '@/services/navigation';
 import {DESCRIBE_WHEN, describeKind, dotted} from './describeEntry';
 import Mark from './Mark';
 import MoodBadge from './MoodBadge';
-import Passage from './Passage';
+import Passage, {cutPassage} from './Passage';
 
 export type EntryCardProps = {
   entry: Entry;
@@ -51,14 +51,22 @@ export default memo(function EntryCard({
   const headlineLines = title ? 1 : 2;
   const kind = describeKind(entry);
   const time = DESCRIBE_WHEN[when](entry);
+  const shown = {
+    headline: cutPassage(headline || place, terms, headlineLines),
+    rest: cutPassage(rest, terms, 2),
+    place: cutPassage(headline && place, terms),
+  };
+  const say = (part: keyof typeof shown) =>
+    shown[part].map(({text}) => text).join('');
+  // The words on show come first and in order, so that voice control finds the card by them.
   const spoken = dotted(
-    title,
-    excerpt(body),
-    mood && MOOD_LOOKS[mood].label,
+    say('headline'),
+    say('rest'),
     kind,
-    place,
+    say('place'),
     time,
     ...reasons,
+    mood && MOOD_LOOKS[mood].label,
     entry.starred && 'Starred',
     weather && WEATHER_LOOKS[weather].label,
     attachments.length > 0 && formats.count(attachments.length, 'attachment'),
@@ -91,15 +99,13 @@ export default memo(function EntryCard({
             >
               <Passage
                 tagged={!title && headline !== ''}
-                text={headline || place}
-                terms={terms}
-                lines={headlineLines}
+                pieces={shown.headline}
               />
             </Text>
           </View>
           {rest ? (
             <Text numberOfLines={2} className="text-label text-ink">
-              <Passage tagged text={rest} terms={terms} lines={2} />
+              <Passage tagged pieces={shown.rest} />
             </Text>
           ) : null}
           <View className="flex-row items-center gap-1">
@@ -114,7 +120,7 @@ export default memo(function EntryCard({
               <Text numberOfLines={1} className="shrink text-caption text-soft">
                 {kind}
                 {kind && headline ? ' · ' : null}
-                {headline ? <Passage text={place} terms={terms} /> : null}
+                <Passage pieces={shown.place} />
               </Text>
             ) : null}
             <Text className="shrink-0 text-caption text-soft">
