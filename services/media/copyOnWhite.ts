@@ -7,7 +7,8 @@ import {
   type Pixels,
 } from '@/domain/media/onWhite';
 import {TEMPORARY_FOLDER} from '@/services/files/files';
-import {readPart, withReader} from '@/services/files/readPart';
+import {readPart} from '@/services/files/readPart';
+import {readWhole, writeWhole} from '@/services/files/wholeFile';
 import type {Services} from '@/services/services';
 
 const CAN_BE_CLEAR = /^(.PNG|GIF8|RIFF)/;
@@ -26,9 +27,9 @@ export async function copyOnWhite(
   async function mapStrips<T>(edge: number, work: (strip: Pixels) => T) {
     const results: T[] = [];
     await encodePngStrips(uri, edge, async png => {
-      const bytes = await withReader(files, png, file =>
-        file.read(0, file.size),
-      ).finally(() => files.remove(png));
+      const bytes = await readWhole(files, png).finally(() =>
+        files.remove(png),
+      );
       results.push(work(decodePng(bytes)));
     });
     return results;
@@ -40,7 +41,6 @@ export async function copyOnWhite(
 
   const bmp = joinAsBmp(await mapStrips(LIMITS.photoEdge, paintOnWhite));
   const copy = `${TEMPORARY_FOLDER}/${newId()}.bmp` as const;
-  const writer = await files.write(copy);
-  await writer.write(bmp).finally(writer.close);
+  await writeWhole(files, copy, bmp);
   return copy;
 }
