@@ -1,12 +1,16 @@
+import {randomUUID} from 'node:crypto';
+
 import {shiftDate} from '@/domain/dates';
 import {planBook} from '@/domain/export/book/planBook';
 import {createFormats} from '@/domain/formats';
+import type {Group} from '@/domain/records/schemas';
 import {encodeRoute} from '@/domain/walks/route';
 
 import {anEntry} from './entries';
-import {anAttachment} from './fakeMedia';
 
 export const formats = createFormats({locale: 'en-GB'});
+
+const RIBEIRA = {placeName: 'Ribeira', city: 'Porto'};
 
 export const WIDE = {width: 2048, height: 1536};
 export const UPRIGHT = {width: 1536, height: 2048};
@@ -35,16 +39,22 @@ export const sentences = (count: number, mark = 'n') =>
 
 /** An entry a day from the first of 2025. `photos` are the fields of its attachments. */
 export function aBook(
-  days,
-  {title = '2025', groups = [], set = 'year:2025', paper = 'a5'} = {},
+  days: (Record<string, unknown> & {photos?: object[]})[],
+  {title = '2025', groups = [] as Group[], ...binding} = {},
 ) {
   const attachments = new Map();
   const entries = days.map(({photos = [], ...fields}, day) => {
     const at = `${shiftDate('2025-01-01', day)}T12:00:00Z`;
-    const entry = anEntry({at, placeName: 'Ribeira', city: 'Porto', ...fields});
+    const entry = anEntry({at, ...RIBEIRA, ...fields});
     attachments.set(
       entry.id,
-      photos.map(photo => anAttachment({...photo, entryId: entry.id})),
+      photos.map(photo => ({
+        id: randomUUID(),
+        entryId: entry.id,
+        kind: 'photo',
+        bytes: 1,
+        ...photo,
+      })),
     );
     return entry;
   });
@@ -56,7 +66,7 @@ export function aBook(
       attachments,
       formats,
     },
-    {set, paper},
+    {set: 'year:2025', paper: 'a5', ...binding},
   );
 }
 
@@ -94,3 +104,18 @@ export const MIXED_DAYS = [
   {body: sentences(9, 'c'), photos: [UPRIGHT, UPRIGHT, WIDE]},
   {body: '', photos: [UPRIGHT]},
 ];
+
+const COMMENT_BYTES = 20_000;
+
+/** The JPEG with comments that name an id, and make it about so many bytes heavier. */
+export function weighDown(jpeg: Buffer, id: string, bytes: number) {
+  const comment = Buffer.alloc(COMMENT_BYTES + 2);
+  comment.writeUInt32BE(0xfffe0000 + COMMENT_BYTES);
+  comment.write(`id=${id}`, 4);
+  const afterHeader = 4 + jpeg.readUInt16BE(4);
+  return Buffer.concat([
+    jpeg.subarray(0, afterHeader),
+    ...Array(Math.ceil(bytes / COMMENT_BYTES)).fill(comment),
+    jpeg.subarray(afterHeader),
+  ]);
+}

@@ -30,12 +30,12 @@ export default function BookCover({order, dates}: Props) {
       accessible
       role="img"
       aria-label={`Cover: ${title}, ${dates}`}
-      className="self-center rounded-r-[4px]"
+      className="self-center rounded-r-[4px] border border-white/20"
       style={{
         ...SHADOWS.floating,
         width,
         height: HEIGHT,
-        padding: COVER.border * width,
+        padding: COVER.border * width - 1,
         backgroundColor: light.ink,
       }}
     >

@@ -19,6 +19,10 @@
       html {
         background: light-dark(#fff, #000);
       }
+      /* A captured postcard's text is placed by this probe, which Tailwind would make a block. */
+      body > div > img[width='1'] {
+        display: inline-block;
+      }
       /* The transform keeps modals, which are fixed, inside the phone's width. */
       html > body {
         max-width: 430px;

@@ -11,7 +11,8 @@ import {
   ArchivedEntrySchema,
   ArchivedGroupSchema,
 } from '../transfer/archiveFormat';
-import {routeLines} from '../walks/route';
+import {decodeRoute, linesOf} from '../walks/route';
+import {thinLine} from '../walks/thinning';
 
 /** One of the archive's text files: what stands before, for and after each entry. */
 export type Layout = {
@@ -62,8 +63,13 @@ export const asJson = (selection: Selection, paths: Paths): Layout => ({
     }),
 });
 
+/** Routes are stored no finer. Their other points would be most of the archive's text. */
+const ROUTE_PRECISION_M = 1;
+
 function geometryOf(entry: Entry) {
-  const coordinates = routeLines(entry.route);
+  const coordinates = linesOf(
+    decodeRoute(entry.route).map(line => thinLine(line, ROUTE_PRECISION_M)),
+  );
   if (coordinates.length) return {type: 'MultiLineString', coordinates};
   return hasPlace(entry)
     ? {type: 'Point', coordinates: [entry.lng, entry.lat]}

@@ -15,10 +15,13 @@ import {ZipMember} from '../import/unpack';
 
 type Texts = AsyncIterator<string> | Iterator<string>;
 
+/** Twice as fast on a diary as the default, for texts that are 7% larger. */
+const QUICK = {level: 2, mem: 6} as const;
+
 /** A phone has no CompressionStream. This serves everywhere, so tests run it too. */
 class DeflateStream extends TransformStream<Uint8Array, Uint8Array> {
   constructor() {
-    const deflate = new Deflate();
+    const deflate = new Deflate(QUICK);
     super({
       start(controller) {
         deflate.ondata = bytes => controller.enqueue(bytes);

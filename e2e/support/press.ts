@@ -1,15 +1,14 @@
 import {PDFDocument, PDFName} from '@cantoo/pdf-lib';
 import {extractText} from 'unpdf';
 
+import {weighDown} from '@/__tests__/support/books';
 import {createMemoryFiles} from '@/__tests__/support/memoryFiles';
 import {gatherPictures} from '@/services/export/bookPictures';
 import {printBook} from '@/services/export/printBook';
 import {joinPdfs} from '@/services/files/joinPdfs';
 import {createJob} from '@/services/slices';
 
-const COMMENT_BYTES = 60_000;
-
-/** Grey JPEGs that carry their attachment's id in comments, and so weigh as photos do. */
+/** Blank JPEGs that carry their attachment's id, and weigh what it says. */
 function labelledJpegs(page) {
   const plain = new Map();
   return async ({id, bytes}, width, height) => {
@@ -25,16 +24,7 @@ function labelledJpegs(page) {
           {width, height},
         ),
       );
-    const jpeg = Buffer.from(plain.get(size), 'base64');
-    const comment = Buffer.alloc(COMMENT_BYTES + 2);
-    comment.writeUInt32BE(0xfffe0000 + COMMENT_BYTES);
-    comment.write(`id=${id}`, 4);
-    const afterHeader = 4 + jpeg.readUInt16BE(4);
-    return Buffer.concat([
-      jpeg.subarray(0, afterHeader),
-      ...Array(Math.ceil(bytes / COMMENT_BYTES)).fill(comment),
-      jpeg.subarray(afterHeader),
-    ]);
+    return weighDown(Buffer.from(plain.get(size), 'base64'), id, bytes);
   };
 }
 

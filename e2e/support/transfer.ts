@@ -18,9 +18,9 @@ export async function chooseFile(page: Page, name: string, content: unknown) {
   });
 }
 
-/** What "Save or share" hands out, which in a browser is a download. */
-export async function sharedFile(page: Page) {
+/** What the button hands out, which in a browser is a download. */
+export async function sharedFile(page: Page, label = 'Save or share') {
   const downloading = page.waitForEvent('download');
-  await button(page, 'Save or share').click();
+  await button(page, label).click();
   return readFile(await (await downloading).path());
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from 'expo-router';
 import {useMemo} from 'react';
 
 import type {EntrySet} from '@/domain/entrySet';
@@ -6,6 +7,7 @@ import {chooseCover} from '@/domain/story/covers';
 import {isBlank} from '@/domain/text';
 import {TRANSFER_LIMITS} from '@/domain/transfer/limits';
 import {useAccount} from '@/hooks/account/useAccount';
+import {useLastDefined} from '@/hooks/common/useLastDefined';
 import {useAttachments} from '@/hooks/media/useAttachments';
 import {useEntrySet} from '@/hooks/timeline/useEntrySet';
 import {selectEntries} from '@/services/export/exportFlow';
@@ -37,10 +39,13 @@ export function useBookOrder(set: EntrySet) {
 export type BookOrder = ReturnType<typeof useBookOrder>;
 
 /** Its dates and its length. Undefined if the entries make no book. */
-export function useBookOutline({set, entries, paper}: BookOrder) {
+export function useBookOutline(order: BookOrder) {
+  // Laying out a year takes a moment, which each tick on another screen must not wait for.
+  const entries = useLastDefined(useIsFocused() ? order.entries : undefined);
+  const {set, paper} = order;
   const account = useAccount();
   return useMemo(() => {
-    if (!entries.length || entries.length > TRANSFER_LIMITS.bookEntries)
+    if (!entries?.length || entries.length > TRANSFER_LIMITS.bookEntries)
       return undefined;
     const book = planBook(selectEntries(account, {title: '', entries}), {
       set,

@@ -1,5 +1,9 @@
 import {readFileSync} from 'node:fs';
 
+import {readWhole} from '@/services/files/wholeFile';
+import {createJob} from '@/services/slices';
+
+import {createMemoryFiles} from '../../support/memoryFiles';
 import {aJourney, iosTimeline} from '../../support/timelineFiles';
 import {
   aDayOneEntry,
@@ -68,6 +72,22 @@ test('every reader and the archive work with only what a phone has', async () =>
   ]);
   expect(second.filesOf(second.entries[0])).toEqual(['pixels']);
   expect(second.diary.store.records('groups')).toMatchObject([{name: 'Día'}]);
+});
+
+test('PDFs are joined with only what a phone has', async () => {
+  loadAsOnAPhone();
+  const {PDFDocument} = require('@cantoo/pdf-lib');
+  const {joinPdfs} = require('@/services/files/joinPdfs');
+  const onePage = await (await PDFDocument.create()).save();
+  const files = createMemoryFiles(new Map([['part', onePage]]));
+
+  await joinPdfs(['part', 'part'], 'whole', {
+    title: '京都',
+    files,
+    job: createJob(),
+  });
+  const whole = await PDFDocument.load(await readWhole(files, 'whole'));
+  expect([whole.getTitle(), whole.getPageCount()]).toEqual(['京都', 2]);
 });
 
 test('the ZIP library holds no dynamic import, which Hermes cannot compile', () => {
