@@ -38,16 +38,13 @@ const CLEAR: Record<Collection, v.GenericSchema<unknown, object>> = {
   }),
 };
 
-const encoder = new TextEncoder();
-const decoder = new TextDecoder();
-
 /** It is sealed in, so a payload that is moved to another place does not open. */
 export const addressOf = (uid: string, {collection, id}: ServerDocument) =>
   `${uid}/${collection}/${id}`;
 
 /** The server sets and clears `expiresAt`, so that stays outside. */
 export function encodePayload({data: {expiresAt, ...data}}: ServerDocument) {
-  const json = encoder.encode(JSON.stringify(data));
+  const json = new TextEncoder().encode(JSON.stringify(data));
   const length = Math.ceil(json.length / PAD_TO_BYTES) * PAD_TO_BYTES;
   const padded = new Uint8Array(length).fill(SPACE, json.length);
   padded.set(json);
@@ -55,7 +52,9 @@ export function encodePayload({data: {expiresAt, ...data}}: ServerDocument) {
 }
 
 export function decodePayload(payload: Uint8Array, envelope: ServerDocument) {
-  const data: ServerDocument['data'] = JSON.parse(decoder.decode(payload));
+  const data: ServerDocument['data'] = JSON.parse(
+    new TextDecoder().decode(payload),
+  );
   if ('expiresAt' in envelope.data) data.expiresAt = envelope.data.expiresAt;
   return data;
 }
