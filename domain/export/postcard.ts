@@ -55,7 +55,7 @@ export const postcardOfStory = (
   words: openingWords(entry?.body ?? ''),
 });
 
-export type Shown = {words: boolean; place: boolean};
+type Shown = {words: boolean; place: boolean};
 
 export const leaveOff = (card: Postcard, shown: Shown): Postcard => ({
   ...card,

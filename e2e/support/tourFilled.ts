@@ -52,7 +52,7 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await press('Back', 'More', 'Make a book');
   await stop('Book', button(page, 'Make the book'));
   await press(/^Leave out/);
-  await stop('Book, entries', cards(page));
+  await stop('Book, entries', page.getByRole('checkbox'));
   await press('Done', 'Back', 'More', /^Keep as a group/);
   await stop('Keep as a group', sheet('Keep as a group'));
   await press('Close', 'Play', 'Pause');

@@ -10,9 +10,11 @@ import {formats} from '@/services/formats';
 import {useDiaryStore} from '@/store/diaryStore';
 
 const PHOTOS_OFFERED = 12;
+/** No list is held under this name, so it has no entries. */
+const NO_SET = 'list:none' as EntrySet;
 
 /** A postcard of one entry or of a set. Undefined if there is no such thing. */
-export function usePostcard(entryId = '', set: EntrySet = 'list:none') {
+export function usePostcard(entryId = '', set = NO_SET) {
   const entry = useDiaryStore(state => state.findEntry(entryId));
   const titled = useEntrySet(set);
   const attachments = useAttachments();
