@@ -7,6 +7,7 @@ export const KeyIdSchema = v.pipe(v.string(), v.regex(/^[\da-f]{16}$/));
 /** What a device remembers of encryption, since servers and key stores both forget. */
 export const EncryptionNoteSchema = v.object({
   keyId: v.string(),
+  /** The server's diary, as last heard of. Null after Start over, until the next is. */
   diaryId: v.nullable(v.string()),
   /** `starting`: the server has no key id yet. `undone`: it has gone back from `on`. */
   stage: v.picklist(['starting', 'converting', 'on', 'undone']),

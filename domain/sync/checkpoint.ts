@@ -66,6 +66,10 @@ const StoredCheckpointSchema = v.fallback(
 export const parseCheckpoint = (json: string | null): Checkpoint =>
   v.parse(StoredCheckpointSchema, json);
 
+/** Whether the device has heard that the diary which its rows were synced to is gone. */
+export const wasReplaced = ({diaryId, encryption}: Checkpoint) =>
+  diaryId !== null && encryption !== null && encryption.diaryId !== diaryId;
+
 /**
  * A page that stops reading takes its rows with it, and one that reads again
  * brings back stale ones. Either way, the whole diary is pulled anew. Null if

@@ -19,13 +19,18 @@ import {useAccount} from './useAccount';
 /** After this the diarist may choose, while the backup carries on. */
 const PATIENCE_MS = 10_000;
 
-const confirmSignOut = ({unsent}: OnlyHere) =>
+function describeCost({unsent, unconfirmed}: OnlyHere) {
+  if (unsent.length) return `Lost for good: ${unsent.join(', ')}.`;
+  return unconfirmed
+    ? 'Any photo or video that your backup no longer holds is lost for good.'
+    : 'What you deleted comes back when you sign in.';
+}
+
+const confirmSignOut = (onlyHere: OnlyHere) =>
   confirmLoss({
     title: 'Sign out without a full backup?',
-    message: unsent.length
-      ? `Lost for good: ${unsent.join(', ')}.`
-      : 'What you deleted comes back when you sign in.',
-    proceed: unsent.length ? 'Sign out and lose them' : 'Sign out now',
+    message: describeCost(onlyHere),
+    proceed: onlyHere.unsent.length ? 'Sign out and lose them' : 'Sign out now',
     stay: 'Not now',
   });
 

@@ -11,7 +11,7 @@ export function useBackedUp() {
   // The counts can change only when one of these does.
   const [isKnown] = useSyncStore(
     useShallow(({firstPull, halt, running, unsynced}) => [
-      firstPull === 'done' && halt !== 'diary-removed',
+      firstPull === 'done' && !halt,
       running,
       unsynced,
     ]),

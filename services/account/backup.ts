@@ -1,9 +1,11 @@
 import {dormancyCutoff} from '@/domain/account/dormancy';
 import {MINUTE_MS} from '@/domain/dates';
 import {isSealed} from '@/domain/encryption/envelope';
+import type {EncryptionStatus} from '@/domain/encryption/stage';
 import {idOfFile} from '@/domain/media/names';
 import type {Row} from '@/domain/records/rows';
 import type {Collection} from '@/domain/records/schemas';
+import {wasReplaced} from '@/domain/sync/checkpoint';
 import type {LocalStore} from '@/services/diary/localStore';
 import {byCollection} from '@/services/diary/unsyncedIndex';
 import {OWN_FOLDER} from '@/services/media/ownFiles';
@@ -13,14 +15,17 @@ import type {Account} from './openAccount';
 const CHECK_HOLDS_MS = 15 * MINUTE_MS;
 
 /** Rows marked as synced say nothing if the backup may be gone, or may never open. */
-async function backupMayBeGone({sync, keyring, services}: Account) {
-  const encryption = await keyring.readStatus().catch(() => 'locked');
+function backupMayBeGone(
+  {sync, diary, services}: Account,
+  encryption: EncryptionStatus,
+) {
   const {halt, lastSyncedAt} = sync.state.getState();
   const now = services.now();
   return (
     encryption === 'locked' ||
     encryption === 'undone' ||
     halt === 'diary-removed' ||
+    wasReplaced(diary.store.checkpoint) ||
     (lastSyncedAt ?? now) <= dormancyCutoff('removal', now)
   );
 }
@@ -61,12 +66,13 @@ const listLastGoodCopies = (store: LocalStore, name: Collection) =>
 
 /** Null if the backup has everything. */
 export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
-  const {uid, diary, drafts, services} = account;
+  const {uid, diary, drafts, keyring, services} = account;
   const {store} = diary;
   const {formats, recorder} = services;
   const files = await account.media.countUnsent();
   const recording = await recorder.read(uid);
-  const gone = await backupMayBeGone(account);
+  const encryption = await keyring.readStatus().catch(() => 'locked' as const);
+  const gone = backupMayBeGone(account, encryption);
   const unsynced = byCollection(collection => [
     ...store.unsynced.pending[collection].values(),
     ...store.unsynced.error[collection].values(),
@@ -93,6 +99,8 @@ export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
       store.damagedPages.length + Number(drafts.state.getState().unreadable),
       'unreadable page',
     ],
+    // After the next sign-in, the diary would go up readable again.
+    [encryption === 'starting' ? 1 : 0, 'request to encrypt your backup'],
   ];
   const unsent = counts
     .filter(([amount]) => amount > 0)

@@ -15,8 +15,12 @@ import type {Keys} from './keys';
 import type {RemoteMedia} from './sealedMedia';
 
 const AT_ONCE = 3;
-/** Enough to fetch and send the largest video at 1 Mbit/s. */
-const FILE_TIMEOUT_MS = 30 * MINUTE_MS;
+/** 1 Mbit/s, which the files under way share. */
+const SLOW_BYTES_PER_MS = 125 / AT_ONCE;
+
+/** Enough to fetch a file and send it back. */
+const timeoutFor = ({bytes}: ListedFile) =>
+  10 * MINUTE_MS + (2 * bytes) / SLOW_BYTES_PER_MS;
 
 type Pass = {
   services: Pick<Services, 'mediaStore' | 'files' | 'newId'>;
@@ -77,7 +81,7 @@ export async function convertFiles(pass: Pass) {
     const tryFile = async (file: ListedFile) => {
       if (mustStop()) return;
       tried.add(file.name);
-      await withTimeout(convertFile(pass, file), FILE_TIMEOUT_MS).then(
+      await withTimeout(convertFile(pass, file), timeoutFor(file)).then(
         () => onProgress({done: ++done, total}),
         error => (failure = error),
       );

@@ -82,10 +82,8 @@ export function createKeyring(
     held = keys;
   }
 
-  const noteStart = ({keyId}: Keys) =>
-    store.saveCheckpoint({
-      encryption: {keyId, diaryId: null, stage: 'starting'},
-    });
+  const noteStart = ({keyId}: Keys, diaryId = store.checkpoint.diaryId) =>
+    store.saveCheckpoint({encryption: {keyId, diaryId, stage: 'starting'}});
 
   /** Null if the diary is not encrypted. It rejects if it is, and the key is not here. */
   const readKeys = () =>
@@ -157,7 +155,7 @@ export function createKeyring(
         return store.checkpoint.encryption!.keyId;
       });
       await api.startOver(lostKeyId, keys.keyId);
-      await inTurn(() => noteStart(keys));
+      await inTurn(() => noteStart(keys, null));
     },
   };
 }

@@ -57,8 +57,7 @@ export type StartOverCost = Awaited<ReturnType<typeof weighStartOver>>;
 
 /** Replaces a backup whose words are lost by what this device holds, under new words. */
 export async function startOver(account: Account, words: string) {
-  const {keyring, sync} = account;
-  await keyring.startOver(words);
-  await sync.syncNow();
-  if (sync.state.getState().halt === 'diary-removed') void backUpAgain(account);
+  await account.keyring.startOver(words);
+  // It queues the whole diary first, so a connection that drops only delays it.
+  void backUpAgain(account);
 }

@@ -3,6 +3,7 @@ import {createStore} from 'zustand/vanilla';
 
 import {backoffMs} from '@/domain/backoff';
 import type {Version} from '@/domain/records/schemas';
+import {wasReplaced} from '@/domain/sync/checkpoint';
 import type {CheckIn} from '@/services/account/checkIn';
 import type {AccountContext} from '@/services/account/context';
 import type {Committed} from '@/services/diary/localStore';
@@ -84,6 +85,10 @@ export function openSync(
     services.api.endDeleted().then(syncNow, () => (hasDeletedForGood = true));
   }
 
+  /** A sync that gets no answer leaves a removed diary just as removed. */
+  const findHalt = (error: unknown) =>
+    haltOf(error) ?? (wasReplaced(store.checkpoint) ? 'diary-removed' : null);
+
   async function run(job: 'sync' | 'retryStuck' | 'backUpAgain') {
     if (!lifetime.isAlive()) return;
     runs++;
@@ -94,7 +99,7 @@ export function openSync(
       .then(() => engine[job]())
       .then(
         () => ({halt: null, failure: null, lastSyncedAt: services.now()}),
-        error => ({halt: haltOf(error), failure: describeFailure(error)}),
+        error => ({halt: findHalt(error), failure: describeFailure(error)}),
       );
     runs--;
     publish(outcome);

@@ -1,7 +1,11 @@
+import {MINUTE_MS} from '@/domain/dates';
 import {sealedName} from '@/domain/encryption/sealedFiles';
+import {LIMITS} from '@/domain/limits';
 import {fileName} from '@/domain/media/names';
 import {backUpEverything, listOnlyHere} from '@/services/account/backup';
+import {convertFiles} from '@/services/encryption/convertFiles';
 import {startOver, weighStartOver} from '@/services/encryption/startOver';
+import {pause} from '@/services/slices';
 
 import {
   keyIdOf,
@@ -156,6 +160,33 @@ describe('conversion', () => {
     expectAllSealed();
   });
 
+  test('waits for three of the largest videos that share a slow link', async () => {
+    const {b} = await twoPhones();
+    const {mediaStore, files} = b.services;
+    const videos = ['a', 'b', 'c'].map(id => `${id}.mp4`);
+    const left = new Set(videos);
+    files.size = async () => LIMITS.videoBytes;
+    mediaStore.sweepPlain = async () => ({
+      files: [...left].map(name => ({name, bytes: LIMITS.videoBytes})),
+      left: left.size,
+      sealed: 0,
+    });
+    const upload = (_file, path) =>
+      pause(45 * MINUTE_MS).then(() => left.delete(path.split('/').pop()));
+
+    const converting = convertFiles({
+      services: b.services,
+      remoteMedia: {upload},
+      keys: {uid: UID},
+      signal: new AbortController().signal,
+      mayUpload: () => true,
+      onProgress() {},
+    }).catch(String);
+    await b.close();
+    await settle(46 * MINUTE_MS);
+    expect(await converting).toBe(true);
+  });
+
   test('obeys "Wi-Fi only", and meanwhile shows the photos that are still plain', async () => {
     const {objects, plain, server, b, expectAllSealed} = await twoPhones();
     await b.media.setWifiOnly(true);
@@ -223,6 +254,20 @@ describe('signing out', () => {
     await runToEnd(backUpEverything(b));
     expect((await listOnlyHere(b)).unsent).toEqual(['1 entry']);
   });
+
+  test('says that encryption would be off again, until the server has heard of it', async () => {
+    const {b} = await twoPhones();
+    b.link.offline = true;
+    await b.keyring.turnOn(WORDS);
+    await runToEnd(backUpEverything(b));
+    expect((await listOnlyHere(b))?.unsent).toEqual([
+      '1 request to encrypt your backup',
+    ]);
+
+    b.link.offline = false;
+    await runToEnd(backUpEverything(b));
+    expect(await listOnlyHere(b)).toBeNull();
+  });
 });
 
 describe('starting over', () => {
@@ -257,6 +302,37 @@ describe('starting over', () => {
     for (const photo of photosOn(c))
       expect(await bytesSeenBy(c, photo)).toEqual(jpegOf());
     expect(server.listReadable()).toEqual([]);
+  });
+
+  test('is not forgotten offline, after a kill or on another device, so nothing is called backed up', async () => {
+    const {a, b} = await encryptedByB();
+    a.link.offline = true;
+    await a.keyring.startOver(OTHER_WORDS);
+    const relaunched = await a.relaunch();
+    await relaunched.keyring.unlock(OTHER_WORDS);
+    await calm();
+    await b.keyring.unlock(OTHER_WORDS);
+    await calm();
+    b.link.offline = true;
+
+    for (const phone of [relaunched, b]) {
+      await runToEnd(backUpEverything(phone));
+      expect((await listOnlyHere(phone))?.unsent).toEqual(
+        expect.arrayContaining(['1 entry', '2 photos or videos']),
+      );
+      expect(phone.sync.state.getState().halt).toBe('diary-removed');
+    }
+  });
+
+  test('goes on by itself once the connection is back', async () => {
+    const {server, objects, a} = await encryptedByB();
+    a.link.offline = true;
+    await runToEnd(startOver(a, OTHER_WORDS));
+    await calm();
+    a.link.offline = false;
+    await calm();
+    expect([await server.countEntries(), objects.size]).toEqual([1, 4]);
+    expect(await listOnlyHere(a)).toBeNull();
   });
 
   test('that never reaches the server leaves the backup to the old words', async () => {
