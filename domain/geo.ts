@@ -1,7 +1,9 @@
 import type {Point} from './records/schemas';
 
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
+/** Of latitude, anywhere. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** Maps report longitudes beyond ±180 once the world has been scrolled round. */
 export const wrapLongitude = (lng: number) =>

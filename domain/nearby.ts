@@ -1,12 +1,10 @@
 import {hasPlace} from './entry';
-import {metresBetween} from './geo';
+import {METRES_PER_DEGREE, metresBetween} from './geo';
 import type {Entry, Point} from './records/schemas';
 import type {Timeline} from './timeline';
 
 /** About a city block: the same café, allowing for a loose pin or a poor fix. */
 export const SAME_SPOT_M = 150;
-
-const METRES_PER_DEGREE = metresBetween({lat: 0, lng: 0}, {lat: 1, lng: 0});
 
 /** Two comparisons dismiss nearly every entry, which costs less than an index. */
 export function entriesNear(timeline: Timeline, point: Point, metres: number) {

@@ -1,7 +1,7 @@
 import {Keyboard} from 'react-native';
 
 import {metresBetween} from '@/domain/geo';
-import {metresPerPixel} from '@/domain/map/scale';
+import {metresPerPixel} from '@/domain/map/camera';
 import {nameFromResult} from '@/domain/places/found';
 import type {FoundPlace} from '@/domain/places/place';
 import type {Entry, Point} from '@/domain/records/schemas';

@@ -1,4 +1,5 @@
 import {PALETTES} from '@/constants/theme';
+import {clamp} from '@/domain/clamp';
 import type {Attachment} from '@/domain/records/schemas';
 import {formats} from '@/services/formats';
 
@@ -14,7 +15,7 @@ export const FILL = {
 
 /** A picture's aspect ratio, short of a tower or a ribbon. */
 export const frameFor = ({width, height}: Attachment) =>
-  Math.min(16 / 9, Math.max(4 / 5, width / height || 1));
+  clamp(width / height || 1, 4 / 5, 16 / 9);
 
 export const MEDIA_LOOKS = {
   photo: {label: 'Photo', icon: 'image-outline'},

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import {clamp} from '../clamp';
+import {RADIANS} from '../geo';
 import {mercatorY} from '../map/camera';
 import {cellKey, cornerOf, type Box, type Corner} from '../places/cell';
 import {PointSchema} from '../records/schemas';
@@ -33,9 +35,9 @@ export type Area = v.InferOutput<typeof AreaSchema>;
 /** Two, if it lies across 180°. */
 export function boxesOf({lat, lng, sideKm}: Square) {
   const onMap = (degrees: number) =>
-    Math.max(-LAST_LATITUDE, Math.min(LAST_LATITUDE, degrees));
+    clamp(degrees, -LAST_LATITUDE, LAST_LATITUDE);
   const up = sideKm / 2 / KM_PER_DEGREE;
-  const across = up / Math.cos((onMap(lat) * Math.PI) / 180);
+  const across = up / Math.cos(onMap(lat) * RADIANS);
   return [0, -360, 360]
     .map((turn): Box => [
       Math.max(-180, lng + turn - across),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import {wrapLongitude} from '../geo';
+import {clamp} from '../clamp';
+import {RADIANS, wrapLongitude} from '../geo';
 import {PointSchema, type Point} from '../records/schemas';
 
 export const ZOOM = {
@@ -40,15 +41,11 @@ export const WORLD: Region = {lat: 25, lng: 10, zoom: ZOOM.world};
 export const WORLD_PIXELS = 512;
 const EQUATOR_M = 40_075_017;
 const LAST_LATITUDE = 85.051129;
-const RADIANS = Math.PI / 180;
 /** The share of a map that stays free on each side of fitted points, for their pins. */
 const MARGIN = 0.17;
 const PHONE: Size = {width: 360, height: 480};
 /** A flight that ends a hair short of a whole zoom would split nothing. */
 const SPLIT_MARGIN = 0.25;
-
-const clamp = (value: number, low: number, high: number) =>
-  Math.min(high, Math.max(low, value));
 
 export const atZoom = ({lat, lng}: Point, zoom: number): Region => ({
   lat,

@@ -10,6 +10,7 @@ import {
   type Region,
   type Size,
 } from './camera';
+import {clamp} from '../clamp';
 
 /** Any closer, and the bundled coast would be too rough to believe. */
 export const CLOSEST_LAND_ZOOM = 6;
@@ -19,7 +20,7 @@ const OVERHANG = 8;
 const SHORTEST_STEP = 0.7;
 
 const within = (value: number, length: number) =>
-  Math.round(Math.min(length + OVERHANG, Math.max(-OVERHANG, value)) * 10) / 10;
+  Math.round(clamp(value, -OVERHANG, length + OVERHANG) * 10) / 10;
 
 function outline(ring: [number, number][], {width, height}: Size) {
   const corners: string[] = [];

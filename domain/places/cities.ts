@@ -3,8 +3,7 @@ import {describeWhereabouts} from './found';
 import type {Place} from './place';
 import {remoteness} from './ranking';
 import type {Neighbour} from './site';
-import type {Region} from '../map/camera';
-import {metresPerPixel} from '../map/scale';
+import {metresPerPixel, type Region} from '../map/camera';
 import type {Point} from '../records/schemas';
 
 /** How far from a city's dot a press on its label may land. */

@@ -1,9 +1,7 @@
 import simplify from 'simplify-js';
 
-import {wrapLongitude} from '../geo';
+import {METRES_PER_DEGREE, RADIANS, wrapLongitude} from '../geo';
 import type {Point} from '../records/schemas';
-
-const METRES_PER_DEGREE = 111_195;
 
 // Douglas-Peucker is quadratic on a zigzag, and recurses once a point. Run on
 // short stretches, it is linear and shallow whatever the shape.
@@ -14,7 +12,7 @@ export function thinLine(line: readonly Point[], toleranceM: number) {
   const kept = line.slice(0, 1);
   for (let start = 0; start < line.length - 1; start += STRETCH) {
     const origin = line[start];
-    const narrowing = Math.cos((origin.lat * Math.PI) / 180);
+    const narrowing = Math.cos(origin.lat * RADIANS);
     const flat = line.slice(start, start + STRETCH + 1).map(point => ({
       x: wrapLongitude(point.lng - origin.lng) * narrowing,
       y: point.lat,

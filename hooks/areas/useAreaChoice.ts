@@ -2,8 +2,7 @@ import {router} from 'expo-router';
 import {useState} from 'react';
 
 import {findObstacle, WIDEST_AREA_KM} from '@/domain/areas/area';
-import {atZoom, ZOOM} from '@/domain/map/camera';
-import {metresPerPixel} from '@/domain/map/scale';
+import {atZoom, metresPerPixel, ZOOM} from '@/domain/map/camera';
 import type {Point} from '@/domain/records/schemas';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useBusy} from '@/hooks/common/useBusy';

@@ -1,3 +1,5 @@
+import {clamp} from '../../clamp';
+
 /** In points, 72 to the inch. */
 export type Paper = {width: number; height: number; margin: number};
 
@@ -50,4 +52,4 @@ export const LONGEST_TITLE = 60;
 
 /** The size of the cover's title, as a share of the paper's width. */
 export const coverTitleSize = (title: string) =>
-  Math.max(0.045, Math.min(0.125, 1.3 / title.length));
+  clamp(1.3 / title.length, 0.045, 0.125);

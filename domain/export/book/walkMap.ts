@@ -2,8 +2,12 @@ import simplify from 'simplify-js';
 
 import {colorOf, markup} from './markup';
 import type {Formats} from '../../formats';
-import {createProjection, regionToFit, type Size} from '../../map/camera';
-import {metresPerPixel} from '../../map/scale';
+import {
+  createProjection,
+  metresPerPixel,
+  regionToFit,
+  type Size,
+} from '../../map/camera';
 import type {Entry} from '../../records/schemas';
 import {describeTravel} from '../../walks/describeLength';
 import {decodeRoute, linesOf} from '../../walks/route';
