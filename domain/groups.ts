@@ -1,4 +1,5 @@
 import {LIMITS} from './limits';
+import {countBy} from './lists';
 import {GROUP_COLORS, type Group} from './records/schemas';
 import {oneLine} from './search/terms';
 import {isBlank, wellFormed} from './text';
@@ -65,9 +66,5 @@ export function planGroupMove(
   );
 }
 
-export function countByGroup(timeline: Timeline) {
-  const counts = new Map<string, number>();
-  for (const {groupId} of timeline)
-    if (groupId) counts.set(groupId, (counts.get(groupId) ?? 0) + 1);
-  return counts;
-}
+export const countByGroup = (timeline: Timeline) =>
+  countBy(timeline, entry => entry.groupId);

@@ -3,6 +3,7 @@ import {Text, View} from 'react-native';
 import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import {dotted} from '@/components/entry/describeEntry';
+import {sumBy} from '@/domain/lists';
 import {MB} from '@/domain/transfer/limits';
 import {shareExport} from '@/services/export/exportFlow';
 import type {Exported} from '@/services/export/exportStage';
@@ -18,7 +19,7 @@ type Props = {exported: Exported; shared: string[]};
 
 export default function ExportReady({exported, shared}: Props) {
   const {kind, files, entries, omissions} = exported;
-  const bytes = files.reduce((sum, file) => sum + file.bytes, 0);
+  const bytes = sumBy(files, file => file.bytes);
   const megabytes = formats.number(Math.max(0.1, bytes / MB));
   const several = files.length > 1;
   const next = files.find(({name}) => !shared.includes(name));

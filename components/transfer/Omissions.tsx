@@ -6,6 +6,7 @@ import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Sheet from '@/components/common/Sheet';
 import type {Omission} from '@/domain/import/found';
+import {groupBy} from '@/domain/lists';
 import {formats} from '@/services/formats';
 
 const LOOKS = {
@@ -29,12 +30,10 @@ const LOOKS = {
 const NAMES_AT_ONCE = 100;
 
 function byCause(omissions: readonly Omission[]) {
-  const heaps = new Map<string, Omission[]>();
-  for (const omission of omissions) {
-    const {kind, name, cause} = omission;
-    const key = (kind === 'note' ? name : kind) + cause;
-    if (!heaps.get(key)?.push(omission)) heaps.set(key, [omission]);
-  }
+  const heaps = groupBy(
+    omissions,
+    ({kind, name, cause}) => (kind === 'note' ? name : kind) + cause,
+  );
   return [...heaps];
 }
 

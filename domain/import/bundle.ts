@@ -1,3 +1,4 @@
+import {groupBy} from '../lists';
 import type {Job} from '../transfer/job';
 import {
   chunksOf,
@@ -75,13 +76,7 @@ export class Bundle {
 
   /** The files by a key of their paths, which are given in lower case. */
   indexBy(keyOf: (path: string) => string | undefined) {
-    const index = new Map<string, Member[]>();
-    for (const member of this.members) {
-      const key = keyOf(member.path.toLowerCase());
-      if (key !== undefined && !index.get(key)?.push(member))
-        index.set(key, [member]);
-    }
-    return index;
+    return groupBy(this.members, ({path}) => keyOf(path.toLowerCase()));
   }
 
   /** A file that nothing uses is named on the receipt. */

@@ -1,6 +1,7 @@
 import {causeOf} from '../failure';
 import type {Found, FoundGroup, Omission} from './found';
 import {labelOf, planEntry, type Planned} from './parts';
+import {sumBy} from '../lists';
 import type {Point} from '../records/schemas';
 
 /** A place for an entry that is in the diary without one. */
@@ -28,7 +29,7 @@ export const emptyPlan = (): Plan => ({
 
 /** As the diary will count them: a long entry once for each of its parts. */
 export const countEntries = (entries: readonly Planned[]) =>
-  entries.reduce((sum, {parts}) => sum + parts.length, 0);
+  sumBy(entries, ({parts}) => parts.length);
 
 export const foundIn = ({entries, skipped}: Plan) =>
   countEntries(entries) + skipped.length;

@@ -7,6 +7,7 @@ import {readJson} from './json';
 import {emptyPlan, withoutRepeats} from './plan';
 import type {Reader, Surroundings} from './reader';
 import {READERS} from './readers';
+import {sumBy} from '../lists';
 import {MB} from '../transfer/limits';
 import {extensionOf, nameOf, type Bytes, type Member} from '../transfer/member';
 import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
@@ -41,7 +42,7 @@ export async function planImport(name: string, bytes: Bytes, options: Options) {
   const {job} = options;
   const bundle = await Bundle.open(name, bytes, job);
   const members = bundle.documents(EXTENSIONS);
-  const textBytes = members.reduce((sum, {size}) => sum + size, 0);
+  const textBytes = sumBy(members, member => member.size);
   checkLimit('textBytes', textBytes);
   job.begin(textBytes);
 

@@ -1,5 +1,7 @@
 import UPNG from '@pdf-lib/upng';
 
+import {sumBy} from '../lists';
+
 export type Pixels = {width: number; height: number; rgba: Uint8Array};
 
 export function decodePng(png: Uint8Array): Pixels {
@@ -33,8 +35,8 @@ const HEADER_BYTES = 54;
 /** Top strip first. Every decoder reads a BMP, and it costs no time to compress. */
 export function joinAsBmp(strips: ReturnType<typeof paintOnWhite>[]) {
   const [{width}] = strips;
-  const height = strips.reduce((sum, strip) => sum + strip.height, 0);
-  let end = strips.reduce((sum, {rows}) => sum + rows.length, HEADER_BYTES);
+  const height = sumBy(strips, strip => strip.height);
+  let end = HEADER_BYTES + sumBy(strips, ({rows}) => rows.length);
   const bmp = new Uint8Array(end);
   const header = new DataView(bmp.buffer);
   bmp.set(new TextEncoder().encode('BM'));

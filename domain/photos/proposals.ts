@@ -4,6 +4,7 @@ import {groupShots, oldestFirst} from './grouping';
 import {zoneOf} from '../import/readers/time';
 import {LIMITS} from '../limits';
 import {isDated, type Shot} from './shots';
+import {sumBy} from '../lists';
 import type {Point} from '../records/schemas';
 
 /** An entry that is yet to be added. */
@@ -44,7 +45,7 @@ export function propose(earlier: Proposals, shots: readonly Shot[]) {
 export function pinOf({shots}: Proposal): Point | undefined {
   const points = shots.flatMap(({point}) => point ?? []);
   const spreads = points.map(point =>
-    points.reduce((sum, other) => sum + metresBetween(point, other), 0),
+    sumBy(points, other => metresBetween(point, other)),
   );
   return points.length
     ? points[spreads.indexOf(Math.min(...spreads))]

@@ -1,5 +1,6 @@
 import {hasPlace, placeLabel, type PlacedEntry} from '../entry';
 import {metresBetween} from '../geo';
+import {sumBy} from '../lists';
 import {boundsOf} from '../map/camera';
 import type {Point} from '../records/schemas';
 import {oldestFirst, type Timeline} from '../timeline';
@@ -48,7 +49,7 @@ export function metresTravelled(stops: readonly Stop[]) {
   let metres = 0;
   stops.forEach((stop, at) => {
     metres += Math.max(
-      stop.entries.reduce((sum, {distanceM}) => sum + (distanceM ?? 0), 0),
+      sumBy(stop.entries, entry => entry.distanceM ?? 0),
       metresBetween(stop, stops[at + 1] ?? stop),
     );
   });

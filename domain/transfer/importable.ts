@@ -1,4 +1,5 @@
 import {TRANSFER_LIMITS} from './limits';
+import {sumBy} from '../lists';
 import type {Entry} from '../records/schemas';
 
 /** Room for an archive's texts, of which each year has one. */
@@ -9,10 +10,7 @@ export const charactersOf = ({body, route}: Entry) =>
 
 /** An archive that could not be imported again would be no backup. */
 export function checkImportable(entries: readonly Entry[], mediaFiles: number) {
-  const characters = entries.reduce(
-    (sum, entry) => sum + charactersOf(entry),
-    0,
-  );
+  const characters = sumBy(entries, charactersOf);
   if (
     entries.length > TRANSFER_LIMITS.entries ||
     characters > TRANSFER_LIMITS.characters ||

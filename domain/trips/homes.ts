@@ -2,6 +2,7 @@ import {countLeading} from '../binarySearch';
 import {DAY_MS, startOf} from '../dates';
 import {metresBetween} from '../geo';
 import {createAreaFinder} from './areas';
+import {countBy} from '../lists';
 import type {Point} from '../records/schemas';
 
 /** Where somebody was on a date: an entry, or a night of a location history. */
@@ -33,8 +34,7 @@ function listDays<W extends Whereabouts>(history: readonly W[]) {
  * the fewest moves. Each week weighs the same, however much was written in it.
  */
 function splitIntoEras<W>(days: Day<W>[]) {
-  const perWeek = new Map<number, number>();
-  for (const {week} of days) perWeek.set(week, (perWeek.get(week) ?? 0) + 1);
+  const perWeek = countBy(days, day => day.week);
 
   const paths = new Map<W, {weeks: number; era: Era<W>}>();
   let best: {weeks: number; era?: Era<W>} = {weeks: 0};

@@ -1,3 +1,4 @@
+import {sumBy} from '../lists';
 import type {Entry} from '../records/schemas';
 
 /** A stretch of a route, in metres from its start. */
@@ -19,7 +20,7 @@ export function addRide(rides: readonly Span[], [from, to]: Span) {
 
 /** As an entry stores them: "1000-3000 4200-5100". */
 export const encodeRides = (rides: readonly Span[]): RideFields => ({
-  riddenM: Math.round(rides.reduce((sum, [from, to]) => sum + to - from, 0)),
+  riddenM: Math.round(sumBy(rides, ([from, to]) => to - from)),
   rides: rides.map(ride => ride.map(Math.round).join('-')).join(' ') || null,
 });
 

@@ -3,6 +3,7 @@ import {decode, encode} from '@googlemaps/polyline-codec';
 import {metresBetween} from '../geo';
 import {LIMITS} from '../limits';
 import {thinLine} from './thinning';
+import {sumBy} from '../lists';
 import type {Entry, Point} from '../records/schemas';
 
 /** The unbroken stretches of a walk. Nothing is drawn or counted between two. */
@@ -37,7 +38,7 @@ export function metresAlong(segments: Segments) {
 }
 
 function encodeIfFits(segments: Segments) {
-  const points = segments.reduce((sum, line) => sum + line.length, 0);
+  const points = sumBy(segments, line => line.length);
   if (points * SHORTEST_POINT > LIMITS.route) return null;
   const route = segments.map(line => encode(line as Point[])).join(SEPARATOR);
   return route.length <= LIMITS.route ? route : null;

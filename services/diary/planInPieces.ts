@@ -1,3 +1,4 @@
+import {chunk} from '@/domain/lists';
 import type {Change} from '@/domain/records/rows';
 import {pause} from '@/services/slices';
 
@@ -10,9 +11,9 @@ export async function planInPieces<T>(
   plan: (item: T) => Change | Change[],
 ) {
   const changes: Change[] = [];
-  for (let start = 0; start < items.length; start += PIECE) {
-    if (start) await pause(0);
-    changes.push(...items.slice(start, start + PIECE).flatMap(plan));
+  for (const [at, piece] of chunk(items, PIECE).entries()) {
+    if (at) await pause(0);
+    changes.push(...piece.flatMap(plan));
   }
   return changes;
 }

@@ -10,6 +10,7 @@ import {
   type Selection,
 } from '@/domain/export/selection';
 import type {Omission} from '@/domain/import/found';
+import {groupBy, sumBy} from '@/domain/lists';
 import {fileExtension} from '@/domain/media/names';
 import type {Attachment, Entry} from '@/domain/records/schemas';
 import {checkImportable} from '@/domain/transfer/importable';
@@ -52,14 +53,8 @@ const paced = (file: Bytes, job: Job): Bytes => ({
   },
 });
 
-function byYear(entries: readonly Entry[]) {
-  const years = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const year = entry.localDate.slice(0, 4);
-    if (!years.get(year)?.push(entry)) years.set(year, [entry]);
-  }
-  return years;
-}
+const groupByYear = (entries: readonly Entry[]) =>
+  groupBy(entries, entry => entry.localDate.slice(0, 4));
 
 /** Streams the ZIP to `write`. Resolves to what could not be included. */
 export async function writeArchive(
@@ -72,10 +67,8 @@ export async function writeArchive(
   );
   checkImportable(entries, media.length);
   job.begin(
-    media.reduce(
-      (sum, {attachment}) => sum + attachment.bytes,
-      entries.length * ENTRY_WEIGHT * TEXT_FILES,
-    ),
+    entries.length * ENTRY_WEIGHT * TEXT_FILES +
+      sumBy(media, ({attachment}) => attachment.bytes),
   );
 
   const zip = createZip(write);
@@ -103,7 +96,7 @@ export async function writeArchive(
     'diary.geojson',
     textOf(asGeoJson(selection), entries, job),
   );
-  for (const [year, ofYear] of byYear(entries))
+  for (const [year, ofYear] of groupByYear(entries))
     await zip.addText(
       `markdown/${year}.md`,
       textOf(asMarkdown(selection, paths, year), ofYear, job),

@@ -1,4 +1,5 @@
 import type {Amendment} from '@/domain/import/amendments';
+import {chunk} from '@/domain/lists';
 import type {Job} from '@/domain/transfer/job';
 import type {Diary} from '@/services/diary/diary';
 
@@ -10,9 +11,8 @@ export async function applyAmendments(
   {diary, job}: {diary: Diary; job: Job},
   onApplied: (batch: Amendment[]) => void,
 ) {
-  for (let start = 0; start < amendments.length; start += BATCH) {
+  for (const batch of chunk(amendments, BATCH)) {
     await job.advance(0);
-    const batch = amendments.slice(start, start + BATCH);
     const byId = new Map<string, Amendment['fields']>();
     for (const {id, fields} of batch)
       byId.set(id, {...byId.get(id), ...fields});

@@ -1,4 +1,5 @@
 import type {Plan} from '@/domain/import/plan';
+import {chunk} from '@/domain/lists';
 import {wasDeletedByHand} from '@/domain/records/rows';
 import {isSourceId} from '@/domain/sourceId';
 import type {Job} from '@/domain/transfer/job';
@@ -27,8 +28,7 @@ export async function deletedElsewhere(
     const ids = records
       .map(({id}) => id)
       .filter(id => !isSourceId(id) && diary.canImport(collection, id));
-    for (let start = 0; start < ids.length; start += IDS_AT_ONCE) {
-      const some = ids.slice(start, start + IDS_AT_ONCE);
+    for (const some of chunk(ids, IDS_AT_ONCE)) {
       const documents = await job.wait(
         server.readDocuments(collection, some).catch(() => null),
       );

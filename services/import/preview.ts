@@ -3,6 +3,7 @@ import type {Omission} from '@/domain/import/found';
 import {mediaOmission, type Part, type Planned} from '@/domain/import/parts';
 import {foundIn, type Plan} from '@/domain/import/plan';
 import {LIMITS} from '@/domain/limits';
+import {countBy} from '@/domain/lists';
 import {FULL_MESSAGE} from '@/domain/media/refusal';
 import type {Job} from '@/domain/transfer/job';
 import type {Diary} from '@/services/diary/diary';
@@ -43,9 +44,10 @@ export async function previewImport(
   for (const {entry} of diary.store.records('versions')) gone.add(entry.id);
   const isNew = (collection: 'entries' | 'attachments', id: string) =>
     diary.canImport(collection, id) && !gone.has(id);
-  const held = new Map<string, number>();
-  for (const {entryId, removedAt} of diary.store.records('attachments'))
-    if (removedAt === null) held.set(entryId, (held.get(entryId) ?? 0) + 1);
+  const held = countBy(
+    diary.store.records('attachments'),
+    ({entryId, removedAt}) => (removedAt === null ? entryId : null),
+  );
 
   const preview: Preview = {
     ...plan,

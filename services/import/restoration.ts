@@ -1,5 +1,6 @@
 import type {Part} from '@/domain/import/parts';
 import type {Plan} from '@/domain/import/plan';
+import {chunk} from '@/domain/lists';
 import type {Attachment, Entry} from '@/domain/records/schemas';
 import {planArchived} from '@/domain/sync/archived';
 import {lastWritten} from '@/domain/sync/recentlyDeleted';
@@ -78,18 +79,13 @@ type Restoring = {
   restored: Restored;
 };
 
-function* inBatches<T>(items: T[]) {
-  for (let start = 0; start < items.length; start += BATCH)
-    yield items.slice(start, start + BATCH);
-}
-
 /** These are the diarist's own edits, so Undo leaves them. */
 export async function restore(
   {differing, fileless, returning}: Restoration,
   {diary, job, takeFiles, restored}: Restoring,
 ) {
   const {store} = diary;
-  for (const entries of inBatches(differing)) {
+  for (const entries of chunk(differing, BATCH)) {
     await job.advance(entries.length);
     await diary.takeArchived(entries);
     restored.differing += entries.length;
@@ -105,7 +101,7 @@ export async function restore(
         item.attachment ? [] : lastWritten(item.versions).id,
       ]),
   );
-  for (const parts of inBatches(returning)) {
+  for (const parts of chunk(returning, BATCH)) {
     await job.advance(parts.length);
     const attachments: Attachment[] = [];
     for (const part of parts) attachments.push(...(await takeFiles(part)));

@@ -1,3 +1,4 @@
+import {chunk} from '@/domain/lists';
 import type {Collection} from '@/domain/records/schemas';
 import {isUndone} from '@/domain/sync/undo';
 import type {Job} from '@/domain/transfer/job';
@@ -37,8 +38,8 @@ export async function undoImport(diary: Diary, importedAt: number, job: Job) {
     findUntouched(diary, collection, importedAt);
 
   async function undo(collection: Collection, records: {id: string}[]) {
-    for (let start = 0; start < records.length; start += BATCH) {
-      const ids = records.slice(start, start + BATCH).map(({id}) => id);
+    for (const batch of chunk(records, BATCH)) {
+      const ids = batch.map(({id}) => id);
       await diary.undoImported(collection, ids, importedAt);
       await job.advance(ids.length);
     }

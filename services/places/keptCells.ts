@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 
+import {sumBy} from '@/domain/lists';
 import {CellSchema, type Cell} from '@/domain/places/cell';
 import type {AccountContext} from '@/services/account/context';
 
@@ -46,7 +47,7 @@ export function openKeptCells({
 
   async function makeRoom({cells, pinned}: List) {
     const loose = [...cells].filter(([key]) => !pinned.has(key));
-    let total = loose.reduce((sum, [, {size}]) => sum + size, 0);
+    let total = sumBy(loose, ([, {size}]) => size);
     for (const [key, {size}] of loose) {
       if (total <= MOST_KEPT_CHARACTERS) break;
       await storedCell(key).remove();

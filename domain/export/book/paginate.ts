@@ -7,6 +7,7 @@ import {
   leastHeightOf,
   type Piece,
 } from './pieces';
+import {sumBy} from '../../lists';
 import type {Size} from '../../map/camera';
 
 export type PlacedPiece = Piece & {collage?: Collage};
@@ -24,10 +25,7 @@ function fillPage(pieces: readonly Piece[], column: Column) {
     (left, {textHeight}) => left - textHeight - SPACE.betweenEntries,
     column.height + SPACE.betweenEntries,
   );
-  let wanted = pieces.reduce(
-    (sum, piece) => sum + leastForPictures(piece, column),
-    0,
-  );
+  let wanted = sumBy(pieces, piece => leastForPictures(piece, column));
   let narrowing = 0;
   const placed = pieces.map((piece): PlacedPiece => {
     const least = leastForPictures(piece, column);

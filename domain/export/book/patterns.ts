@@ -1,4 +1,5 @@
 import {SPACE} from './paper';
+import {sumBy} from '../../lists';
 
 /** Pictures are known here by their aspects alone. One, or two above each other. */
 type Stack = number[];
@@ -11,15 +12,12 @@ export type Frame = {x: number; y: number; width: number; height: number};
 const GAP = SPACE.betweenPictures;
 const MOST_IN_A_ROW = 4;
 
-const sum = <T>(items: readonly T[], amountOf: (item: T) => number) =>
-  items.reduce((total, item) => total + amountOf(item), 0);
-
-const aspectOf = (stack: Stack) => 1 / sum(stack, aspect => 1 / aspect);
+const aspectOf = (stack: Stack) => 1 / sumBy(stack, aspect => 1 / aspect);
 
 const toRow = (stacks: Stack[]): Row => ({
   stacks,
-  aspect: sum(stacks, aspectOf),
-  gaps: GAP * (sum(stacks, one => 1 - (one.length - 1) * aspectOf(one)) - 1),
+  aspect: sumBy(stacks, aspectOf),
+  gaps: GAP * (sumBy(stacks, one => 1 - (one.length - 1) * aspectOf(one)) - 1),
 });
 
 /** Each way of cutting the items into runs of up to `longest`, in their order. */
@@ -63,8 +61,8 @@ export const listPatterns = (aspects: readonly number[]) =>
     .filter(rows => rows.every(row => row.length > 1 || row[0].length === 1))
     .map(stacks => {
       const rows = stacks.map(toRow);
-      const tallness = sum(rows, ({aspect}) => 1 / aspect);
-      const gaps = sum(rows, row => GAP - row.gaps / row.aspect) - GAP;
+      const tallness = sumBy(rows, ({aspect}) => 1 / aspect);
+      const gaps = sumBy(rows, row => GAP - row.gaps / row.aspect) - GAP;
       return {
         tallness,
         widthAt: (height: number) => (height - gaps) / tallness,
@@ -78,7 +76,7 @@ export function stagger(
   width: number,
   height: number,
 ) {
-  const side = (height - GAP) / sum(aspects, aspect => aspect ** -0.5);
+  const side = (height - GAP) / sumBy(aspects, aspect => aspect ** -0.5);
   const [first, second] = aspects.map(aspect => {
     const own = Math.min(width, side * Math.sqrt(aspect));
     return {x: 0, y: 0, width: own, height: own / aspect};

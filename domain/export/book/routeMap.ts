@@ -1,5 +1,6 @@
 import {createCityRegister} from '../../atlas/cities';
 import type {PlacedEntry} from '../../entry';
+import {sumBy} from '../../lists';
 import type {Size} from '../../map/camera';
 import {drawRoutePicture} from '../../story/routePicture';
 import {stopsOf, TOWN_M} from '../../story/stops';
@@ -38,10 +39,9 @@ function placeNames(places: Place[], {width, height}: Size) {
     const above = [x - length / 2, y - reach - LETTER];
     const below = [x - length / 2, y + reach];
     // The route leaves towards the near places, so the name looks away from them.
-    const pull = places.reduce(
-      (sum, other) =>
-        sum + (other.y - y) / (Math.hypot(other.x - x, other.y - y) ** 2 || 1),
-      0,
+    const pull = sumBy(
+      places,
+      other => (other.y - y) / (Math.hypot(other.x - x, other.y - y) ** 2 || 1),
     );
     const sides = [
       ...(pull < 0 ? [below, above] : [above, below]),

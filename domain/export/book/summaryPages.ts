@@ -8,6 +8,7 @@ import type {Volume} from './volumes';
 import {dayOfMonth, firstOfMonth, lastOfMonth} from '../../calendar';
 import {shiftDate} from '../../dates';
 import {metresWalked} from '../../entry';
+import {countBy, sumBy} from '../../lists';
 import type {Entry} from '../../records/schemas';
 import {listFigures} from '../../story/figures';
 
@@ -21,9 +22,7 @@ const datesFrom = (first: string, length: number) =>
 
 /** What the entries have in a field, with how often, the commonest first. */
 function tally<T>(entries: readonly Entry[], read: (entry: Entry) => T | null) {
-  const counts = new Map<T, number>();
-  for (const value of entries.map(read))
-    if (value) counts.set(value, (counts.get(value) ?? 0) + 1);
+  const counts = countBy<Entry, T>(entries, entry => read(entry) || null);
   return [...counts].sort((a, b) => b[1] - a[1]);
 }
 
@@ -65,7 +64,7 @@ function drawDays(book: Book) {
 
 function drawTotals(book: Book) {
   const {story, journey, entries, formats} = book;
-  const walked = entries.reduce((sum, entry) => sum + metresWalked(entry), 0);
+  const walked = sumBy(entries, metresWalked);
   const figures = [
     ...listFigures(story, journey, formats),
     ...(walked ? [{value: formats.distance(walked), unit: 'walked'}] : []),

@@ -1,3 +1,5 @@
+import {sumBy} from '../../lists';
+
 /**
  * Only the phone's WebView knows how wide its fonts are, and it cannot be asked.
  * So these widths, in ems, err on the wide side of the systems' book faces.
@@ -27,7 +29,7 @@ const emsOf = (code: number) =>
   LATIN_EMS[code] ?? SCRIPT_EMS.find(({below}) => code < below)!.ems;
 
 export const measureEms = (text: string) =>
-  [...text].reduce((sum, letter) => sum + emsOf(letter.codePointAt(0)!), 0);
+  sumBy([...text], letter => emsOf(letter.codePointAt(0)!));
 
 const [NEW_LINE, SPACE] = [10, 32];
 

@@ -1,5 +1,6 @@
 import type {Page} from './planBook';
 import {lastDayOf} from '../../entry';
+import {sumBy} from '../../lists';
 import {TRANSFER_LIMITS} from '../../transfer/limits';
 
 /** Some pages, printed as a PDF of their own. */
@@ -25,7 +26,7 @@ function fill(parts: readonly Part[], mostBytes: number) {
 export function divideIntoVolumes(parts: readonly Part[]) {
   let mostBytes: number = TRANSFER_LIMITS.volumeBytes;
   const {length} = fill(parts, mostBytes);
-  const average = parts.reduce((sum, {bytes}) => sum + bytes, 0) / length;
+  const average = sumBy(parts, part => part.bytes) / length;
   while (mostBytes > average && fill(parts, mostBytes * 0.98).length === length)
     mostBytes *= 0.98;
 

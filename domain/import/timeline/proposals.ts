@@ -3,6 +3,7 @@ import type {History} from './segments';
 import {findStays, type Stay} from './stays';
 import {findWalks, type Walk} from './walks';
 import {shiftDate} from '../../dates';
+import {chunk} from '../../lists';
 import type {Place} from '../../places/place';
 import type {Point} from '../../records/schemas';
 import {encodeRoute} from '../../walks/route';
@@ -26,8 +27,7 @@ async function lookUpAll(points: Point[], {lookUp, job, omit}: Intake) {
   ];
   const places = new Map<number, Place | null | undefined>();
   job.begin(spots.length);
-  for (let start = 0; start < spots.length; start += POINTS_AT_ONCE) {
-    const some = spots.slice(start, start + POINTS_AT_ONCE);
+  for (const some of chunk(spots, POINTS_AT_ONCE)) {
     const answers = await job.wait(lookUp(some));
     some.forEach((spot, at) => places.set(spotOf(spot), answers[at]));
     // On a link that hangs, each further try would take as long to fail.
