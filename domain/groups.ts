@@ -1,8 +1,7 @@
 import {LIMITS} from './limits';
 import {countBy} from './lists';
 import {GROUP_COLORS, type Group} from './records/schemas';
-import {oneLine} from './search/terms';
-import {isBlank, wellFormed} from './text';
+import {isBlank, oneLine, wellFormed} from './text';
 import type {Timeline} from './timeline';
 
 export const tidyGroupName = (typed: string) =>

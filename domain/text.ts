@@ -9,6 +9,12 @@ const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
 
 export const isBlank = (text: string) => !VISIBLE.test(text);
 
+export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+
+/** "Lisbon · 3 nights", from the parts that are there. */
+export const joinWithDots = (...parts: (string | null | false | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
 const EXCERPT_LENGTH = 200;
 
 /** The start of a text on one line: all that a card has room to lay out. */

@@ -8,9 +8,9 @@ import type {IconName} from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import ProgressBar from '@/components/common/ProgressBar';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import type {Area} from '@/domain/areas/area';
 import {zoomAround} from '@/domain/map/camera';
+import {joinWithDots} from '@/domain/text';
 import {removeArea, retryArea, useAreaStore} from '@/store/areaStore';
 import {confirmLoss} from '@/store/dialogStore';
 import {flyTo} from '@/store/mapStore';
@@ -36,7 +36,7 @@ function useStanding({id, bytes, sideKm}: Area): Standing {
   if (bytes !== null)
     return {
       icon: 'map-check-outline',
-      words: dotted('Saved', describeWidth(sideKm), describeBytes(bytes)),
+      words: joinWithDots('Saved', describeWidth(sideKm), describeBytes(bytes)),
     };
   if (!online) return {icon: 'wifi-off', words: 'Waiting for a connection'};
   if (wifiOnly && cellular) return {icon: 'wifi', words: 'Waiting for Wi-Fi'};

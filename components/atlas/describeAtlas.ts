@@ -1,4 +1,3 @@
-import {dotted} from '@/components/entry/describeEntry';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import type {Atlas} from '@/domain/atlas/atlas';
 import {ALL_TIME, type Period} from '@/domain/atlas/period';
@@ -6,6 +5,7 @@ import {nameCity} from '@/domain/atlas/places';
 import type {Selection} from '@/domain/atlas/selection';
 import type {PlaceTally, Tally} from '@/domain/atlas/tally';
 import {countryName} from '@/domain/countries';
+import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 
 export const PLACE_HEADINGS = {country: 'Countries', city: 'Cities'};
@@ -50,7 +50,7 @@ export function describeMoods(tally: Tally) {
 
 /** "12 entries · most often calm" */
 export const describeTally = (tally: Tally) =>
-  dotted(formats.entries(tally.entries), describeMoods(tally));
+  joinWithDots(formats.entries(tally.entries), describeMoods(tally));
 
 export function describeVisits(tally: PlaceTally) {
   const visits = tally.visits();

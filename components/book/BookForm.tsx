@@ -8,11 +8,11 @@ import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Segmented from '@/components/common/Segmented';
 import TextField from '@/components/common/TextField';
-import {dotted} from '@/components/entry/describeEntry';
 import {NO_PASSWORD} from '@/components/transfer/exportLooks';
 import type {EntrySet} from '@/domain/entrySet';
 import {LONGEST_TITLE, PAPERS} from '@/domain/export/book/paper';
 import {TOO_MANY_FOR_A_BOOK} from '@/domain/export/book/planBook';
+import {joinWithDots} from '@/domain/text';
 import {useBookOrder, useBookOutline} from '@/hooks/book/useBook';
 import {makeBook} from '@/services/export/makeBook';
 import {formats} from '@/services/formats';
@@ -45,7 +45,7 @@ export default function BookForm({set, scopeRow}: Props) {
             dates={formats.dateRange(outline.story.first, outline.story.last)}
           />
           <Text aria-live="polite" className="text-center text-label text-soft">
-            {dotted(
+            {joinWithDots(
               `About ${formats.count(outline.pages, 'page')}`,
               outline.story.photos > 0 &&
                 formats.count(outline.story.photos, 'photo'),

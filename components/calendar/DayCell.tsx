@@ -1,12 +1,12 @@
 import {Text, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {MOOD_LOOKS} from '@/constants/looks';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {dayOfMonth} from '@/domain/calendar';
 import {placeLabel} from '@/domain/entry';
 import type {Entry, Mood} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import type {Timeline} from '@/domain/timeline';
 import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
@@ -45,7 +45,7 @@ export default function DayCell({
     <Tap
       role="radio"
       aria-checked={selected}
-      aria-label={dotted(
+      aria-label={joinWithDots(
         formats.fullDate(date),
         isToday && 'Today',
         entries.length > 0 && formats.entries(entries.length),

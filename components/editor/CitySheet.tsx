@@ -4,9 +4,9 @@ import {Text, View} from 'react-native';
 import Loading from '@/components/common/Loading';
 import RadioRow from '@/components/common/RadioRow';
 import Sheet from '@/components/common/Sheet';
-import {dotted} from '@/components/entry/describeEntry';
 import type {NearCity} from '@/domain/places/cities';
 import {setCity} from '@/domain/places/naming';
+import {joinWithDots} from '@/domain/text';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useDraft, useEntryFields} from '@/hooks/editor/useDraft';
 import {formats} from '@/services/formats';
@@ -54,7 +54,10 @@ export default function CitySheet({onClose}: {onClose(): void}) {
             <RadioRow
               key={`${near.lat},${near.lng}`}
               label={near.name}
-              detail={dotted(near.detail, formats.distance(near.km * 1000))}
+              detail={joinWithDots(
+                near.detail,
+                formats.distance(near.km * 1000),
+              )}
               checked={near.city === city}
               onPress={() => choose(near)}
             />

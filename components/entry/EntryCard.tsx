@@ -10,12 +10,12 @@ import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
 import type {Term} from '@/domain/search/terms';
-import {splitHeadline} from '@/domain/text';
+import {joinWithDots, splitHeadline} from '@/domain/text';
 import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
 
-import {DESCRIBE_WHEN, describeKind, dotted} from './describeEntry';
+import {DESCRIBE_WHEN, describeKind} from './describeEntry';
 import Mark from './Mark';
 import MoodBadge from './MoodBadge';
 import Passage, {cutPassage} from './Passage';
@@ -59,7 +59,7 @@ export default memo(function EntryCard({
   const say = (part: keyof typeof shown) =>
     shown[part].map(({text}) => text).join('');
   // The words on show come first and in order, so that voice control finds the card by them.
-  const spoken = dotted(
+  const spoken = joinWithDots(
     say('headline'),
     say('rest'),
     kind,
@@ -135,7 +135,7 @@ export default memo(function EntryCard({
             <View className="flex-row items-center gap-1">
               <Icon name="magnify" size={15} tone="soft" />
               <Text className="shrink text-caption">
-                <Mark>{dotted(...reasons)}</Mark>
+                <Mark>{joinWithDots(...reasons)}</Mark>
               </Text>
             </View>
           )}

@@ -17,20 +17,24 @@ import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {wallTime} from '@/domain/dates';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 import {showStory} from '@/services/navigation';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
 import BodyText from './BodyText';
-import {describeKind, dotted} from './describeEntry';
+import {describeKind} from './describeEntry';
 
 const describeDate = (entry: Entry) =>
   entry.lastDate && entry.lastDate !== entry.localDate
     ? `${formats.longDate(entry.localDate)} – ${formats.longDate(entry.lastDate)}`
-    : dotted(formats.fullDate(entry.localDate), formats.time(wallTime(entry)));
+    : joinWithDots(
+        formats.fullDate(entry.localDate),
+        formats.time(wallTime(entry)),
+      );
 
 const describePlace = (entry: Entry) =>
-  dotted(
+  joinWithDots(
     placeLabel(entry),
     !entry.placeName?.includes(entry.city ?? '') && entry.city,
   );

@@ -2,15 +2,13 @@ import {wallTime} from '@/domain/dates';
 import {nightsOf} from '@/domain/entry';
 import {kindLabel} from '@/domain/kindLabel';
 import type {Entry} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import {describeLength} from '@/domain/walks/describeLength';
 import {formats} from '@/services/formats';
 
-export const dotted = (...parts: (string | null | false | undefined)[]) =>
-  parts.filter(Boolean).join(' · ');
-
 /** "Stay · 3 nights". Empty for a moment, which needs no saying. */
 export const describeKind = (entry: Entry) =>
-  dotted(
+  joinWithDots(
     entry.kind !== 'moment' && kindLabel(entry),
     entry.kind === 'stay' && formats.count(nightsOf(entry), 'night'),
     entry.distanceM !== null && describeLength(entry, formats),

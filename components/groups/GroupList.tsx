@@ -7,9 +7,9 @@ import Badge from '@/components/common/Badge';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {countByGroup} from '@/domain/groups';
 import type {Group} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
@@ -24,7 +24,7 @@ function GroupCard({group, count, onPress}: CardProps) {
   return (
     <Card className="flex-row items-center">
       <Tap
-        aria-label={dotted(group.name, count)}
+        aria-label={joinWithDots(group.name, count)}
         testID="group"
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-3.5"
         onPress={onPress}

@@ -2,9 +2,9 @@ import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
-import {dotted} from '@/components/entry/describeEntry';
 import {wallTime} from '@/domain/dates';
 import {applyOffer, offerOf} from '@/domain/media/offer';
+import {joinWithDots} from '@/domain/text';
 import {useDraft, useDraftId} from '@/hooks/editor/useDraft';
 import {usePlaceAt} from '@/hooks/places/usePlaceAt';
 import {formats} from '@/services/formats';
@@ -32,7 +32,7 @@ export default function PhotoOffer() {
       <View className="flex-1 items-start pt-3">
         <Text className="text-caption text-soft">From your photo</Text>
         <Text className="text-label text-ink">
-          {dotted(
+          {joinWithDots(
             point && (place?.name ?? 'Another place'),
             when &&
               `${formats.shortDate(when.localDate)}, ${formats.time(wallTime(when))}`,

@@ -2,12 +2,11 @@ import {Text, View} from 'react-native';
 
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import MoodBadge from '@/components/entry/MoodBadge';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {placeLabel} from '@/domain/entry';
 import type {EntrySet} from '@/domain/entrySet';
-import {excerpt} from '@/domain/text';
+import {excerpt, joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
@@ -19,10 +18,13 @@ export default function ViewerCaption({entryId, set}: Props) {
   const entry = useDiaryStore(selectEntry(entryId));
   if (!entry) return null;
   const title = entry.title ?? placeLabel(entry);
-  const detail = dotted(formats.longDate(entry.localDate), excerpt(entry.body));
+  const detail = joinWithDots(
+    formats.longDate(entry.localDate),
+    excerpt(entry.body),
+  );
   return (
     <Tap
-      aria-label={dotted('Open the entry', title, detail)}
+      aria-label={joinWithDots('Open the entry', title, detail)}
       className="flex-row items-center gap-3 px-4 pt-3"
       onPress={() => showEntry(entryId, set)}
     >

@@ -1,11 +1,11 @@
 import {Text, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import Photo from '@/components/media/Photo';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {yearOf} from '@/domain/calendar';
 import {coverPhotos} from '@/domain/story/covers';
+import {joinWithDots} from '@/domain/text';
 import type {Timeline} from '@/domain/timeline';
 import {useAttachments} from '@/hooks/media/useAttachments';
 
@@ -16,7 +16,7 @@ export default function LeadPhoto({memories, onPress}: Props) {
   const photo = coverPhotos(memories, useAttachments(), 1).at(0);
   const entry = memories.find(({id}) => id === photo?.entryId);
   if (!photo || !entry) return null;
-  const caption = dotted(entry.city, String(yearOf(entry.localDate)));
+  const caption = joinWithDots(entry.city, String(yearOf(entry.localDate)));
   return (
     <Tap
       aria-label={`Photo from ${caption}`}

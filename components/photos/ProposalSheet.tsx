@@ -7,7 +7,6 @@ import IconButton from '@/components/common/IconButton';
 import Input from '@/components/common/Input';
 import Row from '@/components/common/Row';
 import Sheet from '@/components/common/Sheet';
-import {dotted} from '@/components/entry/describeEntry';
 import {dateOf, startOf} from '@/domain/dates';
 import {FULL_MESSAGE} from '@/domain/media/refusal';
 import {
@@ -20,6 +19,7 @@ import {
   type Proposal,
 } from '@/domain/photos/proposals';
 import {surveyRoll, type Roll} from '@/domain/photos/roll';
+import {joinWithDots} from '@/domain/text';
 import {useToday} from '@/hooks/common/useToday';
 import {deviceZone} from '@/services/device';
 import {changeProposals} from '@/store/photosStore';
@@ -93,7 +93,7 @@ function MergeRows({proposal, roll}: Props) {
       <Row
         key={step}
         {...row}
-        detail={dotted(namePlace(other, roll), countShots(other.shots))}
+        detail={joinWithDots(namePlace(other, roll), countShots(other.shots))}
         onPress={() =>
           changeProposals(all => mergeProposals(all, proposal.key, other))
         }

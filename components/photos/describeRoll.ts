@@ -1,9 +1,9 @@
-import {dotted} from '@/components/entry/describeEntry';
 import {wallTime} from '@/domain/dates';
 import {formatPoint} from '@/domain/geo';
 import {pinOf, type Proposal} from '@/domain/photos/proposals';
 import {surveyRoll, type Roll} from '@/domain/photos/roll';
 import type {Shot} from '@/domain/photos/shots';
+import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 
 /** "38 photos, 2 videos". */
@@ -19,7 +19,7 @@ export function countShots(shots: readonly Shot[]) {
 /** "1–14 Dec 2026 · Tokyo to Hiroshima". */
 export function describeJourney(roll: Roll) {
   const {first, last, cities} = surveyRoll(roll);
-  return dotted(
+  return joinWithDots(
     first && last && formats.dateRange(first, last),
     [...new Set([cities.at(0), cities.at(-1)])].join(' to '),
   );

@@ -6,8 +6,8 @@ import Button from '@/components/common/Button';
 import Sheet from '@/components/common/Sheet';
 import Tag from '@/components/common/Tag';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {NO_GROUP, type Facets} from '@/domain/search/filter';
+import {joinWithDots} from '@/domain/text';
 import {haptics} from '@/services/haptics';
 import {useDiaryStore} from '@/store/diaryStore';
 import {changeFilter} from '@/store/searchStore';
@@ -78,7 +78,7 @@ export default memo(function FilterBar(facets: Facets) {
       {Object.entries(describeFacets(facets, groups)).map(([name, values]) => (
         <Tap
           key={name}
-          aria-label={dotted(name, values.join(', '))}
+          aria-label={joinWithDots(name, values.join(', '))}
           className="max-w-full grow justify-center py-1"
           onPress={() => {
             Keyboard.dismiss();

@@ -2,7 +2,6 @@ import {memo, useCallback} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {MEDIA_LOOKS} from '@/components/media/looks';
 import Thumbnail from '@/components/media/Thumbnail';
 import LongList, {
@@ -17,6 +16,7 @@ import {
   type PhotoRow,
 } from '@/domain/search/photoRows';
 import type {AttachmentsByEntry} from '@/domain/story/covers';
+import {joinWithDots} from '@/domain/text';
 import type {Timeline} from '@/domain/timeline';
 import {formats} from '@/services/formats';
 
@@ -35,7 +35,7 @@ const Cell = memo(function Cell({
   return (
     <Tap
       testID="grid-photo"
-      aria-label={dotted(
+      aria-label={joinWithDots(
         MEDIA_LOOKS[attachment.kind].label,
         entry.title ?? entry.placeName,
         formats.shortDate(entry.localDate),

@@ -1,14 +1,13 @@
 import {Text, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import MoodBadge from '@/components/entry/MoodBadge';
 import Photo from '@/components/media/Photo';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {placeLabel} from '@/domain/entry';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Scene} from '@/domain/story/scenes';
-import {excerpt} from '@/domain/text';
+import {excerpt, joinWithDots, oneLine} from '@/domain/text';
 import {formats} from '@/services/formats';
 
 import Dissolve from './Dissolve';
@@ -21,14 +20,14 @@ type Props = Scene & {
 
 /** A photo over its entry's opening words, or those words alone and large. */
 export default function SceneView({entry, photo, photos, onPress}: Props) {
-  const when = dotted(formats.longDate(entry.localDate), entry.city);
+  const when = joinWithDots(formats.longDate(entry.localDate), entry.city);
   const name = entry.title ?? placeLabel(entry);
   const words = excerpt(entry.body);
-  const isCut = words.length < entry.body.trim().replace(/\s+/g, ' ').length;
+  const isCut = words.length < oneLine(entry.body).length;
   return (
     <Tap
       testID="scene"
-      aria-label={dotted(when, name, words)}
+      aria-label={joinWithDots(when, name, words)}
       className="flex-1 justify-center overflow-hidden"
       onPress={onPress}
     >

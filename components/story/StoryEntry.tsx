@@ -4,16 +4,13 @@ import {Text, View} from 'react-native';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import BodyText from '@/components/entry/BodyText';
-import {
-  DESCRIBE_WHEN,
-  describeKind,
-  dotted,
-} from '@/components/entry/describeEntry';
+import {DESCRIBE_WHEN, describeKind} from '@/components/entry/describeEntry';
 import MoodBadge from '@/components/entry/MoodBadge';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import {showEntry} from '@/services/navigation';
 
 import PhotoMosaic from './PhotoMosaic';
@@ -28,7 +25,7 @@ type Props = {
 export default memo(function StoryEntry({entry, set, heading}: Props) {
   const {id, title, body, mood, weather, starred, placeName} = entry;
   const name = title ?? placeLabel(entry);
-  const facts = dotted(
+  const facts = joinWithDots(
     DESCRIBE_WHEN.time(entry),
     title && placeName,
     describeKind(entry),
@@ -43,7 +40,7 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
         </View>
       )}
       <Tap
-        aria-label={dotted(
+        aria-label={joinWithDots(
           name,
           facts,
           mood && MOOD_LOOKS[mood].label,

@@ -1,9 +1,9 @@
-import {dotted} from '@/components/entry/describeEntry';
 import {yearOf} from '@/domain/calendar';
 import {daysBetween} from '@/domain/dates';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
 import {isJourney, type Story} from '@/domain/story/story';
+import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 
 /** "Day 5 · Saturday 5 December · Hakone" */
@@ -13,7 +13,7 @@ export function describeDay(
   {localDate, city}: Entry,
 ) {
   const numbered = isJourney(story, set);
-  return dotted(
+  return joinWithDots(
     numbered && `Day ${daysBetween(story.first, localDate) + 1}`,
     numbered || yearOf(story.first) === yearOf(story.last)
       ? formats.weekdayAndDay(localDate)

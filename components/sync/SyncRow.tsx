@@ -1,7 +1,7 @@
 import {router} from 'expo-router';
 
 import Row from '@/components/common/Row';
-import {dotted} from '@/components/entry/describeEntry';
+import {joinWithDots} from '@/domain/text';
 import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
 import {formats} from '@/services/formats';
 import {useUploadStore} from '@/store/uploadStore';
@@ -17,7 +17,7 @@ export default function SyncRow() {
       icon={icon}
       label="Sync"
       value={summariseSync(sync)}
-      detail={dotted(
+      detail={joinWithDots(
         sync.status !== 'synced' && label,
         files > 0 && `${formats.count(files, 'file')} to upload`,
       )}

@@ -3,8 +3,8 @@ import {ScrollView} from 'react-native';
 
 import Tag from '@/components/common/Tag';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {completionsOf} from '@/domain/search/tagCounts';
+import {joinWithDots} from '@/domain/text';
 import {useTags} from '@/hooks/search/useTags';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
@@ -42,7 +42,7 @@ export default function TagCompletions({
       {tags.map(({key, tag, count}) => (
         <Tap
           key={key}
-          aria-label={dotted(tag, formats.entries(count))}
+          aria-label={joinWithDots(tag, formats.entries(count))}
           className="justify-center"
           onPress={() => {
             haptics.select();

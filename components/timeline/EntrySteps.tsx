@@ -4,9 +4,9 @@ import {Text, View} from 'react-native';
 import Icon from '@/components/common/Icon';
 import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {Entry} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import {positionOf} from '@/domain/timeline';
 import {useEntrySet} from '@/hooks/timeline/useEntrySet';
 import {useLinkedSet} from '@/hooks/timeline/useLinkedSet';
@@ -33,7 +33,7 @@ function Step({to, way}: StepProps) {
   const date = to && formats.shortDate(to.localDate);
   return (
     <Tap
-      aria-label={dotted(way, date)}
+      aria-label={joinWithDots(way, date)}
       disabled={!to}
       className={`flex-1 items-center gap-1 px-2 py-2 ${row}`}
       onPress={() => {

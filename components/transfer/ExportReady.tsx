@@ -2,8 +2,8 @@ import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
-import {dotted} from '@/components/entry/describeEntry';
 import {sumBy} from '@/domain/lists';
+import {joinWithDots} from '@/domain/text';
 import {MB} from '@/domain/transfer/limits';
 import {shareExport} from '@/services/export/exportFlow';
 import type {Exported} from '@/services/export/exportStage';
@@ -28,7 +28,7 @@ export default function ExportReady({exported, shared}: Props) {
       <Panel
         icon="check"
         title={EXPORT_LOOKS[kind].ready}
-        detail={dotted(formats.entries(entries), `${megabytes} MB`)}
+        detail={joinWithDots(formats.entries(entries), `${megabytes} MB`)}
       >
         <Text className="text-label text-ink">
           Save {several ? `each of its ${files.length} volumes` : files[0].name}{' '}

@@ -4,10 +4,10 @@ import {View} from 'react-native';
 import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import EncryptionOffer from '@/components/encryption/EncryptionOffer';
-import {dotted} from '@/components/entry/describeEntry';
 import {LARGE_IMPORT} from '@/domain/encryption/offers';
 import {isSettled, listQuestions, type Choices} from '@/domain/import/choices';
 import {countEntries} from '@/domain/import/plan';
+import {joinWithDots} from '@/domain/text';
 import {useToday} from '@/hooks/common/useToday';
 import {formats} from '@/services/formats';
 import {changeChoices, confirmImport} from '@/services/import/importFlow';
@@ -52,7 +52,7 @@ export default function ImportPreview({
         icon="file-search-outline"
         title={
           count
-            ? dotted(
+            ? joinWithDots(
                 formats.entries(count),
                 [...new Set([firstYear, lastYear])].join('–'),
               )
@@ -60,7 +60,7 @@ export default function ImportPreview({
               ? 'More for entries that you have'
               : 'Nothing new to import'
         }
-        detail={dotted(...preview.sources, fileName)}
+        detail={joinWithDots(...preview.sources, fileName)}
       >
         <Tally
           {...preview}

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
-import {dotted} from '@/components/entry/describeEntry';
 import NeedsPlaceLink from '@/components/search/NeedsPlaceLink';
+import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 import {restoresAnything} from '@/services/import/restoration';
 import {addedAnything, type Receipt} from '@/services/import/runImport';
@@ -47,7 +47,7 @@ export default function ImportReceipt({
             ? 'Added to your entries'
             : `${formats.entries(imported)} imported`
         }
-        detail={dotted(
+        detail={joinWithDots(
           fileName,
           photos > 0 && formats.count(photos, 'photo'),
           videos > 0 && formats.count(videos, 'video'),

@@ -6,8 +6,8 @@ import IconButton from '@/components/common/IconButton';
 import Panel from '@/components/common/Panel';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
-import {dotted} from '@/components/entry/describeEntry';
 import {inZone} from '@/domain/dates';
+import {joinWithDots} from '@/domain/text';
 import {deviceZone} from '@/services/device';
 import {formats} from '@/services/formats';
 import type {PastImport} from '@/services/import/history';
@@ -25,7 +25,7 @@ type Props = {
 };
 
 const describePast = ({importedAt, imported}: PastImport) =>
-  dotted(
+  joinWithDots(
     formats.shortDate(inZone(importedAt, deviceZone()).localDate),
     imported === null
       ? 'Interrupted. Choose the file again to finish.'

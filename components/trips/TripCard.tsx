@@ -5,12 +5,12 @@ import {describeMoods} from '@/components/atlas/describeAtlas';
 import MoodBar from '@/components/atlas/MoodBar';
 import Card from '@/components/common/Card';
 import Tap from '@/components/common/Tap';
-import {dotted} from '@/components/entry/describeEntry';
 import Photo from '@/components/media/Photo';
 import {tallyOf} from '@/domain/atlas/tally';
 import {setOfTrip} from '@/domain/entrySet';
 import {coverPhotos} from '@/domain/story/covers';
 import {summarise} from '@/domain/story/summary';
+import {joinWithDots} from '@/domain/text';
 import {nameTrip} from '@/domain/trips/nameTrip';
 import type {Trip} from '@/domain/trips/trips';
 import {useAttachments} from '@/hooks/media/useAttachments';
@@ -26,7 +26,7 @@ export default memo(function TripCard({trip}: {trip: Trip}) {
   const {cities} = summarise(entries, attachments);
   const tally = tallyOf(entries);
   const name = nameTrip(trip);
-  const facts = dotted(
+  const facts = joinWithDots(
     formats.dayRange(first, last),
     cities > 2 && formats.count(cities, 'city', 'cities'),
     formats.entries(entries.length),

@@ -4,7 +4,6 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
-import {dotted} from '@/components/entry/describeEntry';
 import EntryCard from '@/components/entry/EntryCard';
 import Thumbnail from '@/components/media/Thumbnail';
 import {placeLabel} from '@/domain/entry';
@@ -14,6 +13,7 @@ import {
   lastWritten,
   type DeletedItem,
 } from '@/domain/sync/recentlyDeleted';
+import {joinWithDots} from '@/domain/text';
 import {useBusy} from '@/hooks/common/useBusy';
 import {formats} from '@/services/formats';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
@@ -57,7 +57,7 @@ export default function DeletedCard({item, onOpen}: Props) {
       )}
       <View className="flex-row items-center gap-2 pl-3.5">
         <Text className="flex-1 text-caption text-soft">
-          {dotted(
+          {joinWithDots(
             days ? `${formats.count(days, 'day')} left` : 'Goes today',
             earlier > 0 && `with ${formats.count(earlier, 'earlier version')}`,
           )}

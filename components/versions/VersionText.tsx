@@ -1,18 +1,15 @@
 import {Text, View} from 'react-native';
 
-import {
-  DESCRIBE_WHEN,
-  describeKind,
-  dotted,
-} from '@/components/entry/describeEntry';
+import {DESCRIBE_WHEN, describeKind} from '@/components/entry/describeEntry';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
 import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
+import {joinWithDots} from '@/domain/text';
 import {selectGroup, useDiaryStore} from '@/store/diaryStore';
 
 export default function VersionText({entry}: {entry: Entry}) {
   const group = useDiaryStore(selectGroup(entry.groupId));
-  const facts = dotted(
+  const facts = joinWithDots(
     DESCRIBE_WHEN.date(entry),
     DESCRIBE_WHEN.time(entry),
     placeLabel(entry),

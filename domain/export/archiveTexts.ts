@@ -5,6 +5,7 @@ import {MOOD_LOOKS} from '@/constants/looks';
 import {hasPlace} from '../entry';
 import {attachmentsOf, dateLine, factsOf, type Selection} from './selection';
 import type {Entry} from '../records/schemas';
+import {oneLine} from '../text';
 import {
   ARCHIVE,
   ArchivedAttachmentSchema,
@@ -102,14 +103,14 @@ export const asGeoJson = ({groups}: Selection): Layout => ({
 });
 
 /** The diarist's words, which a Markdown reader must not take for markup. */
-const literal = (text: string) =>
+const escapeMarkdown = (text: string) =>
   text
     .replace(/[\\`*_[\]<>~|#]|&(?=#?\w+;)/g, '\\$&')
     .replace(/^[ \t]+/gm, '')
     .replace(/^[-+=]/gm, '\\$&')
     .replace(/^(\d+)([.)])/gm, '$1\\$2');
 
-const oneLine = (text: string) => literal(text.replace(/\s+/g, ' ').trim());
+const escapeLine = (text: string) => escapeMarkdown(oneLine(text));
 
 export const asMarkdown = (
   selection: Selection,
@@ -132,10 +133,10 @@ export const asMarkdown = (
         `${kind === 'photo' ? '![Photo]' : '[Video]'}(../${paths.get(id)})`,
     );
     return [
-      `## ${oneLine(title || dateLine(selection, entry))}`,
-      facts.length && `*${oneLine(facts.join(' · '))}*`,
+      `## ${escapeLine(title || dateLine(selection, entry))}`,
+      facts.length && `*${escapeLine(facts.join(' · '))}*`,
       // Two spaces keep a line break.
-      literal(body.trim()).replace(/(.)\n(?=.)/g, '$1  \n'),
+      escapeMarkdown(body.trim()).replace(/(.)\n(?=.)/g, '$1  \n'),
       ...media,
     ]
       .filter(Boolean)

@@ -1,6 +1,7 @@
 import {fold} from './fold';
 import {endOf, isInWord, locatorOf} from './locate';
-import {oneLine, type Term} from './terms';
+import {type Term} from './terms';
+import {oneLine} from '../text';
 
 type Piece = {text: string; marked: boolean};
 type Span = [start: number, end: number];

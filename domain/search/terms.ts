@@ -18,8 +18,6 @@ const PHRASE_OR_WORD = /"\s*([^"\s][^"]*)"?|(?:[^\s,，、]|,(?=\d))+/g;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const IN_BRACKETS = /^\(?([#\p{L}\p{M}\p{N} ]+)\)?$/u;
 
-export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
-
 const loosen = (text: string) => text.split(GAP).filter(Boolean).join(' ');
 
 /** One word keeps its punctuation, so that ":D" can be found. */

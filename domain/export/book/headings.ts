@@ -4,6 +4,7 @@ import {yearOf} from '../../calendar';
 import {daysBetween} from '../../dates';
 import type {Entry} from '../../records/schemas';
 import type {Story} from '../../story/story';
+import {joinWithDots} from '../../text';
 import {dateLine, factsOf, type Selection} from '../selection';
 
 /** A day, a month or a year: one line of the contents. */
@@ -62,7 +63,7 @@ export function headingOf(
 ): Heading {
   const {title, mood, localDate} = entry;
   const dated = (...parts: string[]) =>
-    [numberDay(subject, entry), ...parts].filter(Boolean).join(' · ');
+    joinWithDots(numberDay(subject, entry), ...parts);
   const opensChapter = chapter.headed && chapter.entries[0] === entry;
   return {
     chapter: opensChapter ? chapter.name : undefined,

@@ -2,6 +2,7 @@ import {looseHtmlToText} from './html';
 import {guessMood, moodLine} from './moods';
 import {MINUTE_MS} from '../../dates';
 import type {Mood} from '../../records/schemas';
+import {oneLine} from '../../text';
 import {idFrom, type Found} from '../found';
 
 /** What a row of the CSV and an entry of the backup have in common. */
@@ -31,7 +32,7 @@ export function createIdMaker() {
 
 export function describeLogged(logged: Logged): Omit<Found, 'id' | 'when'> {
   const {mood, scales = [], starred = false} = logged;
-  const title = logged.title?.replace(/\s+/g, ' ').trim() || null;
+  const title = oneLine(logged.title ?? '') || null;
   const note = looseHtmlToText(logged.note);
   const facts = [moodLine(mood), ...scales].join('\n').trim();
   return {
