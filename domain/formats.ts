@@ -1,4 +1,5 @@
 import {startOf} from './dates';
+import {MB} from './limits';
 
 type Conventions = {
   locale: string;
@@ -77,6 +78,7 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
       `${number(amount)} ${amount === 1 ? one : many}`,
     entries: (amount: number) =>
       `${number(amount)} ${amount === 1 ? 'entry' : 'entries'}`,
+    megabytes: (bytes: number) => `${number(Math.max(0.1, bytes / MB))} MB`,
     /** 0:07, 12:30 or 1:05:00. */
     duration(seconds: number) {
       const whole = Math.round(seconds);

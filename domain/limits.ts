@@ -1,3 +1,5 @@
+export const MB = 1024 * 1024;
+
 /** Lengths count UTF-16 units, as JavaScript and the Firestore rules do. */
 export const LIMITS = {
   id: 128,
@@ -9,14 +11,14 @@ export const LIMITS = {
   groupName: 30,
   attachments: 10,
   videoSeconds: 60,
-  videoBytes: 100 * 1024 * 1024,
+  videoBytes: 100 * MB,
   photoEdge: 2048,
   photoQuality: 0.8,
-  photoBytes: 16 * 1024 * 1024,
+  photoBytes: 16 * MB,
   thumbnailEdge: 480,
   thumbnailBytes: 512 * 1024,
   /** Of files that the media server also holds. */
-  mediaCacheBytes: 500 * 1024 * 1024,
+  mediaCacheBytes: 500 * MB,
   remotePath: 400,
   tzOffsetMin: 18 * 60,
   /** Years 1000 to 9999, so that a date is always YYYY-MM-DD. */

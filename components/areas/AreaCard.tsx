@@ -11,12 +11,13 @@ import Tap from '@/components/common/Tap';
 import type {Area} from '@/domain/areas/area';
 import {zoomAround} from '@/domain/map/camera';
 import {joinWithDots} from '@/domain/text';
+import {formats} from '@/services/formats';
 import {removeArea, retryArea, useAreaStore} from '@/store/areaStore';
 import {confirmLoss} from '@/store/dialogStore';
 import {flyTo} from '@/store/mapStore';
 import {usePresenceStore} from '@/store/presenceStore';
 
-import {describeBytes, describeWidth} from './describeArea';
+import {describeWidth} from './describeArea';
 
 type Standing = {
   icon: IconName;
@@ -36,7 +37,11 @@ function useStanding({id, bytes, sideKm}: Area): Standing {
   if (bytes !== null)
     return {
       icon: 'map-check-outline',
-      words: joinWithDots('Saved', describeWidth(sideKm), describeBytes(bytes)),
+      words: joinWithDots(
+        'Saved',
+        describeWidth(sideKm),
+        formats.megabytes(bytes),
+      ),
     };
   if (!online) return {icon: 'wifi-off', words: 'Waiting for a connection'};
   if (wifiOnly && cellular) return {icon: 'wifi', words: 'Waiting for Wi-Fi'};

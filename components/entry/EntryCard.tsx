@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {Text, View} from 'react-native';
 
 import Card from '@/components/common/Card';
+import CheckCircle from '@/components/common/CheckCircle';
 import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import EntryThumbnail from '@/components/media/EntryThumbnail';
@@ -82,13 +83,7 @@ export default memo(function EntryCard({
       onPress={() => onPress(entry.id)}
       onLongPress={onLongPress && (() => onLongPress(entry.id))}
     >
-      {chosen !== undefined && (
-        <Icon
-          name={chosen ? 'check-circle' : 'circle-outline'}
-          size={24}
-          tone={chosen ? 'accent' : 'soft'}
-        />
-      )}
+      {chosen !== undefined && <CheckCircle checked={chosen} />}
       <Card className="flex-1 flex-row items-center gap-3 p-3.5">
         <View className="flex-1 gap-1">
           <View className="flex-row items-center gap-2">

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {Text, useWindowDimensions, View} from 'react-native';
 
 import Card from '@/components/common/Card';
-import Icon from '@/components/common/Icon';
+import CheckCircle from '@/components/common/CheckCircle';
 import IconButton from '@/components/common/IconButton';
 import LinkLine from '@/components/common/LinkLine';
 import Tap from '@/components/common/Tap';
@@ -44,11 +44,7 @@ export default memo(function ProposalCard({proposal, place, onOpen}: Props) {
           className="flex-1 flex-row items-center gap-2.5"
           onPress={hasDate ? toggle : open}
         >
-          <Icon
-            name={ticked ? 'check-circle' : 'circle-outline'}
-            size={24}
-            tone={ticked ? 'accent' : 'soft'}
-          />
+          <CheckCircle checked={ticked} />
           <View className="flex-1">
             <Text
               numberOfLines={2}

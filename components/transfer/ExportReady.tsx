@@ -4,7 +4,6 @@ import Button from '@/components/common/Button';
 import Panel from '@/components/common/Panel';
 import {sumBy} from '@/domain/lists';
 import {joinWithDots} from '@/domain/text';
-import {MB} from '@/domain/transfer/limits';
 import {shareExport} from '@/services/export/exportFlow';
 import type {Exported} from '@/services/export/exportStage';
 import {formats} from '@/services/formats';
@@ -20,7 +19,6 @@ type Props = {exported: Exported; shared: string[]};
 export default function ExportReady({exported, shared}: Props) {
   const {kind, files, entries, omissions} = exported;
   const bytes = sumBy(files, file => file.bytes);
-  const megabytes = formats.number(Math.max(0.1, bytes / MB));
   const several = files.length > 1;
   const next = files.find(({name}) => !shared.includes(name));
   return (
@@ -28,7 +26,10 @@ export default function ExportReady({exported, shared}: Props) {
       <Panel
         icon="check"
         title={EXPORT_LOOKS[kind].ready}
-        detail={joinWithDots(formats.entries(entries), `${megabytes} MB`)}
+        detail={joinWithDots(
+          formats.entries(entries),
+          formats.megabytes(bytes),
+        )}
       >
         <Text className="text-label text-ink">
           Save {several ? `each of its ${files.length} volumes` : files[0].name}{' '}

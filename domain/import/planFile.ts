@@ -7,8 +7,8 @@ import {readJson} from './json';
 import {emptyPlan, withoutRepeats} from './plan';
 import type {Reader, Surroundings} from './reader';
 import {READERS} from './readers';
+import {MB} from '../limits';
 import {sumBy} from '../lists';
-import {MB} from '../transfer/limits';
 import {extensionOf, nameOf, type Bytes, type Member} from '../transfer/member';
 import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
 

@@ -1,4 +1,4 @@
-import {LIMITS} from '../limits';
+import {LIMITS, MB} from '../limits';
 import type {MediaKind} from './names';
 
 type Reason =
@@ -25,7 +25,7 @@ export const unreadable = () =>
 export const unsupported = () =>
   new MediaRefusal('unsupported', 'It is neither a photo nor a video.');
 
-const megabytes = (bytes: number) => `${Math.ceil(bytes / 2 ** 20)} MB`;
+const megabytes = (bytes: number) => `${Math.ceil(bytes / MB)} MB`;
 
 /** A photo has the same bound before it is resized: it is decoded in memory. */
 export function checkSize(bytes: number | null) {

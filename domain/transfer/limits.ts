@@ -1,4 +1,4 @@
-export const MB = 1024 * 1024;
+import {MB} from '../limits';
 
 /** Each lies well above what decades of daily writing come to, and fits a heap of 500 MB. */
 export const TRANSFER_LIMITS = {

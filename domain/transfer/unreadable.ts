@@ -1,4 +1,5 @@
-import {MB, TRANSFER_LIMITS} from './limits';
+import {TRANSFER_LIMITS} from './limits';
+import {MB} from '../limits';
 
 /** A fault of the file, and not of the device. Its message is for the diarist. */
 export class Unreadable extends Error {}

@@ -6,7 +6,7 @@ import {
 import fc from 'fast-check';
 
 import {readJson} from '@/domain/import/json';
-import {MB} from '@/domain/transfer/limits';
+import {MB} from '@/domain/limits';
 
 import {importFile, planOf} from '../../support/transfer';
 import {

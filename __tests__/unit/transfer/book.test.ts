@@ -11,7 +11,7 @@ import {cutText} from '@/domain/export/book/textFit';
 import {divideIntoVolumes} from '@/domain/export/book/volumes';
 import {toFileName} from '@/domain/export/fileName';
 import {createFormats} from '@/domain/formats';
-import {MB} from '@/domain/transfer/limits';
+import {MB} from '@/domain/limits';
 import {encodeRoute} from '@/domain/walks/route';
 
 import {
