@@ -2,7 +2,9 @@ import {dateOf, shiftDate, startOf} from './dates';
 
 // Every date here is YYYY-MM-DD, and none depends on the device's zone.
 
-export const yearOf = (date: string) => Number(date.slice(0, 4));
+export const yearTextOf = (date: string) => date.slice(0, 4);
+
+export const yearOf = (date: string) => Number(yearTextOf(date));
 
 export const dayOfMonth = (date: string) => Number(date.slice(8));
 
@@ -13,10 +15,10 @@ export const firstOfMonth = (date: string, later = 0) =>
 export const lastOfMonth = (date: string) =>
   shiftDate(firstOfMonth(date, 1), -1);
 
-const daysFrom = (first: string, length: number) =>
+export const daysFrom = (first: string, length: number) =>
   Array.from({length}, (_, index) => shiftDate(first, index));
 
-export const monthOf = (date: string) =>
+export const daysOfMonth = (date: string) =>
   daysFrom(firstOfMonth(date), dayOfMonth(lastOfMonth(date)));
 
 /** The seven days around a date. Weekdays count from 0, for Sunday. */

@@ -15,6 +15,10 @@ export const placeLabel = (entry: Pick<Entry, 'placeName' | 'lat' | 'lng'>) =>
 export const lastDayOf = ({localDate, lastDate}: Entry) =>
   lastDate && lastDate > localDate ? lastDate : localDate;
 
+/** A stay may end after the entries that follow it. */
+export const lastDayAmong = (entries: readonly Entry[]) =>
+  entries.map(lastDayOf).reduce((a, b) => (a > b ? a : b));
+
 export const nightsOf = ({
   localDate,
   lastDate,

@@ -1,4 +1,4 @@
-import {lastOfMonth} from './calendar';
+import {lastOfMonth, yearTextOf} from './calendar';
 import type {Formats} from './formats';
 import type {Group} from './records/schemas';
 import {entriesBetween, type Timeline} from './timeline';
@@ -47,7 +47,7 @@ export const entriesOfYear = (timeline: Timeline, year: string) =>
 export function yearsOf(timeline: Timeline) {
   const years: string[] = [];
   for (let index = 0; index < timeline.length;) {
-    const year = timeline[index].localDate.slice(0, 4);
+    const year = yearTextOf(timeline[index].localDate);
     years.push(year);
     index += entriesOfYear(timeline, year).length || 1;
   }

@@ -15,6 +15,7 @@ import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {countLeading} from '@/domain/binarySearch';
+import {yearTextOf} from '@/domain/calendar';
 import {yearsOf} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
@@ -56,11 +57,11 @@ type Props<Row> = LongListProps & {
   renderRow(row: Row, above: Row | undefined): ReactElement;
 };
 
-const yearOf = ({localDate}: Entry) => localDate.slice(0, 4);
+const yearOfEntry = ({localDate}: Entry) => yearTextOf(localDate);
 
 export const isWorthScrubbing = (entries: Timeline) =>
   entries.length >= WORTH_SCRUBBING &&
-  yearOf(entries[0]) !== yearOf(entries[entries.length - 1]);
+  yearOfEntry(entries[0]) !== yearOfEntry(entries[entries.length - 1]);
 
 /** Virtualised rows of a timeline, as quick to open with any number of entries. */
 export default function LongList<Row>({
@@ -103,13 +104,13 @@ export default function LongList<Row>({
     [scrubbed, opened, entries],
   );
   const {goTo, follow, ...place} = useScrubbing(list, rows, row =>
-    yearOf(entryOf(row)),
+    yearOfEntry(entryOf(row)),
   );
 
   function goToYear(year: string) {
     const later = countLeading(
       entries.length,
-      at => yearOf(entries[at]) > year,
+      at => yearOfEntry(entries[at]) > year,
     );
     goTo(year);
     setGrown({subject, reach: Math.max(reach, later + FIRST_REACH)});

@@ -6,6 +6,7 @@ import MoodBadge from '@/components/entry/MoodBadge';
 import Photo from '@/components/media/Photo';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {YearReview} from '@/domain/atlas/year';
+import {yearTextOf} from '@/domain/calendar';
 import {formats} from '@/services/formats';
 import {showStory} from '@/services/navigation';
 
@@ -33,7 +34,7 @@ function MonthTile({month, entries, photo}: YearReview['months'][number]) {
   );
   return (
     <Tap
-      aria-label={`Read ${formats.month(date)} ${month.slice(0, 4)}, ${formats.entries(entries.length)}`}
+      aria-label={`Read ${formats.month(date)} ${yearTextOf(month)}, ${formats.entries(entries.length)}`}
       className="flex-1 overflow-hidden rounded-xl bg-raised"
       onPress={() => showStory(`month:${month}`)}
     >

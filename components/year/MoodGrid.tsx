@@ -9,7 +9,7 @@ import {MOOD_LOOKS} from '@/constants/looks';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import {MONTHS} from '@/domain/atlas/period';
 import {peakMonthOf, type YearReview} from '@/domain/atlas/year';
-import {monthOf} from '@/domain/calendar';
+import {daysOfMonth} from '@/domain/calendar';
 import {showSelection} from '@/hooks/atlas/useAtlas';
 import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
@@ -46,7 +46,7 @@ export default function MoodGrid({year, page, days}: Props) {
   const commonest = page.all.commonestMood();
   const byColor = new Map<string, string>();
   MONTHS.forEach((month, row) =>
-    monthOf(`${year}-${month}-01`).forEach((date, column) => {
+    daysOfMonth(`${year}-${month}-01`).forEach((date, column) => {
       const mood = days.get(date);
       const plain = days.has(date) ? palette.accent : palette.wash;
       const color = mood ? MOOD_LOOKS[mood].color : plain;

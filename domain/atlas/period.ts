@@ -1,3 +1,4 @@
+import {yearOf, yearTextOf} from '../calendar';
 import {daysBetween} from '../dates';
 import {lastDayOf} from '../entry';
 import type {Entry} from '../records/schemas';
@@ -16,20 +17,19 @@ export const MONTHS = Array.from({length: 12}, (_, index) =>
 
 export const monthOf = (date: string) => date.slice(5, 7);
 
-const yearOf = (date: string) => date.slice(0, 4);
-
 /** A stay over New Year belongs to both years. */
 export function periodsOf(entry: Entry) {
   const periods = [ALL_TIME];
-  const last = Number(yearOf(lastDayOf(entry)));
-  for (let year = Number(yearOf(entry.localDate)); year <= last; year++)
+  const last = yearOf(lastDayOf(entry));
+  for (let year = yearOf(entry.localDate); year <= last; year++)
     periods.push(String(year));
   return periods;
 }
 
 export const isIn = (period: Period, entry: Entry) =>
   period === ALL_TIME ||
-  (yearOf(entry.localDate) <= period && period <= yearOf(lastDayOf(entry)));
+  (yearTextOf(entry.localDate) <= period &&
+    period <= yearTextOf(lastDayOf(entry)));
 
 /** The part of an entry that lies in one of its periods. A night is its evening's. */
 export function visitIn(period: Period, entry: Entry) {
@@ -38,8 +38,8 @@ export function visitIn(period: Period, entry: Entry) {
   if (first === last) return {first, last, nights: 0};
 
   const inYear = period !== ALL_TIME;
-  const staysOn = inYear && yearOf(last) > period;
-  if (inYear && yearOf(first) < period) first = `${period}-01-01`;
+  const staysOn = inYear && yearTextOf(last) > period;
+  if (inYear && yearTextOf(first) < period) first = `${period}-01-01`;
   if (staysOn) last = `${period}-12-31`;
   return {first, last, nights: daysBetween(first, last) + (staysOn ? 1 : 0)};
 }

@@ -1,3 +1,4 @@
+import {yearTextOf} from '../calendar';
 import {countryName} from '../countries';
 import type {Omission} from '../import/found';
 import {LIMITS} from '../limits';
@@ -46,7 +47,7 @@ export function suggestGroupName(
   if (!first) return null;
   const where =
     cities.length === 1 && countries.length === 1 ? cities : countries;
-  const name = `${where.join(' and ')} ${first.slice(0, 4)}`;
+  const name = `${where.join(' and ')} ${yearTextOf(first)}`;
   return where.length && where.length <= 2 && name.length <= LIMITS.groupName
     ? name
     : nameMonth(first);

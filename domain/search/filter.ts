@@ -1,3 +1,4 @@
+import {yearTextOf} from '../calendar';
 import {hasPlace} from '../entry';
 import type {Entry, Group, Kind, Mood, Weather} from '../records/schemas';
 import type {AttachmentsByEntry} from '../story/covers';
@@ -86,7 +87,7 @@ export function facetTests(facets: Facets, {groups, albums}: SearchSource) {
     facets.noPlace && (entry => !hasPlace(entry)),
     from !== null && (entry => entry.localDate >= from),
     to !== null && (entry => entry.localDate <= to),
-    anyOf(facets.years, entry => entry.localDate.slice(0, 4)),
+    anyOf(facets.years, entry => yearTextOf(entry.localDate)),
     facets.withPhotos && (({id}) => !!albums.get(id)?.length),
     tags.length > 0 &&
       (({body}) => tagsOf(body).some(tag => tags.includes(fold(tag)))),

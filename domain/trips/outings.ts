@@ -1,5 +1,5 @@
 import {daysBetween} from '../dates';
-import {lastDayOf, type PlacedEntry} from '../entry';
+import {lastDayAmong, lastDayOf, type PlacedEntry} from '../entry';
 import {metresBetween} from '../geo';
 import {createAreaFinder} from './areas';
 import {LONGEST_SILENCE_DAYS, type Homes} from './homes';
@@ -94,7 +94,7 @@ export function keepJourneys(outings: Outing[]): Outing[] {
       isJourney.indexOf(true),
       isJourney.lastIndexOf(true) + 1,
     );
-    const last = entries.map(lastDayOf).reduce((a, b) => (a > b ? a : b));
+    const last = lastDayAmong(entries);
     return {...outing, entries, last};
   }
 

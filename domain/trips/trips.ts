@@ -1,3 +1,4 @@
+import {yearTextOf} from '../calendar';
 import {daysBetween} from '../dates';
 import {hasPlace, type PlacedEntry} from '../entry';
 import type {Entry} from '../records/schemas';
@@ -109,7 +110,7 @@ export function beginTripSearch(timeline: Timeline, today: string) {
 }
 
 /** A trip is listed under the year in which it began. */
-export const yearOfTrip = ({first}: Trip) => first.slice(0, 4);
+export const yearOfTrip = ({first}: Trip) => yearTextOf(first);
 
 export const tripsIn = (trips: readonly Trip[], year: string) =>
   trips.filter(trip => yearOfTrip(trip) === year);

@@ -1,6 +1,11 @@
 import {useMemo, useState} from 'react';
 
-import {firstOfMonth, lastOfMonth, monthOf, yearOf} from '@/domain/calendar';
+import {
+  daysOfMonth,
+  firstOfMonth,
+  lastOfMonth,
+  yearOf,
+} from '@/domain/calendar';
 import {staysDuring} from '@/domain/stays';
 import {entriesBetween} from '@/domain/timeline';
 import {useToday} from '@/hooks/common/useToday';
@@ -21,7 +26,10 @@ export function useDiaryMonth() {
   const days = useMemo(
     () =>
       Object.fromEntries(
-        monthOf(month).map(date => [date, entriesBetween(ofMonth, date, date)]),
+        daysOfMonth(month).map(date => [
+          date,
+          entriesBetween(ofMonth, date, date),
+        ]),
       ),
     [ofMonth, month],
   );

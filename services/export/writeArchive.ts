@@ -1,3 +1,4 @@
+import {yearTextOf} from '@/domain/calendar';
 import {
   asGeoJson,
   asJson,
@@ -54,7 +55,7 @@ const paced = (file: Bytes, job: Job): Bytes => ({
 });
 
 const groupByYear = (entries: readonly Entry[]) =>
-  groupBy(entries, entry => entry.localDate.slice(0, 4));
+  groupBy(entries, entry => yearTextOf(entry.localDate));
 
 /** Streams the ZIP to `write`. Resolves to what could not be included. */
 export async function writeArchive(

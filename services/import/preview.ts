@@ -1,3 +1,4 @@
+import {yearTextOf} from '@/domain/calendar';
 import {findAmendments, type Amendment} from '@/domain/import/amendments';
 import type {Omission} from '@/domain/import/found';
 import {mediaOmission, type Part, type Planned} from '@/domain/import/parts';
@@ -106,7 +107,7 @@ function count(preview: Preview, planned: Planned) {
   if (parts.length > 1) preview.continued++;
   if (undatedIn) return void preview.undated++;
 
-  const year = entry.localDate.slice(0, 4);
+  const year = yearTextOf(entry.localDate);
   if (!preview.firstYear || year < preview.firstYear) preview.firstYear = year;
   if (year > preview.lastYear) preview.lastYear = year;
 }

@@ -1,4 +1,4 @@
-import {firstOfMonth, monthOf, weekOf} from '@/domain/calendar';
+import {daysOfMonth, firstOfMonth, weekOf} from '@/domain/calendar';
 import {memoriesOf, nearestMemories} from '@/domain/onThisDay';
 import {newestFirst} from '@/domain/timeline';
 
@@ -69,5 +69,5 @@ test("a week begins on the locale's first weekday", () => {
 test('months step across years, and have their own lengths', () => {
   expect(firstOfMonth('2024-01-31', -1)).toBe('2023-12-01');
   expect(firstOfMonth('2024-01-31', 1)).toBe('2024-02-01');
-  expect(monthOf('2024-02-10')).toHaveLength(29);
+  expect(daysOfMonth('2024-02-10')).toHaveLength(29);
 });

@@ -1,6 +1,6 @@
 import {MOOD_LOOKS} from '@/constants/looks';
 
-import {yearOf} from '../../calendar';
+import {yearOf, yearTextOf} from '../../calendar';
 import {daysBetween} from '../../dates';
 import type {Entry} from '../../records/schemas';
 import type {Story} from '../../story/story';
@@ -34,8 +34,7 @@ export const numberDay = ({story, journey}: Subject, {localDate}: Entry) =>
 
 function chooseChapters({story: {days, first, last}, formats}: Subject) {
   if (days <= MOST_DAYS.byDay) return {name: formats.weekdayAndDay, digits: 10};
-  if (days > MOST_DAYS.byMonth)
-    return {name: (date: string) => date.slice(0, 4), digits: 4};
+  if (days > MOST_DAYS.byMonth) return {name: yearTextOf, digits: 4};
   const oneYear = yearOf(first) === yearOf(last);
   return {name: oneYear ? formats.longMonth : formats.monthAndYear, digits: 7};
 }

@@ -5,8 +5,7 @@ import {numberDay, type Chapter} from './headings';
 import {colorOf, dottedList, markup, moodDot} from './markup';
 import type {Book} from './planBook';
 import type {Volume} from './volumes';
-import {dayOfMonth, firstOfMonth, lastOfMonth} from '../../calendar';
-import {shiftDate} from '../../dates';
+import {dayOfMonth, daysFrom, daysOfMonth, firstOfMonth} from '../../calendar';
 import {metresWalked} from '../../entry';
 import {countBy, sumBy} from '../../lists';
 import type {Entry} from '../../records/schemas';
@@ -16,9 +15,6 @@ const MOST_MONTHS = 13;
 const MOST_DISCS = 39;
 const NAMED_IN_CONTENTS = 3;
 const {paper: UNWRITTEN, rail: NO_MOOD} = PALETTES.light;
-
-const datesFrom = (first: string, length: number) =>
-  Array.from({length}, (_, later) => shiftDate(first, later));
 
 /** What the entries have in a field, with how often, the commonest first. */
 function tally<T>(entries: readonly Entry[], read: (entry: Entry) => T | null) {
@@ -37,7 +33,7 @@ function drawMonths({entries, story, formats}: Book, colorOfDay: ColorOfDay) {
 
   return markup`<div class="days">${months.map(month => [
     markup`<span>${formats.month(month)}</span>`,
-    datesFrom(month, dayOfMonth(lastOfMonth(month))).map(
+    daysOfMonth(month).map(
       date => markup`<i style="background: ${colorOfDay(date)}"></i>`,
     ),
   ])}</div>`;
@@ -55,7 +51,7 @@ function drawDays(book: Book) {
   const colorOfDay: ColorOfDay = date => colors.get(date) ?? UNWRITTEN;
   if (days > MOST_DISCS) return drawMonths(book, colorOfDay);
 
-  const discs = datesFrom(first, days).map(
+  const discs = daysFrom(first, days).map(
     date =>
       markup`<b style="background: ${colorOfDay(date)}">${dayOfMonth(date)}</b>`,
   );

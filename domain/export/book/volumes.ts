@@ -1,5 +1,5 @@
 import type {Page} from './planBook';
-import {lastDayOf} from '../../entry';
+import {lastDayAmong} from '../../entry';
 import {sumBy} from '../../lists';
 import {TRANSFER_LIMITS} from '../../transfer/limits';
 
@@ -38,7 +38,7 @@ export function divideIntoVolumes(parts: readonly Part[]) {
       files: own.map(part => part.file),
       pages,
       first: entries[0].localDate,
-      last: entries.map(lastDayOf).reduce((a, b) => (a > b ? a : b)),
+      last: lastDayAmong(entries),
     };
   });
 }

@@ -1,4 +1,5 @@
 import {createMonthFinder} from './monthNames';
+import {yearOf} from '../../calendar';
 import {dateOf, DAY_MS, MINUTE_MS} from '../../dates';
 
 /** The dates, as YYYY-MM-DD, that a text may mean: none, one, or day first and month first. */
@@ -20,7 +21,7 @@ function dayOf(year: number, month: number, day: number): Days {
 export function createDayReader(texts: readonly string[], today: string) {
   const withoutClock = (text: string) => text.split(CLOCK)[0].trim();
   const findMonth = createMonthFinder(texts.map(withoutClock));
-  const thisYear = Number(today.slice(0, 4));
+  const thisYear = yearOf(today);
   const fullYear = (year: number) =>
     year < 100 ? thisYear - ((thisYear - year) % 100) : year;
 
