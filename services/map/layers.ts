@@ -6,38 +6,10 @@ import type {
 import {INK_ON_COLOR, PALETTES, type Scheme} from '@/constants/theme';
 import {TINTS} from '@/domain/map/features';
 
+import {BOLD, byTint, marker, tintColor, tintImage} from './layerStyle';
 import type {MapLayer} from './mapView';
-import {MARKERS, tintOf} from './markers';
+import {MARKERS} from './markers';
 import type {PhotoPin} from './photoPins';
-
-const IS_CLUSTER: Expression = ['has', 'point_count'];
-const COUNT: Expression = ['get', 'point_count'];
-const BOLD = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
-
-// The layer shrinks the image, since an iOS release ignores an image's own scale.
-const marker = (size = 1) => ({
-  'icon-allow-overlap': true,
-  'icon-size': size / MARKERS.density,
-});
-
-const tints = (scheme: Scheme) => TINTS.map(mood => tintOf(mood, scheme));
-
-/** The first of the values whose test holds, or else the last. */
-const firstOf = (values: string[], test: (index: number) => Expression) =>
-  [
-    'case',
-    ...values.slice(0, -1).flatMap((value, index) => [test(index), value]),
-    values[values.length - 1],
-  ] as Expression;
-
-const byTint = (values: string[]) =>
-  firstOf(values, index => ['==', ['get', 'tint'], index]);
-
-const tintColor = (scheme: Scheme) =>
-  byTint(tints(scheme).map(({color}) => color));
-
-const tintImage = (shape: string, scheme: Scheme) =>
-  byTint(tints(scheme).map(({name}) => `${shape}-${name}`));
 
 export const pinLayers = (id: string, scheme: Scheme, size = 1): MapLayer[] => [
   {
@@ -133,64 +105,6 @@ export const stopLayer = (
     },
   };
 };
-
-// The style spec has no pie, so a ring is equal arcs. Each takes the mood that
-// lies at its middle when the cluster's entries are laid round in order.
-function ringStep(step: number, scheme: Scheme): MapLayer {
-  const share = (step + 0.5) / MARKERS.ringSteps;
-  return {
-    id: `cluster-ring-${step}`,
-    type: 'symbol',
-    filter: IS_CLUSTER,
-    layout: {
-      ...marker(),
-      'icon-ignore-placement': step > 0,
-      'icon-rotate': (360 * step) / MARKERS.ringSteps,
-      'icon-image': firstOf(
-        tints(scheme).map(({name}) => `arc-${name}`),
-        index => ['>', ['get', `upTo${index}`], ['*', COUNT, share]],
-      ),
-    },
-  };
-}
-
-export const clusterLayers = (scheme: Scheme): MapLayer[] => [
-  {
-    id: 'cluster-shadow',
-    type: 'circle',
-    filter: IS_CLUSTER,
-    paint: {
-      'circle-radius': MARKERS.ringRadius + 5,
-      'circle-opacity': 0.3,
-      'circle-blur': 0.4,
-      'circle-translate': [0, 1.5],
-    },
-  },
-  {
-    id: 'cluster-disc',
-    type: 'circle',
-    filter: IS_CLUSTER,
-    paint: {
-      'circle-radius': MARKERS.ringRadius - 1,
-      'circle-color': PALETTES[scheme].raised,
-    },
-  },
-  ...Array.from({length: MARKERS.ringSteps}, (_, step) =>
-    ringStep(step, scheme),
-  ),
-  {
-    id: 'cluster-count',
-    type: 'symbol',
-    filter: IS_CLUSTER,
-    layout: {
-      'text-field': ['to-string', ['get', 'point_count_abbreviated']],
-      'text-font': BOLD,
-      'text-size': 14,
-      'text-allow-overlap': true,
-    },
-    paint: {'text-color': PALETTES[scheme].ink},
-  },
-];
 
 const ROUND = {'line-cap': 'round', 'line-join': 'round'} as const;
 

@@ -2,8 +2,8 @@ import type {Scheme} from '@/constants/theme';
 import {ZOOM} from '@/domain/map/camera';
 import {TINTS} from '@/domain/map/features';
 
+import {clusterLayers} from './clusterLayers';
 import {
-  clusterLayers,
   dotLayer,
   legLayer,
   lineLayers,
