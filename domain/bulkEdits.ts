@@ -16,7 +16,7 @@ export type BulkEdit = {
 const pick = (entry: Entry, names: (keyof Entry)[]): Partial<Entry> =>
   Object.fromEntries(names.map(name => [name, entry[name]]));
 
-const reversible = (apply: EntryChange): BulkEdit => ({
+const makeReversible = (apply: EntryChange): BulkEdit => ({
   apply,
   revert(entry, before) {
     const written = apply(before) as Partial<Entry>;
@@ -27,12 +27,13 @@ const reversible = (apply: EntryChange): BulkEdit => ({
   },
 });
 
-export const setFields = (fields: Partial<Entry>) => reversible(() => fields);
+export const setFields = (fields: Partial<Entry>) =>
+  makeReversible(() => fields);
 
 export const setPlaceName = (name: string) => setFields(setOwnName(name));
 
 export const addTag = (tag: string) =>
-  reversible(entry => {
+  makeReversible(entry => {
     const body = appendTag(entry.body, tag);
     return body === null ? 'full' : {body};
   });

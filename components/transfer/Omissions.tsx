@@ -29,33 +29,32 @@ const LOOKS = {
 
 const NAMES_AT_ONCE = 100;
 
-function byCause(omissions: readonly Omission[]) {
-  const heaps = groupBy(
+const groupByCause = (omissions: readonly Omission[]) => [
+  ...groupBy(
     omissions,
     ({kind, name, cause}) => (kind === 'note' ? name : kind) + cause,
-  );
-  return [...heaps];
-}
+  ),
+];
 
 const DETAILS_NAMED = 12;
 
-/** The one cause of a heap. For details, it says which they are. */
-function explain(heap: Omission[]) {
-  const details = [...new Set(heap.flatMap(one => one.details ?? []))];
-  if (!details.length) return heap[0].cause;
+/** The cause that they share. For details, it says which they are. */
+function explain(omitted: Omission[]) {
+  const details = [...new Set(omitted.flatMap(one => one.details ?? []))];
+  if (!details.length) return omitted[0].cause;
   const more = details.length > DETAILS_NAMED ? ' and more' : '';
   return `Inkmile has no field for: ${details.slice(0, DETAILS_NAMED).join(', ')}${more}.`;
 }
 
-function HeapRow({heap}: {heap: Omission[]}) {
+function CauseRow({omitted}: {omitted: Omission[]}) {
   const [shown, setShown] = useState(0);
-  const cause = useMemo(() => explain(heap), [heap]);
-  const [{kind, name}] = heap;
+  const cause = useMemo(() => explain(omitted), [omitted]);
+  const [{kind, name}] = omitted;
   if (kind === 'note')
     return <Row icon="information-outline" label={name} detail={cause} />;
 
   const {icon, one, many} = LOOKS[kind];
-  const label = formats.count(heap.length, one, many);
+  const label = formats.count(omitted.length, one, many);
   const showMore = () => setShown(shown + NAMES_AT_ONCE);
   return (
     <>
@@ -63,12 +62,12 @@ function HeapRow({heap}: {heap: Omission[]}) {
       {shown > 0 && (
         <Sheet title={label} onClose={() => setShown(0)}>
           <Text className="text-label text-soft">{cause}</Text>
-          {heap.slice(0, shown).map(({name, details}, index) => (
+          {omitted.slice(0, shown).map(({name, details}, index) => (
             <Text key={index} selectable className="text-label text-ink">
               {details ? `${name} (${details.join(', ')})` : name}
             </Text>
           ))}
-          {heap.length > shown && (
+          {omitted.length > shown && (
             <Button look="plain" label="Show more" onPress={showMore} />
           )}
         </Sheet>
@@ -81,12 +80,12 @@ type Props = {label: string; omissions: readonly Omission[]};
 
 /** A row for each cause, which opens the names. Nothing if there are none. */
 export default function Omissions({label, omissions}: Props) {
-  const heaps = useMemo(() => byCause(omissions), [omissions]);
-  if (!heaps.length) return null;
+  const causes = useMemo(() => groupByCause(omissions), [omissions]);
+  if (!causes.length) return null;
   return (
     <Section label={label}>
-      {heaps.map(([key, heap]) => (
-        <HeapRow key={key} heap={heap} />
+      {causes.map(([key, omitted]) => (
+        <CauseRow key={key} omitted={omitted} />
       ))}
     </Section>
   );

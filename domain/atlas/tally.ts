@@ -43,7 +43,7 @@ export function tallyOf(entries: readonly {mood: Mood | null}[]) {
 
 type Span = {first: string; last: string};
 
-function widened(span: Span | null, day: string) {
+function widen(span: Span | null, day: string) {
   if (!span) return {first: day, last: day};
   if (day < span.first) return {first: day, last: span.last};
   return day > span.last ? {first: span.first, last: day} : span;
@@ -58,14 +58,14 @@ export class PlaceTally extends Tally {
     const count = (this.days.get(day) ?? 0) + sign;
     if (count) this.days.set(day, count);
     else this.days.delete(day);
-    this.span = widened(this.span, day);
+    this.span = widen(this.span, day);
   }
 
   /** Looks through the days again only if the first or last has been counted out. */
   visits() {
     const {span, days} = this;
     if (span && !(days.has(span.first) && days.has(span.last)))
-      this.span = [...days.keys()].reduce<Span | null>(widened, null);
+      this.span = [...days.keys()].reduce<Span | null>(widen, null);
     return this.span;
   }
 }

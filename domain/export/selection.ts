@@ -42,7 +42,7 @@ export function factsOf({formats, groups}: Selection, entry: Entry) {
 }
 
 /** Lists a file that cannot be had. Rethrows whatever must end the export. */
-export function notIncluded(
+export function toOmission(
   error: unknown,
   {kind}: Attachment,
   entry: Entry,

@@ -1,4 +1,4 @@
-import {gunzipped} from './unpack';
+import {gunzip} from './unpack';
 import type {Job} from '../transfer/job';
 import {TRANSFER_LIMITS} from '../transfer/limits';
 import {extensionOf, type Member} from '../transfer/member';
@@ -16,17 +16,17 @@ export type Document = {
 const HEAD_BYTES = 256 * 1024;
 
 /** A .gz states its unpacked size only at its end, so that is checked on the way. */
-async function* unpackedChunks(member: Member, job: Job) {
-  async function* stored() {
+async function* unpackChunks(member: Member, job: Job) {
+  async function* readStored() {
     for await (const chunk of member.chunks()) {
       yield chunk;
       await job.advance(chunk.length);
     }
   }
-  if (extensionOf(member.path) !== 'gz') return yield* stored();
+  if (extensionOf(member.path) !== 'gz') return yield* readStored();
 
   let size = 0;
-  for await (const chunk of gunzipped(stored())) {
+  for await (const chunk of gunzip(readStored())) {
     checkLimit('textBytes', (size += chunk.length));
     if (size > TRANSFER_LIMITS.expansionFreeBytes)
       checkLimit('expansion', size / member.size);
@@ -38,7 +38,7 @@ export async function openDocument(
   member: Member,
   job: Job,
 ): Promise<Document> {
-  const chunks = unpackedChunks(member, job);
+  const chunks = unpackChunks(member, job);
   const decoder = new TextDecoder('utf-8', {fatal: true});
   async function nextText() {
     const {done, value} = await chunks.next();
@@ -62,7 +62,7 @@ export async function openDocument(
 }
 
 /** For a format that cannot be read in pieces. */
-export async function wholeText({texts}: Document) {
+export async function readWholeText({texts}: Document) {
   let whole = '';
   for await (const text of texts)
     checkLimit('pieceBytes', (whole += text).length);

@@ -88,13 +88,15 @@ function textOf({fields: {title, placeName, body = ''}, tags = []}: Found) {
     .join('\n\n');
 }
 
-const fitted = (text: string | null | undefined, limit: number) =>
+const fitToLimit = (text: string | null | undefined, limit: number) =>
   text == null ? null : shorten(wellFormed(text), limit);
 
 function titleOfPart(title: string | null | undefined, index: number) {
-  if (!index) return fitted(title, LIMITS.title);
+  if (!index) return fitToLimit(title, LIMITS.title);
   const ending = ` (part ${index + 1})`;
-  return fitted(title || 'Continued', LIMITS.title - ending.length) + ending;
+  return (
+    fitToLimit(title || 'Continued', LIMITS.title - ending.length) + ending
+  );
 }
 
 // A millisecond apart, by which a timeline knows the parts and their order.
@@ -135,8 +137,8 @@ function entryOfPart(
     localDate,
     createdAt: fields.createdAt ?? when.occurredAt,
     title: titleOfPart(fields.title, index),
-    placeName: fitted(fields.placeName, LIMITS.placeName),
-    city: fitted(fields.city, LIMITS.placeName),
+    placeName: fitToLimit(fields.placeName, LIMITS.placeName),
+    city: fitToLimit(fields.city, LIMITS.placeName),
     body,
   };
   const entry: Entry = Object.assign(

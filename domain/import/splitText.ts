@@ -1,7 +1,7 @@
 const BREAKS = ['\n\n', '\n', '。', ' '];
 
 /** How much of the text fits: up to a paragraph or word if one is near. */
-function fitting(text: string, limit: number) {
+function findBreak(text: string, limit: number) {
   const head = text.slice(0, limit);
   for (const mark of BREAKS) {
     const at = head.lastIndexOf(mark);
@@ -15,7 +15,7 @@ export function splitText(text: string, limit: number) {
   const pieces: string[] = [];
   let start = 0;
   while (text.length - start > limit) {
-    const end = start + fitting(text.slice(start, start + limit), limit);
+    const end = start + findBreak(text.slice(start, start + limit), limit);
     pieces.push(text.slice(start, end));
     start = end;
   }
@@ -24,5 +24,5 @@ export function splitText(text: string, limit: number) {
 
 export const shorten = (text: string, limit: number) =>
   text.length > limit
-    ? `${text.slice(0, fitting(text, limit - 1)).trimEnd()}…`
+    ? `${text.slice(0, findBreak(text, limit - 1)).trimEnd()}…`
     : text;

@@ -20,7 +20,7 @@ const HEADER = {length: 30, nameLengthAt: 26, extraLengthAt: 28};
 /** Small, since what it inflates to is worked through without a pause. */
 const DEFLATED_CHUNK = 16 * 1024;
 
-const damaged = () =>
+const createDamageError = () =>
   new Unreadable('The ZIP is damaged, and cannot be unpacked.');
 
 async function dataOf(zip: Bytes, packed: Packed): Promise<Bytes> {
@@ -31,14 +31,14 @@ async function dataOf(zip: Bytes, packed: Packed): Promise<Bytes> {
     HEADER.length +
     lengthAt(HEADER.nameLengthAt) +
     lengthAt(HEADER.extraLengthAt);
-  if (!(start + packed.compressedSize <= zip.size)) throw damaged();
+  if (!(start + packed.compressedSize <= zip.size)) throw createDamageError();
   return {
     size: packed.compressedSize,
     read: (offset, length) => zip.read(start + offset, length),
   };
 }
 
-async function* expanded(
+async function* decompress(
   Expander: typeof Inflate | typeof Gunzip,
   chunks: AsyncIterable<Uint8Array>,
 ) {
@@ -48,7 +48,7 @@ async function* expanded(
     try {
       expander.push(piece, !piece.length);
     } catch {
-      throw damaged();
+      throw createDamageError();
     }
     return output.splice(0).filter(bytes => bytes.length);
   }
@@ -58,8 +58,8 @@ async function* expanded(
   yield* push(new Uint8Array());
 }
 
-export const gunzipped = (chunks: AsyncIterable<Uint8Array>) =>
-  expanded(Gunzip, chunks);
+export const gunzip = (chunks: AsyncIterable<Uint8Array>) =>
+  decompress(Gunzip, chunks);
 
 /** Deflate cannot be entered midway, so what lies before a read is passed through. */
 function readForwards(
@@ -99,14 +99,15 @@ export class ZipMember implements Member {
     const tally = new ZipPassThrough('');
     tally.ondata = () => {};
     for await (const chunk of packed.deflated
-      ? expanded(Inflate, stored)
+      ? decompress(Inflate, stored)
       : stored) {
       tally.push(chunk);
-      if (tally.size > size) throw damaged();
+      if (tally.size > size) throw createDamageError();
       yield chunk;
     }
     tally.push(new Uint8Array(), true);
-    if (tally.size < size || tally.crc >>> 0 !== packed.crc) throw damaged();
+    if (tally.size < size || tally.crc >>> 0 !== packed.crc)
+      throw createDamageError();
   }
 
   async open(job: Job) {

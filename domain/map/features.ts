@@ -14,14 +14,14 @@ export type Line = {segments: Point[][]; mood: Mood | null; id?: string};
 export const TINTS = [...MOODS, null] as const;
 
 // To a tenth of a metre.
-const rounded = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
+const roundDegrees = (degrees: number) => Math.round(degrees * 1e6) / 1e6;
 
 const feature = (geometry: GeoJSON.Geometry, properties: object) =>
   JSON.stringify({type: 'Feature', geometry, properties});
 
 export function pinFeature(pin: Pin) {
-  const lat = rounded(pin.lat);
-  const lng = rounded(pin.lng);
+  const lat = roundDegrees(pin.lat);
+  const lng = roundDegrees(pin.lng);
   return feature(
     {type: 'Point', coordinates: [lng, lat]},
     {
@@ -37,7 +37,7 @@ export function pinFeature(pin: Pin) {
 /** A story's stop, in the mood that it was reached in. */
 export const stopFeature = ({lat, lng, number, entries: [{mood}]}: Stop) =>
   feature(
-    {type: 'Point', coordinates: [rounded(lng), rounded(lat)]},
+    {type: 'Point', coordinates: [roundDegrees(lng), roundDegrees(lat)]},
     {id: String(number), number, tint: TINTS.indexOf(mood)},
   );
 

@@ -19,15 +19,15 @@ const FINE_FROM_ZOOM = 2;
 const OVERHANG = 8;
 const SHORTEST_STEP = 0.7;
 
-const within = (value: number, length: number) =>
+const clampToPicture = (value: number, length: number) =>
   Math.round(clamp(value, -OVERHANG, length + OVERHANG) * 10) / 10;
 
 function outline(ring: [number, number][], {width, height}: Size) {
   const corners: string[] = [];
   let [lastX, lastY] = [Infinity, Infinity];
   for (const corner of ring) {
-    const x = within(corner[0], width);
-    const y = within(corner[1], height);
+    const x = clampToPicture(corner[0], width);
+    const y = clampToPicture(corner[1], height);
     if (Math.abs(x - lastX) + Math.abs(y - lastY) < SHORTEST_STEP) continue;
     corners.push(`${x} ${y}`);
     [lastX, lastY] = [x, y];

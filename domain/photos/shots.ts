@@ -38,7 +38,7 @@ const onClockOf = ({when, isZoneGuessed}: DatedShot, other: DatedShot) =>
     ? wallTime(when) - other.when.tzOffsetMin * MINUTE_MS
     : when.occurredAt;
 
-const apart = (placed: DatedShot, shot: DatedShot) =>
+const msBetween = (placed: DatedShot, shot: DatedShot) =>
   Math.abs(placed.when.occurredAt - onClockOf(shot, placed));
 
 /** Gives each shot without a position the zone and whereabouts of the nearest in time with one. */
@@ -47,9 +47,9 @@ export function borrowFromNeighbours(shots: readonly DatedShot[]) {
   return shots.map((shot): DatedShot => {
     if (shot.point || !placed.length) return shot;
     const nearest = placed.reduce((best, other) =>
-      apart(other, shot) < apart(best, shot) ? other : best,
+      msBetween(other, shot) < msBetween(best, shot) ? other : best,
     );
-    const gap = apart(nearest, shot);
+    const gap = msBetween(nearest, shot);
     return {
       ...shot,
       nearPoint: gap <= SAME_OUTING_MS ? nearest.point : undefined,

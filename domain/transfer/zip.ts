@@ -101,7 +101,7 @@ export async function* listZip(bytes: Bytes): AsyncGenerator<Member> {
   }
 }
 
-function encoded(texts: Texts) {
+function encodeTexts(texts: Texts) {
   const encoder = new TextEncoder();
   return new ReadableStream<Uint8Array>({
     async pull(controller) {
@@ -116,7 +116,7 @@ function encoded(texts: Texts) {
 export function createZip(write: (bytes: Uint8Array) => Promise<void>) {
   const zip = new ZipWriter(new WritableStream({write}));
   return {
-    addText: (path: string, texts: Texts) => zip.add(path, encoded(texts)),
+    addText: (path: string, texts: Texts) => zip.add(path, encodeTexts(texts)),
     /** Photos and videos are packed already. */
     addMedia: (path: string, bytes: Bytes) =>
       zip.add(path, new BytesReader(bytes), {level: 0}),

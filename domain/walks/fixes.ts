@@ -52,11 +52,11 @@ export function clockJumpBetween(last: Fix, fix: Fix) {
   return jumped && !isVague(fix) ? gap - USUAL_GAP_MS : 0;
 }
 
-const unbroken = (a: Fix, b: Fix) =>
+const isUnbroken = (a: Fix, b: Fix) =>
   b.at - a.at <= LONGEST_GAP_MS && metresBetween(a, b) <= LONGEST_STEP_M;
 
-const onFoot = (a: Fix, b: Fix) =>
-  unbroken(a, b) &&
+const isOnFoot = (a: Fix, b: Fix) =>
+  isUnbroken(a, b) &&
   metresBetween(a, b) <=
     WOBBLE_M + b.accuracyM + (b.at - a.at) * JOGGING_M_PER_MS;
 
@@ -64,7 +64,7 @@ const onFoot = (a: Fix, b: Fix) =>
  * A phone on a café table wanders about within its accuracy. If this fix is
  * only that, these are the fixes with the last one's time brought up to date.
  */
-function lingering(fixes: Fix[], fix: Fix) {
+function absorbDrift(fixes: Fix[], fix: Fix) {
   const last = fixes.at(-1);
   return last &&
     metresBetween(last, fix) < Math.max(SHORTEST_STEP_M, fix.accuracyM)
@@ -74,12 +74,12 @@ function lingering(fixes: Fix[], fix: Fix) {
 
 /** A tram goes on at an even pace. A wild fix leaps, and then leaps back. */
 function agree(a: Fix, b: Fix, c: Fix) {
-  if (onFoot(a, b) && onFoot(b, c)) return true;
+  if (isOnFoot(a, b) && isOnFoot(b, c)) return true;
   const steps = [metresBetween(a, b), metresBetween(b, c)];
   const longer = Math.max(...steps);
   return (
-    unbroken(a, b) &&
-    unbroken(b, c) &&
+    isUnbroken(a, b) &&
+    isUnbroken(b, c) &&
     longer <= Math.min(...steps) * SHARPEST_CHANGE_OF_PACE &&
     longer <= metresBetween(a, c)
   );
@@ -96,15 +96,15 @@ export function sift(
     return {sieve, kept: []};
 
   const [before, last] = trusted;
-  if (last && (onFoot(last, fix) || agree(before, last, fix))) {
-    const still = lingering(trusted, fix);
+  if (last && (isOnFoot(last, fix) || agree(before, last, fix))) {
+    const still = absorbDrift(trusted, fix);
     return {
       sieve: {trusted: still ?? [last, fix], doubted: []},
       kept: still ? [] : [fix],
     };
   }
 
-  const still = lingering(doubted, fix);
+  const still = absorbDrift(doubted, fix);
   if (still) return {sieve: {trusted, doubted: still}, kept: []};
 
   const [first, second] = doubted;

@@ -29,7 +29,7 @@ type Pace = v.InferOutput<typeof PaceSchema>;
 
 export const NO_PACE: Pace = {riddenM: 0, stretch: null};
 
-function tooFast(from: Timed, to: Timed) {
+function isTooFast(from: Timed, to: Timed) {
   const metres = metresBetween(from, to);
   const ms = from.at && to.at ? to.at - from.at : 0;
   return metres > LONGEST_LEAP_M || (ms > 0 && metres > ms * FASTEST_M_PER_MS);
@@ -37,7 +37,7 @@ function tooFast(from: Timed, to: Timed) {
 
 /** An end too short to judge can finish a ride, but not be the only one. */
 export const metresRidden = ({riddenM, stretch}: Pace) =>
-  riddenM && stretch && tooFast(stretch.from, stretch.to)
+  riddenM && stretch && isTooFast(stretch.from, stretch.to)
     ? riddenM + stretch.metres
     : riddenM;
 
@@ -55,5 +55,5 @@ export function updatePace(
   const metres = stretch.metres + metresBetween(stretch.to, to);
   return metresBetween(from, to) < STRETCH_M
     ? {riddenM, stretch: {from, to, metres}}
-    : {riddenM: riddenM + (tooFast(from, to) ? metres : 0), stretch: anew};
+    : {riddenM: riddenM + (isTooFast(from, to) ? metres : 0), stretch: anew};
 }

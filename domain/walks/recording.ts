@@ -78,7 +78,7 @@ export const ridesOf = ({rides, pace, distanceM}: Recording) =>
   addRide(rides, [distanceM - (metresRidden(pace) - pace.riddenM), distanceM]);
 
 /** Keeps the stopwatch true when the device's clock is set. */
-export const afterClockJump = (recording: Recording, jumpMs: number) => ({
+export const applyClockJump = (recording: Recording, jumpMs: number) => ({
   ...recording,
   runningSince: recording.runningSince && recording.runningSince + jumpMs,
 });
@@ -98,7 +98,7 @@ export const markPaused = (recording: Recording, now: number): Recording => ({
 });
 
 /** Opening the app a day after it was killed must not start following again. */
-export function afterRelaunch(recording: Recording, now: number) {
+export function pauseIfAbandoned(recording: Recording, now: number) {
   const heardAt =
     newestIn(recording.sieve)?.at ?? recording.runningSince ?? now;
   return now - heardAt > ABANDONED_AFTER_MS
@@ -167,7 +167,7 @@ export function withFix(before: Recording, fix: Fix): Recording {
 export const legIsFull = ({leg}: Recording) =>
   leg.flat().length >= POINTS_IN_A_LEG;
 
-export const onNextLeg = (recording: Recording): Recording => ({
+export const startNextLeg = (recording: Recording): Recording => ({
   ...recording,
   fullLegs: recording.fullLegs + 1,
   leg: [recording.leg.flat().slice(-1)],

@@ -22,7 +22,7 @@ const SEGMENTS_THAT_FIT = Math.floor(
   LIMITS.route / (2 * LONGEST_POINT + SEPARATOR.length),
 );
 
-const drawable = (segments: Segments) =>
+const keepDrawable = (segments: Segments) =>
   segments
     .map(line =>
       line.filter(({lat, lng}) => Math.abs(lat) <= 90 && Math.abs(lng) <= 180),
@@ -58,7 +58,7 @@ const longest = (segments: Segments, count: number) =>
  * length is that of every point. Without two points in a row there is no route.
  */
 export function encodeRoute(segments: Segments): RouteFields {
-  let lines: Segments = drawable(segments);
+  let lines: Segments = keepDrawable(segments);
   if (!lines.length) return NO_ROUTE;
   const distanceM = Math.round(metresAlong(lines));
 
@@ -73,7 +73,7 @@ export function encodeRoute(segments: Segments): RouteFields {
 
 /** To about a metre. */
 export const decodeRoute = (route: string | null): Point[][] =>
-  drawable(
+  keepDrawable(
     (route?.split(SEPARATOR) ?? []).map(line =>
       decode(line).map(([lat, lng]) => ({lat, lng})),
     ),

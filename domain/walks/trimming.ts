@@ -4,7 +4,7 @@ import {decodeRoute, encodeRoute, metresAlong, type Segments} from './route';
 import {movePin} from '../places/naming';
 import type {Entry, Point} from '../records/schemas';
 
-const between = (a: Point, b: Point, share: number) => ({
+const interpolate = (a: Point, b: Point, share: number) => ({
   lat: a.lat + (b.lat - a.lat) * share,
   lng: wrapLongitude(a.lng + wrapLongitude(b.lng - a.lng) * share),
 });
@@ -24,8 +24,8 @@ export function sliceRoute(segments: Segments, distanceM: number, span: Span) {
         const to = Math.min(step, end - walked);
         walked += step;
         if (from >= to) continue;
-        if (!kept.length) kept.push(between(a, b, from / step));
-        kept.push(between(a, b, to / step));
+        if (!kept.length) kept.push(interpolate(a, b, from / step));
+        kept.push(interpolate(a, b, to / step));
       }
       return kept;
     })

@@ -2,7 +2,7 @@ import {fromByteArray} from 'base64-js';
 
 import type {ReadPicture} from '@/domain/export/book/markup';
 import {listPictures, type Book} from '@/domain/export/book/planBook';
-import {notIncluded} from '@/domain/export/selection';
+import {toOmission} from '@/domain/export/selection';
 import type {Omission} from '@/domain/import/found';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Job} from '@/domain/transfer/job';
@@ -43,7 +43,7 @@ export async function gatherPictures(book: Book, press: Press) {
       await files.move(uri, pathOf(folder, attachment));
     } catch (error) {
       const entry = entries.get(attachment.entryId)!;
-      missing.set(attachment.id, notIncluded(error, attachment, entry));
+      missing.set(attachment.id, toOmission(error, attachment, entry));
     }
     await job.advance(1);
   }

@@ -7,7 +7,7 @@ import {
 } from '@/domain/export/archiveTexts';
 import {
   attachmentsOf,
-  notIncluded,
+  toOmission,
   type Selection,
 } from '@/domain/export/selection';
 import type {Omission} from '@/domain/import/found';
@@ -46,7 +46,7 @@ async function* textOf(layout: Layout, entries: readonly Entry[], job: Job) {
   yield piece + layout.tail;
 }
 
-const paced = (file: Bytes, job: Job): Bytes => ({
+const reportReads = (file: Bytes, job: Job): Bytes => ({
   size: file.size,
   async read(offset, length) {
     await job.advance(length);
@@ -80,12 +80,12 @@ export async function writeArchive(
     const file = await job
       .wait(open(attachment))
       .catch(
-        error => void omissions.push(notIncluded(error, attachment, entry)),
+        error => void omissions.push(toOmission(error, attachment, entry)),
       );
     await job.advance(file ? 0 : attachment.bytes);
     if (!file) continue;
     const path = `media/${entry.localDate}-${attachment.id}.${fileExtension(attachment)}`;
-    await zip.addMedia(path, paced(file, job)).finally(file.close);
+    await zip.addMedia(path, reportReads(file, job)).finally(file.close);
     paths.set(attachment.id, path);
   }
 

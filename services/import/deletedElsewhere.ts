@@ -13,7 +13,7 @@ const IDS_AT_ONCE = 300;
  * asks the server which were deleted, so that the receipt is right at once.
  * Offline it answers as far as it got, and sync takes the rest out again.
  */
-export async function deletedElsewhere(
+export async function findDeletedElsewhere(
   plan: Plan,
   diary: Diary,
   server: SyncServer,

@@ -20,7 +20,7 @@ import type {FilePath} from '@/services/files/files';
 import {createJob} from '@/services/slices';
 
 import {createAttach} from './attachMember';
-import {deletedElsewhere} from './deletedElsewhere';
+import {findDeletedElsewhere} from './deletedElsewhere';
 import type {PastImport} from './history';
 import type {ImportStage} from './importStage';
 import {previewImport, type Preview} from './preview';
@@ -91,7 +91,7 @@ export const chooseFile = (account: Account) =>
     });
     // What an archive can restore depends on what the backup really holds.
     if (isOwnArchive(plan)) await job.wait(checkBackup(account));
-    const deleted = await deletedElsewhere(
+    const deleted = await findDeletedElsewhere(
       plan,
       diary,
       services.syncServer(uid),

@@ -18,7 +18,7 @@ import type {PhotoPin} from './photoPins';
 
 const RAISED_PIN_SIZE = 1.2;
 
-const reduced = (name: string, operator: string, value: unknown) => [
+const aggregate = (name: string, operator: string, value: unknown) => [
   name,
   [[operator, ['accumulated'], ['get', name]], value],
 ];
@@ -26,13 +26,18 @@ const reduced = (name: string, operator: string, value: unknown) => [
 const CLUSTER_PROPERTIES = Object.fromEntries([
   // For each tint but the last, how many entries have it or an earlier one.
   ...TINTS.slice(0, -1).map((_, tint) =>
-    reduced(`upTo${tint}`, '+', ['case', ['<=', ['get', 'tint'], tint], 1, 0]),
+    aggregate(`upTo${tint}`, '+', [
+      'case',
+      ['<=', ['get', 'tint'], tint],
+      1,
+      0,
+    ]),
   ),
   // A drawn cluster's own position is rounded, by kilometres when zoomed out.
-  reduced('south', 'min', ['get', 'lat']),
-  reduced('north', 'max', ['get', 'lat']),
-  reduced('west', 'min', ['get', 'lng']),
-  reduced('east', 'max', ['get', 'lng']),
+  aggregate('south', 'min', ['get', 'lat']),
+  aggregate('north', 'max', ['get', 'lat']),
+  aggregate('west', 'min', ['get', 'lng']),
+  aggregate('east', 'max', ['get', 'lng']),
 ]);
 
 // Bottom first.

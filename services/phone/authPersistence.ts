@@ -7,12 +7,12 @@ const OPTIONS = {
 };
 
 // Firebase's keys hold colons and brackets, which SecureStore refuses.
-const allowed = (key: string) => key.replace(/[^\w.-]/g, '_');
+const toSecureKey = (key: string) => key.replace(/[^\w.-]/g, '_');
 
 /** Keeps Firebase's tokens in the iOS keychain, or under Android's Keystore. */
 export const persistence = getReactNativePersistence({
-  getItem: key => SecureStore.getItemAsync(allowed(key), OPTIONS),
+  getItem: key => SecureStore.getItemAsync(toSecureKey(key), OPTIONS),
   setItem: (key, value) =>
-    SecureStore.setItemAsync(allowed(key), value, OPTIONS),
-  removeItem: key => SecureStore.deleteItemAsync(allowed(key), OPTIONS),
+    SecureStore.setItemAsync(toSecureKey(key), value, OPTIONS),
+  removeItem: key => SecureStore.deleteItemAsync(toSecureKey(key), OPTIONS),
 });

@@ -3,10 +3,10 @@ import * as v from 'valibot';
 
 import type {Fix} from '@/domain/walks/fixes';
 import {
-  afterClockJump,
-  afterRelaunch,
+  applyClockJump,
   markPaused,
   markRunning,
+  pauseIfAbandoned,
   withFix,
   type Recording,
 } from '@/domain/walks/recording';
@@ -41,7 +41,7 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
   async function load(uid: string) {
     const recording = await storageOf(uid).read();
     const jumpMs = takeClockJump();
-    return recording && afterClockJump(recording, jumpMs);
+    return recording && applyClockJump(recording, jumpMs);
   }
 
   async function store(uid: string, recording: Recording) {
@@ -97,7 +97,7 @@ export function createRecorder(storage: KeyValueStore, tracker: Tracker) {
           walker.read(),
           storageOf(uid).read(),
         ]);
-        const recording = stored && afterRelaunch(stored, Date.now());
+        const recording = stored && pauseIfAbandoned(stored, Date.now());
         if (tracked === uid && recording?.runningSince) {
           try {
             await startTracking(uid);

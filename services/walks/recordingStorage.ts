@@ -1,8 +1,8 @@
 import {
   legIsFull,
   LegSchema,
-  onNextLeg,
   RecordingSchema,
+  startNextLeg,
   type Recording,
 } from '@/domain/walks/recording';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
@@ -36,7 +36,7 @@ export function createRecordingStorage(storage: KeyValueStore, uid: string) {
     async storeFullLeg(recording: Recording) {
       if (!legIsFull(recording)) return recording;
       await legAt(recording.fullLegs).write(recording.leg);
-      return onNextLeg(recording);
+      return startNextLeg(recording);
     },
 
     /** Null unless the head is there and damaged. With no head, the walk was discarded. */

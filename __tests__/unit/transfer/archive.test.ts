@@ -4,7 +4,7 @@ import {createHash} from 'node:crypto';
 
 import {Cancelled} from '@/domain/transfer/job';
 import {encodeRoute} from '@/domain/walks/route';
-import {deletedElsewhere} from '@/services/import/deletedElsewhere';
+import {findDeletedElsewhere} from '@/services/import/deletedElsewhere';
 import {createJob} from '@/services/slices';
 
 import {aDiary, anEntry} from '../../support/entries';
@@ -157,7 +157,7 @@ describe('an archive imported into the diary that it came from', () => {
 
   test('adds nothing, undoes no edit and revives nothing', async () => {
     const {a, server, zip} = await afterDeletingForGood();
-    const deleted = await deletedElsewhere(
+    const deleted = await findDeletedElsewhere(
       await planOf(zip),
       a.diary,
       server,

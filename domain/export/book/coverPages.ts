@@ -1,7 +1,7 @@
 import {image, markup, moodDot, type ReadPicture} from './markup';
 import {coverPictureOf, coverTitleSize} from './paper';
 import type {Book} from './planBook';
-import {drawRoute, mostWrittenFirst} from './routeMap';
+import {drawRoute, sortByMostWritten} from './routeMap';
 import type {Volume} from './volumes';
 import {countryName} from '../../countries';
 
@@ -33,7 +33,7 @@ function drawMapPage(book: Book) {
   if (!route) return undefined;
 
   const {map, places} = route;
-  const listed = new Set(mostWrittenFirst(places).slice(0, MOST_PLACES));
+  const listed = new Set(sortByMostWritten(places).slice(0, MOST_PLACES));
   const others = places.length - listed.size;
   const items = places
     .filter(place => listed.has(place))

@@ -21,7 +21,7 @@ const LETTER = 16;
 const overlap = (a: Box, b: Box) =>
   a[0] < b[2] && b[0] < a[2] && a[1] < b[3] && b[1] < a[3];
 
-export const mostWrittenFirst = (places: readonly Place[]) =>
+export const sortByMostWritten = (places: readonly Place[]) =>
   [...places].sort((a, b) => b.entries.length - a.entries.length);
 
 /** Each name goes on the first side of its dot that is free, or is left off. */
@@ -33,7 +33,7 @@ function placeNames(places: Place[], {width, height}: Size) {
     y + DOT,
   ]);
   const names: Box[] = [];
-  return mostWrittenFirst(places).map(({name, x, y}, rank) => {
+  return sortByMostWritten(places).map(({name, x, y}, rank) => {
     const length = measureEms(name) * LETTER * 1.05;
     const reach = DOT + 5;
     const above = [x - length / 2, y - reach - LETTER];
@@ -83,7 +83,7 @@ export function drawRoute({entries}: Selection, box: Size) {
   }
   const places = [...byCity.values()];
 
-  const dots = mostWrittenFirst(places)
+  const dots = sortByMostWritten(places)
     .reverse()
     .map(
       ({x, y, entries: [{mood}]}) =>

@@ -16,7 +16,7 @@ import {whenOf} from './time';
 import {atOffset, MINUTE_MS, wallTime} from '../../dates';
 import {nameOf, withoutExtension} from '../../transfer/member';
 import {Unreadable} from '../../transfer/unreadable';
-import {wholeText, type Document} from '../document';
+import {readWholeText, type Document} from '../document';
 import type {Found} from '../found';
 import {hasKey, readJson} from '../json';
 import type {Intake, Reader} from '../reader';
@@ -72,7 +72,7 @@ const restOf = createDetailNamer(
 const ENCODED = /^\s*e[wy][A-Za-z\d+/\r\n]{40}/;
 
 async function decode(document: Document) {
-  const base64 = (await wholeText(document)).replace(/\s/g, '');
+  const base64 = (await readWholeText(document)).replace(/\s/g, '');
   if (base64.length % 4)
     throw new Unreadable('The backup is cut off. Export it again.');
   return [new TextDecoder().decode(toByteArray(base64))];

@@ -4,7 +4,7 @@ import {createDayReader, readClock, type Days} from './days';
 import {createDetailNamer} from './details';
 import {DAY_MS, startOf, wallInZone} from '../../dates';
 import {Unreadable} from '../../transfer/unreadable';
-import {wholeText} from '../document';
+import {readWholeText} from '../document';
 import type {Found} from '../found';
 import type {Reader} from '../reader';
 
@@ -75,7 +75,7 @@ export const daylioCsv: Reader = {
 
   open: intake => ({
     async read(document) {
-      const rows = [...readTable(await wholeText(document), COLUMNS)];
+      const rows = [...readTable(await readWholeText(document), COLUMNS)];
       const readRow = createRowReader(rows, intake.today, intake.deviceZone);
       // Daylio writes the newest first.
       for (let number = rows.length; number > 0; number--) {

@@ -1,4 +1,4 @@
-const isBlank = (value: unknown) =>
+const isEmpty = (value: unknown) =>
   !value || (typeof value === 'object' && !Object.keys(value).length);
 
 /**
@@ -22,7 +22,7 @@ export function createDetailNamer(
   return (item: unknown) => {
     const values = Object(item);
     const details = Object.keys(values)
-      .filter(key => nameOf(key) && !isBlank(values[key]))
+      .filter(key => nameOf(key) && !isEmpty(values[key]))
       .map(key => nameOf(key)!);
     return details.length > 1 ? [...new Set(details)] : details;
   };

@@ -76,7 +76,7 @@ function listShapes(file: GpxFile): Shape[] {
 function entryOf(shape: Shape, time: Shape['time'], deviceZone: string): Found {
   const {start, end, line, words} = shape;
   if (!start || !end) throw new Unreadable('It has no point on the map.');
-  const oneLine = (text?: string) => text?.replace(/\s+/g, ' ') || null;
+  const collapseSpaces = (text?: string) => text?.replace(/\s+/g, ' ') || null;
   const zone = zoneOf(start, deviceZone);
   const activity = words.type ?? '';
 
@@ -89,7 +89,7 @@ function entryOf(shape: Shape, time: Shape['time'], deviceZone: string): Found {
       start.lng,
       ...(line.route
         ? [end.lat, end.lng, shape.points, line.distanceM]
-        : [oneLine(words.name), tidy(joinWords(words.desc, words.cmt))]),
+        : [collapseSpaces(words.name), tidy(joinWords(words.desc, words.cmt))]),
     ),
     when: !time
       ? {undatedIn: zone}
@@ -98,7 +98,7 @@ function entryOf(shape: Shape, time: Shape['time'], deviceZone: string): Found {
         : wallInZone(time.ms, zone),
     fields: {
       kind: line.route ? 'walk' : 'moment',
-      title: oneLine(words.title || words.name),
+      title: collapseSpaces(words.title || words.name),
       body: joinWords(
         ...[words.desc, words.cmt, words.about].map(looseHtmlToText),
       ),

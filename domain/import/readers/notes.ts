@@ -9,7 +9,7 @@ import {parseTime, whenOf, zoneOf} from './time';
 import {weatherOf} from './weather';
 import {DAY_MS, startOf, wallInZone} from '../../dates';
 import {extensionOf, nameOf} from '../../transfer/member';
-import {wholeText} from '../document';
+import {readWholeText} from '../document';
 import {idFrom, type Found} from '../found';
 import type {Intake, Reader} from '../reader';
 
@@ -148,7 +148,7 @@ export const notes: Reader = {
 
     return {
       async read(document) {
-        const found = readNote(document.path, await wholeText(document));
+        const found = readNote(document.path, await readWholeText(document));
         if (typeof found === 'string') skip(document.path, found);
         else intake.entry(document.path, () => found);
       },

@@ -8,7 +8,7 @@ import {
   nameOf,
   withoutExtension,
 } from '../../transfer/member';
-import {wholeText, type Document} from '../document';
+import {readWholeText, type Document} from '../document';
 import {mediaNamed} from '../found';
 import type {Reader} from '../reader';
 
@@ -53,7 +53,7 @@ export const strava: Reader = {
     const byTrack = new Map<string, TableRow>();
 
     async function readList(document: Document) {
-      for (const row of readTable(await wholeText(document), COLUMNS)) {
+      for (const row of readTable(await readWholeText(document), COLUMNS)) {
         activities.add(row);
         byTrack.set(folderOf(document.path) + row.filename, row);
       }
