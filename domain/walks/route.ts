@@ -100,6 +100,3 @@ export function linesOf(segments: Segments, nearLng = 0) {
     }),
   );
 }
-
-export const routeLines = (route: string | null, nearLng?: number) =>
-  linesOf(decodeRoute(route), nearLng);
