@@ -124,7 +124,8 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await stop('Recently deleted', cards(page));
   await cards(page).click();
   await stop('Deleted entry', sheet('Deleted entry'));
-  await press('Close', 'Back', /^Groups/);
+  // It has the diary's only photo, which the book's cover needs.
+  await press(/^Restore/, 'Back', /^Groups/);
   await stop('Groups', page.getByTestId('group'));
   await press(/^Travel/, 'Edit group');
   await stop('Edit group', sheet('Edit group'));
