@@ -1,4 +1,4 @@
-import {hasPlace, placeLabel, type PlacedEntry} from '../entry';
+import {hasPlace, type PlacedEntry} from '../entry';
 import {metresBetween} from '../geo';
 import {sumBy} from '../lists';
 import {boundsOf} from '../map/camera';
@@ -33,15 +33,6 @@ export function stopsOf(entries: Timeline, leastM = RADIUS.leastM) {
     else stops.push({lat, lng, number: stops.length + 1, entries: [entry]});
   }
   return stops;
-}
-
-/** Its city, unless the stop before or after it is in that city too. */
-export function nameStop(stops: readonly Stop[], {number, entries}: Stop) {
-  const [{city}] = entries;
-  const shared = [stops[number - 2], stops[number]].some(
-    other => other?.entries[0].city === city,
-  );
-  return city && !shared ? city : placeLabel(entries[0]);
 }
 
 /** Straight from stop to stop, or along the stop's own routes where those are longer. */
