@@ -66,6 +66,9 @@ const StoredCheckpointSchema = v.fallback(
 export const parseCheckpoint = (json: string | null): Checkpoint =>
   v.parse(StoredCheckpointSchema, json);
 
+export const hasWholeDiary = ({diaryId, firstPullCount}: Checkpoint) =>
+  diaryId !== null && firstPullCount === null;
+
 /** Whether the device has heard that the diary which its rows were synced to is gone. */
 export const wasReplaced = ({diaryId, encryption}: Checkpoint) =>
   diaryId !== null && encryption !== null && encryption.diaryId !== diaryId;

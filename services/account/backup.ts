@@ -5,7 +5,7 @@ import type {EncryptionStatus} from '@/domain/encryption/stage';
 import {idOfFile} from '@/domain/media/names';
 import type {Row} from '@/domain/records/rows';
 import type {Collection} from '@/domain/records/schemas';
-import {wasReplaced} from '@/domain/sync/checkpoint';
+import {hasWholeDiary, wasReplaced} from '@/domain/sync/checkpoint';
 import type {LocalStore} from '@/services/diary/localStore';
 import {byCollection} from '@/services/diary/unsyncedIndex';
 import {OWN_FOLDER} from '@/services/media/ownFiles';
@@ -42,12 +42,20 @@ async function hasUnconfirmedFiles({uid, diary, media, services}: Account) {
   );
 }
 
+/** A phone's own backup restores originals without the records that tell which were sent. */
+async function hasFilesAheadOfRecords({uid, diary, services}: Account) {
+  const {store} = diary;
+  if (hasWholeDiary(store.checkpoint)) return false;
+  const names = await services.files.list(`${OWN_FOLDER}/${uid}`);
+  return names.some(name => !store.row('attachments', idOfFile(name) ?? ''));
+}
+
 export type OnlyHere = {
   /** What signing out would lose, as phrases such as "2 entries". */
   unsent: string[];
   /** Signing out would only take these back. */
   deletes: number;
-  /** Some files have gone up, but the media server did not say that it still has them. */
+  /** Some files may have gone up, but the media server has not said that it has them. */
   unconfirmed?: true;
 };
 
@@ -105,8 +113,10 @@ export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
   const unsent = counts
     .filter(([amount]) => amount > 0)
     .map(count => formats.count(...count));
-  if (!gone && (await hasUnconfirmedFiles(account)))
-    return {unsent, deletes, unconfirmed: true};
+  const unconfirmed =
+    (await hasFilesAheadOfRecords(account)) ||
+    (!gone && (await hasUnconfirmedFiles(account)));
+  if (unconfirmed) return {unsent, deletes, unconfirmed};
   return unsent.length || deletes ? {unsent, deletes} : null;
 }
 

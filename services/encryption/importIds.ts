@@ -1,5 +1,6 @@
 import type {ChooseId} from '@/domain/import/replaceIds';
 import {sourceId} from '@/domain/sourceId';
+import {hasWholeDiary} from '@/domain/sync/checkpoint';
 import type {AccountContext} from '@/services/account/context';
 
 export type Importer = Pick<AccountContext, 'keyring' | 'diary'>;
@@ -20,7 +21,6 @@ export const chooseImportIds =
 /** Rejects while an encrypted diary cannot tell which ids to use. */
 export async function requireImportIds({keyring, diary: {store}}: Importer) {
   const isEncrypted = await keyring.readKeys();
-  const {diaryId, firstPullCount} = store.checkpoint;
-  if (isEncrypted && (!diaryId || firstPullCount !== null))
+  if (isEncrypted && !hasWholeDiary(store.checkpoint))
     throw new Error('Try again once your whole diary has arrived here.');
 }

@@ -88,6 +88,19 @@ describe('signing out', () => {
     expect(world.files.contents.size).toBe(0);
   });
 
+  test('says what is at stake when the media server has not confirmed the photos', async () => {
+    const world = createWorld();
+    const [entry] = secrets();
+    await launch(world, {entries: [entry]});
+    await run(() => addPhoto(currentAccount(), entry));
+    await settle(60_000);
+    world.mediaStore.list = () => Promise.reject(new Error('Down.'));
+
+    await press('Sign out');
+    await press('Sign out anyway');
+    expect(screen.getByText(/no longer holds is lost/)).toBeOnTheScreen();
+  });
+
   test('asks again if something was written after the count', async () => {
     const world = createWorld();
     await launch(world);

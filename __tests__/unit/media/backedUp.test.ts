@@ -143,6 +143,19 @@ test('a media folder that is restored without the records is sent after the firs
   expect(await listOnlyHere(restored)).toBeNull();
 });
 
+test('sign-out does not vouch for a restored media folder before the records have arrived', async () => {
+  const {aPhone} = aBackend();
+  const old = await aPhone();
+  await waitForWifi(old);
+  await saveWithPhotos(old);
+  await old.close();
+
+  const link = {offline: true};
+  const restored = await aPhone({files: old.services.files, link});
+  await backUpEverything(restored);
+  expect(await listOnlyHere(restored)).toMatchObject({unconfirmed: true});
+});
+
 test('a file whose record a roll-back took stays, on the device and in the bucket', async () => {
   const {aPhone, server, objects} = aBackend();
   const old = await aPhone();
