@@ -11,7 +11,7 @@ import {findPosition} from '@/services/map/position';
 import {showEditor} from '@/services/navigation';
 
 import {createAccountStore, currentAccount} from './accountStore';
-import {getDraft, reviseDraft} from './draftStore';
+import {draftNewEntry, getDraft, reviseDraft} from './draftStore';
 import {flyToDevice, lastRegion, permitLocation} from './mapStore';
 import {notify, reportFailure} from './noticeStore';
 import {chosenNameAt, chosenPlace} from './placeSearchStore';
@@ -37,7 +37,7 @@ export const lowerBegunPin = () => useWritingStore.setState({begunId: null});
 /** Returns the draft's id. An earlier day's entry starts at noon. */
 export function beginEntry(at: Region | null, date?: string) {
   const {drafts, services, hereAndNow} = currentAccount();
-  const id = drafts.beginNew({
+  const id = draftNewEntry({
     ...(at && {lat: at.lat, lng: at.lng, ...chosenNameAt(at)}),
     ...(date &&
       date !== hereAndNow().localDate &&

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import {inZone} from '@/domain/dates';
 import {createEntry} from '@/domain/entry';
-import {loadDiary} from '@/services/diary/diary';
 
+import {loadDiary} from './loadDiary';
 import {createMemoryStorage} from './memoryStorage';
 
 export const UID = 'diarist';

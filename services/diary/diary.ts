@@ -24,9 +24,3 @@ export function createDiary(uid: string, options: StoreOptions) {
 }
 
 export type Diary = ReturnType<typeof createDiary>;
-
-export async function loadDiary(uid: string, options: StoreOptions) {
-  const diary = createDiary(uid, options);
-  await diary.store.loaded;
-  return diary;
-}
