@@ -3,22 +3,22 @@ import {Text, View} from 'react-native';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import {formats} from '@/services/formats';
 
-export const counted = (amount: number, one: string, many = `${one}s`) => ({
+export const toFigure = (amount: number, one: string, many = `${one}s`) => ({
   value: formats.number(amount),
   unit: amount === 1 ? one : many,
 });
 
 export const figuresOf = (page: AtlasPage) => ({
-  entries: counted(page.all.entries, 'entry', 'entries'),
-  cities: counted(page.city.size, 'city', 'cities'),
-  countries: counted(page.country.size, 'country', 'countries'),
-  nights: counted(page.nights, 'night stayed', 'nights stayed'),
+  entries: toFigure(page.all.entries, 'entry', 'entries'),
+  cities: toFigure(page.city.size, 'city', 'cities'),
+  countries: toFigure(page.country.size, 'country', 'countries'),
+  nights: toFigure(page.nights, 'night stayed', 'nights stayed'),
   walked: {value: formats.distance(page.distanceM), unit: 'walked'},
 });
 
 type Props = {value: string; unit: string};
 
-export const spoken = ({value, unit}: Props) => `${value} ${unit}`;
+export const describeFigure = ({value, unit}: Props) => `${value} ${unit}`;
 
 export default function Figure({value, unit}: Props) {
   return (

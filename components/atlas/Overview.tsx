@@ -8,7 +8,7 @@ import type {VisitedPlace} from '@/domain/atlas/places';
 import {showSelection} from '@/hooks/atlas/useAtlas';
 import {formats} from '@/services/formats';
 
-import Figure, {figuresOf, spoken} from './Figure';
+import Figure, {describeFigure, figuresOf} from './Figure';
 import VisitedWorld from './VisitedWorld';
 
 const LINKS = [
@@ -30,7 +30,7 @@ export default function Overview({period, page, countries, cities}: Props) {
     <Card className="gap-1 px-2 pt-4">
       <Text className="px-2 text-heading font-bold tracking-tight text-ink">
         {page.country.size
-          ? `${spoken(figures.cities)} in ${spoken(figures.countries)}`
+          ? `${describeFigure(figures.cities)} in ${describeFigure(figures.countries)}`
           : 'No cities or countries yet'}
       </Text>
       {page.unnamed > 0 && (
@@ -44,7 +44,7 @@ export default function Overview({period, page, countries, cities}: Props) {
         {LINKS.map(({figure, ...selection}) => (
           <Tap
             key={figure}
-            aria-label={spoken(figures[figure])}
+            aria-label={describeFigure(figures[figure])}
             className="grow py-3"
             onPress={() => showSelection({period, ...selection})}
           >

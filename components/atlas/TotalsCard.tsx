@@ -6,7 +6,7 @@ import {emptyPage} from '@/domain/atlas/atlas';
 import {ALL_TIME} from '@/domain/atlas/period';
 import {useAtlas} from '@/hooks/atlas/useAtlas';
 
-import Figure, {figuresOf, spoken} from './Figure';
+import Figure, {describeFigure, figuresOf} from './Figure';
 
 export default function TotalsCard() {
   const atlas = useAtlas();
@@ -16,7 +16,7 @@ export default function TotalsCard() {
   const figures = [entries, cities, countries, walked];
   return (
     <Tap
-      aria-label={`Atlas: ${atlas ? figures.map(spoken).join(', ') : 'still counting'}`}
+      aria-label={`Atlas: ${atlas ? figures.map(describeFigure).join(', ') : 'still counting'}`}
       onPress={() =>
         router.navigate({pathname: '/atlas', params: {period: ALL_TIME}})
       }

@@ -6,12 +6,12 @@ import {formats} from '@/services/formats';
 export function describeVisits(visits: Timeline, date: string) {
   const later = visits.filter(visit => visit.localDate > date).length;
   const earlier = visits.length - later;
-  const counted = (count: number, when: string) =>
+  const describeCount = (count: number, when: string) =>
     `${formats.count(count, `${when} entry`, `${when} entries`)} here`;
 
   if (!earlier)
-    return `${counted(later, 'later')}, ${later > 1 ? 'last ' : ''}in ${yearOf(visits[0].localDate)}`;
+    return `${describeCount(later, 'later')}, ${later > 1 ? 'last ' : ''}in ${yearOf(visits[0].localDate)}`;
   const firstYear = yearOf(visits[visits.length - 1].localDate);
-  const before = `${counted(earlier, 'earlier')}, ${earlier > 1 ? 'first ' : ''}in ${firstYear}`;
+  const before = `${describeCount(earlier, 'earlier')}, ${earlier > 1 ? 'first ' : ''}in ${firstYear}`;
   return later ? `${before}, and ${formats.number(later)} later` : before;
 }

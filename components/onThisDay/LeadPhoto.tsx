@@ -4,7 +4,7 @@ import Tap from '@/components/common/Tap';
 import Photo from '@/components/media/Photo';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {yearOf} from '@/domain/calendar';
-import {coverPhotos} from '@/domain/story/covers';
+import {chooseCoverPhotos} from '@/domain/story/covers';
 import {joinWithDots} from '@/domain/text';
 import type {Timeline} from '@/domain/timeline';
 import {useAttachments} from '@/hooks/media/useAttachments';
@@ -13,7 +13,7 @@ type Props = {memories: Timeline; onPress(id: string): void};
 
 /** The day's best photo, if it has one. */
 export default function LeadPhoto({memories, onPress}: Props) {
-  const photo = coverPhotos(memories, useAttachments(), 1).at(0);
+  const photo = chooseCoverPhotos(memories, useAttachments(), 1).at(0);
   const entry = memories.find(({id}) => id === photo?.entryId);
   if (!photo || !entry) return null;
   const caption = joinWithDots(entry.city, String(yearOf(entry.localDate)));

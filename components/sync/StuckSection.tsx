@@ -27,7 +27,7 @@ function nameOf({collection, data}: StuckRecord) {
   return `${NOUNS[collection]}: ${excerpt(words.slice(0, NAME_LENGTH))}${more}`;
 }
 
-const opens = ({collection, cause, data}: StuckRecord) =>
+const canOpen = ({collection, cause, data}: StuckRecord) =>
   collection === 'entries' && cause !== 'unreadable' && !data.deleted;
 
 export default function StuckSection() {
@@ -53,7 +53,7 @@ export default function StuckSection() {
             icon="alert-circle-outline"
             label={nameOf(stuck)}
             detail={explainStuck(stuck)}
-            onPress={opens(stuck) ? () => showEntry(stuck.id) : undefined}
+            onPress={canOpen(stuck) ? () => showEntry(stuck.id) : undefined}
           />
         ))}
     </Section>

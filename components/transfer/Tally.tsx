@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import Figure, {spoken} from '@/components/atlas/Figure';
+import Figure, {describeFigure} from '@/components/atlas/Figure';
 import {formats} from '@/services/formats';
 import type {Receipt} from '@/services/import/runImport';
 
@@ -29,7 +29,7 @@ export default function Tally({
     <View
       accessible
       role="group"
-      aria-label={figures.map(spoken).join(', ')}
+      aria-label={figures.map(describeFigure).join(', ')}
       className="flex-row flex-wrap gap-y-2 border-t border-divider pt-3"
     >
       {figures.map(figure => (

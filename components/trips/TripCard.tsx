@@ -8,7 +8,7 @@ import Tap from '@/components/common/Tap';
 import Photo from '@/components/media/Photo';
 import {tallyOf} from '@/domain/atlas/tally';
 import {setOfTrip} from '@/domain/entrySet';
-import {coverPhotos} from '@/domain/story/covers';
+import {chooseCoverPhotos} from '@/domain/story/covers';
 import {summarise} from '@/domain/story/summary';
 import {joinWithDots} from '@/domain/text';
 import {nameTrip} from '@/domain/trips/nameTrip';
@@ -22,7 +22,7 @@ import RouteCover from './RouteCover';
 export default memo(function TripCard({trip}: {trip: Trip}) {
   const {first, last, entries} = trip;
   const attachments = useAttachments();
-  const [lead, ...others] = coverPhotos(entries, attachments, 3);
+  const [lead, ...others] = chooseCoverPhotos(entries, attachments, 3);
   const {cities} = summarise(entries, attachments);
   const tally = tallyOf(entries);
   const name = nameTrip(trip);

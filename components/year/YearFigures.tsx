@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 
-import Figure, {counted, spoken} from '@/components/atlas/Figure';
+import Figure, {describeFigure, toFigure} from '@/components/atlas/Figure';
 import Card from '@/components/common/Card';
 import Tap from '@/components/common/Tap';
 import type {YearReview} from '@/domain/atlas/year';
@@ -19,15 +19,15 @@ export default function YearFigures({year, review, trips, newCities}: Props) {
   const [length, unit] = formats.distance(review.metres).split(' ');
   const figures = [
     {
-      ...counted(review.days.size, 'day written', 'days written'),
+      ...toFigure(review.days.size, 'day written', 'days written'),
       open: () => showSelection({period: year, facet: 'all', key: ''}),
     },
     {
-      ...counted(trips, 'trip'),
+      ...toFigure(trips, 'trip'),
       open: () => router.push({pathname: '/trips', params: {year}}),
     },
     newCities > 0 && {
-      ...counted(newCities, 'new city', 'new cities'),
+      ...toFigure(newCities, 'new city', 'new cities'),
       open: () =>
         router.push({
           pathname: '/atlas/places',
@@ -46,7 +46,7 @@ export default function YearFigures({year, review, trips, newCities}: Props) {
       {figures.map(({open, ...figure}) => (
         <Tap
           key={figure.unit}
-          aria-label={spoken(figure)}
+          aria-label={describeFigure(figure)}
           className="grow py-2.5"
           onPress={open}
         >

@@ -1,7 +1,7 @@
 import {lastOfMonth} from '../calendar';
 import {entriesOfYear} from '../entrySet';
 import type {Mood} from '../records/schemas';
-import {coverPhotos, type AttachmentsByEntry} from '../story/covers';
+import {chooseCoverPhotos, type AttachmentsByEntry} from '../story/covers';
 import {metresTravelled, stopsOf} from '../story/stops';
 import {entriesBetween, type Timeline} from '../timeline';
 import type {AtlasPage} from './atlas';
@@ -22,7 +22,7 @@ export function reviewYear(
   const months = MONTHS.map(number => {
     const month = `${year}-${number}`;
     const written = entriesBetween(entries, month, lastOfMonth(month));
-    const photo = coverPhotos(written, attachments, 1).at(0);
+    const photo = chooseCoverPhotos(written, attachments, 1).at(0);
     return {month, entries: written, photo};
   });
   return {days, months, metres: metresTravelled(stopsOf(entries))};

@@ -18,7 +18,7 @@ const spread = <T>(items: T[], count: number) =>
  * The photos that stand for some entries: starred entries' first, then others
  * from all through. A "Don't resurface" entry gives none.
  */
-export function coverPhotos(
+export function chooseCoverPhotos(
   entries: Timeline,
   attachments: AttachmentsByEntry,
   count: number,
@@ -49,4 +49,4 @@ export const chooseCover = (
 ) =>
   (wanted && entries.some(({id}) => id === wanted.entryId)
     ? attachments.get(wanted.entryId)?.find(({id}) => id === wanted.id)
-    : undefined) ?? coverPhotos(entries, attachments, 1).at(0);
+    : undefined) ?? chooseCoverPhotos(entries, attachments, 1).at(0);

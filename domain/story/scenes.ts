@@ -1,7 +1,7 @@
 import type {Attachment, Entry} from '../records/schemas';
 import {excerpt} from '../text';
 import {oldestFirst, type Timeline} from '../timeline';
-import {coverPhotos, type AttachmentsByEntry} from './covers';
+import {chooseCoverPhotos, type AttachmentsByEntry} from './covers';
 import {stopsOf} from './stops';
 
 const PHOTOS_PER_ENTRY = 3;
@@ -15,7 +15,7 @@ export type Scene = {entry: Entry; photo?: Attachment; opensEntry: boolean};
 export function listScenes(entries: Timeline, attachments: AttachmentsByEntry) {
   const shown = entries.filter(entry => entry.resurface);
   const scenes = oldestFirst(shown).flatMap((entry): Scene[] => {
-    const [first, ...more] = coverPhotos(
+    const [first, ...more] = chooseCoverPhotos(
       [entry],
       attachments,
       PHOTOS_PER_ENTRY,

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 
 import type {EntrySet} from '@/domain/entrySet';
 import {postcardOfEntry, postcardOfStory} from '@/domain/export/postcard';
-import {coverPhotos} from '@/domain/story/covers';
+import {chooseCoverPhotos} from '@/domain/story/covers';
 import {composeStory, isJourney} from '@/domain/story/story';
 import {useAttachments} from '@/hooks/media/useAttachments';
 import {useEntrySet} from '@/hooks/timeline/useEntrySet';
@@ -25,7 +25,7 @@ export function usePostcard(entryId = '', set = NO_SET) {
     const entries = entry ? [entry] : titled.entries;
     const photos = entry
       ? (attachments.get(entry.id) ?? []).filter(({kind}) => kind === 'photo')
-      : coverPhotos(entries, attachments, PHOTOS_OFFERED);
+      : chooseCoverPhotos(entries, attachments, PHOTOS_OFFERED);
     const photo = photos.find(({id}) => id === photoId) ?? photos.at(0);
     const quoted = story?.entries.find(({id, resurface}) =>
       photo ? id === photo.entryId : resurface,

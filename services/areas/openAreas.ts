@@ -43,7 +43,7 @@ export function openAreas(context: AccountContext, cells: Cells) {
   const {services, presence, lifetime, report} = context;
   const state = createStore(initialAreas);
   const stored = context.storedValue('areas', StoredSchema);
-  const inTurn = pLimit(1);
+  const queue = pLimit(1);
   let isLoaded = false;
   let running: {id: string; control: AbortController} | null = null;
 
@@ -71,7 +71,7 @@ export function openAreas(context: AccountContext, cells: Cells) {
   }
 
   const change = (edit: (before: Stored) => Partial<Stored>) =>
-    inTurn(async () => {
+    queue(async () => {
       if (!lifetime.isAlive()) return;
       await load();
       const {areas, wifiOnly} = {
@@ -81,7 +81,7 @@ export function openAreas(context: AccountContext, cells: Cells) {
       await cells.pin(areas.flatMap(cornersOf));
       await stored.write({areas, wifiOnly});
       state.setState({areas, wifiOnly});
-      steer();
+      updateDownloads();
     });
 
   async function download(area: Area, signal: AbortSignal) {
@@ -116,11 +116,11 @@ export function openAreas(context: AccountContext, cells: Cells) {
     await removeUnlisted(area.id);
     running = null;
     state.setState({progress: null});
-    steer();
+    updateDownloads();
   }
 
   /** Stops a download that may not go on, or starts the next that may. */
-  function steer() {
+  function updateDownloads() {
     const {areas, wifiOnly, failures} = state.getState();
     const isHeld =
       !lifetime.isAlive() || (wifiOnly && presence.state.getState().cellular);
@@ -132,10 +132,10 @@ export function openAreas(context: AccountContext, cells: Cells) {
     if (next && !isHeld) void run(next);
   }
 
-  context.afterLoad(() => inTurn(load).then(steer));
+  context.afterLoad(() => queue(load).then(updateDownloads));
   presence.onWake(() => state.setState({failures: {}}));
-  presence.state.subscribe(steer);
-  lifetime.onEnd(() => inTurn(steer));
+  presence.state.subscribe(updateDownloads);
+  lifetime.onEnd(() => queue(updateDownloads));
 
   return {
     state,
@@ -159,7 +159,7 @@ export function openAreas(context: AccountContext, cells: Cells) {
 
     retry(id: string) {
       noteFailure(id);
-      steer();
+      updateDownloads();
     },
 
     setWifiOnly: (wifiOnly: boolean) => change(() => ({wifiOnly})),

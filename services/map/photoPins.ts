@@ -2,9 +2,12 @@ import pLimit from 'p-limit';
 
 import type {PlacedEntry} from '@/domain/entry';
 import type {MapWindow} from '@/domain/map/camera';
-import {createLonerFinder} from '@/domain/map/loners';
+import {createUnclusteredFinder} from '@/domain/map/unclustered';
 import type {Attachment} from '@/domain/records/schemas';
-import {coverPhotos, type AttachmentsByEntry} from '@/domain/story/covers';
+import {
+  chooseCoverPhotos,
+  type AttachmentsByEntry,
+} from '@/domain/story/covers';
 import {inSlices} from '@/services/slices';
 
 /** Mapbox frees no image for as long as a map lives. */
@@ -41,16 +44,16 @@ export function createPhotoPins(
     window: MapWindow,
     isWanted: () => boolean,
   ): Promise<PhotoPin[]> {
-    const loners = createLonerFinder<PlacedEntry>(window);
+    const unclustered = createUnclusteredFinder<PlacedEntry>(window);
     const known: PlacedEntry[] = [];
     function look(entry: PlacedEntry) {
-      loners.add(entry);
+      unclustered.add(entry);
       if (pictured.has(entry.id)) known.push(entry);
     }
     if (!(await inSlices(entries, look, isWanted))) return [];
 
-    const photos = [...new Set([...known, ...loners.list()])].flatMap(entry =>
-      coverPhotos([entry], attachments, 1),
+    const photos = [...new Set([...known, ...unclustered.list()])].flatMap(
+      entry => chooseCoverPhotos([entry], attachments, 1),
     );
     await Promise.all(photos.map(load));
     return photos.flatMap(({id: image, entryId}) => {

@@ -37,7 +37,7 @@ const AttemptSchema = v.object({file: v.string(), tries: v.number()});
 type Parts = {drafts: Drafts; media: Media; status: PickStatus};
 
 /** Turns picked files into a draft's attachments. */
-export function createIntake(
+export function createPickIntake(
   {uid, services, lifetime, report, storedValue}: AccountContext,
   {drafts, media, status}: Parts,
 ) {

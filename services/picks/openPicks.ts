@@ -9,7 +9,7 @@ import type {AccountContext} from '@/services/account/context';
 import type {Drafts} from '@/services/drafts/openDrafts';
 import type {Media} from '@/services/media/openMedia';
 
-import {createIntake, incomingPath} from './intake';
+import {createPickIntake, incomingPath} from './intake';
 import type {Picked, PickResult} from './picker';
 import {createPickStatus, type Problem} from './pickState';
 
@@ -45,7 +45,7 @@ export function openPicks(
   const {uid, services, view, lifetime, report} = context;
   const {files} = services;
   const status = createPickStatus();
-  const intake = createIntake(context, {drafts, media, status});
+  const intake = createPickIntake(context, {drafts, media, status});
   const pickNote = context.storedValue('media/picking', PickNoteSchema);
   // One photo is decoded at a time, whichever draft it is for.
   const queue = pLimit(1);

@@ -29,9 +29,9 @@ export function openKeptCells({
   const storedList = storedValue('placeCells', ListSchema);
   const storedCell = (key: string) =>
     storedValue(`placeCells/${key}`, CellSchema);
-  const inTurn = pLimit(1);
+  const queue = pLimit(1);
   // Sign-out wipes after this, so no cell can land behind it.
-  lifetime.onEnd(() => inTurn(() => {}));
+  lifetime.onEnd(() => queue(() => {}));
 
   async function readList() {
     const stored = await storedList.read();
@@ -58,7 +58,7 @@ export function openKeptCells({
 
   /** The list is written before a cell, so that a kill leaves none unlisted. */
   const change = (edit: (list: List) => void, then?: () => Promise<void>) =>
-    inTurn(async () => {
+    queue(async () => {
       if (!lifetime.isAlive()) return;
       const current = await list();
       edit(current);

@@ -6,7 +6,7 @@ import {reviewYear} from '@/domain/atlas/year';
 import {parseEntrySet, resolveEntrySet} from '@/domain/entrySet';
 import {createFormats} from '@/domain/formats';
 import {outlineLand} from '@/domain/map/land';
-import {coverPhotos} from '@/domain/story/covers';
+import {chooseCoverPhotos} from '@/domain/story/covers';
 import {drawRoutePicture} from '@/domain/story/routePicture';
 import {listScenes} from '@/domain/story/scenes';
 import {composeStory} from '@/domain/story/story';
@@ -64,7 +64,7 @@ test('a story reads oldest first, with a stop for each place and its totals', ()
 });
 
 test("a cover leads with a starred entry's photo, and never has one that is not to resurface", () => {
-  expect(ids(coverPhotos(trip, albums, 5))).toEqual([
+  expect(ids(chooseCoverPhotos(trip, albums, 5))).toEqual([
     'best0',
     'arrival1',
     'arrival2',

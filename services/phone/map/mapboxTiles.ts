@@ -27,11 +27,11 @@ const listPackNames = async () =>
   (await offlineManager.getPacks()).map((pack): string => pack.name);
 
 // The library rejects when a pack is deleted twice at once.
-const inTurn = pLimit(1);
+const queue = pLimit(1);
 
 /** Deleting a pack also ends its download. */
 const remove = (id: string) =>
-  inTurn(async () => {
+  queue(async () => {
     for (const name of await listPackNames())
       if (areaOf(name) === id) await offlineManager.deletePack(name);
   });

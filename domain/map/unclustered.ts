@@ -10,7 +10,10 @@ const AROUND = [-1, 0, 1].flatMap(row =>
 );
 
 /** Finds the points in view that may stand outside any cluster. */
-export function createLonerFinder<P extends Point>({region, size}: MapWindow) {
+export function createUnclusteredFinder<P extends Point>({
+  region,
+  size,
+}: MapWindow) {
   // Clusters are made at whole zooms.
   const zoom = Math.floor(region.zoom);
   const width = size.width * 2 ** (zoom - region.zoom);
