@@ -4,6 +4,7 @@ import type {Entry, Mood} from '../records/schemas';
 import {listFigures} from '../story/figures';
 import type {Story} from '../story/story';
 import {cutText} from './book/textFit';
+import {oneLine} from '../text';
 
 /** What a postcard says. It never has coordinates, not even for a place with no name. */
 export type Postcard = {
@@ -20,11 +21,7 @@ const OPENING = {ems: 22, lines: 4};
 
 /** Whole sentences if they fit, and else as many words as do. */
 function openingWords(body: string) {
-  const [words, rest] = cutText(
-    body.trim().replace(/\s+/g, ' '),
-    OPENING.ems,
-    OPENING.lines,
-  );
+  const [words, rest] = cutText(oneLine(body), OPENING.ems, OPENING.lines);
   return rest && !/[.!?…。！？]["'”’»)」]*$/.test(words) ? `${words}…` : words;
 }
 

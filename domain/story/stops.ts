@@ -1,3 +1,4 @@
+import {clamp} from '../clamp';
 import {hasPlace, type PlacedEntry} from '../entry';
 import {metresBetween} from '../geo';
 import {sumBy} from '../lists';
@@ -20,10 +21,7 @@ export function stopsOf(entries: Timeline, leastM = RADIUS.leastM) {
     {lat: south, lng: west},
     {lat: north, lng: Math.min(east, west + 180)},
   );
-  const radiusM = Math.min(
-    RADIUS.mostM,
-    Math.max(leastM, extentM * RADIUS.shareOfExtent),
-  );
+  const radiusM = clamp(extentM * RADIUS.shareOfExtent, leastM, RADIUS.mostM);
 
   const stops: Stop[] = [];
   for (const entry of pinned) {
