@@ -3,8 +3,8 @@ import type {Formats} from '../formats';
 import type {Entry, Mood} from '../records/schemas';
 import {listFigures} from '../story/figures';
 import type {Story} from '../story/story';
-import {cutText} from './book/textFit';
 import {oneLine} from '../text';
+import {cutText} from './book/textFit';
 
 /** What a postcard says. It never has coordinates, not even for a place with no name. */
 export type Postcard = {
