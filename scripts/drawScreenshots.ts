@@ -11,6 +11,8 @@ import {launchOptions, PHONE} from './lib/chromium';
 const GAP = 24;
 /** Maps and pictures are drawn a little after their screen. */
 const SETTLE_MS = 3000;
+/** The sample diary draws its photos one by one, after it opens. */
+const SAMPLE_MS = 30_000;
 const SCHEMES = ['light', 'dark'] as const;
 
 async function photograph(page: Page) {
@@ -32,18 +34,21 @@ async function photograph(page: Page) {
   await press('Continue with Google');
   await press('Sample diary');
   await page.getByRole('tab', {name: 'Map'}).waitFor();
-  await shoot();
-  await openTab('On This Day');
-  await page.getByTestId('thumbnail').nth(2).locator('img').waitFor();
+  await page.waitForTimeout(SAMPLE_MS);
   await shoot();
   await openTab('Search');
   await press(/^Before the tour boats/);
-  await shoot();
   await press('Edit');
   await shoot();
   await press('Cancel');
   await press('Back');
   await openTab('Map');
+  await press('Trips');
+  await shoot();
+  await press(/^Japan/);
+  await shoot();
+  await press('Back');
+  await press('Back');
   await press('Atlas');
   await shoot();
   return shots;
