@@ -59,8 +59,8 @@ export default function BackupVerdict({
       )}
       {unconfirmed && (
         <Text className="text-label text-ink">
-          The media server has not confirmed that it still holds the photos and
-          videos from this device. Signing out removes them here.
+          Your backup has not confirmed that it still holds all that this device
+          sent it. Signing out removes the copy here.
         </Text>
       )}
       {failure && <Text className="text-label text-ink">{failure}</Text>}

@@ -22,7 +22,7 @@ const PATIENCE_MS = 10_000;
 function describeCost({unsent, unconfirmed}: OnlyHere) {
   if (unsent.length) return `Lost for good: ${unsent.join(', ')}.`;
   return unconfirmed
-    ? 'Any photo or video that your backup no longer holds is lost for good.'
+    ? 'Anything that your backup no longer holds is lost for good.'
     : 'What you deleted comes back when you sign in.';
 }
 

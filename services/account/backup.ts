@@ -42,6 +42,16 @@ async function hasUnconfirmedFiles({uid, diary, media, services}: Account) {
   );
 }
 
+/** Out of touch, a device cannot know that the server's diary was not replaced or rolled back. */
+function hasUnconfirmedRecords({sync, view, services}: Account) {
+  const {failure, lastSyncedAt} = sync.state.getState();
+  if (lastSyncedAt === null || !view.state.getState().entries.length)
+    return false;
+  return (
+    failure !== null || Math.abs(services.now() - lastSyncedAt) > CHECK_HOLDS_MS
+  );
+}
+
 /** A phone's own backup restores originals without the records that tell which were sent. */
 async function hasFilesAheadOfRecords({uid, diary, services}: Account) {
   const {store} = diary;
@@ -55,7 +65,7 @@ export type OnlyHere = {
   unsent: string[];
   /** Signing out would only take these back. */
   deletes: number;
-  /** Some files may have gone up, but the media server has not said that it has them. */
+  /** Some entries or files may have gone up, but the servers have not just said that they have them. */
   unconfirmed?: true;
 };
 
@@ -115,7 +125,8 @@ export async function listOnlyHere(account: Account): Promise<OnlyHere | null> {
     .map(count => formats.count(...count));
   const unconfirmed =
     (await hasFilesAheadOfRecords(account)) ||
-    (!gone && (await hasUnconfirmedFiles(account)));
+    (!gone &&
+      (hasUnconfirmedRecords(account) || (await hasUnconfirmedFiles(account))));
   if (unconfirmed) return {unsent, deletes, unconfirmed};
   return unsent.length || deletes ? {unsent, deletes} : null;
 }

@@ -46,6 +46,19 @@ test('an unsent delete is not listed as something to lose', async () => {
   expect(await listOnlyHere(offline)).toMatchObject({unsent: [], deletes: 1});
 });
 
+test('a device that cannot reach the server does not vouch for the backup', async () => {
+  const account = await anAccount(connectTo(server));
+  await account.diary.put('entries', [anEntry({lookedUp: true})]);
+  await wait();
+  expect(await listOnlyHere(account)).toBeNull();
+
+  expect(await listOnlyHere(await relaunch(account))).toEqual({
+    unsent: [],
+    deletes: 0,
+    unconfirmed: true,
+  });
+});
+
 test('backing the diary up again keeps the theme and the reminder', async () => {
   const chosen = {
     themePref: 'dark',
