@@ -10,7 +10,7 @@ import {launchOptions, PHONE} from './lib/chromium';
 
 const GAP = 24;
 /** Maps and pictures are drawn a little after their screen. */
-const SETTLE_MS = 3000;
+const SETTLE_MS = 5000;
 /** The sample diary draws its photos one by one, after it opens. */
 const SAMPLE_MS = 30_000;
 const SCHEMES = ['light', 'dark'] as const;

@@ -67,10 +67,12 @@ export default memo(function EntryCard({
     say('place'),
     time,
     ...reasons,
+    attachments.length > 1 &&
+      `+${formats.count(attachments.length - 1, 'more attachment')}`,
     mood && MOOD_LOOKS[mood].label,
     entry.starred && 'Starred',
     weather && WEATHER_LOOKS[weather].label,
-    attachments.length > 0 && formats.count(attachments.length, 'attachment'),
+    attachments.length === 1 && '1 attachment',
     failed > 0 && UPLOAD_FAILED,
   );
 

@@ -1,3 +1,5 @@
+import {useWindowDimensions, View} from 'react-native';
+
 import Button from '@/components/common/Button';
 import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
@@ -8,27 +10,40 @@ import {startEntry} from '@/store/writingStore';
 
 import LocateButton from './LocateButton';
 
+/** Both pills, the zoom buttons and the margins. */
+const ROOM_FOR_TWO_PILLS = 380;
+
 export default function MapControls() {
   const [, write] = useBusy(() => startEntry());
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width >= ROOM_FOR_TWO_PILLS * fontScale;
+  const fromPhotos = {
+    icon: 'image-multiple-outline',
+    label: 'From photos',
+    onPress: startFromPhotos,
+  } as const;
   return (
     <>
       <FloatingBar>
-        <IconButton
-          icon="image-multiple-outline"
-          label="From photos"
-          onPress={startFromPhotos}
-        />
+        {!isWide && <IconButton {...fromPhotos} />}
         <RecordButton />
         <LocateButton />
       </FloatingBar>
-      <FloatingBar>
-        <Button
-          label="Write here"
-          icon="pencil-outline"
-          onPress={write}
-          className="min-h-12"
-        />
-      </FloatingBar>
+      <View pointerEvents="box-none" className="flex-row gap-2">
+        {isWide && (
+          <FloatingBar>
+            <Button {...fromPhotos} look="link" className="min-h-12 px-4" />
+          </FloatingBar>
+        )}
+        <FloatingBar>
+          <Button
+            label="Write here"
+            icon="pencil-outline"
+            onPress={write}
+            className="min-h-12"
+          />
+        </FloatingBar>
+      </View>
     </>
   );
 }
