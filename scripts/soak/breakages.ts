@@ -45,8 +45,13 @@ export const BREAKAGES = {
   },
   'count-the-end': {
     file: 'services/sync/pull.ts',
-    safeguard: 'await server.countRange({...range, after})',
-    instead: '0',
+    safeguard: 'left = await server.countRange({...range, after})',
+    instead: 'return Infinity',
+  },
+  'pull-again': {
+    file: 'services/sync/pull.ts',
+    safeguard: 'missing > 0 && !resumable',
+    instead: 'false',
   },
   'history-mark': {
     file: 'services/sync/engine.ts',

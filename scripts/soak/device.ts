@@ -31,7 +31,7 @@ export const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 export type Engines = AccountContext & {engine: SyncEngine; media: Media};
 
 /** The app, from a launch to a crash. */
-type App = {engines?: Engines; editing?: Entry; isPulling?: boolean};
+type App = {engines?: Engines; editing?: Entry};
 
 /** The real local store, sync and uploads, on a disk and a link that the world runs. */
 export class Device {
@@ -107,15 +107,9 @@ export class Device {
       ({status}) => (this.knowsOfKey ||= status !== 'off'),
     );
     const media = openMedia(context, {state: createStore(initialDraftsState)});
-    const server = interceptRequests(world.server, (send, name) => {
-      app.isPulling = name !== 'push';
-      return relay(
-        name === 'readPage' ? () => send().then(this.cutShort) : send,
-      ).catch(error => {
-        if (name === 'readHead') app.isPulling = false;
-        throw error;
-      });
-    });
+    const server = interceptRequests(world.server, (send, name) =>
+      relay(name === 'readPage' ? () => send().then(this.cutShort) : send),
+    );
     const push: SyncServer['push'] = (head, documents) => {
       noteSending(!documents.every(isSealed));
       return server.push(head, documents);
@@ -129,10 +123,7 @@ export class Device {
           : keyring,
         openAccount: services.api.openAccount,
         newId: world.newId,
-        onCaughtUp() {
-          app.isPulling = false;
-          return media.followSync();
-        },
+        onCaughtUp: media.followSync,
       },
     );
     context.afterLoad(() => (app.engines = {...context, engine, media}));

@@ -99,9 +99,7 @@ async function runSchedule(world: World, mode: Mode) {
     await world.takeSteps(1 + number.int(MOST_STEPS_BETWEEN_ACTS));
     secrets.checkServer();
     if (world.chance(0.8)) world.time += number.int(2000);
-    // One taken inside a pull is among the limits in docs/sync.md.
-    if (world.chance(0.1) && !devices.some(({app}) => app.isPulling))
-      world.rollBack ??= world.server.takeBackup();
+    if (world.chance(0.1)) world.rollBack ??= world.server.takeBackup();
     void perform(count ? helpers.weightedArrayElement(acts) : write);
   }
 

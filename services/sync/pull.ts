@@ -1,3 +1,4 @@
+import {sumBy} from '@/domain/lists';
 import {liveRecord, type RowChange, type Row} from '@/domain/records/rows';
 import {COLLECTIONS, type Collection} from '@/domain/records/schemas';
 import type {UserRecord} from '@/domain/records/userRecord';
@@ -43,14 +44,18 @@ export async function applyPulled(
   await store.quarantine(unreadable, rows);
 }
 
+const pageSizeOf = ({pace}: Round) => Math.ceil(PAGE_SIZE * pace);
+
+/** Resolves with how many documents came. */
 async function pullCollection(
-  {store, server, pace}: Round,
+  round: Round,
   collection: Collection,
-  {head, left}: {head: number; left: number},
+  {head, left, resumable}: {head: number; left: number; resumable: boolean},
   onCounted: (count: number) => void,
 ) {
+  const {store, server} = round;
   const {cursor, reached} = store.checkpoint;
-  const size = Math.ceil(PAGE_SIZE * pace);
+  const size = pageSizeOf(round);
   let {firstPullCount} = store.checkpoint;
   let after = reached[collection];
   let held: (ServerDocument & Position)[] = [];
@@ -61,10 +66,11 @@ async function pullCollection(
     held = [];
     if (!documents.length) return;
     await applyPulled(store, documents);
-    await store.saveCheckpoint({
-      reached: {...reached, [collection]: after},
-      firstPullCount,
-    });
+    if (resumable)
+      await store.saveCheckpoint({
+        reached: {...reached, [collection]: after},
+        firstPullCount,
+      });
     stored += documents.length;
   }
 
@@ -91,31 +97,49 @@ async function pullCollection(
   } finally {
     await storeHeld();
   }
+  return stored;
 }
 
-/** Brings the device up to the head: its mark first, then the rows, and the cursor last. */
+/**
+ * Brings the device up to the head: its mark first, then the rows, and the cursor
+ * last. A record that is rewritten meanwhile moves beyond the head, and a restore
+ * of the server could put it back behind the cursor. So a pull of one page that
+ * gets fewer than all is made again, and only a longer one keeps its place.
+ */
 export async function pull(round: Round, user: UserRecord) {
   const {store, server, onFirstPullProgress} = round;
   const {seq: head, mark = null} = user;
+  // If the head has not moved, what lies beyond it was left there by a restore.
+  const isRepeat = round.pulledUpTo === `${head}/${mark}`;
   await store.saveCheckpoint({mark});
   const {cursor, reached, firstPullCount} = store.checkpoint;
   const [total, ...counts] = await Promise.all([
     firstPullCount === null ? 0 : server.countEntries(),
     ...COLLECTIONS.map(collection =>
-      server.countRange({collection, cursor, head, after: reached[collection]}),
+      server.countRange({
+        collection,
+        cursor,
+        head: isRepeat ? head : Number.MAX_SAFE_INTEGER,
+        after: reached[collection],
+      }),
     ),
   ]);
   const report = (done: number) =>
     onFirstPullProgress({done: Math.min(done, total), total});
 
+  let missing = sumBy(counts, count => count);
+  const resumable = missing > pageSizeOf(round);
   if (firstPullCount !== null) report(firstPullCount);
   for (const [index, collection] of COLLECTIONS.entries())
-    await pullCollection(
+    missing -= await pullCollection(
       round,
       collection,
-      {head, left: counts[index]},
+      {head, left: counts[index], resumable},
       report,
     );
+  round.pulledUpTo = `${head}/${mark}`;
+  if (missing > 0 && !resumable) return;
+
   await store.saveCheckpoint({cursor: head, reached: {}, firstPullCount: null});
   if (firstPullCount !== null) onFirstPullProgress(null);
 }

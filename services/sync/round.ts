@@ -11,6 +11,8 @@ export type Round = {
   newId(): string;
   /** The share of a full page or batch to ask of a slow link, up to 1. */
   pace: number;
+  /** Names the head that the last pull ran up to. */
+  pulledUpTo?: string;
   /** Hears how many entries of the whole diary have come, and null at its end. */
   onFirstPullProgress(progress: Progress | null): void;
 };

@@ -40,6 +40,28 @@ test.each([[[]], [['x', 'y', 'z']], [['w', 'x', 'y', 'z']]])(
   },
 );
 
+test('a record that was rewritten during a pull, and put back by a restore, still arrives', async () => {
+  const {server, a, b} = await twoDevices();
+  await writeAndSync(a, 'moved');
+  const restore = server.takeBackup();
+  b.relay = async (send, name) => {
+    if (name !== 'readPage') return send();
+    await a.edit('moved', {body: 'Rewritten'});
+    await a.sync();
+    b.relay = (next, later) => {
+      if (later === 'readHead') {
+        b.relay = last => last();
+        restore();
+      }
+      return next();
+    };
+    return send();
+  };
+
+  await b.sync();
+  expect(idsOn(b)).toEqual(['entry', 'moved']);
+});
+
 test('the repair keeps edits from both histories, and a delete', async () => {
   const {server, a, b} = await twoDevices();
   await writeAndSync(a, 'doomed');
