@@ -82,7 +82,11 @@ const droppedTombstones = (store: LocalStore) =>
 async function requeueAll(store: LocalStore, revise: (row: Row) => Row) {
   await store.commit(() => [
     ...COLLECTIONS.flatMap(collection =>
-      store.rows(collection).map(row => toChange(collection, revise(row))),
+      store
+        .rows(collection)
+        // The server ended such a photo with its entry, which may be back by now.
+        .filter(row => !row.returnable)
+        .map(row => toChange(collection, revise(row))),
     ),
     ...droppedTombstones(store),
   ]);

@@ -5,6 +5,10 @@ test('in 200 stormy schedules the devices agree and nothing is lost', async () =
   expect(await soak(200, 1)).toEqual([]);
 }, 180_000);
 
+test('after a restore, no device sends the tombstone of a photo whose entry is back', async () => {
+  expect(await soak(1, 4705)).toEqual([]);
+});
+
 test.each([
   ['head-rule', 'devices disagree'],
   ['keep-loser', 'words lost'],
