@@ -48,17 +48,24 @@ function renameField(
 
 const BESIDE_THE_RECORD = ['editTimes', 'expiresAt'];
 
+/** An earlier app pulled these as fields, and did not update them with an edit. */
+function moveBesideTheRecord(row: Record<string, unknown>) {
+  const record = Object(row.record);
+  for (const field of BESIDE_THE_RECORD) {
+    if (row.syncState === 'synced' && record[field] !== undefined)
+      row[field] = record[field];
+    delete record[field];
+  }
+}
+
+/** It asks for each field by name, which is far quicker than by a key, for every row at each launch. */
 export function upgradeRow<T>(collection: Collection, stored: T) {
   const row = Object(stored);
-  renameField(row, 'seen', 'baseRevisions');
-  for (const field of BESIDE_THE_RECORD)
-    if (row.record?.[field] !== undefined) {
-      // An earlier app pulled it as a field, and did not update it with an edit.
-      if (row.syncState === 'synced') row[field] = row.record[field];
-      delete row.record[field];
-    }
+  const {editTimes, expiresAt, deleted} = row.record ?? {};
+  if (row.seen) renameField(row, 'seen', 'baseRevisions');
+  if (editTimes || expiresAt) moveBesideTheRecord(row);
   // An app from before encryption took a sealed tombstone's envelope for the record.
-  if (row.record?.deleted) delete row.record.sealed;
+  if (deleted) delete row.record.sealed;
   upgradeRecord(collection, row.record);
   return stored;
 }
