@@ -1,7 +1,17 @@
 const FIRESTORE_URL = /\/v1\/projects\/[^/]+\/databases\//;
 
-let control = new AbortController();
+/** More than are ever under way. A fetch resolves before its body has come, so none tells of its end. */
+const MOST_REMEMBERED = 64;
+
+const latest: AbortController[] = [];
 let abortable: typeof fetch | undefined;
+
+// One for each request: a shared signal would gather a listener from every one.
+function createSignal() {
+  const control = new AbortController();
+  if (latest.push(control) > MOST_REMEMBERED) latest.shift();
+  return control.signal;
+}
 
 /** firestore/lite calls the global fetch and takes no signal, so one is added there. */
 export function makeRequestsAbortable() {
@@ -9,12 +19,9 @@ export function makeRequestsAbortable() {
   if (plain === abortable) return;
   globalThis.fetch = abortable = (url, options) =>
     typeof url === 'string' && FIRESTORE_URL.test(url)
-      ? plain(url, {...options, signal: control.signal})
+      ? plain(url, {...options, signal: createSignal()})
       : plain(url, options);
 }
 
 /** A request that nobody waits for would share a slow link with its own retry. */
-export function abortRequests() {
-  control.abort();
-  control = new AbortController();
-}
+export const abortRequests = () => latest.splice(0).forEach(control => control.abort());
