@@ -11,7 +11,7 @@ import {startEntry} from '@/store/writingStore';
 import LocateButton from './LocateButton';
 
 /** Both pills, the zoom buttons and the margins. */
-const ROOM_FOR_TWO_PILLS = 380;
+const ROOM_FOR_TWO_PILLS = 390;
 
 export default function MapControls() {
   const [, write] = useBusy(() => startEntry());
@@ -32,7 +32,7 @@ export default function MapControls() {
       <View pointerEvents="box-none" className="flex-row gap-2">
         {isWide && (
           <FloatingBar>
-            <Button {...fromPhotos} look="link" className="min-h-12 px-4" />
+            <Button {...fromPhotos} look="link" className="min-h-12 px-3" />
           </FloatingBar>
         )}
         <FloatingBar>
