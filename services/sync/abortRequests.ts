@@ -24,4 +24,5 @@ export function makeRequestsAbortable() {
 }
 
 /** A request that nobody waits for would share a slow link with its own retry. */
-export const abortRequests = () => latest.splice(0).forEach(control => control.abort());
+export const abortRequests = () =>
+  latest.splice(0).forEach(control => control.abort());
