@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '@/domain/dates';
 import {LIMITS} from '@/domain/limits';
+import {sumBy} from '@/domain/lists';
 import {remoteFolder} from '@/domain/media/names';
 import type {RemoteMedia} from '@/services/encryption/sealedMedia';
 import {
@@ -39,7 +40,7 @@ export async function openFetchedFiles(
   const underWay = new Map<string, Promise<FilePath>>();
   const closing = new AbortController();
   const pathOf = (name: string): FilePath => `${FETCHED_FOLDER}/${uid}/${name}`;
-  let total = ledger.all().reduce((sum, row) => sum + row.bytes, 0);
+  let total = sumBy(ledger.all(), row => row.bytes);
 
   const forget = (names: string[]) =>
     ledger.change(async write => {

@@ -19,6 +19,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 
+import {chunk} from '@/domain/lists';
 import {isReservedId, type Collection} from '@/domain/records/schemas';
 import type {UserRecord} from '@/domain/records/userRecord';
 import {withFreshToken} from '@/services/backend/freshToken';
@@ -102,11 +103,9 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
 
     async readDocuments(name, wanted) {
       const ids = wanted.filter(id => !isReservedId(id));
-      const reads = [];
-      for (let start = 0; start < ids.length; start += IDS_PER_QUERY) {
-        const some = ids.slice(start, start + IDS_PER_QUERY);
-        reads.push(read(name, where(documentId(), 'in', some)));
-      }
+      const reads = chunk(ids, IDS_PER_QUERY).map(some =>
+        read(name, where(documentId(), 'in', some)),
+      );
       return (await Promise.all(reads)).flat();
     },
 

@@ -1,4 +1,5 @@
 import {isSealed} from '@/domain/encryption/envelope';
+import {chunk} from '@/domain/lists';
 import {toChange, tombstoneOf, type Row} from '@/domain/records/rows';
 import {COLLECTIONS, type Version} from '@/domain/records/schemas';
 import {REWOUND} from '@/domain/sync/checkpoint';
@@ -30,11 +31,8 @@ export async function refetchUnopened({store, server}: Round) {
     const ids = unopened.flatMap(({collection, id}) =>
       collection === name ? id : [],
     );
-    while (ids.length) {
-      const found = await server.readDocuments(
-        name,
-        ids.splice(0, IDS_AT_ONCE),
-      );
+    for (const some of chunk(ids, IDS_AT_ONCE)) {
+      const found = await server.readDocuments(name, some);
       // Whatever has moved on comes with the next pull.
       await applyPulled(
         store,
