@@ -11,7 +11,8 @@ service cloud.firestore {
       allow update: if isOwner(uid)
         && takesWrites(resource.data)
         && (movesHead(resource.data, request.resource.data)
-          || setsPreferences(resource.data, request.resource.data));
+          || setsPreferences(resource.data, request.resource.data)
+          || setsImportSalts(resource.data, request.resource.data));
 
       // The same batch must move the head. A device can do that only once it
       // has seen everything, and never while the diary is being removed.
@@ -76,6 +77,12 @@ function setsPreferences(before, after) {
     && after.themePref in ['light', 'dark', 'system']
     && after.reminderEnabled is bool
     && after.reminderTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+}
+
+function setsImportSalts(before, after) {
+  return after.diff(before).affectedKeys().hasOnly(['importSalts'])
+    && 'keyId' in before
+    && after.importSalts is string && after.importSalts.size() <= 100000;
 }
 
 function isRecord(d, collection, uid, id) {

@@ -1,5 +1,5 @@
 /** The wait after so many failures in a row: it doubles from `firstMs`. */
 export const backoffMs = (
   failures: number,
-  {firstMs, mostMs}: {firstMs: number; mostMs: number},
-) => Math.min(mostMs, firstMs * 2 ** (failures - 1));
+  {firstMs, maxMs}: {firstMs: number; maxMs: number},
+) => Math.min(maxMs, firstMs * 2 ** (failures - 1));

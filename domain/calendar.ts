@@ -1,6 +1,16 @@
+import {UTCDateMini} from '@date-fns/utc/date/mini';
+import type {Day} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {getDaysInMonth} from 'date-fns/getDaysInMonth';
+import {lastDayOfMonth} from 'date-fns/lastDayOfMonth';
+import {startOfMonth} from 'date-fns/startOfMonth';
+import {startOfWeek} from 'date-fns/startOfWeek';
+
 import {dateOf, shiftDate, startOf} from './dates';
 
-// Every date here is YYYY-MM-DD, and none depends on the device's zone.
+// Every date here is YYYY-MM-DD. date-fns gets it in UTC, so that no result
+// depends on the device's zone.
+const inUtc = (date: string) => new UTCDateMini(startOf(date));
 
 export const yearTextOf = (date: string) => date.slice(0, 4);
 
@@ -10,19 +20,19 @@ export const dayOfMonth = (date: string) => Number(date.slice(8));
 
 /** The first day of the date's month, or of one so many months later. */
 export const firstOfMonth = (date: string, later = 0) =>
-  dateOf(Date.UTC(yearOf(date), Number(date.slice(5, 7)) - 1 + later));
+  dateOf(+addMonths(startOfMonth(inUtc(date)), later));
 
 export const lastOfMonth = (date: string) =>
-  shiftDate(firstOfMonth(date, 1), -1);
+  dateOf(+lastDayOfMonth(inUtc(date)));
 
 export const daysFrom = (first: string, length: number) =>
   Array.from({length}, (_, index) => shiftDate(first, index));
 
 export const daysOfMonth = (date: string) =>
-  daysFrom(firstOfMonth(date), dayOfMonth(lastOfMonth(date)));
+  daysFrom(firstOfMonth(date), getDaysInMonth(inUtc(date)));
 
 /** The seven days around a date. Weekdays count from 0, for Sunday. */
 export function weekOf(date: string, firstWeekday: number) {
-  const elapsed = (new Date(startOf(date)).getUTCDay() - firstWeekday + 7) % 7;
-  return daysFrom(shiftDate(date, -elapsed), 7);
+  const start = startOfWeek(inUtc(date), {weekStartsOn: firstWeekday as Day});
+  return daysFrom(dateOf(+start), 7);
 }

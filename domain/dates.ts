@@ -5,7 +5,11 @@
  */
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 3_600_000;
 export const DAY_MS = 86_400_000;
+
+/** The time of day given to an entry of which only the date is known. */
+export const NOON_MS = 12 * HOUR_MS;
 
 export type When = {occurredAt: number; tzOffsetMin: number; localDate: string};
 
@@ -95,3 +99,6 @@ export function wallInZone(wall: number, timeZone: string) {
   const nearby = wall - offsetAt(wall, timeZone) * MINUTE_MS;
   return wallAtOffset(wall, offsetAt(nearby, timeZone));
 }
+
+export const noonOn = (date: string, timeZone: string) =>
+  wallInZone(startOf(date) + NOON_MS, timeZone);

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import {inZone, shiftDate, wallAtOffset, wallInZone, type When} from './dates';
 import {hasPlace, nightsOf} from './entry';
-import {LIMITS} from './limits';
+import {describeExcess, LIMITS} from './limits';
 import type {Capture} from './media/capture';
 import {PointSchema, type Attachment, type Entry} from './records/schemas';
 import {isBlank, wellFormed} from './text';
@@ -117,10 +117,8 @@ export function checkDraft(draft: Draft, now: number): DraftErrors {
   const errors: DraftErrors = {};
 
   for (const field of ['placeName', 'title', 'body'] as const) {
-    const excess = (entry[field]?.length ?? 0) - LIMITS[field];
-    if (excess > 0)
-      errors[field] =
-        `The limit is ${LIMITS[field].toLocaleString('en')} characters. Remove ${excess.toLocaleString('en')} to save.`;
+    const excess = describeExcess(entry[field]?.length ?? 0, LIMITS[field]);
+    if (excess) errors[field] = excess;
   }
   // An import can bring an entry that is only a place, or only a title.
   const cameEmpty = !draft.isNew && isEmpty(draft.opened);

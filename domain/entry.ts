@@ -11,6 +11,8 @@ export const hasPlace = <Spot extends Pick<Entry, 'lat' | 'lng'>>(
 export const placeLabel = (entry: Pick<Entry, 'placeName' | 'lat' | 'lng'>) =>
   entry.placeName ?? (hasPlace(entry) ? formatPoint(entry) : 'No place');
 
+export const titleOrPlace = (entry: Entry) => entry.title ?? placeLabel(entry);
+
 /** A stay's last day, and any other entry's only one. */
 export const lastDayOf = ({localDate, lastDate}: Entry) =>
   lastDate && lastDate > localDate ? lastDate : localDate;

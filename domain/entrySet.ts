@@ -68,7 +68,7 @@ export function resolveEntrySet(
     case 'month':
       return {
         title: formats.monthAndYear(`${key}-01`),
-        entries: entriesBetween(timeline, key, lastOfMonth(key)),
+        entries: entriesBetween(timeline, key, lastOfMonth(`${key}-01`)),
       };
     case 'group': {
       const group = groups.find(({id}) => id === key);

@@ -29,6 +29,15 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
   const numbers = new Intl.NumberFormat(locale, {maximumFractionDigits: 1});
   const number = (value: number) => numbers.format(value);
 
+  const figure = (amount: number, one: string, many = `${one}s`) => ({
+    value: number(amount),
+    unit: amount === 1 ? one : many,
+  });
+  function count(amount: number, one: string, many?: string) {
+    const {value, unit} = figure(amount, one, many);
+    return `${value} ${unit}`;
+  }
+
   // Hermes has no formatRange.
   const range = (options: Intl.DateTimeFormatOptions) => {
     const whole = calendar({day: 'numeric', month: 'long', ...options});
@@ -74,10 +83,10 @@ export function createFormats({locale, uses24HourClock, miles}: Conventions) {
     longMonth: calendar({month: 'long'}),
     monthLetter: calendar({month: 'narrow'}),
     weekdayLetter: calendar({weekday: 'narrow'}),
-    count: (amount: number, one: string, many = `${one}s`) =>
-      `${number(amount)} ${amount === 1 ? one : many}`,
-    entries: (amount: number) =>
-      `${number(amount)} ${amount === 1 ? 'entry' : 'entries'}`,
+    /** A count with its number and its noun apart. */
+    figure,
+    count,
+    entries: (amount: number) => count(amount, 'entry', 'entries'),
     megabytes: (bytes: number) => `${number(Math.max(0.1, bytes / MB))} MB`,
     /** 0:07, 12:30 or 1:05:00. */
     duration(seconds: number) {

@@ -20,3 +20,9 @@ export function metresBetween(a: Point, b: Point) {
 
 export const formatPoint = ({lat, lng}: Point) =>
   `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+
+/** Undefined for "no place", which cameras and other apps write as 0, 0 or a huge number. */
+export const pointOf = (lat = NaN, lng = NaN) =>
+  (lat || lng) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180
+    ? {lat, lng}
+    : undefined;

@@ -1,4 +1,4 @@
-import {LIMITS} from './limits';
+import {describeExcess, LIMITS} from './limits';
 import {countBy} from './lists';
 import {GROUP_COLORS, type Group} from './records/schemas';
 import {isBlank, oneLine, wellFormed} from './text';
@@ -21,8 +21,8 @@ export function groupNameError(
 ) {
   const name = tidyGroupName(typed);
   if (isBlank(name)) return 'Give the group a name.';
-  if (name.length > LIMITS.groupName)
-    return `The limit is ${LIMITS.groupName} characters. Remove ${name.length - LIMITS.groupName} to save.`;
+  const excess = describeExcess(name.length, LIMITS.groupName);
+  if (excess) return excess;
   const hasName = (group: Group) =>
     groupNameKey(group.name) === groupNameKey(name);
   // An import or a second phone can repeat a name, which must not block a new colour.

@@ -26,3 +26,9 @@ export const LIMITS = {
   latest: Date.UTC(9999, 11, 30),
   recentlyDeletedDays: 30,
 } as const;
+
+/** What a form says of a text that is too long. Undefined if it fits. */
+export const describeExcess = (length: number, limit: number) =>
+  length > limit
+    ? `The limit is ${limit.toLocaleString('en')} characters. Remove ${(length - limit).toLocaleString('en')} to save.`
+    : undefined;

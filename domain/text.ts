@@ -28,9 +28,11 @@ export const excerpt = (text: string) =>
 /** A line, or else a first sentence, that is short enough for a heading. */
 const HEADLINE = /^(?:.{0,60}(?=[\r\n]|$)|.{12,60}?(?:[.!?…](?= )|[。！？]))/;
 
-/** What heads an untitled entry's card, and the rest of its body. */
+/** What heads an untitled entry's card, and the rest of its body. Null if its opening runs on. */
 export function splitHeadline(body: string) {
   const text = body.trimStart();
-  const [headline] = HEADLINE.exec(text) ?? text.split('\n', 1);
-  return {headline, rest: text.slice(headline.length).trimStart()};
+  const found = HEADLINE.exec(text);
+  return (
+    found && {headline: found[0], rest: text.slice(found[0].length).trimStart()}
+  );
 }

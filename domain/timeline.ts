@@ -8,12 +8,12 @@ import type {Entry} from './records/schemas';
  */
 export type Timeline = readonly Entry[];
 
-const MOST_PARTS = 1000;
+const MAX_PARTS = 1000;
 
 /** An import dates each further part of a long entry a millisecond past the first. */
 function partOf({occurredAt, createdAt}: Entry) {
   const late = occurredAt - createdAt;
-  return late > 0 && late < MOST_PARTS ? late : 0;
+  return late > 0 && late < MAX_PARTS ? late : 0;
 }
 
 /** The parts of a long entry stay in reading order. */

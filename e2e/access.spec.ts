@@ -2,12 +2,16 @@ import type {Page} from '@playwright/test';
 
 import {PALETTES, type Scheme} from '@/constants/theme';
 
+import {findLayoutFaults} from './support/layoutFaults';
 import {expect, test} from './support/test';
+import {allowTextScale, setTextScale} from './support/textScale';
 import type {Inspect} from './support/tour';
 import {tourEmptyDiary} from './support/tourEmpty';
 import {tourEncryption} from './support/tourEncryption';
 import {tourFilledDiary} from './support/tourFilled';
 import {tourFinding} from './support/tourFinding';
+import {tourTrouble} from './support/tourTrouble';
+import {tourWaiting} from './support/tourWaiting';
 import {tourWriting} from './support/tourWriting';
 
 const TOURS = {
@@ -16,6 +20,8 @@ const TOURS = {
   encryption: tourEncryption,
   finding: tourFinding,
   'a filled diary': tourFilledDiary,
+  'work under way': tourWaiting,
+  'things going wrong': tourTrouble,
 };
 
 const schemes: Scheme[] = ['dark', 'light'];
@@ -51,10 +57,30 @@ const auditBothThemes: Inspect = async (page, stop) => {
   }
 };
 
+const checkLargeText: Inspect = async (page, stop) => {
+  for (const scale of [2, 1]) {
+    await setTextScale(page, scale);
+    await expect
+      .configure({soft: true})
+      .poll(() => page.evaluate(findLayoutFaults), {
+        message: `${stop}, text at ${scale * 100}%`,
+      })
+      .toEqual([]);
+  }
+};
+
+test.use({viewport: {width: 320, height: 568}});
+
 for (const [name, tour] of Object.entries(TOURS))
-  test(`axe finds nothing on the screens of ${name}, in either theme`, async ({
+  test(`the screens of ${name} pass axe in either theme, and fit the smallest phone with large text`, async ({
     openDevice,
   }) => {
     test.slow();
-    await tour(openDevice, auditBothThemes);
+    await tour(
+      options => openDevice({...options, prepare: allowTextScale}),
+      async (page, stop) => {
+        await auditBothThemes(page, stop);
+        await checkLargeText(page, stop);
+      },
+    );
   });

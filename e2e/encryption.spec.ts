@@ -4,7 +4,6 @@ import {readFileSync} from 'node:fs';
 import {OTHER_WORDS} from '@/__tests__/support/encryption';
 import {anEntry} from '@/__tests__/support/entries';
 import {groupsNamed} from '@/__tests__/support/groups';
-import {PORTS, PROJECT_ID} from '@/dev/addresses';
 import {COLLECTIONS} from '@/domain/records/schemas';
 import {listPage, signUrl} from '@/functions/src/media/bucket';
 
@@ -24,16 +23,11 @@ import {
 } from './support/encryption';
 import {longPress} from './support/map';
 import {attach, playVideo, shownPhoto} from './support/media';
+import {asAdmin} from './support/server';
 import {expect, test} from './support/test';
 
 // Besides what is typed: a mood, a day, a latitude, and how every JPEG and MP4 begins.
 const MARKERS = /Marmalade|nostalgic|1987-06-05|41\.1406|JFIF\0|ftypisom/g;
-
-const asAdmin = (path: string, request = {}) =>
-  fetch(
-    `http://127.0.0.1:${PORTS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/users/${path}`,
-    {headers: {Authorization: 'Bearer owner'}, ...request},
-  ).then(response => response.text());
 
 async function readServers(uid: string) {
   const {files} = await listPage(`users/${uid}/`);

@@ -92,12 +92,11 @@ test('the reminder stays off when refused, and once allowed rings and leads to O
   await reminder.click();
   await page.getByLabel('Reminder time').fill('20:30');
   await expect(page.getByLabel('Reminder time')).toHaveValue('20:30');
-  await expect
-    .poll(async () => {
-      await page.clock.fastForward('24:00:00');
-      return button(page, 'Open').isVisible();
-    })
-    .toBe(true);
+  await expect(async () => {
+    await page.clock.fastForward('24:00:00');
+    // The notice fades in, and another day would replace it.
+    await expect(button(page, 'Open')).toBeVisible({timeout: 2000});
+  }).toPass();
   await button(page, 'Open').click();
   await expect(page.getByRole('heading', {name: 'On This Day'})).toBeVisible();
 });

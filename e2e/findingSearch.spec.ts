@@ -3,6 +3,7 @@ import {anAttachment} from '@/__tests__/support/fakeMedia';
 
 import {button, cards, chip, field, openTab, text} from './support/actions';
 import {drawnPins} from './support/map';
+import {reconnectInTurn} from './support/storage';
 import {expect, test} from './support/test';
 
 async function filterBy(page, facet: string, choice: string) {
@@ -48,6 +49,8 @@ test('acceptance 5: mood and weather combine into one result and one pin, and wo
 
   await page.getByRole('radio', {name: 'List'}).click();
   await button(page, 'Clear filters').click();
+  // Until a first sync has ended, Search does not claim that nothing matches.
+  await reconnectInTurn([{page, context}]);
   await context.setOffline(true);
   const query = field(page, 'Search your diary');
   await query.pressSequentially('SAO kite');

@@ -9,7 +9,10 @@ const WHITE = 'rgb(255, 255, 255)';
 const BLACK = 'rgb(0, 0, 0)';
 
 const expectPaper = (page, color) =>
-  expect(page.getByRole('tablist')).toHaveCSS('background-color', color);
+  expect(page.getByRole('tablist').locator('../..')).toHaveCSS(
+    'background-color',
+    color,
+  );
 
 /** Notes, for each frame from the first, the brightest wide surface in it. */
 function watchFrames() {

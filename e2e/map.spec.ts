@@ -124,6 +124,14 @@ test('a tap on a cluster zooms until it splits, and a relaunch opens on that reg
   await expect
     .poll(async () => Object.values(await storedValues(page)).join())
     .toContain(`"zoom":${zoom}}`);
+  await expect
+    .poll(async () => {
+      const [, pins] = Object.entries(await storedValues(page)).find(([key]) =>
+        key.endsWith('lastPins'),
+      );
+      return new Set(JSON.parse(pins).map(pin => pin.properties.id)).size;
+    })
+    .toBe(2);
   await page.reload();
   await counts(page).toEqual([1, 1]);
   expect(await mapRegion(page)).toEqual({

@@ -42,6 +42,10 @@ test('40 photos become ten named entries on the map in three taps', async ({
   await button(page, 'Use this date').click();
   await field(page, 'Add a line').fill('Home again');
   await button(page, 'Done').click();
+
+  await page.goto('/');
+  await expect(text(page, 'Home again')).toBeVisible();
+  await chooseWith(page, 'Choose again', JAPAN[0], undated);
   await button(page, 'Add 1 entry').click();
   await expect(text(page, '1 entry imported')).toBeVisible();
   await button(page, 'Done').click();

@@ -3,8 +3,10 @@ import {anEntry} from '@/__tests__/support/entries';
 import {button, cards, chip, field, openTab, text} from './support/actions';
 import {journeyToJapan, KYOTO} from './support/journey';
 import {
+  drawnIn,
   drawnLines,
   drawnPins,
+  mapDrawn,
   mapRegion,
   picturedPins,
   tapPin,
@@ -66,12 +68,19 @@ test('a trip finds itself, reads with its map, keeps to itself, plays, and becom
   await expect(scene).toContainText('Temples');
   await button(page, 'Back').click();
 
-  await button(page, 'More').click();
-  await button(page, /^Keep as a group/).click();
-  await field(page, 'Group name').fill('Honeymoon');
-  await button(page, 'Create group').click();
-  await expect(heading(page, 'Honeymoon')).toBeVisible();
+  async function keepAs(name) {
+    await button(page, 'More').click();
+    await button(page, /^Keep as a group/).click();
+    await field(page, 'Group name').fill(name);
+    await button(page, 'Create group').click();
+    await expect(heading(page, name)).toBeVisible();
+  }
+  await keepAs('A slip');
+  await button(page, 'Undo').click();
+  await expect(heading(page, 'Japan')).toBeVisible();
+  await keepAs('Honeymoon');
   await page.goto('/settings/groups');
+  await expect(page.getByTestId('group')).toHaveCount(1);
   await button(page, 'Honeymoon · 4 entries').click();
   await expect(button(page, 'Edit group')).toBeVisible();
 });
@@ -101,7 +110,7 @@ test('the Map shows one year, and each part of that year opens its entries', asy
     await expect(opened).toBeVisible();
     await button(page, 'Back').click();
   }
-  await button(page, /^Tokyo.*Mar 2026/).click();
+  await button(page, /^Tokyo.*10–11 March 2026/).click();
   await expect(cards(page)).toHaveCount(2);
   await button(page, 'Read').click();
   await expect(page.getByTestId('story-entry')).toHaveCount(2);
@@ -129,6 +138,10 @@ test('a photo shows on its pin, and the viewer swipes through a story, videos to
   }
   await openTab(page, 'Map');
   await expect.poll(() => picturedPins(page)).toEqual(['dusk']);
+  await tapPin(page, 1);
+  await expect(cards(page)).toContainText('Dusk');
+  await mapDrawn(page);
+  expect(await drawnIn(page, 'raised-pin')).toEqual([]);
 
   await button(page, 'Atlas').click();
   await button(page, /^Read May/).click();

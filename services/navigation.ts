@@ -31,6 +31,9 @@ export const showStory = (of: EntrySet) =>
 export const playStory = (of: EntrySet) =>
   router.push({pathname: '/story/play', params: {of}});
 
+export const showExport = (of: EntrySet) =>
+  router.push({pathname: '/settings/export', params: {of}});
+
 export const showBook = (of: EntrySet) =>
   router.push({pathname: '/settings/export', params: {as: 'pdf', of}});
 

@@ -1,3 +1,6 @@
+import pLimit from 'p-limit';
+
+import {chunk} from '@/domain/lists';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 
 /** It runs inside the caller's own render or keystroke. */
@@ -40,6 +43,36 @@ export async function inSlices<T>(
     if (!isWanted()) return false;
   }
   return true;
+}
+
+/** For work that is done on many items at once: the screen draws between the pieces. */
+export async function inPieces<T>(
+  items: readonly T[],
+  size: number,
+  work: (piece: T[]) => unknown,
+) {
+  for (const [at, piece] of chunk(items, size).entries()) {
+    if (at) await pause(0);
+    await work(piece);
+  }
+}
+
+/** Runs calls that block in turn, and lets the screen draw when a run of them fills a frame. */
+export function createPacer() {
+  const queue = pLimit(1);
+  let slicer = createSlicer(SLICE_MS);
+  let endedAt = 0;
+  return <T>(call: () => T) =>
+    queue(async () => {
+      const hasRested = Math.abs(Date.now() - endedAt) > SLICE_MS;
+      if (hasRested) slicer = createSlicer(SLICE_MS);
+      else if (slicer.isDue()) await slicer.yieldToScreen();
+      try {
+        return call();
+      } finally {
+        endedAt = Date.now();
+      }
+    });
 }
 
 export function createJob(

@@ -37,6 +37,7 @@ function readList(key: string) {
     .getState()
     .lists.find(held => String(held.key) === key);
   if (!list || list.diary === diary) return list;
+  if (list.entries === list.diary) return {title: list.title, entries: diary};
   const entries = list.entries.flatMap(({id}) => findEntry(id) ?? []);
   return {title: list.title, entries: entries.sort(newestFirst)};
 }

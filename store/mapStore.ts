@@ -1,23 +1,23 @@
 import {Dimensions} from 'react-native';
-import * as v from 'valibot';
 
 import {
   atZoom,
   RegionSchema,
   WORLD,
+  worldAround,
   ZOOM,
   type Region,
 } from '@/domain/map/camera';
 import {regionToShow, showsAny} from '@/domain/map/inView';
 import type {Point} from '@/domain/records/schemas';
-import {
-  askLocationAccess,
-  findPosition,
-  readLocationAccess,
-  type LocationAccess,
-} from '@/services/map/position';
+import {findPosition} from '@/services/map/position';
 
 import {createAccountStore, currentAccount} from './accountStore';
+import {
+  checkLocationAccess,
+  permitLocation,
+  showDenialAgain,
+} from './locationStore';
 import {notify, reportFailure} from './noticeStore';
 
 type MapState = {
@@ -25,21 +25,19 @@ type MapState = {
   target: Region | null;
   /** Where it has come to rest. */
   viewed: Region;
-  access: LocationAccess;
-  /** The diarist has put away the banner about denied location. */
-  denialDismissed: boolean;
+  /** Where it opens when it has been nowhere yet. */
+  world: Region;
 };
 
 export const useMapStore = createAccountStore<MapState>(() => ({
   target: null,
   viewed: WORLD,
-  access: 'undetermined',
-  denialDismissed: false,
+  world: WORLD,
 }));
 
 /** Any later, and the diarist may have begun to look around. */
-const OPENING_PATIENCE_MS = 3000;
-const LOOKING_PATIENCE_MS = 12_000;
+const OPENING_TIMEOUT_MS = 3000;
+const LOOKING_TIMEOUT_MS = 12_000;
 
 const storedRegion = () => currentAccount().storedValue('region', RegionSchema);
 
@@ -63,13 +61,14 @@ export function keepInView(points: readonly Point[]) {
 }
 
 async function restoreRegion() {
+  const world = worldAround(currentAccount().services.deviceZone());
   // The world will do in place of a region that cannot be read.
   const stored = await storedRegion()
     .read()
     .catch(() => null);
-  const region = stored ?? WORLD;
+  const region = stored ?? world;
   if (!useMapStore.getState().target)
-    useMapStore.setState({target: region, viewed: region});
+    useMapStore.setState({target: region, viewed: region, world});
 }
 
 export function rememberRegion(viewed: Region) {
@@ -80,53 +79,24 @@ export function rememberRegion(viewed: Region) {
     .catch(reportFailure('Your place on the map is not being kept.'));
 }
 
-async function learnAccess(learn: () => Promise<LocationAccess>) {
-  const access = await learn().catch(() => 'undetermined' as const);
-  useMapStore.setState({access});
-  return access === 'granted';
-}
-
-const storedRefusal = () =>
-  currentAccount().storedValue('locationRefused', v.boolean());
-
-/** Whether location is permitted, without asking for it. */
-export const checkLocationAccess = () =>
-  learnAccess(async () =>
-    readLocationAccess(Boolean(await storedRefusal().read())),
-  );
-
-async function askAndRemember() {
-  const access = await askLocationAccess();
-  storedRefusal()
-    .write(access === 'denied')
-    .catch(reportFailure('Your answer was not kept.'));
-  return access;
-}
-
-/** Asks for permission if need be. */
-export const permitLocation = async () =>
-  (await checkLocationAccess()) || learnAccess(askAndRemember);
-
 export const flyToDevice = (here: Point) =>
   flyTo(here, Math.max(lastRegion().zoom, ZOOM.district));
 
 /** On the last region. With none, on the device if that needs no asking. */
 export async function openMap() {
   await restoreRegion();
-  if (lastRegion() !== WORLD || !(await checkLocationAccess())) return;
-  const here = await findPosition(OPENING_PATIENCE_MS);
-  if (here && useMapStore.getState().target === WORLD) flyToDevice(here);
+  const {world} = useMapStore.getState();
+  if (lastRegion() !== world || !(await checkLocationAccess())) return;
+  const here = await findPosition(OPENING_TIMEOUT_MS);
+  if (here && useMapStore.getState().target === world) flyToDevice(here);
 }
-
-export const dismissDenial = () =>
-  useMapStore.setState({denialDismissed: true});
 
 export async function showMyLocation(
   show: (here: Point) => void = flyToDevice,
 ) {
-  useMapStore.setState({denialDismissed: false});
+  showDenialAgain();
   if (!(await permitLocation())) return;
-  const here = await findPosition(LOOKING_PATIENCE_MS);
+  const here = await findPosition(LOOKING_TIMEOUT_MS);
   if (here) show(here);
   else
     notify({

@@ -1,3 +1,4 @@
+import {LIBRARY_MESSAGES} from '@/domain/media/refusal';
 import type {PickSource} from '@/services/picks/openPicks';
 import {
   initialPicksState,
@@ -39,9 +40,7 @@ const SOURCES = {
   },
   library: {
     open: room => services().picker.pickFromLibrary(room),
-    denied: 'Inkmile may not open your library. You can allow it in Settings.',
-    failed:
-      'The library could not hand over one of the files. It may be damaged, or not downloaded yet. Choose the others again.',
+    ...LIBRARY_MESSAGES,
   },
 } satisfies Record<string, PickSource>;
 

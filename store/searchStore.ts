@@ -1,7 +1,12 @@
 import {router} from 'expo-router';
 import {createStore} from 'zustand';
 
-import {NO_FILTER, NO_GROUP, type SearchFilter} from '@/domain/search/filter';
+import {
+  isFiltering,
+  NO_FILTER,
+  NO_GROUP,
+  type SearchFilter,
+} from '@/domain/search/filter';
 import {Searcher} from '@/domain/search/searcher';
 import type {Timeline} from '@/domain/timeline';
 import {formats} from '@/services/formats';
@@ -63,6 +68,8 @@ export function prepareForTyping() {
 /** Every match of the current filter, at once. */
 export function searchResults(): Timeline {
   const {filter, searcher} = getState();
-  return searcher.begin(useDiaryStore.getState(), filter).advance(Infinity)
-    .matches;
+  const diary = useDiaryStore.getState();
+  return isFiltering(filter)
+    ? searcher.begin(diary, filter).advance(Infinity).matches
+    : diary.entries;
 }

@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 
-import {DAY_MS, startOf, wallInZone} from '@/domain/dates';
+import {noonOn} from '@/domain/dates';
 import {applyAutomatic} from '@/domain/draft';
 import {hasPlace} from '@/domain/entry';
 import type {Region} from '@/domain/map/camera';
@@ -12,7 +12,8 @@ import {showEditor} from '@/services/navigation';
 
 import {createAccountStore, currentAccount} from './accountStore';
 import {draftNewEntry, getDraft, reviseDraft} from './draftStore';
-import {flyToDevice, lastRegion, permitLocation} from './mapStore';
+import {permitLocation} from './locationStore';
+import {flyToDevice, lastRegion} from './mapStore';
 import {notify, reportFailure} from './noticeStore';
 import {chosenNameAt, chosenPlace} from './placeSearchStore';
 
@@ -28,7 +29,7 @@ export const useWritingStore = createAccountStore<WritingState>(() => ({
   locating: null,
 }));
 
-const FIX_PATIENCE_MS = 20_000;
+const FIX_TIMEOUT_MS = 20_000;
 /** From further out, the map's centre is no place that anyone chose. */
 const AIMED_ZOOM = 8;
 
@@ -41,7 +42,7 @@ export function beginEntry(at: Region | null, date?: string) {
     ...(at && {lat: at.lat, lng: at.lng, ...chosenNameAt(at)}),
     ...(date &&
       date !== hereAndNow().localDate &&
-      wallInZone(startOf(date) + DAY_MS / 2, services.deviceZone())),
+      noonOn(date, services.deviceZone())),
   });
   drafts.revise(id, () => ({pinZoom: at?.zoom}));
   useWritingStore.setState({begunId: id});
@@ -71,7 +72,7 @@ async function followDevice(id: string, guess: Point | null) {
       ? entry.lat === guess.lat && entry.lng === guess.lng
       : !hasPlace(entry);
 
-  const here = await findPosition(FIX_PATIENCE_MS);
+  const here = await findPosition(FIX_TIMEOUT_MS);
   const draft = drafts.get(id);
   if (!lifetime.isAlive() || (draft && !isUntouched(draft.entry))) return;
   if (here) {

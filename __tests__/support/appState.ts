@@ -1,3 +1,5 @@
+import {act} from '@testing-library/react-native';
+import * as Network from 'expo-network';
 import {AppState} from 'react-native';
 
 const listeners = new Set();
@@ -12,3 +14,6 @@ export function changeAppState(state) {
   AppState.currentState = state;
   listeners.forEach(listener => listener(state));
 }
+
+export const setConnected = isConnected =>
+  act(() => Network.addNetworkStateListener.mock.lastCall[0]({isConnected}));

@@ -6,7 +6,7 @@ export const {words: WORDS} = vectors;
 export const OTHER_WORDS =
   'letter advice cage absurd amount doctor acoustic avoid letter advice cage above';
 
-// A reader of the backup under WORDS, from docs/encryption.md and with none of the app's code.
+// A reader of the backup under WORDS, from docs/engineers/encryption.md and with none of the app's code.
 
 const derive = (uid: string, purpose: string, length: number) =>
   Buffer.from(

@@ -59,7 +59,7 @@ export async function anAccount({uid = ACCOUNT.uid, ...overrides} = {}) {
       preferences,
       onFailure: (what, error) => news.failures.push(`${what} ${error}`),
       onConflict: version => news.conflicts.push(version),
-      onTurnedAway() {},
+      onAccessDenied() {},
     },
   );
   opened.push(account);

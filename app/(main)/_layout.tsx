@@ -4,6 +4,7 @@ import SkippedReport from '@/components/choosing/SkippedReport';
 import DiaryUnreadable from '@/components/launch/DiaryUnreadable';
 import {withErrorBoundary} from '@/components/launch/ScreenError';
 import {useRecoveredDrafts} from '@/hooks/editor/useRecoveredDrafts';
+import {useRecoveredRoll} from '@/hooks/photos/useRecoveredRoll';
 import {useReminderTaps} from '@/hooks/reminder/useReminderTaps';
 import {useDiaryStore} from '@/store/diaryStore';
 
@@ -18,6 +19,7 @@ const SCREENS = {
 export default function SignedInLayout() {
   const failed = useDiaryStore(state => state.status === 'failed');
   useRecoveredDrafts();
+  useRecoveredRoll();
   useReminderTaps();
 
   return failed ? (

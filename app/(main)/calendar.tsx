@@ -45,7 +45,11 @@ export default function CalendarRoute() {
           onPress={showEntry}
           actions={
             !day && (
-              <ReadLink title={formats.monthAndYear(month)} entries={entries} />
+              <ReadLink
+                label="Read the month"
+                title={formats.monthAndYear(month)}
+                entries={entries}
+              />
             )
           }
           header={<MonthView calendar={calendar} />}

@@ -1,3 +1,5 @@
+import {View} from 'react-native';
+
 import {StepButtons} from '@/components/calendar/Paging';
 import StackScreen from '@/components/common/StackScreen';
 import Memories from '@/components/onThisDay/Memories';
@@ -9,11 +11,14 @@ export default function MemoriesRoute() {
   const day = useOnThisDay();
   return (
     <StackScreen
+      paper
       title="On This Day"
       actions={<StepButtons unit="week" onStep={day.stepWeek} />}
     >
       <WeekStrip {...day} />
-      <Memories {...day} />
+      <View className="flex-1 overflow-hidden rounded-t-sheet bg-wash">
+        <Memories {...day} />
+      </View>
     </StackScreen>
   );
 }

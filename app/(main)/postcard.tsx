@@ -2,6 +2,7 @@ import {useLocalSearchParams} from 'expo-router';
 
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
+import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import PostcardForm from '@/components/postcard/PostcardForm';
 import {usePostcard} from '@/hooks/postcard/usePostcard';
@@ -19,11 +20,13 @@ export default function PostcardRoute() {
       ) : loading ? (
         <Loading />
       ) : (
-        <EmptyState
-          icon="text-box-remove-outline"
-          title="Nothing to make a postcard of"
-          hint="It may have been deleted. Go back, and open it again."
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="text-box-remove-outline"
+            title="Nothing to make a postcard of"
+            hint="It may have been deleted. Go back, and open it again."
+          />
+        </ScrollBody>
       )}
     </StackScreen>
   );

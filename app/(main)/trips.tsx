@@ -30,7 +30,7 @@ export default function TripsRoute() {
               icon="bag-suitcase-outline"
               title={year ? 'No trips that year' : 'No trips yet'}
               hint="Trips find themselves. Write on two days away from home, or add a holiday from your photos, and it appears here."
-              action={{label: 'Add from photos', onPress: startFromPhotos}}
+              action={{label: 'From photos', onPress: startFromPhotos}}
             />
           </NothingInDiary>
         </ScrollBody>

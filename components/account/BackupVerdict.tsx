@@ -3,7 +3,7 @@ import {Text, View} from 'react-native';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import Panel from '@/components/common/Panel';
-import type {OnlyHere} from '@/services/account/backup';
+import type {OnlyHere} from '@/services/account/onlyHere';
 import {formats} from '@/services/formats';
 import {useSyncStore} from '@/store/syncStore';
 import {useUploadStore} from '@/store/uploadStore';
@@ -54,13 +54,13 @@ export default function BackupVerdict({
       )}
       {deletes > 0 && (
         <Text className="text-label text-ink">
-          {`Your backup has not heard of ${formats.count(deletes, 'delete')}. If you sign out now, what you deleted stays in it.`}
+          {`Your backup still holds ${formats.count(deletes, 'item')} that you deleted. If you sign out now, what you deleted comes back.`}
         </Text>
       )}
       {unconfirmed && (
         <Text className="text-label text-ink">
-          Your backup has not confirmed that it still holds all that this device
-          sent it. Signing out removes the copy here.
+          Inkmile could not check that your backup is complete. Signing out
+          removes the copy on this device.
         </Text>
       )}
       {failure && <Text className="text-label text-ink">{failure}</Text>}

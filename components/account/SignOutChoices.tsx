@@ -1,6 +1,5 @@
-import {View} from 'react-native';
-
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import ExportFirstButton from '@/components/transfer/ExportFirstButton';
 import {useSignOut} from '@/hooks/account/useSignOut';
 import {goBack} from '@/services/navigation';
@@ -14,12 +13,14 @@ export default function SignOutChoices() {
     <>
       <BackupVerdict onlyHere={onlyHere} />
       {onlyHere === null && (
-        <Button label="Sign out" busy={leaving} onPress={leave} />
+        <PageActions>
+          <Button label="Sign out" busy={leaving} onPress={leave} />
+        </PageActions>
       )}
       {onlyHere && (
         <>
           <AccountBanner />
-          <View className="grow justify-end gap-3">
+          <PageActions>
             <Button
               look="plain"
               icon="cloud-upload-outline"
@@ -34,7 +35,7 @@ export default function SignOutChoices() {
               onPress={leave}
             />
             <Button label="Stay signed in" onPress={goBack} />
-          </View>
+          </PageActions>
         </>
       )}
     </>

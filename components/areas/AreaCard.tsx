@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import {Text, View} from 'react-native';
 
+import Bar from '@/components/common/Bar';
 import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Emblem from '@/components/common/Emblem';
@@ -11,6 +12,8 @@ import Tap from '@/components/common/Tap';
 import type {Area} from '@/domain/areas/area';
 import {zoomAround} from '@/domain/map/camera';
 import {joinWithDots} from '@/domain/text';
+import {useStatusAnnouncement} from '@/hooks/common/useAnnouncement';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {formats} from '@/services/formats';
 import {removeArea, retryArea, useAreaStore} from '@/store/areaStore';
 import {confirmLoss} from '@/store/dialogStore';
@@ -19,14 +22,14 @@ import {usePresenceStore} from '@/store/presenceStore';
 
 import {describeWidth} from './describeArea';
 
-type Standing = {
+type AreaStatus = {
   icon: IconName;
   words: string;
   fraction?: number;
   hasFailed?: boolean;
 };
 
-function useStanding({id, bytes, sideKm}: Area): Standing {
+function useAreaStatus({id, bytes, sideKm}: Area): AreaStatus {
   const fraction = useAreaStore(({progress}) =>
     progress?.id === id ? progress.fraction : undefined,
   );
@@ -73,15 +76,26 @@ async function askToRemove({id, name}: Area) {
 }
 
 export default function AreaCard({area}: {area: Area}) {
-  const {icon, words, fraction, hasFailed} = useStanding(area);
+  const {icon, words, fraction, hasFailed} = useAreaStatus(area);
+  // While it downloads, its bar speaks.
+  useStatusAnnouncement(
+    fraction === undefined ? `${area.name}: ${words}` : null,
+  );
+  const isCramped = useIsCramped();
   return (
     <Card className="gap-2 p-3">
-      <View className="flex-row items-center gap-2">
+      <Bar className="flex-row items-center gap-2">
         <Tap
           className="flex-1 flex-row items-center gap-3"
           onPress={() => showOnMap(area)}
         >
-          <Emblem icon={icon} size={44} tone={hasFailed ? 'alert' : 'accent'} />
+          {!isCramped && (
+            <Emblem
+              icon={icon}
+              size={44}
+              tone={hasFailed ? 'alert' : 'accent'}
+            />
+          )}
           <View className="flex-1">
             <Text className="text-base font-semibold text-ink">
               {area.name}
@@ -104,7 +118,7 @@ export default function AreaCard({area}: {area: Area}) {
             onPress={() => askToRemove(area)}
           />
         )}
-      </View>
+      </Bar>
       {fraction !== undefined && (
         <ProgressBar label={`Downloading ${area.name}`} fraction={fraction} />
       )}

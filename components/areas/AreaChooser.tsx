@@ -1,6 +1,6 @@
 import {useWindowDimensions, View} from 'react-native';
 
-import SafeArea from '@/components/common/SafeArea';
+import Bar from '@/components/common/Bar';
 import MapCanvas from '@/components/map/MapCanvas';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import {useAreaChoice} from '@/hooks/areas/useAreaChoice';
@@ -31,13 +31,11 @@ export default function AreaChooser() {
           onRegionChange={choice.follow}
         />
         <AreaFrame side={side} />
-        <View className="absolute inset-x-4 top-3">
+        <Bar className="absolute inset-x-4 top-3">
           <PlaceSearch onChoose={choice.showPlace} />
-        </View>
+        </Bar>
       </View>
-      <SafeArea bottom>
-        <AreaSummary choice={choice} />
-      </SafeArea>
+      <AreaSummary choice={choice} />
     </>
   );
 }

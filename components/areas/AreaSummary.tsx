@@ -1,6 +1,8 @@
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Button from '@/components/common/Button';
+import StatusText from '@/components/common/StatusText';
 import {WIDEST_AREA_KM} from '@/domain/areas/area';
 import type {AreaChoice} from '@/hooks/areas/useAreaChoice';
 
@@ -25,12 +27,14 @@ function describeChoice({obstacle, name, sideKm}: AreaChoice) {
 export default function AreaSummary({choice}: {choice: AreaChoice}) {
   const [title, detail] = describeChoice(choice);
   return (
-    <View className="gap-1 p-4">
-      <View aria-live="polite">
-        <Text numberOfLines={1} className="text-body font-bold text-ink">
+    <BottomBar className="gap-1 p-4">
+      <View>
+        <StatusText numberOfLines={1} className="text-body font-bold text-ink">
           {title}
-        </Text>
-        <Text className="min-h-10 text-label text-soft">{detail}</Text>
+        </StatusText>
+        <StatusText className="min-h-10 text-label text-soft">
+          {detail}
+        </StatusText>
       </View>
       <AreasWifiRow />
       {choice.obstacle === 'tooWide' ? (
@@ -49,6 +53,6 @@ export default function AreaSummary({choice}: {choice: AreaChoice}) {
           onPress={choice.save}
         />
       )}
-    </View>
+    </BottomBar>
   );
 }

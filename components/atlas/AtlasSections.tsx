@@ -1,6 +1,6 @@
 import {FlatList, View} from 'react-native';
 
-import SafeArea from '@/components/common/SafeArea';
+import ListEnd from '@/components/common/ListEnd';
 import SectionLabel from '@/components/common/SectionLabel';
 import TripCard from '@/components/trips/TripCard';
 import YourYear from '@/components/year/YourYear';
@@ -11,6 +11,7 @@ import {visitedPlaces} from '@/domain/atlas/places';
 import {setOfTrip} from '@/domain/entrySet';
 import {WEATHERS} from '@/domain/records/schemas';
 import {tripsIn} from '@/domain/trips/trips';
+import {useAttachments} from '@/hooks/media/useAttachments';
 import {useTrips} from '@/hooks/trips/useTrips';
 
 import BarChart, {type Bar} from './BarChart';
@@ -37,6 +38,7 @@ export default function AtlasSections({
   });
 
   const trips = tripsIn(useTrips(), period);
+  const attachments = useAttachments();
   const moodChart = (label: string, bars: Bar[]) =>
     bars.some(({tally}) => tally.hasMoods()) && (
       <BarChart key={label} label={label} bars={bars} />
@@ -49,7 +51,7 @@ export default function AtlasSections({
     ...trips.map((trip, index) => (
       <View key={setOfTrip(trip)} className="gap-2">
         {index === 0 && <SectionLabel>Trips</SectionLabel>}
-        <TripCard trip={trip} />
+        <TripCard trip={trip} attachments={attachments} />
       </View>
     )),
     <Overview key="overview" {...{period, page, countries, cities}} />,
@@ -71,7 +73,7 @@ export default function AtlasSections({
       renderItem={({item}) => <View className="px-4 pb-4">{item}</View>}
       className="rounded-t-sheet bg-wash"
       contentContainerClassName="pt-4"
-      ListFooterComponent={<SafeArea bottom />}
+      ListFooterComponent={<ListEnd />}
     />
   );
 }

@@ -8,6 +8,7 @@ import {MOOD_LOOKS} from '@/constants/looks';
 import type {Selection} from '@/domain/atlas/selection';
 import type {Tally} from '@/domain/atlas/tally';
 import {showSelection} from '@/hooks/atlas/useAtlas';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {formats} from '@/services/formats';
 
 import {describeTally} from './describeAtlas';
@@ -17,6 +18,7 @@ export type Bar = Selection & {name: string; icon?: IconName; tally: Tally};
 
 function BarRow({bar, most}: {bar: Bar; most: number}) {
   const {name, icon, tally} = bar;
+  const isCramped = useIsCramped();
   const mood = tally.commonestMood();
   return (
     <Tap
@@ -24,9 +26,11 @@ function BarRow({bar, most}: {bar: Bar; most: number}) {
       className="gap-2 py-3"
       onPress={() => showSelection(bar)}
     >
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         {icon && <Icon name={icon} size={20} />}
-        <Text className="flex-1 text-base text-ink">
+        <Text
+          className={`flex-1 text-base text-ink ${isCramped ? 'min-w-[85%]' : ''}`}
+        >
           {name}{' '}
           <Text className="text-caption text-soft">
             · {formats.number(tally.entries)}
@@ -37,7 +41,7 @@ function BarRow({bar, most}: {bar: Bar; most: number}) {
             {mood ? MOOD_LOOKS[mood].label : 'Mixed'}
           </Text>
         )}
-        {mood && <MoodBadge mood={mood} />}
+        <MoodBadge mood={mood} />
       </View>
       <MoodBar tally={tally} most={most} />
     </Tap>

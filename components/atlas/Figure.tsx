@@ -3,16 +3,11 @@ import {Text, View} from 'react-native';
 import type {AtlasPage} from '@/domain/atlas/atlas';
 import {formats} from '@/services/formats';
 
-export const toFigure = (amount: number, one: string, many = `${one}s`) => ({
-  value: formats.number(amount),
-  unit: amount === 1 ? one : many,
-});
-
 export const figuresOf = (page: AtlasPage) => ({
-  entries: toFigure(page.all.entries, 'entry', 'entries'),
-  cities: toFigure(page.city.size, 'city', 'cities'),
-  countries: toFigure(page.country.size, 'country', 'countries'),
-  nights: toFigure(page.nights, 'night stayed', 'nights stayed'),
+  entries: formats.figure(page.all.entries, 'entry', 'entries'),
+  cities: formats.figure(page.city.size, 'city', 'cities'),
+  countries: formats.figure(page.country.size, 'country', 'countries'),
+  nights: formats.figure(page.nights, 'night stayed', 'nights stayed'),
   walked: {value: formats.distance(page.distanceM), unit: 'walked'},
 });
 

@@ -41,7 +41,7 @@ export default function MonthChart({
               }
             >
               <View className="h-20 items-center justify-end gap-1">
-                {mood && <MoodBadge mood={mood} />}
+                <MoodBadge mood={mood} />
                 {tally.entries ? (
                   <MoodBar upright tally={tally} most={most} />
                 ) : (

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {Pressable, View} from 'react-native';
 
 import Card from '@/components/common/Card';
-import SafeArea from '@/components/common/SafeArea';
+import ListEnd from '@/components/common/ListEnd';
 import ListCell from '@/components/timeline/ListCell';
 import type {VisitedPlace} from '@/domain/atlas/places';
 import {showSelection} from '@/hooks/atlas/useAtlas';
@@ -33,7 +33,7 @@ export default function PlaceList({places}: {places: VisitedPlace[]}) {
           </Card>
         </View>
       )}
-      ListFooterComponent={<SafeArea bottom />}
+      ListFooterComponent={<ListEnd />}
     />
   );
 }

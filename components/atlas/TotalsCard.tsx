@@ -5,11 +5,13 @@ import Tap from '@/components/common/Tap';
 import {emptyPage} from '@/domain/atlas/atlas';
 import {ALL_TIME} from '@/domain/atlas/period';
 import {useAtlas} from '@/hooks/atlas/useAtlas';
+import {useDiaryIsEmpty} from '@/hooks/timeline/useTimeline';
 
 import Figure, {describeFigure, figuresOf} from './Figure';
 
 export default function TotalsCard() {
   const atlas = useAtlas();
+  if (useDiaryIsEmpty()) return null;
   const {entries, cities, countries, walked} = figuresOf(
     atlas?.page(ALL_TIME) ?? emptyPage(),
   );

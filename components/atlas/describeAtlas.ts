@@ -54,8 +54,5 @@ export const describeTally = (tally: Tally) =>
 
 export function describeVisits(tally: PlaceTally) {
   const visits = tally.visits();
-  if (!visits) return '';
-  return [...new Set([visits.first, visits.last])]
-    .map(formats.shortDate)
-    .join(' – ');
+  return visits ? formats.dateRange(visits.first, visits.last) : '';
 }

@@ -21,9 +21,14 @@ type Props = {order: BookOrder; dates: string};
 export default function BookCover({order, dates}: Props) {
   const {title, cover, entries} = order;
   const paper = PAPERS[order.paper];
-  const width = (HEIGHT * paper.width) / paper.height;
+  const scale = HEIGHT / paper.height;
+  const width = paper.width * scale;
   const fontSize = coverTitleSize(title) * width;
-  const picture = coverPictureOf({width, height: HEIGHT});
+  const printed = coverPictureOf(paper, cover);
+  const picture = {
+    width: printed.width * scale,
+    height: printed.height * scale,
+  };
 
   return (
     <View

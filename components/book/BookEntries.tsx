@@ -1,6 +1,8 @@
+import {useMemo} from 'react';
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import StatusText from '@/components/common/StatusText';
 import EntryCard from '@/components/entry/EntryCard';
 import LongList from '@/components/timeline/LongList';
 import type {EntrySet} from '@/domain/entrySet';
@@ -12,19 +14,19 @@ import {includeInBook, isInBook, useBookStore} from '@/store/bookStore';
 
 const asRows = (entries: Timeline) => entries;
 
-/** The entries on offer, with a tick on each that will be printed. */
+/** The entries on offer, in the book's order, with a tick on each that will be printed. */
 export default function BookEntries({set}: {set: EntrySet}) {
   const {offered, entries} = useBookOrder(set);
   const decided = useBookStore(state => state.decided);
-  const all = offered.entries;
+  const all = useMemo(() => [...offered.entries].reverse(), [offered.entries]);
   const hasAll = entries.length === all.length;
 
   const header = (
     <View className="px-4 pb-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text aria-live="polite" className="text-label font-semibold text-ink">
-          {formats.number(entries.length)} of {formats.entries(all.length)}
-        </Text>
+        <StatusText className="text-label font-semibold text-ink">
+          {`${formats.number(entries.length)} of ${formats.entries(all.length)}`}
+        </StatusText>
         <Button
           look="link"
           label={hasAll ? 'Leave all out' : 'Put all in'}

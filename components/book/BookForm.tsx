@@ -1,12 +1,14 @@
 import {router} from 'expo-router';
 import type {ReactNode} from 'react';
-import {Text, View} from 'react-native';
+import {View} from 'react-native';
 
 import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Row from '@/components/common/Row';
 import Section from '@/components/common/Section';
 import Segmented from '@/components/common/Segmented';
+import StatusText from '@/components/common/StatusText';
 import TextField from '@/components/common/TextField';
 import {NO_PASSWORD} from '@/components/transfer/exportLooks';
 import type {EntrySet} from '@/domain/entrySet';
@@ -44,13 +46,13 @@ export default function BookForm({set, scopeRow}: Props) {
             order={order}
             dates={formats.dateRange(outline.story.first, outline.story.last)}
           />
-          <Text aria-live="polite" className="text-center text-label text-soft">
+          <StatusText className="text-center text-label text-soft">
             {joinWithDots(
               `About ${formats.count(outline.pages, 'page')}`,
               outline.story.photos > 0 &&
                 formats.count(outline.story.photos, 'photo'),
             )}
-          </Text>
+          </StatusText>
         </View>
       ) : (
         <Banner
@@ -97,13 +99,13 @@ export default function BookForm({set, scopeRow}: Props) {
           />
         )}
       </Section>
-      <View className="grow justify-end">
+      <PageActions>
         <Button
           label="Make the book"
           disabled={!outline}
           onPress={() => makeBook(currentAccount(), order)}
         />
-      </View>
+      </PageActions>
     </>
   );
 }

@@ -1,6 +1,7 @@
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Panel from '@/components/common/Panel';
 import Omissions from '@/components/transfer/Omissions';
 import type {MissingStage} from '@/services/export/exportStage';
@@ -27,7 +28,7 @@ export default function MissingPictures({
         </Text>
       </Panel>
       <Omissions label="Missing" omissions={omissions} />
-      <View className="grow justify-end gap-3">
+      <PageActions>
         <Button label="Try again" onPress={tryAgain} />
         <Button
           look="plain"
@@ -35,7 +36,7 @@ export default function MissingPictures({
           onPress={goWithout}
         />
         <Button look="quiet" label="Cancel" onPress={closeExport} />
-      </View>
+      </PageActions>
     </>
   );
 }

@@ -12,7 +12,7 @@ import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
 
-const MOST_DOTS = 3;
+const MAX_DOTS = 3;
 
 type Props = {
   date: string;
@@ -38,7 +38,7 @@ export default function DayCell({
     mood ? MOOD_LOOKS[mood].color : accent;
   const moods = [...new Set(entries.map(entry => entry.mood))].slice(
     0,
-    MOST_DOTS,
+    MAX_DOTS,
   );
   const resting = isToday ? 'font-bold text-accent' : 'font-medium text-ink';
   return (

@@ -8,6 +8,7 @@ import Tap from '@/components/common/Tap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {firstOfMonth, yearOf} from '@/domain/calendar';
 import type {CalendarState} from '@/hooks/calendar/useDiaryMonth';
+import {useStatusAnnouncement} from '@/hooks/common/useAnnouncement';
 import {formats} from '@/services/formats';
 
 /** A chip for each of so many months, `apart` months from one to the next. */
@@ -28,6 +29,7 @@ export default function MonthPicker({calendar}: {calendar: CalendarState}) {
   const {month, firstYear, lastYear, showMonth} = calendar;
   const [open, setOpen] = useState(false);
   const name = formats.monthAndYear(month);
+  useStatusAnnouncement(name);
   return (
     <>
       <Tap
@@ -36,7 +38,6 @@ export default function MonthPicker({calendar}: {calendar: CalendarState}) {
         onPress={() => setOpen(true)}
       >
         <Text
-          accessibilityLiveRegion="polite"
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="shrink text-heading font-bold tracking-tight text-ink"
         >

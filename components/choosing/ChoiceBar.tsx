@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {Text} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Icon, {type IconName} from '@/components/common/Icon';
-import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {GROUP_ICON} from '@/components/groups/groupLook';
 import GroupPicker from '@/components/groups/GroupPicker';
@@ -53,7 +53,7 @@ export default function ChoiceBar() {
   const close = () => setOpen(undefined);
 
   return (
-    <SafeArea bottom className="flex-row border-t border-divider bg-paper">
+    <BottomBar ruled className="flex-row">
       <Action
         icon={GROUP_ICON}
         label="Group"
@@ -91,6 +91,6 @@ export default function ChoiceBar() {
         />
       )}
       {open === 'more' && <MoreActions onClose={close} />}
-    </SafeArea>
+    </BottomBar>
   );
 }

@@ -1,27 +1,18 @@
-import {useFocusEffect} from 'expo-router';
-import {BackHandler, Platform, Text, View} from 'react-native';
+import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import {BAR_TEXT_SCALE} from '@/constants/theme';
+import StatusText from '@/components/common/StatusText';
 import type {Timeline} from '@/domain/timeline';
+import {useAndroidBack} from '@/hooks/common/useAndroidBack';
 import {formats} from '@/services/formats';
 import {chooseEntries, stopChoosing, useChoiceStore} from '@/store/choiceStore';
-
-function cancelOnBack() {
-  if (Platform.OS !== 'android') return;
-  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-    stopChoosing();
-    return true;
-  });
-  return () => listener.remove();
-}
 
 /** `results` is null until they have all been found. */
 export default function ChoiceHeader({results}: {results: Timeline | null}) {
   const chosen = useChoiceStore(state => state.chosen);
   const saving = useChoiceStore(state => state.saving);
   const hasAll = results?.every(({id}) => chosen?.has(id));
-  useFocusEffect(cancelOnBack);
+  useAndroidBack(stopChoosing);
 
   return (
     <View className="min-h-14 flex-row items-center gap-2 px-4">
@@ -33,14 +24,9 @@ export default function ChoiceHeader({results}: {results: Timeline | null}) {
           onPress={stopChoosing}
         />
       </View>
-      <Text
-        role="status"
-        accessibilityLiveRegion="polite"
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="text-base font-bold text-ink"
-      >
+      <StatusText className="text-base font-bold text-ink">
         {saving ? 'Saving…' : `${formats.number(chosen?.size ?? 0)} chosen`}
-      </Text>
+      </StatusText>
       <View className="flex-1 items-end">
         {results && (
           <Button

@@ -8,10 +8,10 @@ import TagForm from '@/components/tags/TagForm';
 import {addTag, setFields} from '@/domain/bulkEdits';
 import {useAllChosen} from '@/hooks/choosing/useAllChosen';
 import {formats} from '@/services/formats';
-import {showBook} from '@/services/navigation';
+import {showBook, showExport} from '@/services/navigation';
 import {useChosenCount} from '@/store/choiceStore';
 
-import {editChosen, exportChosen, holdChosen} from './bulkActions';
+import {editChosen, holdChosen} from './bulkActions';
 
 export default function MoreActions({onClose}: {onClose(): void}) {
   const count = useChosenCount();
@@ -67,7 +67,7 @@ export default function MoreActions({onClose}: {onClose(): void}) {
             label="Export"
             onPress={() => {
               onClose();
-              exportChosen();
+              showExport(holdChosen());
             }}
           />
         </View>

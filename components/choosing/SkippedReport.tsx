@@ -6,7 +6,7 @@ import Row from '@/components/common/Row';
 import Sheet from '@/components/common/Sheet';
 import MoodBadge from '@/components/entry/MoodBadge';
 import type {Obstacle} from '@/domain/bulkEdits';
-import {placeLabel} from '@/domain/entry';
+import {titleOrPlace} from '@/domain/entry';
 import {LIMITS} from '@/domain/limits';
 import {formats} from '@/services/formats';
 import {showReport, useChoiceStore} from '@/store/choiceStore';
@@ -29,7 +29,7 @@ function SkippedRow({id, obstacle}: {id: string; obstacle: Obstacle}) {
   return (
     <Row
       leading={<MoodBadge mood={entry?.mood ?? null} />}
-      label={entry ? (entry.title ?? placeLabel(entry)) : 'An entry'}
+      label={entry ? titleOrPlace(entry) : 'An entry'}
       value={entry && formats.shortDate(entry.localDate)}
       detail={REASONS[obstacle]}
     />

@@ -21,14 +21,14 @@ import {notify, reportFailure} from '@/store/noticeStore';
 type Describe = (entries: string) => string;
 
 /** Says how a change to several entries went, and offers to take it back. */
-export function tellOutcome(outcome: BulkOutcome, describe: Describe) {
+export function announceOutcome(outcome: BulkOutcome, describe: Describe) {
   const {count, skipped, undo: takeBack} = outcome;
   const message = describe(formats.entries(count));
   const undo =
     takeBack &&
     (() =>
       void takeBack().then(
-        undone => tellOutcome(undone, entries => `Undone for ${entries}.`),
+        undone => announceOutcome(undone, entries => `Undone for ${entries}.`),
         reportFailure('That was not undone.'),
       ));
   if (count) haptics.succeed();
@@ -42,7 +42,7 @@ const changeChosen = (
   describe: Describe,
 ) =>
   takeChosen(command).then(
-    outcome => tellOutcome(outcome, describe),
+    outcome => announceOutcome(outcome, describe),
     reportFailure('Not every entry was changed.'),
   );
 
@@ -65,16 +65,8 @@ export async function askToDeleteChosen(count: number) {
 
 export const holdChosen = () => holdEntries('Chosen entries', chosenEntries());
 
-export const exportChosen = () =>
-  router.push({
-    pathname: '/settings/export',
-    params: {of: holdChosen()},
-  });
-
 /** Opens the map on which the chosen entries, or else these, get a place. */
 export function showPlacing(entries?: Timeline) {
   if (entries) chooseEntries(entries);
-  // It would cover that screen's button.
-  notify(null);
   router.push('/place');
 }

@@ -1,8 +1,10 @@
-import type {ReactNode} from 'react';
+import {use} from 'react';
 import {Text, View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/common/useAnnouncement';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 
+import {MaxTextScale} from './Bar';
 import Button from './Button';
 import Card from './Card';
 import Icon, {type IconName} from './Icon';
@@ -14,8 +16,6 @@ type Props = {
   alert?: boolean;
   action?: {label: string; onPress(): void};
   onDismiss?(): void;
-  /** More actions, after the message. */
-  children?: ReactNode;
 };
 
 export default function Banner({
@@ -24,22 +24,30 @@ export default function Banner({
   alert,
   action,
   onDismiss,
-  children,
 }: Props) {
   useAnnouncement(alert ? message : null);
+  const isCramped = useIsCramped();
   return (
     <Card
       role={alert ? 'alert' : 'status'}
-      className={`min-h-12 flex-row items-center gap-3 border border-divider pl-4 ${onDismiss ? 'pr-1' : 'pr-4'}`}
+      className={`min-h-12 flex-row border pl-4 ${isCramped ? 'items-start' : 'items-center gap-3'} ${isCramped && alert ? 'border-alert' : 'border-divider'} ${onDismiss ? 'pr-1' : 'pr-4'}`}
     >
-      <Icon
-        name={icon ?? (alert ? 'alert-circle-outline' : 'information-outline')}
-        tone={alert ? 'alert' : 'accent'}
-      />
+      {!isCramped && (
+        <Icon
+          name={
+            icon ?? (alert ? 'alert-circle-outline' : 'information-outline')
+          }
+          tone={alert ? 'alert' : 'accent'}
+        />
+      )}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text className="shrink py-2.5 text-sm text-ink">{message}</Text>
+        <Text
+          maxFontSizeMultiplier={use(MaxTextScale)}
+          className="shrink py-2.5 text-sm text-ink"
+        >
+          {message}
+        </Text>
         {action && <Button look="link" {...action} />}
-        {children}
       </View>
       {onDismiss && (
         <IconButton

@@ -1,7 +1,9 @@
+import {use} from 'react';
 import {ActivityIndicator, Text} from 'react-native';
 
 import {usePalette} from '@/hooks/common/useTheme';
 
+import {MaxTextScale} from './Bar';
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';
 
@@ -22,6 +24,7 @@ const LOOKS = {
     tone: 'alert',
   },
   link: {box: '', text: 'font-semibold text-accent', tone: 'accent'},
+  bare: {box: '', text: 'font-semibold text-ink', tone: 'ink'},
   quiet: {box: '', text: 'text-soft', tone: 'soft'},
 } as const;
 
@@ -54,14 +57,19 @@ export default function Button({
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-full py-2 ${box} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-full py-2 ${box} ${className}`}
     >
       {busy ? (
         <ActivityIndicator color={palette[tone]} aria-hidden />
       ) : (
         icon && <Icon name={icon} size={20} tone={tone} />
       )}
-      <Text className={`shrink text-center text-label ${text}`}>{label}</Text>
+      <Text
+        maxFontSizeMultiplier={use(MaxTextScale)}
+        className={`shrink text-center text-label ${text}`}
+      >
+        {label}
+      </Text>
     </Tap>
   );
 }

@@ -1,7 +1,9 @@
-import type {Ref} from 'react';
+import {use, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 
 import {usePalette, useScheme} from '@/hooks/common/useTheme';
+
+import {MaxTextScale} from './Bar';
 
 export type InputProps = TextInputProps & {label: string; ref?: Ref<TextInput>};
 
@@ -11,6 +13,7 @@ export default function Input({label, className = '', ...props}: InputProps) {
   return (
     <TextInput
       aria-label={label}
+      maxFontSizeMultiplier={use(MaxTextScale)}
       placeholder={label}
       placeholderTextColor={palette.soft}
       cursorColor={palette.accent}

@@ -1,13 +1,20 @@
 import {View} from 'react-native';
 
-export default function ProgressBar({
-  label,
-  fraction,
-}: {
+import {useStatusAnnouncement} from '@/hooks/common/useAnnouncement';
+
+type Props = {
   label: string;
   fraction: number;
-}) {
+  /** Nobody waits for it, so a screen reader says it only when asked. */
+  quiet?: boolean;
+};
+
+const ANNOUNCED_STEP = 25;
+
+export default function ProgressBar({label, fraction, quiet}: Props) {
   const percent = Math.round(Math.min(1, fraction) * 100);
+  const step = percent - (percent % ANNOUNCED_STEP);
+  useStatusAnnouncement(quiet ? null : `${label}, ${step}%`);
   return (
     <View
       accessible

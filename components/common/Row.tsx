@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
-import {Text, View} from 'react-native';
+import {use, type ReactNode} from 'react';
+import {Text, useWindowDimensions, View} from 'react-native';
 
+import {MaxTextScale} from './Bar';
 import Icon, {type IconName} from './Icon';
 import Tap from './Tap';
 
@@ -19,6 +20,9 @@ export type RowProps = {
   children?: ReactNode;
 };
 
+/** A control that would leave the words less than this goes below them. */
+const MIN_WORDS_WIDTH = 64;
+
 export default function Row({
   label,
   icon,
@@ -29,25 +33,38 @@ export default function Row({
   onPress,
   children,
 }: RowProps) {
-  // A control too wide to share the line, as with large text, goes below.
+  const maxTextScale = use(MaxTextScale);
+  const minWidth =
+    MIN_WORDS_WIDTH * Math.min(2, useWindowDimensions().fontScale);
   const className =
     'min-h-[52px] flex-row flex-wrap content-center items-center justify-end gap-x-3';
   const content = (
     <>
       {icon ? <Icon name={icon} tone={danger ? 'alert' : 'ink'} /> : leading}
-      <View className="min-w-[22%] flex-1 py-2.5">
+      <View className="flex-1 py-2.5" style={{minWidth}}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text
+            maxFontSizeMultiplier={maxTextScale}
             className={`shrink text-base ${danger ? 'text-alert' : 'text-ink'}`}
           >
             {label}
           </Text>
           {value ? (
-            <Text className="shrink text-label text-soft">{value}</Text>
+            <Text
+              maxFontSizeMultiplier={maxTextScale}
+              className="shrink text-label text-soft"
+            >
+              {value}
+            </Text>
           ) : null}
         </View>
         {detail ? (
-          <Text className="text-caption text-soft">{detail}</Text>
+          <Text
+            maxFontSizeMultiplier={maxTextScale}
+            className="text-caption text-soft"
+          >
+            {detail}
+          </Text>
         ) : null}
       </View>
       {children ??

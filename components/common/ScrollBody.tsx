@@ -1,6 +1,8 @@
-import type {ComponentProps, ReactNode} from 'react';
+import {useState, type ComponentProps, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+
+import {useClearance} from '@/store/clearanceStore';
 
 import SafeArea from './SafeArea';
 
@@ -19,6 +21,9 @@ export default function ScrollBody({
   aboveBar,
   keyboardBar = 0,
 }: Props) {
+  // While a notice shows, the page keeps its height and can scroll out from under it.
+  const notice = useClearance('notice');
+  const [height, setHeight] = useState(0);
   return (
     <KeyboardAwareScrollView
       ref={ref}
@@ -27,7 +32,12 @@ export default function ScrollBody({
       // An iPhone's keyboard has no key that puts it away.
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{flexGrow: 1}}
+      contentContainerStyle={{
+        flexGrow: 1,
+        minHeight: notice && height + notice,
+        paddingBottom: notice,
+      }}
+      onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}
     >
       <SafeArea bottom={!aboveBar} className="grow">
         <View className="grow gap-4 p-4">{children}</View>

@@ -6,6 +6,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useTapGuard} from '@/hooks/common/useTapGuard';
 import {useOnceUnlocked} from '@/hooks/lock/useOnceUnlocked';
 
+import Bar, {MaxTextScale} from './Bar';
 import Overlay from './Overlay';
 import Rise from './Rise';
 import SafeArea from './SafeArea';
@@ -57,17 +58,17 @@ export default function Sheet({
                   <SheetHeader title={title} onClose={onClose} />
                 </View>
                 <ScrollView
+                  tabIndex={0}
                   keyboardShouldPersistTaps="handled"
                   alwaysBounceVertical={false}
                 >
                   <View className={`gap-3 px-4 pt-1 ${footer ? '' : 'pb-5'}`}>
-                    {children}
+                    {/* It may have been opened from a bar. */}
+                    <MaxTextScale value={undefined}>{children}</MaxTextScale>
                   </View>
                 </ScrollView>
                 {footer && (
-                  <View className="flex-row gap-3 px-4 pb-5 pt-3">
-                    {footer}
-                  </View>
+                  <Bar className="flex-row gap-3 px-4 pb-5 pt-3">{footer}</Bar>
                 )}
               </SafeArea>
             </Rise>

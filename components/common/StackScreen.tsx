@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {goBack} from '@/services/navigation';
 
+import Bar from './Bar';
 import IconButton from './IconButton';
 import SafeArea from './SafeArea';
 
@@ -20,7 +21,7 @@ type Props = {
 export default function StackScreen({title, actions, paper, children}: Props) {
   return (
     <SafeArea top className={`flex-1 ${paper ? 'bg-paper' : 'bg-wash'}`}>
-      <View className="min-h-14 flex-row items-center gap-1 px-2">
+      <Bar className="min-h-14 flex-row items-center gap-1 px-2">
         <IconButton icon="arrow-left" label="Back" onPress={goBack} />
         <Text
           role="heading"
@@ -31,7 +32,7 @@ export default function StackScreen({title, actions, paper, children}: Props) {
           {title}
         </Text>
         {actions}
-      </View>
+      </Bar>
       {children}
     </SafeArea>
   );

@@ -3,6 +3,7 @@ import {Text, View} from 'react-native';
 
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 
+import Bar from './Bar';
 import SafeArea from './SafeArea';
 
 type Props = {
@@ -31,7 +32,7 @@ export default function TabScreen({title, actions, controls, children}: Props) {
           {actions}
         </View>
       )}
-      {controls}
+      <Bar>{controls}</Bar>
       <View className="flex-1 overflow-hidden rounded-t-sheet bg-wash">
         {children}
       </View>

@@ -1,9 +1,11 @@
+import {use} from 'react';
 import {Text, View} from 'react-native';
 
 import {INK_ON_COLOR} from '@/constants/theme';
 import {usePalette} from '@/hooks/common/useTheme';
 
 import Badge from './Badge';
+import {MaxTextScale} from './Bar';
 import Icon, {type IconName} from './Icon';
 
 export type TagProps = {
@@ -30,6 +32,7 @@ export default function Tag({
   snug,
 }: TagProps) {
   const palette = usePalette();
+  const maxTextScale = use(MaxTextScale);
   const selectedInk = color ? INK_ON_COLOR : palette.onAction;
   const ink = selected ? selectedInk : palette.ink;
   return (
@@ -45,11 +48,16 @@ export default function Tag({
         ) : (
           <Icon name={icon} size={17} color={ink} />
         ))}
-      <Text className="shrink text-sm font-medium" style={{color: ink}}>
+      <Text
+        maxFontSizeMultiplier={maxTextScale}
+        className="shrink text-sm font-medium"
+        style={{color: ink}}
+      >
         {label}
       </Text>
       {note && (
         <Text
+          maxFontSizeMultiplier={maxTextScale}
           className="text-sm"
           style={{color: selected ? ink : palette.soft}}
         >

@@ -1,6 +1,5 @@
 import {vars} from 'nativewind';
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import {PALETTES, type Palette, type Scheme} from '@/constants/theme';
 import {useScheme} from '@/hooks/common/useTheme';
@@ -18,9 +17,12 @@ const VARIABLES: Record<Scheme, object> = {
 };
 
 /** Gives the colour classes below it their values. Each modal needs its own. */
-export default function ThemeScope({children}: {children: ReactNode}) {
+export default function ThemeScope({
+  children,
+  className = 'flex-1',
+}: ViewProps) {
   return (
-    <View className="flex-1" style={VARIABLES[useScheme()]}>
+    <View className={className} style={VARIABLES[useScheme()]}>
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-import type {RefObject} from 'react';
+import {useDeferredValue, type RefObject} from 'react';
 import type {TextInput} from 'react-native';
 
 import Input from '@/components/common/Input';
@@ -20,6 +20,8 @@ export default function BodyField({ref, readOnly, fills}: Props) {
   const {id, body} = useEntryFields('body');
   const isNew = useDraft(draft => draft.isNew);
   const cursor = useBodyCursor(id, ref);
+  // The letter is drawn first.
+  const length = useDeferredValue(body.length);
   return (
     <>
       <Input
@@ -36,7 +38,7 @@ export default function BodyField({ref, readOnly, fills}: Props) {
         onChangeText={text => changeEntry(id, {body: text})}
         className={`px-0 py-1 text-body ${fills ? 'min-h-24 grow' : ''}`}
       />
-      <LengthCounter length={body.length} limit={LIMITS.body} />
+      <LengthCounter length={length} limit={LIMITS.body} />
     </>
   );
 }

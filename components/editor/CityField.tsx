@@ -22,7 +22,7 @@ export default function CityField() {
     <>
       <Tap
         aria-label={`City: ${city ?? 'none'}`}
-        className="max-w-full flex-row items-center pt-1"
+        className="max-w-full flex-row items-center"
         onPress={() => {
           Keyboard.dismiss();
           setOpen(true);

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 
 import Banner from '@/components/common/Banner';
+import Bar from '@/components/common/Bar';
 import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
 import AttachmentTray from '@/components/media/AttachmentTray';
@@ -21,9 +22,9 @@ export default memo(function Editor() {
     <SafeArea top className="flex-1 bg-paper">
       <EditorHeader saving={saving} onSave={save} />
       {failure && (
-        <View className="px-4 pt-2">
+        <Bar className="px-4 pt-2">
           <Banner alert message={failure} />
-        </View>
+        </Bar>
       )}
       {/* What was changed during a save would not be in it. */}
       <View className={`flex-1 ${saving ? 'pointer-events-none' : ''}`}>

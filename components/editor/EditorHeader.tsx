@@ -1,5 +1,6 @@
 import {Text, View} from 'react-native';
 
+import Bar from '@/components/common/Bar';
 import Button from '@/components/common/Button';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {useDraft} from '@/hooks/editor/useDraft';
@@ -10,7 +11,7 @@ type Props = {saving: boolean; onSave(): void};
 export default function EditorHeader({saving, onSave}: Props) {
   const isNew = useDraft(draft => draft.isNew);
   return (
-    <View className="flex-row items-center justify-between gap-2 px-4 py-1.5">
+    <Bar className="flex-row items-center justify-between gap-2 px-4 py-1.5">
       <View className="min-w-20 items-start">
         <Button
           look="quiet"
@@ -29,6 +30,6 @@ export default function EditorHeader({saving, onSave}: Props) {
         {isNew ? 'New entry' : 'Edit entry'}
       </Text>
       <Button label="Save" busy={saving} onPress={onSave} />
-    </View>
+    </Bar>
   );
 }

@@ -2,9 +2,9 @@ import {Keyboard, Text, useWindowDimensions, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import BottomBar from '@/components/common/BottomBar';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
-import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {useEntryFields} from '@/hooks/editor/useDraft';
 import {haptics} from '@/services/haptics';
@@ -33,50 +33,47 @@ export default function EditorToolbar() {
 
   return (
     <KeyboardStickyView offset={{opened: useSafeAreaInsets().bottom}}>
-      <SafeArea bottom className="border-t border-divider bg-paper">
-        <View
-          className="flex-row items-center pl-1.5 pr-4"
-          style={{minHeight: TOOLBAR_HEIGHT}}
-        >
-          <IconButton
-            icon={starred ? 'star' : 'star-outline'}
-            tone={starred ? 'accent' : 'ink'}
-            label={starred ? 'Remove star' : 'Star'}
-            onPress={() => {
-              haptics.select();
-              changeEntry(id, {starred: !starred});
-            }}
-          />
-          <IconButton
-            icon="pound"
-            label="Add a tag"
-            onPress={() => insertHash(id)}
-          />
-          <TagOffers>
-            <View className="flex-1 flex-row justify-end gap-1.5">
-              {SOURCES.map(({source, label, icon}) => (
-                <Tap
-                  key={source}
-                  aria-label={label}
-                  onPress={() => {
-                    // What is picked appears where the keyboard is.
-                    Keyboard.dismiss();
-                    attachFrom(source, id);
-                  }}
-                  className="flex-row items-center justify-center gap-1.5 rounded-full bg-field px-3"
-                >
-                  <Icon name={icon} size={20} />
-                  {worded && (
-                    <Text className="text-sm font-medium text-ink">
-                      {label}
-                    </Text>
-                  )}
-                </Tap>
-              ))}
-            </View>
-          </TagOffers>
-        </View>
-      </SafeArea>
+      <BottomBar
+        ruled
+        className="flex-row items-center pl-1.5 pr-4"
+        style={{minHeight: TOOLBAR_HEIGHT}}
+      >
+        <IconButton
+          icon={starred ? 'star' : 'star-outline'}
+          tone={starred ? 'accent' : 'ink'}
+          label={starred ? 'Remove star' : 'Star'}
+          onPress={() => {
+            haptics.select();
+            changeEntry(id, {starred: !starred});
+          }}
+        />
+        <IconButton
+          icon="pound"
+          label="Add a tag"
+          onPress={() => insertHash(id)}
+        />
+        <TagOffers>
+          <View className="flex-1 flex-row justify-end gap-1.5">
+            {SOURCES.map(({source, label, icon}) => (
+              <Tap
+                key={source}
+                aria-label={label}
+                onPress={() => {
+                  // What is picked appears where the keyboard is.
+                  Keyboard.dismiss();
+                  attachFrom(source, id);
+                }}
+                className="flex-row items-center justify-center gap-1.5 rounded-full bg-field px-3"
+              >
+                <Icon name={icon} size={20} />
+                {worded && (
+                  <Text className="text-sm font-medium text-ink">{label}</Text>
+                )}
+              </Tap>
+            ))}
+          </View>
+        </TagOffers>
+      </BottomBar>
     </KeyboardStickyView>
   );
 }

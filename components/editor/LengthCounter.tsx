@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Text} from 'react-native';
 
 import {formats} from '@/services/formats';
@@ -7,7 +8,7 @@ const COUNT_FROM = 0.9;
 type Props = {length: number; limit: number};
 
 /** Appears near the limit. No field has a maxLength, which would cut pasted words off unseen. */
-export default function LengthCounter({length, limit}: Props) {
+export default memo(function LengthCounter({length, limit}: Props) {
   if (length < limit * COUNT_FROM) return null;
   return (
     <Text
@@ -16,4 +17,4 @@ export default function LengthCounter({length, limit}: Props) {
       {formats.number(length)} / {formats.number(limit)}
     </Text>
   );
-}
+});

@@ -10,6 +10,7 @@ import {formatPoint} from '@/domain/geo';
 import type {Region} from '@/domain/map/camera';
 import type {Entry} from '@/domain/records/schemas';
 import {decodeRoute} from '@/domain/walks/route';
+import {usePlaceAt} from '@/hooks/places/usePlaceAt';
 import {useCrosshair} from '@/hooks/walks/useCrosshair';
 
 type Props = {
@@ -34,6 +35,7 @@ export default function PinPlacer({
 }: Props) {
   const pins = entry && hasPlace(entry) ? [entry] : [];
   const crosshair = useCrosshair(pins[0]);
+  const place = usePlaceAt(crosshair.centre);
   const {kind, route, mood = null} = entry ?? {};
   const lines = useMemo(
     () =>
@@ -51,7 +53,10 @@ export default function PinPlacer({
         overlay={<PlaceSearch onChoose={crosshair.aimAt} />}
         onPress={point => crosshair.aimAt(point)}
       >
-        <Readout value={formatPoint(crosshair.centre)} hint={hint} />
+        <Readout
+          value={place?.name ?? formatPoint(crosshair.centre)}
+          hint={hint}
+        />
         {children}
         <Button
           icon="map-marker"

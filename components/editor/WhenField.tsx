@@ -47,9 +47,8 @@ function WhenSheet({onClose}: {onClose(): void}) {
 export default function WhenField() {
   const when = useEntryFields('occurredAt', 'tzOffsetMin', 'localDate');
   const [open, setOpen] = useState(false);
-  const day =
-    RECENT_DAYS[daysBetween(when.localDate, useToday())] ??
-    formats.shortDate(when.localDate);
+  const daysAgo = daysBetween(when.localDate, useToday());
+  const day = RECENT_DAYS[daysAgo] ?? formats.shortDate(when.localDate);
   const label = `${day}, ${formats.time(wallTime(when))}`;
 
   return (
@@ -62,7 +61,8 @@ export default function WhenField() {
           setOpen(true);
         }}
       >
-        <Tag icon="clock-outline" label={label} />
+        {/* Beside any longer day, the time would leave the kind no room. */}
+        <Tag icon="clock-outline" label={daysAgo ? day : label} />
       </Tap>
       {open && <WhenSheet onClose={() => setOpen(false)} />}
     </>

@@ -4,7 +4,7 @@ import {useEncryptionStatus} from '@/store/encryptionStore';
 
 import {showEncryption} from './showEncryption';
 
-const STANDINGS = {
+const STATUS_LABELS = {
   unknown: undefined,
   off: undefined,
   starting: 'Encrypting…',
@@ -15,13 +15,13 @@ const STANDINGS = {
 };
 
 export default function EncryptionSection() {
-  const standing = STANDINGS[useEncryptionStatus()];
+  const statusLabel = STATUS_LABELS[useEncryptionStatus()];
   return (
     <Section note="Seals your backup with twelve words that only you hold.">
       <Row
         icon="shield-lock-outline"
-        label={standing ? 'Backup encryption' : 'Encrypt my backup'}
-        value={standing}
+        label={statusLabel ? 'Backup encryption' : 'Encrypt my backup'}
+        value={statusLabel}
         onPress={showEncryption}
       />
     </Section>

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 
 import Explanation from '@/components/account/Explanation';
 import Button from '@/components/common/Button';
 import FieldError from '@/components/common/FieldError';
+import PageActions from '@/components/common/PageActions';
 import {useStartOver} from '@/hooks/encryption/useStartOver';
 import type {StartOverCost} from '@/services/encryption/startOver';
 import {formats} from '@/services/formats';
@@ -31,8 +31,16 @@ const WAYS_BACK = [
 const OTHERS_CAN_HELP =
   'Another device that still holds them can back them up again with the new words.';
 
-const describe = ({entries, files}: StartOverCost['kept']) =>
-  `${formats.entries(entries)} and ${formats.count(files, 'photo or video', 'photos or videos')}`;
+function describe({entries, files, groups, versions}: StartOverCost['kept']) {
+  const counts = [
+    entries && formats.entries(entries),
+    files && formats.count(files, 'photo or video', 'photos or videos'),
+    groups && formats.count(groups, 'group'),
+    versions && formats.count(versions, 'earlier or deleted version'),
+  ].filter(Boolean);
+  const last = counts.pop() ?? 'nothing';
+  return counts.length ? `${counts.join(', ')} and ${last}` : last;
+}
 
 const listCosts = ({kept, lost}: StartOverCost) =>
   [
@@ -41,7 +49,7 @@ const listCosts = ({kept, lost}: StartOverCost) =>
       title: `Kept: ${describe(kept)}`,
       text: 'This device holds them, and backs them up again.',
     },
-    lost.entries + lost.files
+    Object.values(lost).some(Boolean)
       ? ({
           icon: 'cloud-remove-outline',
           title: `Lost: ${describe(lost)}`,
@@ -49,13 +57,13 @@ const listCosts = ({kept, lost}: StartOverCost) =>
         } as const)
       : ({
           icon: 'cloud-remove-outline',
-          title: 'No entry, photo or video is lost',
+          title: 'No entry, photo, video or group is lost',
           text: `Only edits that have not reached this device would be. ${OTHERS_CAN_HELP}`,
         } as const),
   ] as const;
 
 export default function LostWords({onFound}: {onFound(): void}) {
-  const {cost, failure, weighing, weigh, start} = useStartOver();
+  const {cost, failure, counting, countCost, start} = useStartOver();
   const [begun, setBegun] = useState(false);
 
   if (begun) return <NewWords action="Start over" onConfirmed={start} />;
@@ -66,18 +74,18 @@ export default function LostWords({onFound}: {onFound(): void}) {
       ) : (
         <Explanation label="If you lost your words" points={WAYS_BACK} />
       )}
-      <View className="grow justify-end gap-3">
+      <PageActions>
         {!cost && <FieldError message={failure} />}
         <Button
           look={cost ? 'danger' : 'plain'}
           label={
             cost ? 'Start over with new words' : 'See what starting over costs'
           }
-          busy={weighing}
-          onPress={cost ? () => setBegun(true) : weigh}
+          busy={counting}
+          onPress={cost ? () => setBegun(true) : countCost}
         />
-        <Button label="Type my words" onPress={onFound} />
-      </View>
+        <Button label="Enter my words" onPress={onFound} />
+      </PageActions>
     </>
   );
 }

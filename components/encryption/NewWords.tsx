@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Panel from '@/components/common/Panel';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useSheetCleanUp} from '@/hooks/encryption/useSheetCleanUp';
@@ -50,9 +51,9 @@ export default function NewWords({action, onConfirmed}: Props) {
         </Text>
       </View>
       <WordsCard words={words} />
-      <View className="grow justify-end">
+      <PageActions>
         <Button label="I have kept them" onPress={() => setConfirming(true)} />
-      </View>
+      </PageActions>
     </>
   );
 }

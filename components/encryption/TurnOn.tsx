@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import Explanation from '@/components/account/Explanation';
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import {useAccount} from '@/hooks/account/useAccount';
 import {haptics} from '@/services/haptics';
 
@@ -23,13 +24,13 @@ export default function TurnOn() {
   return (
     <>
       <Explanation points={ENCRYPTION_TERMS} />
-      <View className="grow justify-end gap-3">
+      <PageActions>
         <Text className="text-center text-caption text-soft">
           Once it is on, it stays on. Update Inkmile on your other devices, or
           they stop syncing.
         </Text>
         <Button label="Make my twelve words" onPress={() => setBegun(true)} />
-      </View>
+      </PageActions>
     </>
   );
 }

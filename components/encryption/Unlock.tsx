@@ -14,7 +14,7 @@ import WordsForm from './WordsForm';
 
 export default function Unlock() {
   const {keyring} = useAccount();
-  const hasVoidWords = useKeyringStore(state => state.hasVoidWords);
+  const hasOutdatedWords = useKeyringStore(state => state.hasOutdatedWords);
   const [lost, setLost] = useState(false);
 
   async function unlock(words: string) {
@@ -28,7 +28,7 @@ export default function Unlock() {
   if (lost) return <LostWords onFound={() => setLost(false)} />;
   return (
     <>
-      {hasVoidWords && (
+      {hasOutdatedWords && (
         <Banner
           alert
           icon="key-alert-outline"

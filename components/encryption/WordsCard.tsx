@@ -4,10 +4,12 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import {useAccount} from '@/hooks/account/useAccount';
 import {useBusy} from '@/hooks/common/useBusy';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {shareWordsSheet} from '@/services/encryption/shareWordsSheet';
 import {reportFailure} from '@/store/noticeStore';
 
 export default function WordsCard({words}: {words: string}) {
+  const isCramped = useIsCramped();
   const account = useAccount();
   const [sharing, share] = useBusy(() =>
     shareWordsSheet(account, words).catch(
@@ -27,7 +29,7 @@ export default function WordsCard({words}: {words: string}) {
             key={index}
             accessible
             role="listitem"
-            className="min-w-[49%] flex-row items-baseline gap-2 rounded-xl bg-field pl-2 pr-1 py-2.5"
+            className={`flex-row items-baseline gap-2 rounded-xl bg-field py-2.5 pl-2 pr-1 ${isCramped ? 'w-full' : 'min-w-[49%]'}`}
           >
             <Text className="min-w-4 text-right text-caption text-soft">
               {index + 1}

@@ -1,5 +1,5 @@
 import {useRef, useState, type ComponentProps} from 'react';
-import {Text, View, type TextInput} from 'react-native';
+import {Text, useWindowDimensions, View, type TextInput} from 'react-native';
 
 import Button from '@/components/common/Button';
 import FieldError from '@/components/common/FieldError';
@@ -20,7 +20,8 @@ import {describeFailure} from '@/services/sync/failure';
 
 /** For ScrollBody, which keeps this much below the field clear of the keyboard. */
 export const COMPLETIONS_HEIGHT = 96;
-const MOST_LETTERS = 400;
+const MAX_LETTERS = 400;
+const FIELD_HEIGHT = 112;
 
 type Props = {
   action: Pick<ComponentProps<typeof Button>, 'label' | 'look'>;
@@ -31,6 +32,7 @@ type Props = {
 };
 
 export default function WordsForm({action, expected, onSubmit}: Props) {
+  const {fontScale} = useWindowDimensions();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const [fault, setFault] = useState<string>();
@@ -60,7 +62,7 @@ export default function WordsForm({action, expected, onSubmit}: Props) {
         label="Your twelve words"
         placeholder="Twelve words, with spaces between"
         value={text}
-        maxLength={MOST_LETTERS}
+        maxLength={MAX_LETTERS}
         onChangeText={change}
         // So that the keyboard neither corrects the words nor learns them.
         autoCapitalize="none"
@@ -69,7 +71,8 @@ export default function WordsForm({action, expected, onSubmit}: Props) {
         spellCheck={false}
         keyboardType="visible-password"
         textAlignVertical="top"
-        className="h-28 rounded-xl bg-field p-3 text-body"
+        style={{height: FIELD_HEIGHT * fontScale}}
+        className="rounded-xl bg-field p-3 text-body"
       />
       <FieldError message={fault ?? findMisspelling(text)} />
       <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">

@@ -12,6 +12,7 @@ import {placeLabel} from '@/domain/entry';
 import type {Entry} from '@/domain/records/schemas';
 import type {Term} from '@/domain/search/terms';
 import {joinWithDots, splitHeadline} from '@/domain/text';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {useEntryMedia} from '@/hooks/media/useEntryMedia';
 import {formats} from '@/services/formats';
 import {showEntry} from '@/services/navigation';
@@ -45,11 +46,11 @@ export default memo(function EntryCard({
 }: EntryCardProps) {
   const {title, body, mood, weather} = entry;
   const {attachments, failed} = useEntryMedia(entry.id);
+  const isCramped = useIsCramped();
   const place = placeLabel(entry);
-  const {headline, rest} = title
-    ? {headline: title, rest: body}
-    : splitHeadline(body);
-  const headlineLines = title ? 1 : 2;
+  const headed = title ? {headline: title, rest: body} : splitHeadline(body);
+  const {headline, rest} = headed ?? {headline: body, rest: ''};
+  const headlineLines = title ? 1 : headed ? 2 : 3;
   const kind = describeKind(entry);
   const time = DESCRIBE_WHEN[when](entry);
   const shown = {
@@ -86,13 +87,13 @@ export default memo(function EntryCard({
       onLongPress={onLongPress && (() => onLongPress(entry.id))}
     >
       {chosen !== undefined && <CheckCircle checked={chosen} />}
-      <Card className="flex-1 flex-row items-center gap-3 p-3.5">
-        <View className="flex-1 gap-1">
+      <Card className="flex-1 flex-row flex-wrap-reverse items-center gap-x-3 gap-y-2 p-3.5">
+        <View className={`gap-1 ${isCramped ? 'w-full' : 'flex-1'}`}>
           <View className="flex-row items-center gap-2">
             <MoodBadge mood={mood} />
             <Text
-              numberOfLines={headlineLines}
-              className="flex-1 text-base font-semibold text-ink"
+              numberOfLines={headlineLines + Number(isCramped)}
+              className={`flex-1 text-ink ${headed ? 'text-base font-semibold' : 'text-label'}`}
             >
               <Passage
                 tagged={!title && headline !== ''}
@@ -105,7 +106,9 @@ export default memo(function EntryCard({
               <Passage tagged pieces={shown.rest} />
             </Text>
           ) : null}
-          <View className="flex-row items-center gap-1">
+          <View
+            className={`flex-row items-center gap-x-1 ${isCramped ? 'flex-wrap' : ''}`}
+          >
             <Icon
               name={
                 headline || kind ? KIND_LOOKS[entry.kind].icon : 'clock-outline'
@@ -114,14 +117,17 @@ export default memo(function EntryCard({
               tone="soft"
             />
             {kind || headline ? (
-              <Text numberOfLines={1} className="shrink text-caption text-soft">
+              <Text
+                numberOfLines={1}
+                className={`shrink text-caption text-soft ${isCramped ? 'w-[88%]' : ''}`}
+              >
                 {kind}
                 {kind && headline ? ' · ' : null}
                 <Passage pieces={shown.place} />
               </Text>
             ) : null}
             <Text className="shrink-0 text-caption text-soft">
-              {kind || headline ? `· ${time}` : time}
+              {(kind || headline) && !isCramped ? `· ${time}` : time}
             </Text>
             {weather && (
               <Icon name={WEATHER_LOOKS[weather].icon} size={15} tone="soft" />

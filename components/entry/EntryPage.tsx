@@ -27,7 +27,7 @@ import {describeKind} from './describeEntry';
 
 const describeDate = (entry: Entry) =>
   entry.lastDate && entry.lastDate !== entry.localDate
-    ? `${formats.longDate(entry.localDate)} – ${formats.longDate(entry.lastDate)}`
+    ? formats.dateRange(entry.localDate, entry.lastDate)
     : joinWithDots(
         formats.fullDate(entry.localDate),
         formats.time(wallTime(entry)),

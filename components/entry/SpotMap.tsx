@@ -1,8 +1,8 @@
 import {router} from 'expo-router';
 import {useMemo} from 'react';
 
+import BottomBar from '@/components/common/BottomBar';
 import Button from '@/components/common/Button';
-import SafeArea from '@/components/common/SafeArea';
 import MapCanvas from '@/components/map/MapCanvas';
 import type {PlacedEntry} from '@/domain/entry';
 import {atZoom, ZOOM} from '@/domain/map/camera';
@@ -26,18 +26,18 @@ export default function SpotMap({entry}: {entry: PlacedEntry}) {
   return (
     <>
       <MapCanvas label="Map around this entry" {...shapes} />
-      <SafeArea bottom>
+      <BottomBar className="px-4 py-3">
         <Button
           look="plain"
           icon="map-outline"
           label="Show with my other entries"
-          className="mx-4 my-3"
+
           onPress={() => {
             flyTo(entry);
             router.dismissTo('/');
           }}
         />
-      </SafeArea>
+      </BottomBar>
     </>
   );
 }

@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import Badge from '@/components/common/Badge';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
+import ListEnd from '@/components/common/ListEnd';
 import Tap from '@/components/common/Tap';
 import {countByGroup} from '@/domain/groups';
 import type {Group} from '@/domain/records/schemas';
@@ -87,6 +88,7 @@ export default function GroupList({groups}: Props) {
           Drag a handle to reorder. Tap a group to read it, or to edit it.
         </Text>
       </View>
+      <ListEnd aboveBar />
     </Animated.ScrollView>
   );
 }

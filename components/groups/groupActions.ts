@@ -1,4 +1,4 @@
-import {tellOutcome} from '@/components/choosing/bulkActions';
+import {announceOutcome} from '@/components/choosing/bulkActions';
 import type {Group} from '@/domain/records/schemas';
 import {currentAccount} from '@/store/accountStore';
 import {confirmLoss} from '@/store/dialogStore';
@@ -16,7 +16,10 @@ export const mergeGroup = (group: Group, into: Group) =>
     .diary.mergeGroup(group.id, into.id)
     .then(
       outcome =>
-        tellOutcome(outcome, entries => `Moved ${entries} to “${into.name}”.`),
+        announceOutcome(
+          outcome,
+          entries => `Moved ${entries} to “${into.name}”.`,
+        ),
       reportFailure('The groups were not merged.'),
     );
 

@@ -1,9 +1,9 @@
 import Banner from '@/components/common/Banner';
 import {services} from '@/services/services';
-import {dismissDenial, useMapStore} from '@/store/mapStore';
+import {dismissDenial, useLocationStore} from '@/store/locationStore';
 
 export default function DeniedBanner() {
-  const shown = useMapStore(
+  const shown = useLocationStore(
     state => state.access === 'denied' && !state.denialDismissed,
   );
   return shown ? (

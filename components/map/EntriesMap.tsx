@@ -1,6 +1,7 @@
 import {useMemo, useState, type ReactNode} from 'react';
 import {Keyboard, View} from 'react-native';
 
+import KeepClear from '@/components/common/KeepClear';
 import {hasPlace} from '@/domain/entry';
 import {WORLD, type Framing, type MapWindow} from '@/domain/map/camera';
 import {
@@ -14,6 +15,7 @@ import type {Point} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
 import {useOverride} from '@/hooks/common/useOverride';
 import {useEntryShapes} from '@/hooks/map/useEntryShapes';
+import {useLastPins} from '@/hooks/map/useLastPins';
 import {useMapSelection} from '@/hooks/map/useMapSelection';
 import {usePhotoPins} from '@/hooks/map/usePhotoPins';
 import {usePositionDot} from '@/hooks/map/usePositionDot';
@@ -33,6 +35,8 @@ type Props = Pick<MapFrameProps, 'onLongPress' | 'onRegionChange'> & {
   /** Keeps all the entries in view as they change, whatever the framing. */
   fit?: boolean;
   framing?: Framing;
+  /** Opens on the pins that it last drew, before the diary has loaded. */
+  remembersPins?: boolean;
   /** A pin to show above the clusters, such as a draft's. */
   raised?: Pin;
   /** A line that is no entry's yet. */
@@ -46,14 +50,7 @@ type Props = Pick<MapFrameProps, 'onLongPress' | 'onRegionChange'> & {
 /** With room for half a cluster beside them. */
 const ZOOM_BUTTONS = {left: 88, right: 88};
 
-const Corner = ({children}: {children: ReactNode}) => (
-  <View
-    pointerEvents="box-none"
-    className="absolute bottom-6 right-4 items-end gap-2.5"
-  >
-    {children}
-  </View>
-);
+const CORNER = 'absolute bottom-0 right-4 items-end gap-2.5 pb-6';
 
 /** Entries as pins, lines and clusters, with a preview of what is tapped. */
 export default function EntriesMap({
@@ -61,6 +58,7 @@ export default function EntriesMap({
   showsPosition,
   fit,
   framing = WORLD,
+  remembersPins = false,
   raised,
   track,
   controls,
@@ -74,6 +72,11 @@ export default function EntriesMap({
   const [window, setWindow] = useState<MapWindow>();
   const routes = useRoutesInView(shapes?.points, window);
   const photos = usePhotoPins(shapes?.points, window);
+  const {lastPins, onPinsDrawn} = useLastPins(
+    remembersPins,
+    shapes?.points,
+    window,
+  );
   const points = fit ? shapes?.points : undefined;
   const [shown, zoomTo] = useOverride(
     useMemo(
@@ -92,12 +95,15 @@ export default function EntriesMap({
     [track],
   );
   const pin = selected.length === 1 ? selected.find(hasPlace) : raised;
-  const above = pin ? collectionOf([pinFeature(pin)]) : NO_FEATURES;
+  // A raised pin would cover its own photo.
+  const isPictured = photos.some(({entryId}) => entryId === pin?.id);
+  const above =
+    pin && !isPictured ? collectionOf([pinFeature(pin)]) : NO_FEATURES;
   const pins = shapes?.pins ?? NO_FEATURES;
   const position = usePositionDot(showsPosition);
   const data = useMemo(
-    () => ({routes, sketch, position, entries: pins, raised: above}),
-    [routes, sketch, position, pins, above],
+    () => ({routes, sketch, position, lastPins, entries: pins, raised: above}),
+    [routes, sketch, position, lastPins, pins, above],
   );
 
   if (fit && !shapes) return <View className="flex-1 bg-field" />;
@@ -112,6 +118,7 @@ export default function EntriesMap({
           data={data}
           photos={photos}
           onWindowChange={setWindow}
+          onPinsDrawn={remembersPins ? onPinsDrawn : undefined}
           onPress={() => {
             Keyboard.dismiss();
             clear();
@@ -128,10 +135,12 @@ export default function EntriesMap({
       </View>
       {selected.length ? (
         <PreviewSheet entries={selected} onOpen={showEntry} onClose={clear}>
-          <Corner>{previewControls}</Corner>
+          <View pointerEvents="box-none" className={CORNER}>
+            {previewControls}
+          </View>
         </PreviewSheet>
       ) : (
-        <Corner>{controls}</Corner>
+        <KeepClear className={CORNER}>{controls}</KeepClear>
       )}
     </View>
   );

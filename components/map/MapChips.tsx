@@ -10,11 +10,14 @@ import Tap from '@/components/common/Tap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {ALL_TIME, namePeriod, type Period} from '@/domain/atlas/period';
 import {yearsOf} from '@/domain/entrySet';
-import {useTimeline} from '@/hooks/timeline/useTimeline';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
+import {useDiaryIsEmpty, useTimeline} from '@/hooks/timeline/useTimeline';
+import {useDiaryStore} from '@/store/diaryStore';
 
 type ChipProps = {label: string; icon?: IconName; onPress(): void};
 
 function MapChip({label, icon, onPress}: ChipProps) {
+  const isCramped = useIsCramped();
   return (
     <Tap
       aria-label={icon ? label : `Year: ${label}`}
@@ -22,7 +25,7 @@ function MapChip({label, icon, onPress}: ChipProps) {
       onPress={onPress}
     >
       <FloatingBar className="min-h-10 flex-row items-center gap-1 px-3">
-        {icon && <Icon name={icon} size={18} />}
+        {icon && !isCramped && <Icon name={icon} size={18} />}
         <Text
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="text-sm font-semibold text-ink"
@@ -57,10 +60,12 @@ function YearSheet({period, onChange, onClose}: Props & {onClose(): void}) {
   );
 }
 
-/** The ways from the Map into the past. */
+/** The ways from the Map into the past, each once there is a past to go to. */
 export default function MapChips(props: Props) {
   const {period} = props;
   const [choosing, setChoosing] = useState(false);
+  const spansYears = useDiaryStore(({entries}) => yearsOf(entries).length > 1);
+  if (useDiaryIsEmpty()) return null;
   return (
     <View
       pointerEvents="box-none"
@@ -81,7 +86,9 @@ export default function MapChips(props: Props) {
           })
         }
       />
-      <MapChip label={namePeriod(period)} onPress={() => setChoosing(true)} />
+      {(spansYears || period !== ALL_TIME) && (
+        <MapChip label={namePeriod(period)} onPress={() => setChoosing(true)} />
+      )}
       {choosing && <YearSheet {...props} onClose={() => setChoosing(false)} />}
     </View>
   );

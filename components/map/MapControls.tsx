@@ -5,6 +5,7 @@ import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
 import RecordButton from '@/components/walks/RecordButton';
 import {useBusy} from '@/hooks/common/useBusy';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {startFromPhotos} from '@/store/photosStore';
 import {startEntry} from '@/store/writingStore';
 
@@ -17,6 +18,7 @@ export default function MapControls() {
   const [, write] = useBusy(() => startEntry());
   const {width, fontScale} = useWindowDimensions();
   const isWide = width >= ROOM_FOR_TWO_PILLS * fontScale;
+  const isCramped = useIsCramped();
   const fromPhotos = {
     icon: 'image-multiple-outline',
     label: 'From photos',
@@ -24,7 +26,8 @@ export default function MapControls() {
   } as const;
   return (
     <>
-      <FloatingBar>
+      {/* Large banners need the height. */}
+      <FloatingBar className={isCramped ? 'flex-row' : ''}>
         {!isWide && <IconButton {...fromPhotos} />}
         <RecordButton />
         <LocateButton />
@@ -32,7 +35,7 @@ export default function MapControls() {
       <View pointerEvents="box-none" className="flex-row gap-2">
         {isWide && (
           <FloatingBar>
-            <Button {...fromPhotos} look="link" className="min-h-12 px-3" />
+            <Button {...fromPhotos} look="bare" className="min-h-12 px-3" />
           </FloatingBar>
         )}
         <FloatingBar>

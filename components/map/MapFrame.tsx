@@ -23,7 +23,12 @@ import ZoomButtons from './ZoomButtons';
 
 export type MapFrameProps = Pick<
   MapViewProps,
-  'label' | 'coveredBelow' | 'onPress' | 'onSourceTap' | 'onLongPress'
+  | 'label'
+  | 'coveredBelow'
+  | 'onPress'
+  | 'onSourceTap'
+  | 'onLongPress'
+  | 'onPinsDrawn'
 > & {
   data: MapData;
   photos?: readonly PhotoPin[];

@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
+import FloatingBar from '@/components/common/FloatingBar';
 import Tap from '@/components/common/Tap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {useAccount} from '@/hooks/account/useAccount';
@@ -16,20 +17,29 @@ export default function MapNotLoaded({still, onRetry}: Props) {
   });
   useEffect(() => presence.onWake(() => retryIfOnline()), [presence]);
 
-  const words = (
-    <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} className="text-xs text-soft">
-      {still ? 'No map' : 'Map not loaded\n'}
-      {!still && <Text className="font-semibold text-accent">Retry</Text>}
-    </Text>
-  );
-  return still ? (
-    <View className="absolute left-2 right-7 top-1.5">{words}</View>
-  ) : (
+  if (still)
+    return (
+      <Text
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        className="absolute left-2 right-7 top-1.5 text-xs text-soft"
+      >
+        No map
+      </Text>
+    );
+  return (
     <Tap
-      className="absolute bottom-20 left-16 min-h-11 justify-center px-2"
+      className="absolute bottom-20 max-w-[58%] self-center justify-center"
       onPress={onRetry}
     >
-      {words}
+      <FloatingBar className="px-3.5 py-2">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-center text-caption text-soft"
+        >
+          Map not loaded ·{' '}
+          <Text className="font-semibold text-accent">Retry</Text>
+        </Text>
+      </FloatingBar>
     </Tap>
   );
 }

@@ -1,16 +1,18 @@
+import {router} from 'expo-router';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import AccountBanner from '@/components/account/AccountBanner';
 import SaveAreaButton from '@/components/areas/SaveAreaButton';
 import Banner from '@/components/common/Banner';
+import Bar from '@/components/common/Bar';
 import SafeArea from '@/components/common/SafeArea';
 import EncryptionOffer from '@/components/encryption/EncryptionOffer';
-import FirstSteps from '@/components/photos/FirstSteps';
 import PlaceSearch from '@/components/places/PlaceSearch';
 import SyncBanners from '@/components/sync/SyncBanners';
 import RecordingBar from '@/components/walks/RecordingBar';
 import {isWorthProtecting} from '@/domain/encryption/offers';
+import {useClearance} from '@/store/clearanceStore';
 import {useDiaryStore} from '@/store/diaryStore';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -30,25 +32,46 @@ function DiaryState() {
     <Banner
       icon="gesture-tap-hold"
       message="Long-press the map to leave your first entry."
-    >
-      <FirstSteps />
-    </Banner>
+      action={{
+        label: 'Import a diary',
+        onPress: () => router.push('/settings/transfer'),
+      }}
+    />
   ) : null;
 }
 
-/** The column at the top of the Map. */
+function RoomForControls() {
+  return (
+    <View
+      className="pointer-events-none"
+      style={{height: useClearance('controls')}}
+    />
+  );
+}
+
+/** The column at the top of the Map. Banners that would reach its controls scroll. */
 export default function MapNotices({chips}: {chips?: ReactNode}) {
   return (
     <SafeArea top pointerEvents="box-none" className="absolute inset-0">
-      <View pointerEvents="box-none" className="shrink gap-2 p-4 pt-3">
-        <PlaceSearch trailing={<SaveAreaButton />} />
-        {chips}
-        <AccountBanner />
-        <RecordingBar />
-        <SyncBanners />
-        <DeniedBanner />
-        <DiaryState />
-      </View>
+      <Bar pointerEvents="box-none" className="flex-1 px-4 pb-2 pt-3">
+        <PlaceSearch trailing={<SaveAreaButton />}>
+          {chips}
+          <ScrollView
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            className="grow-0 rounded-card"
+            contentContainerClassName="gap-2"
+          >
+            <RecordingBar />
+            <AccountBanner />
+            <SyncBanners />
+            <DeniedBanner />
+            <DiaryState />
+          </ScrollView>
+        </PlaceSearch>
+      </Bar>
+      <RoomForControls />
     </SafeArea>
   );
 }

@@ -12,6 +12,9 @@ import {useScreenOpened} from '@/hooks/common/useScreenOpened';
 
 import MapCanvas from './MapCanvas';
 
+/** So that the smallest map does not cut the pin at the end of a route. */
+const PIN_ROOM = {top: 26, right: 26, bottom: 26, left: 26};
+
 const Picture = memo(function Picture({
   lat,
   lng,
@@ -28,7 +31,7 @@ const Picture = memo(function Picture({
   const framing = useMemo(
     () =>
       segments.length
-        ? {fit: [{lat, lng}, ...segments.flat()]}
+        ? {fit: [{lat, lng}, ...segments.flat()], clear: PIN_ROOM}
         : {lat, lng, zoom},
     [lat, lng, segments, zoom],
   );

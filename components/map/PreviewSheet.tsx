@@ -1,22 +1,23 @@
 import BottomSheet, {
-  BottomSheetView,
+  BottomSheetScrollView,
   useBottomSheet,
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
-import {useFocusEffect} from 'expo-router';
-import {useCallback, type ReactNode} from 'react';
-import {BackHandler, Platform, useWindowDimensions, View} from 'react-native';
+import {type ReactNode} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 
+import KeepClear from '@/components/common/KeepClear';
 import SheetHeader from '@/components/common/SheetHeader';
 import Tap from '@/components/common/Tap';
 import EntryCard from '@/components/entry/EntryCard';
 import EntryList from '@/components/timeline/EntryList';
 import {SHADOWS} from '@/constants/theme';
 import type {Timeline} from '@/domain/timeline';
+import {useAndroidBack} from '@/hooks/common/useAndroidBack';
 import {formats} from '@/services/formats';
 
 const HANDLE_HEIGHT = 24;
@@ -39,7 +40,7 @@ function Handle() {
     <Tap
       aria-label="Close preview"
       onPress={() => close()}
-      className="-mb-5 items-center pt-2.5"
+      className="-mb-5 w-1/2 items-center self-center pt-2.5"
     >
       <View className="h-1 w-10 rounded-full bg-soft opacity-50" />
     </Tap>
@@ -50,7 +51,7 @@ function Handle() {
 function ClusterList({entries, height}: {entries: Timeline; height: number}) {
   const {close} = useBottomSheet();
   return (
-    <View style={{height}}>
+    <KeepClear className="shrink" style={{height}}>
       <SheetHeader
         title={`${formats.entries(entries.length)} here`}
         onClose={() => close()}
@@ -61,7 +62,7 @@ function ClusterList({entries, height}: {entries: Timeline; height: number}) {
         subject={entries[0].id}
         renderScrollComponent={useBottomSheetScrollableCreator()}
       />
-    </View>
+    </KeepClear>
   );
 }
 
@@ -86,16 +87,7 @@ export default function PreviewSheet({
   const listHeight = useWindowDimensions().height * LIST_SHARE;
   const isOne = entries.length === 1;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => back.remove();
-    }, [onClose]),
-  );
+  useAndroidBack(onClose);
 
   return (
     <>
@@ -118,11 +110,11 @@ export default function PreviewSheet({
         onClose={onClose}
       >
         {isOne ? (
-          <BottomSheetView>
-            <View className="px-4 pb-4">
+          <BottomSheetScrollView>
+            <KeepClear className="px-4 pb-4">
               <EntryCard entry={entries[0]} onPress={onOpen} />
-            </View>
-          </BottomSheetView>
+            </KeepClear>
+          </BottomSheetScrollView>
         ) : (
           <ClusterList entries={entries} height={listHeight} />
         )}

@@ -1,8 +1,9 @@
 import {useState} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import Spinner from '@/components/common/Spinner';
 import type {Attachment} from '@/domain/records/schemas';
 import {usePalette} from '@/hooks/common/useTheme';
 import {formats} from '@/services/formats';
@@ -65,13 +66,13 @@ export default function AttachmentStrip({id, attachments, coming}: Props) {
           {Array.from({length: coming}, (_, index) => (
             <View
               key={index}
+              aria-hidden={index > 0}
               className="items-center justify-center rounded-[10px] bg-field"
               style={{width: TILE_SIZE, height: TILE_SIZE}}
             >
-              <ActivityIndicator
+              <Spinner
                 color={accent}
-                aria-hidden={index > 0}
-                aria-label={`Adding ${formats.count(coming, 'file')}`}
+                label={`Adding ${formats.count(coming, 'file')}`}
               />
             </View>
           ))}

@@ -24,7 +24,7 @@ export default function AttachmentTile({attachment, label, onPress}: Props) {
       <Thumbnail attachment={attachment} size={TILE_SIZE} />
       {fraction !== undefined && (
         <View className="absolute inset-x-1.5 bottom-1.5">
-          <ProgressBar label="Uploading" fraction={fraction} />
+          <ProgressBar quiet label="Uploading" fraction={fraction} />
         </View>
       )}
       {failed && <RetryBadge />}

@@ -5,6 +5,8 @@ import {useUploadHold} from '@/hooks/media/useUploadHold';
 import {formats} from '@/services/formats';
 import {retryUploads, useUploadStore} from '@/store/uploadStore';
 
+import WifiOnlyRow from './WifiOnlyRow';
+
 /** The Sync screen's account of the photos and videos. */
 export default function MediaSyncSection() {
   const waiting = useUploadStore(state => state.waiting);
@@ -21,9 +23,6 @@ export default function MediaSyncSection() {
           : undefined
       }
     >
-      {!waiting && !failed && (
-        <Row icon="cloud-check-outline" label="Nothing to upload" />
-      )}
       {waiting > 0 && (
         <Row
           icon="cloud-upload-outline"
@@ -41,6 +40,7 @@ export default function MediaSyncSection() {
           <Button look="link" label="Retry" onPress={retryUploads} />
         </Row>
       )}
+      <WifiOnlyRow />
     </Section>
   );
 }

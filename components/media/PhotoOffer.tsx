@@ -2,6 +2,7 @@ import {Text, View} from 'react-native';
 
 import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {wallTime} from '@/domain/dates';
 import {applyOffer, offerOf} from '@/domain/media/offer';
 import {joinWithDots} from '@/domain/text';
@@ -30,8 +31,16 @@ export default function PhotoOffer() {
   return (
     <View role="status" className="flex-row items-start bg-wash pl-4 pr-1">
       <View className="flex-1 items-start pt-3">
-        <Text className="text-caption text-soft">From your photo</Text>
-        <Text className="text-label text-ink">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-caption text-soft"
+        >
+          From your photo
+        </Text>
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-label text-ink"
+        >
           {joinWithDots(
             point && (place?.name ?? 'Another place'),
             when &&

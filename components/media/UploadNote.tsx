@@ -36,7 +36,7 @@ export default function UploadNote({entryId}: {entryId: string}) {
         </Text>
       </View>
       {fraction !== undefined && (
-        <ProgressBar label="Uploading" fraction={fraction} />
+        <ProgressBar quiet label="Uploading" fraction={fraction} />
       )}
     </View>
   );

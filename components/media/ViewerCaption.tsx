@@ -4,7 +4,7 @@ import Icon from '@/components/common/Icon';
 import Tap from '@/components/common/Tap';
 import MoodBadge from '@/components/entry/MoodBadge';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
-import {placeLabel} from '@/domain/entry';
+import {titleOrPlace} from '@/domain/entry';
 import type {EntrySet} from '@/domain/entrySet';
 import {excerpt, joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
@@ -17,7 +17,7 @@ type Props = {entryId: string; set: EntrySet};
 export default function ViewerCaption({entryId, set}: Props) {
   const entry = useDiaryStore(selectEntry(entryId));
   if (!entry) return null;
-  const title = entry.title ?? placeLabel(entry);
+  const title = titleOrPlace(entry);
   const detail = joinWithDots(
     formats.longDate(entry.localDate),
     excerpt(entry.body),

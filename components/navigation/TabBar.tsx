@@ -1,10 +1,11 @@
 import type {BottomTabBarProps} from 'expo-router/js-tabs';
 import {Text, View} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Icon, {type IconName} from '@/components/common/Icon';
-import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {useIsChoosing} from '@/store/choiceStore';
 
 const TABS: {name: string; label: string; icon: IconName}[] = [
@@ -15,15 +16,12 @@ const TABS: {name: string; label: string; icon: IconName}[] = [
 ];
 
 export default function TabBar({state, navigation}: BottomTabBarProps) {
+  const isCramped = useIsCramped();
   const open = state.routes[state.index].name;
   // Search then has a bar of its own.
   if (useIsChoosing() && open === 'search') return null;
   return (
-    <SafeArea
-      bottom
-      role="tablist"
-      className="flex-row border-t border-divider bg-paper"
-    >
+    <BottomBar ruled role="tablist" className="flex-row">
       {TABS.map(({name, label, icon}) => {
         const selected = open === name;
         return (
@@ -32,7 +30,7 @@ export default function TabBar({state, navigation}: BottomTabBarProps) {
             role="tab"
             aria-label={label}
             aria-selected={selected}
-            className="flex-1 items-center gap-0.5 py-2"
+            className={`items-center gap-0.5 py-2 ${isCramped ? 'shrink grow' : 'flex-1'}`}
             onPress={() => navigation.navigate(name)}
           >
             <View
@@ -51,6 +49,6 @@ export default function TabBar({state, navigation}: BottomTabBarProps) {
           </Tap>
         );
       })}
-    </SafeArea>
+    </BottomBar>
   );
 }

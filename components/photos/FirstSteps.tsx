@@ -2,14 +2,14 @@ import {router} from 'expo-router';
 import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
-import {useDiaryStore} from '@/store/diaryStore';
+import {useDiaryIsEmpty} from '@/hooks/timeline/useTimeline';
 import {startFromPhotos} from '@/store/photosStore';
 
 /** The ways to fill a diary other than by writing. Nothing once it has an entry. */
 export default function FirstSteps() {
-  const isEmpty = useDiaryStore(({entries}) => !entries.length);
+  const isEmpty = useDiaryIsEmpty();
   return isEmpty ? (
-    <View className="flex-row flex-wrap justify-center gap-x-6">
+    <View className="max-w-full flex-row flex-wrap justify-center gap-x-6">
       <Button
         look="link"
         icon="image-multiple-outline"
@@ -19,7 +19,7 @@ export default function FirstSteps() {
       <Button
         look="link"
         icon="tray-arrow-down"
-        label="Import"
+        label="Import a diary"
         onPress={() => router.push('/settings/transfer')}
       />
     </View>

@@ -3,7 +3,7 @@ import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
 import ScrollBody from '@/components/common/ScrollBody';
 import Working from '@/components/transfer/Working';
-import {MOST_SHOTS} from '@/domain/photos/shots';
+import {MAX_SHOTS} from '@/domain/photos/shots';
 import {useAccount} from '@/hooks/account/useAccount';
 import {choosePhotos} from '@/services/photos/choosePhotos';
 import {usePhotosStore} from '@/store/photosStore';
@@ -33,7 +33,7 @@ export default function PhotosStart({
         <EmptyState
           icon="image-multiple-outline"
           title="Turn photos into entries"
-          hint={`Choose up to ${MOST_SHOTS} photos and videos. They are sorted into entries by day and place, and you decide which to add.`}
+          hint={`Choose up to ${MAX_SHOTS} photos and videos. They are sorted into entries by day and place, and you decide which to add.`}
           action={{
             label: 'Choose photos',
             onPress: () => choosePhotos(account),

@@ -17,14 +17,14 @@ import ShotPicture, {SHOT_SIZE} from './ShotPicture';
 const GAP = 6;
 /** The screen's and the card's margins, and room for "+6". */
 const MARGINS = 90;
-const MOST_SHOWN = 5;
+const MAX_SHOWN = 5;
 
 type Props = {proposal: Proposal; place: string; onOpen(key: string): void};
 
 export default memo(function ProposalCard({proposal, place, onOpen}: Props) {
   const {key, shots, ticked, words} = proposal;
   const room = (useWindowDimensions().width - MARGINS) / (SHOT_SIZE + GAP);
-  const shown = shots.slice(0, Math.min(MOST_SHOWN, room));
+  const shown = shots.slice(0, Math.min(MAX_SHOWN, room));
   const detail = describeProposal(proposal);
   const hasDate = isDated(shots[0]);
   const open = () => onOpen(key);

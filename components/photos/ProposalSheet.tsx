@@ -20,6 +20,7 @@ import {
 } from '@/domain/photos/proposals';
 import {surveyRoll, type Roll} from '@/domain/photos/roll';
 import {joinWithDots} from '@/domain/text';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {useToday} from '@/hooks/common/useToday';
 import {deviceZone} from '@/services/device';
 import {changeProposals} from '@/store/photosStore';
@@ -53,10 +54,14 @@ function DayQuestion({proposal: {key}, roll}: Props) {
 }
 
 function ShotRows({proposal: {key, shots}}: Pick<Props, 'proposal'>) {
+  const isCramped = useIsCramped();
   return shots.map((shot, index) => (
-    <View key={shot.key} className="flex-row items-center">
+    <View
+      key={shot.key}
+      className="flex-row flex-wrap items-center justify-end"
+    >
       <ShotPicture shot={shot} />
-      <View className="flex-1 pl-3">
+      <View className={`flex-1 pl-3 ${isCramped ? 'min-w-[60%]' : ''}`}>
         <Text className="text-label text-ink">{describeTime(shot)}</Text>
         <Text numberOfLines={1} className="text-caption text-soft">
           {shot.name}
@@ -66,16 +71,19 @@ function ShotRows({proposal: {key, shots}}: Pick<Props, 'proposal'>) {
         <Button
           look="link"
           label="Split here"
-          className="max-w-[40%] px-2"
+          className="px-2"
           onPress={() => changeProposals(all => splitProposal(all, key, index))}
         />
       )}
-      <IconButton
-        icon="minus-circle-outline"
-        tone="soft"
-        label={`Leave out ${shot.name}`}
-        onPress={() => changeProposals(all => dropShot(all, key, shot))}
-      />
+      {/* The last would take the entry's words with it, so that one is unticked instead. */}
+      {shots.length > 1 && (
+        <IconButton
+          icon="minus-circle-outline"
+          tone="soft"
+          label={`Leave out ${shot.name}`}
+          onPress={() => changeProposals(all => dropShot(all, key, shot))}
+        />
+      )}
     </View>
   ));
 }

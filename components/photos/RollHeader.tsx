@@ -7,7 +7,9 @@ import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {groupNameKey} from '@/domain/groups';
 import {shotsOf} from '@/domain/photos/proposals';
 import {suggestGroupName, type Roll} from '@/domain/photos/roll';
+import {useAccount} from '@/hooks/account/useAccount';
 import {formats} from '@/services/formats';
+import {choosePhotos} from '@/services/photos/choosePhotos';
 import {useDiaryStore} from '@/store/diaryStore';
 import {chooseRollGroup} from '@/store/photosStore';
 
@@ -39,6 +41,18 @@ function RollGroup({roll}: {roll: Roll}) {
   );
 }
 
+function MissingShots({roll}: {roll: Roll}) {
+  const account = useAccount();
+  const missing = shotsOf(roll.proposals).filter(({isMissing}) => isMissing);
+  return missing.length ? (
+    <Banner
+      icon="image-off-outline"
+      message={`Your words and choices are kept. Inkmile was closed, and needs ${countShots(missing)} from your library again.`}
+      action={{label: 'Choose again', onPress: () => choosePhotos(account)}}
+    />
+  ) : null;
+}
+
 export default function RollHeader({
   roll,
   failure,
@@ -63,6 +77,7 @@ export default function RollHeader({
           <Text className="text-sm text-soft">{describeJourney(roll)}</Text>
         </View>
         {proposals.length > 0 && <RollGroup roll={roll} />}
+        <MissingShots roll={roll} />
         {failure && <Banner alert message={failure} />}
       </View>
       <View

@@ -2,13 +2,13 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {View} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Button from '@/components/common/Button';
-import SafeArea from '@/components/common/SafeArea';
 import SectionLabel from '@/components/common/SectionLabel';
 import ListCell from '@/components/timeline/ListCell';
 import {shotsOf} from '@/domain/photos/proposals';
 import {tickedIn, type Roll} from '@/domain/photos/roll';
-import {MOST_SHOTS} from '@/domain/photos/shots';
+import {MAX_SHOTS} from '@/domain/photos/shots';
 import {useAccount} from '@/hooks/account/useAccount';
 import {formats} from '@/services/formats';
 import {addRoll} from '@/services/photos/addRoll';
@@ -66,7 +66,7 @@ export default function RollReview({
             );
           }}
           ListFooterComponent={
-            shotsOf(proposals).length < MOST_SHOTS ? (
+            shotsOf(proposals).length < MAX_SHOTS ? (
               <Button
                 look="link"
                 icon="image-plus-outline"
@@ -78,14 +78,14 @@ export default function RollReview({
           }
         />
       </View>
-      <SafeArea bottom className="border-t border-divider bg-paper">
+      <BottomBar ruled className="px-4 py-2.5">
         <Button
           label={ticked ? `Add ${formats.entries(ticked)}` : 'Add entries'}
           disabled={!ticked}
-          className="mx-4 my-2.5 min-h-12"
+          className="min-h-12"
           onPress={() => addRoll(account)}
         />
-      </SafeArea>
+      </BottomBar>
       {opened && (
         <ProposalSheet
           proposal={opened}

@@ -9,11 +9,13 @@ import {
 import Button from '@/components/common/Button';
 import Icon, {type IconName} from '@/components/common/Icon';
 import Row from '@/components/common/Row';
-import {SHADOWS} from '@/constants/theme';
+import {BAR_TEXT_SCALE, SHADOWS} from '@/constants/theme';
 import {OUT_OF_RANGE_MESSAGE} from '@/domain/places/coordinates';
 import type {FoundPlace} from '@/domain/places/place';
+import {useStatusAnnouncement} from '@/hooks/common/useAnnouncement';
 import {usePalette} from '@/hooks/common/useTheme';
 import type {PlaceSearchState} from '@/hooks/places/usePlaceSearch';
+import {formats} from '@/services/formats';
 
 const ICONS: Record<FoundPlace['kind'], IconName> = {
   country: 'earth',
@@ -50,9 +52,16 @@ export default function PlaceResults({search, onChoose}: Props) {
   const {height} = useWindowDimensions();
   const palette = usePalette();
   const message = remark(search);
+  useStatusAnnouncement(
+    message ?? formats.count(search.places.length, 'place'),
+  );
 
   return (
-    <View className="rounded-sheet bg-raised py-1" style={SHADOWS.floating}>
+    <View
+      testID="place-results"
+      className="rounded-sheet bg-raised py-1"
+      style={SHADOWS.floating}
+    >
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="px-3"
@@ -77,12 +86,17 @@ export default function PlaceResults({search, onChoose}: Props) {
       {message && (
         <View
           role="status"
-          className="min-h-11 flex-row items-center gap-3 px-3"
+          className="min-h-11 flex-row flex-wrap content-center items-center gap-x-3 px-3"
         >
           {search.status === 'searching' && (
             <ActivityIndicator aria-hidden color={palette.accent} />
           )}
-          <Text className="flex-1 py-2 text-sm text-soft">{message}</Text>
+          <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="min-w-[45%] flex-1 py-2 text-sm text-soft"
+          >
+            {message}
+          </Text>
           {search.status === 'unasked' && (
             <Button
               look="link"

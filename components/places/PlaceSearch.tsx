@@ -22,14 +22,17 @@ type Props = {
   onChoose?(point: Point, zoom: number): void;
   /** A button at the end of the field. */
   trailing?: ReactNode;
+  /** Below the field, while no results are. */
+  children?: ReactNode;
 };
 
-function PlaceSearch({onChoose = flyTo, trailing}: Props) {
+function PlaceSearch({onChoose = flyTo, trailing, children}: Props) {
   const id = useId();
   const [text, setText] = useState('');
   const [isSubmitted, setSubmitted] = useState(false);
   const isOpen = usePlaceSearchStore(state => state.openField === id);
   const search = usePlaceSearch(text, isOpen);
+  const hasResults = search.query !== '';
 
   function open({submitted}: {submitted: boolean}) {
     openPlaceSearch(id);
@@ -56,7 +59,7 @@ function PlaceSearch({onChoose = flyTo, trailing}: Props) {
   });
 
   return (
-    <View className="gap-2">
+    <View pointerEvents="box-none" className="shrink gap-2">
       <TextField
         floating
         clearable
@@ -77,8 +80,15 @@ function PlaceSearch({onChoose = flyTo, trailing}: Props) {
           open({submitted: false});
         }}
       />
-      {search.query !== '' && (
-        <PlaceResults search={search} onChoose={choose} />
+      {hasResults && <PlaceResults search={search} onChoose={choose} />}
+      {children && (
+        <View
+          pointerEvents="box-none"
+          className="shrink gap-2"
+          style={hasResults && {display: 'none'}}
+        >
+          {children}
+        </View>
       )}
     </View>
   );

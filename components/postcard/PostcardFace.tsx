@@ -69,7 +69,7 @@ export default function PostcardFace({card, picture, ref}: Props) {
           className="mt-1 flex-row items-center gap-1.5 border-t pt-2.5"
           style={{borderColor: light.divider}}
         >
-          {mood && <MoodBadge mood={mood} />}
+          <MoodBadge mood={mood} />
           <Line tone="soft" className="flex-1 text-caption">
             {mood && MOOD_LOOKS[mood].label}
           </Line>

@@ -3,8 +3,8 @@ import {View} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 
 import Banner from '@/components/common/Banner';
+import BottomBar from '@/components/common/BottomBar';
 import Button from '@/components/common/Button';
-import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
 import Section from '@/components/common/Section';
 import ToggleRow from '@/components/common/ToggleRow';
@@ -87,17 +87,17 @@ export default function PostcardForm(choice: PostcardChoice) {
           )}
         </Section>
       </ScrollBody>
-      <SafeArea bottom>
+      <BottomBar className="p-4 pt-2">
         <Button
           icon="export-variant"
           label="Share the postcard"
-          className="mx-4 mb-4 mt-2"
+
           busy={sharing || !isDrawn}
           onPress={() =>
             share().catch(reportFailure('The postcard was not shared.'))
           }
         />
-      </SafeArea>
+      </BottomBar>
     </>
   );
 }

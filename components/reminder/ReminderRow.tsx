@@ -5,10 +5,14 @@ import DateTimeField from '@/components/common/DateTimeField';
 import Row from '@/components/common/Row';
 import ToggleRow from '@/components/common/ToggleRow';
 import {timeOf, wallOfTime} from '@/domain/timeOfDay';
+import {useAnnouncement} from '@/hooks/common/useAnnouncement';
 import {services} from '@/services/services';
 import {reportFailure} from '@/store/noticeStore';
 import {setPreferences, usePreferencesStore} from '@/store/preferencesStore';
 import {switchReminder, useReminderStore} from '@/store/reminderStore';
+
+const REFUSAL =
+  'Notifications are not allowed for Inkmile on this device. Allow them, then switch the reminder on.';
 
 const report = reportFailure('The reminder was not changed.');
 
@@ -16,6 +20,7 @@ export default function ReminderRow() {
   const {reminderEnabled, reminderTime} = usePreferencesStore();
   const refused = useReminderStore(state => state.refused);
   const isOn = reminderEnabled && !refused;
+  useAnnouncement(refused ? REFUSAL : null);
   return (
     <View>
       <ToggleRow
@@ -40,12 +45,11 @@ export default function ReminderRow() {
         {refused && (
           <View className="items-start">
             <Text role="alert" className="text-caption text-soft">
-              Notifications are not allowed for Inkmile on this device. Allow
-              them, then switch the reminder on.
+              {REFUSAL}
             </Text>
             <Button
               look="link"
-              label="Open system settings"
+              label="Open settings"
               onPress={services().openSystemSettings}
             />
           </View>

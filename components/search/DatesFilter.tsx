@@ -6,16 +6,13 @@ import DateTimeField from '@/components/common/DateTimeField';
 import FieldError from '@/components/common/FieldError';
 import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
-import {firstOfMonth, yearOf} from '@/domain/calendar';
-import {dateOf, shiftDate, startOf} from '@/domain/dates';
+import {firstOfMonth} from '@/domain/calendar';
+import {dateOf, startOf} from '@/domain/dates';
 import {rangeError} from '@/domain/search/filter';
 import {hereAndNow} from '@/services/device';
 import {changeFilter, useSearchStore} from '@/store/searchStore';
 
-const wholeYear = (year: number) => ({
-  from: `${year}-01-01`,
-  to: `${year}-12-31`,
-});
+import {listDatePresets} from './describeFacets';
 
 type BoundProps = {label: string; bound: 'from' | 'to'; suggested: string};
 
@@ -54,15 +51,10 @@ function Bound({label, bound, suggested}: BoundProps) {
 export default function DatesFilter() {
   const filter = useSearchStore(state => state.filter);
   const today = hereAndNow().localDate;
-  const presets = {
-    'Last 30 days': {from: shiftDate(today, -29), to: today},
-    'This year': wholeYear(yearOf(today)),
-    'Last year': wholeYear(yearOf(today) - 1),
-  };
   return (
     <View>
       <View className="flex-row flex-wrap gap-x-1.5">
-        {Object.entries(presets).map(([label, range]) => {
+        {listDatePresets(today).map(([label, range]) => {
           const selected = range.from === filter.from && range.to === filter.to;
           return (
             <Chip

@@ -67,10 +67,6 @@ export const FixedChips = ({facet, label}: FixedProps) => (
   </Chips>
 );
 
-const NoGroupChip = () => (
-  <ValueChip {...NO_GROUP_LOOK} facet="groupIds" value={NO_GROUP} />
-);
-
 export function GroupChips() {
   const groups = useDiaryStore(state => state.groups);
   if (!groups.length)
@@ -89,7 +85,7 @@ export function GroupChips() {
           value={group.id}
         />
       ))}
-      <NoGroupChip />
+      <ValueChip {...NO_GROUP_LOOK} facet="groupIds" value={NO_GROUP} />
     </Chips>
   );
 }
@@ -106,7 +102,6 @@ export function FlagChips() {
           onPress={() => changeFilter({[flag]: !filter[flag]})}
         />
       ))}
-      <NoGroupChip />
     </Chips>
   );
 }

@@ -6,7 +6,7 @@ import Button from '@/components/common/Button';
 import Sheet from '@/components/common/Sheet';
 import Tag from '@/components/common/Tag';
 import Tap from '@/components/common/Tap';
-import {NO_GROUP, type Facets} from '@/domain/search/filter';
+import type {Facets} from '@/domain/search/filter';
 import {joinWithDots} from '@/domain/text';
 import {haptics} from '@/services/haptics';
 import {useDiaryStore} from '@/store/diaryStore';
@@ -23,13 +23,13 @@ import {
 } from './FacetChips';
 
 type Name = keyof ReturnType<typeof describeFacets>;
-type Choices = {chips: ReactElement; clear(facets: Facets): Partial<Facets>};
+type Choices = {chips: ReactElement; unset: Partial<Facets>};
 
 const SHEETS: Record<Name, Choices> = {
-  Mood: {chips: <FixedChips facet="moods" />, clear: () => ({moods: []})},
+  Mood: {chips: <FixedChips facet="moods" />, unset: {moods: []}},
   Weather: {
     chips: <FixedChips facet="weathers" />,
-    clear: () => ({weathers: []}),
+    unset: {weathers: []},
   },
   Dates: {
     chips: (
@@ -38,27 +38,24 @@ const SHEETS: Record<Name, Choices> = {
         <YearChips />
       </>
     ),
-    clear: () => ({from: null, to: null, years: []}),
+    unset: {from: null, to: null, years: []},
   },
-  Group: {chips: <GroupChips />, clear: () => ({groupIds: []})},
+  Group: {chips: <GroupChips />, unset: {groupIds: []}},
   More: {
     chips: (
       <>
         <FlagChips />
         <FixedChips facet="kinds" label="Kind" />
-        <YearChips />
         <TagChips />
       </>
     ),
-    clear: ({groupIds}) => ({
+    unset: {
       starred: false,
       withPhotos: false,
       noPlace: false,
-      groupIds: groupIds.filter(id => id !== NO_GROUP),
       kinds: [],
-      years: [],
       tags: [],
-    }),
+    },
   },
 };
 
@@ -71,7 +68,7 @@ export default memo(function FilterBar(facets: Facets) {
   const groups = useDiaryStore(state => state.groups);
   const [open, setOpen] = useState<Name>();
   const close = () => setOpen(undefined);
-  const cleared = {...facets, ...(open && SHEETS[open].clear(facets))};
+  const cleared = {...facets, ...(open && SHEETS[open].unset)};
 
   return (
     <View className="max-w-md flex-row flex-wrap gap-x-1 px-4">
@@ -79,7 +76,8 @@ export default memo(function FilterBar(facets: Facets) {
         <Tap
           key={name}
           aria-label={joinWithDots(name, values.join(', '))}
-          className="max-w-full grow justify-center py-1"
+          // More is the first to wrap, and would then fill a line alone.
+          className={`max-w-full justify-center py-1 ${name === 'More' ? '' : 'grow'}`}
           onPress={() => {
             Keyboard.dismiss();
             haptics.select();
@@ -87,7 +85,7 @@ export default memo(function FilterBar(facets: Facets) {
           }}
         >
           <Tag
-            snug
+            snug={name !== 'More' || width < ROOM_FOR_ICON}
             label={values[0] ?? name}
             note={values.length > 1 ? `+${values.length - 1}` : undefined}
             icon={

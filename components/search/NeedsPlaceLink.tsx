@@ -24,7 +24,11 @@ export default function NeedsPlaceLink() {
           'entry needs a place',
           'entries need a place',
         )}
-        detail="Select any number, and put them on the map together."
+        detail={
+          count > 1
+            ? 'Select any number, and put them on the map together.'
+            : undefined
+        }
         onPress={() => showSearch({noPlace: true})}
       />
     </Section>

@@ -20,7 +20,7 @@ import {joinWithDots} from '@/domain/text';
 import type {Timeline} from '@/domain/timeline';
 import {formats} from '@/services/formats';
 
-const FEWEST_COLUMNS = 3;
+const MIN_COLUMNS = 3;
 /** A thumbnail is still sharp at this size. */
 const WIDEST_CELL = 150;
 const CORNER = 14;
@@ -90,7 +90,7 @@ type Props = LongListProps & Pressable & {albums: AttachmentsByEntry};
 /** The entries' photos and videos, under a heading for each month. */
 export default function PhotoGrid({albums, onPress, ...list}: Props) {
   const {width} = useWindowDimensions();
-  const columns = Math.max(FEWEST_COLUMNS, Math.ceil(width / WIDEST_CELL));
+  const columns = Math.max(MIN_COLUMNS, Math.ceil(width / WIDEST_CELL));
   const layOut = useCallback(
     (head: Timeline) => layOutPhotos(head, albums, columns),
     [albums, columns],

@@ -4,12 +4,15 @@ import {Text, View} from 'react-native';
 import Button from '@/components/common/Button';
 import IconButton from '@/components/common/IconButton';
 import Segmented from '@/components/common/Segmented';
+import StatusText from '@/components/common/StatusText';
 import Tap from '@/components/common/Tap';
 import TextField from '@/components/common/TextField';
 import TagCompletions from '@/components/tags/TagCompletions';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {isFiltering, QUERY_LIMIT} from '@/domain/search/filter';
 import {completeTag, tagBefore} from '@/domain/tags';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
+import {useDiaryIsEmpty} from '@/hooks/timeline/useTimeline';
 import {formats} from '@/services/formats';
 import {showStory} from '@/services/navigation';
 import {
@@ -28,21 +31,67 @@ const VIEWS = {
   map: {label: 'Map'},
 };
 
+function ClearButton() {
+  const props = {label: 'Clear filters', onPress: clearFilter};
+  return useIsCramped() ? (
+    <IconButton icon="filter-remove-outline" tone="accent" {...props} />
+  ) : (
+    <Button look="link" className="shrink px-2" {...props} />
+  );
+}
+
 type Props = {
   /** Of entries, or in the grid of photos. Null while they are being counted. */
   count: number | null;
   canRead: boolean;
 };
 
-export default function SearchControls({count, canRead}: Props) {
+function ViewBar({count, canRead}: Props) {
   const view = useSearchStore(state => state.view);
-  const filter = useSearchStore(state => state.filter);
-  const {text, ...facets} = filter;
-  const typedTag = tagBefore(text, text.length);
+  const isCramped = useIsCramped();
   const describe = (amount: number) =>
     view === 'photos'
       ? formats.count(amount, 'photo')
       : formats.entries(amount);
+
+  return (
+    <View
+      className={`px-4 ${isCramped ? 'flex-col-reverse gap-2' : 'flex-row items-center justify-between gap-1'}`}
+    >
+      <View className="shrink flex-row flex-wrap items-center gap-x-3">
+        <StatusText className="text-sm text-soft">
+          {count === null ? 'Searching…' : describe(count)}
+        </StatusText>
+        {canRead && (
+          <Tap
+            className="-my-3 justify-center"
+            onPress={() => showStory('search')}
+          >
+            <Text
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              className="text-label font-semibold text-accent"
+            >
+              Read
+            </Text>
+          </Tap>
+        )}
+      </View>
+      <Segmented
+        compact={!isCramped}
+        label="Show results as"
+        looks={VIEWS}
+        value={view}
+        onChange={showResultsAs}
+      />
+    </View>
+  );
+}
+
+export default function SearchControls(props: Props) {
+  const filter = useSearchStore(state => state.filter);
+  const {text, ...facets} = filter;
+  const typedTag = tagBefore(text, text.length);
+  const isEmpty = useDiaryIsEmpty();
 
   return (
     <View className="gap-1 pb-2.5 pt-3">
@@ -62,12 +111,7 @@ export default function SearchControls({count, canRead}: Props) {
           />
         </View>
         {isFiltering(filter) ? (
-          <Button
-            look="link"
-            label="Clear filters"
-            className="shrink px-2"
-            onPress={clearFilter}
-          />
+          <ClearButton />
         ) : (
           <IconButton
             icon="calendar-month-outline"
@@ -85,39 +129,8 @@ export default function SearchControls({count, canRead}: Props) {
           }
         />
       )}
-      <FilterBar {...facets} />
-      <View className="flex-row items-center gap-1 px-4">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-          <Text
-            role="status"
-            accessibilityLiveRegion="polite"
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
-            className="text-sm text-soft"
-          >
-            {count === null ? 'Searching…' : describe(count)}
-          </Text>
-          {canRead && (
-            <Tap
-              className="-my-3 justify-center"
-              onPress={() => showStory('search')}
-            >
-              <Text
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                className="text-label font-semibold text-accent"
-              >
-                Read
-              </Text>
-            </Tap>
-          )}
-        </View>
-        <Segmented
-          compact
-          label="Show results as"
-          looks={VIEWS}
-          value={view}
-          onChange={showResultsAs}
-        />
-      </View>
+      {!isEmpty && <FilterBar {...facets} />}
+      {!isEmpty && <ViewBar {...props} />}
     </View>
   );
 }

@@ -1,8 +1,10 @@
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import {showPlacing} from '@/components/choosing/bulkActions';
+import Bar from '@/components/common/Bar';
 import Button from '@/components/common/Button';
 import Icon from '@/components/common/Icon';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {Timeline} from '@/domain/timeline';
 import {formats} from '@/services/formats';
 
@@ -12,9 +14,12 @@ type Props = {unpinned: Timeline; isAll: boolean};
 export default function UnpinnedNote({unpinned, isAll}: Props) {
   const isOne = unpinned.length === 1;
   return (
-    <View className="flex-row items-center gap-2 px-4">
+    <Bar className="flex-row items-center gap-2 px-4">
       <Icon name="map-marker-off-outline" size={18} tone="soft" />
-      <Text className="flex-1 py-2 text-sm text-soft">
+      <Text
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        className="flex-1 py-2 text-sm text-soft"
+      >
         {isAll
           ? 'None of these has a pin, so there is no map to show.'
           : `${formats.entries(unpinned.length)} ${isOne ? 'has' : 'have'} no pin.`}
@@ -24,6 +29,6 @@ export default function UnpinnedNote({unpinned, isAll}: Props) {
         label={isOne ? 'Place it' : 'Place them'}
         onPress={() => showPlacing(unpinned)}
       />
-    </View>
+    </Bar>
   );
 }

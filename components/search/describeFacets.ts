@@ -1,6 +1,9 @@
 import {KIND_LOOKS, MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
+import {yearOf} from '@/domain/calendar';
+import {shiftDate} from '@/domain/dates';
 import type {Group} from '@/domain/records/schemas';
 import {NO_GROUP, type Facets} from '@/domain/search/filter';
+import {hereAndNow} from '@/services/device';
 import {formats} from '@/services/formats';
 
 export const FLAG_LOOKS = {
@@ -16,9 +19,25 @@ export const NO_GROUP_LOOK = {
   icon: 'folder-off-outline',
 } as const;
 
+const wholeYear = (year: number) => ({
+  from: `${year}-01-01`,
+  to: `${year}-12-31`,
+});
+
+export const listDatePresets = (today: string) =>
+  Object.entries({
+    'Last 30 days': {from: shiftDate(today, -29), to: today},
+    'This year': wholeYear(yearOf(today)),
+    'Last year': wholeYear(yearOf(today) - 1),
+  });
+
 function describeRange({from, to}: Facets) {
-  if (from && to)
-    return [`${formats.shortDate(from)} – ${formats.shortDate(to)}`];
+  if (from && to) {
+    const preset = listDatePresets(hereAndNow().localDate).find(
+      ([, range]) => range.from === from && range.to === to,
+    );
+    return [preset?.[0] ?? formats.dateRange(from, to)];
+  }
   if (from) return [`From ${formats.shortDate(from)}`];
   return to ? [`Until ${formats.shortDate(to)}`] : [];
 }

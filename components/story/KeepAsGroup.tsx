@@ -1,9 +1,10 @@
-import {router} from 'expo-router';
+import {useNavigation} from 'expo-router';
 import {useState} from 'react';
 
 import ToggleRow from '@/components/common/ToggleRow';
 import GroupForm from '@/components/groups/GroupForm';
 import {setFields} from '@/domain/bulkEdits';
+import type {EntrySet} from '@/domain/entrySet';
 import {LIMITS} from '@/domain/limits';
 import type {Story} from '@/domain/story/story';
 import {formats} from '@/services/formats';
@@ -11,10 +12,12 @@ import {currentAccount} from '@/store/accountStore';
 import {useDiaryStore} from '@/store/diaryStore';
 import {notify, reportFailure} from '@/store/noticeStore';
 
-type Props = {story: Story; onDone(): void};
+type Props = {trip: EntrySet; story: Story; onDone(): void};
 
 /** Makes a group of a trip's entries, and goes on as that group's story. */
-export default function KeepAsGroup({story, onDone}: Props) {
+export default function KeepAsGroup({trip, story, onDone}: Props) {
+  // The story's own, since Undo may be pressed on another screen.
+  const screen = useNavigation<{setParams(params: {of: EntrySet}): void}>();
   const groups = useDiaryStore(state => state.groups);
   const [takesAll, setTakesAll] = useState(true);
   const ungrouped = story.entries.filter(
@@ -30,11 +33,13 @@ export default function KeepAsGroup({story, onDone}: Props) {
       setFields({groupId}),
     );
     async function undo() {
+      // Or the story would close along with its group.
+      screen.setParams({of: trip});
       await moved.undo?.();
       await diary.deleteGroups([groupId]);
     }
 
-    router.setParams({of: `group:${groupId}`});
+    screen.setParams({of: `group:${groupId}`});
     notify({
       message: 'Kept as a group.',
       action: {

@@ -3,13 +3,14 @@ import type {TitledEntries} from '@/domain/entrySet';
 import {showStory} from '@/services/navigation';
 import {holdEntries} from '@/store/entrySetStore';
 
+type Props = TitledEntries & {label?: string};
+
 /** Opens a list as a story. */
-export default function ReadLink({title, entries}: TitledEntries) {
+export default function ReadLink({title, entries, label = 'Read'}: Props) {
   return (
     <Button
       look="link"
-      icon="book-open-outline"
-      label="Read"
+      label={label}
       onPress={() => showStory(holdEntries(title, entries))}
     />
   );

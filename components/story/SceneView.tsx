@@ -1,16 +1,20 @@
-import {Text, View} from 'react-native';
+import {Text, useWindowDimensions, View} from 'react-native';
 
 import Tap from '@/components/common/Tap';
 import MoodBadge from '@/components/entry/MoodBadge';
 import Photo from '@/components/media/Photo';
 import {BAR_TEXT_SCALE} from '@/constants/theme';
-import {placeLabel} from '@/domain/entry';
+import {titleOrPlace} from '@/domain/entry';
 import type {Attachment} from '@/domain/records/schemas';
+import {openingWords} from '@/domain/story/openingWords';
 import type {Scene} from '@/domain/story/scenes';
-import {excerpt, joinWithDots, oneLine} from '@/domain/text';
+import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 
 import Dissolve from './Dissolve';
+
+/** How much of the screen's height it takes to have room for a line of the words. */
+const HEIGHT_PER_LINE = 150;
 
 type Props = Scene & {
   /** The photos around this one, which are kept ready to fade from and to. */
@@ -21,9 +25,11 @@ type Props = Scene & {
 /** A photo over its entry's opening words, or those words alone and large. */
 export default function SceneView({entry, photo, photos, onPress}: Props) {
   const when = joinWithDots(formats.longDate(entry.localDate), entry.city);
-  const name = entry.title ?? placeLabel(entry);
-  const words = excerpt(entry.body);
-  const isCut = words.length < oneLine(entry.body).length;
+  const name = titleOrPlace(entry);
+  const words = openingWords(entry.body);
+  const {height, fontScale} = useWindowDimensions();
+  const linesThatFit =
+    height / HEIGHT_PER_LINE / Math.min(fontScale, BAR_TEXT_SCALE);
   return (
     <Tap
       testID="scene"
@@ -56,11 +62,11 @@ export default function SceneView({entry, photo, photos, onPress}: Props) {
           </Text>
         </View>
         <Text
-          numberOfLines={photo ? 2 : 6}
+          numberOfLines={Math.min(photo ? 2 : 6, Math.ceil(linesThatFit))}
           maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className={`text-ink ${photo ? 'min-h-[42px] text-label' : 'text-lg'}`}
         >
-          {isCut ? `${words}…` : words}
+          {words}
         </Text>
       </View>
     </Tap>

@@ -7,7 +7,8 @@ import BodyText from '@/components/entry/BodyText';
 import {DESCRIBE_WHEN, describeKind} from '@/components/entry/describeEntry';
 import MoodBadge from '@/components/entry/MoodBadge';
 import {MOOD_LOOKS, WEATHER_LOOKS} from '@/constants/looks';
-import {placeLabel} from '@/domain/entry';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
+import {titleOrPlace} from '@/domain/entry';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
 import {joinWithDots} from '@/domain/text';
@@ -24,7 +25,7 @@ type Props = {
 
 export default memo(function StoryEntry({entry, set, heading}: Props) {
   const {id, title, body, mood, weather, starred, placeName} = entry;
-  const name = title ?? placeLabel(entry);
+  const name = titleOrPlace(entry);
   const facts = joinWithDots(
     DESCRIBE_WHEN.time(entry),
     title && placeName,
@@ -52,7 +53,10 @@ export default memo(function StoryEntry({entry, set, heading}: Props) {
       >
         <MoodBadge mood={mood} size={30} />
         <View className="flex-1">
-          <Text className="text-xl font-bold leading-6 tracking-tight text-ink">
+          <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            className="text-xl font-bold leading-6 tracking-tight text-ink"
+          >
             {name}
           </Text>
           <Text className="text-caption text-soft">{facts}</Text>

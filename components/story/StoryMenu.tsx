@@ -1,4 +1,3 @@
-import {router} from 'expo-router';
 import {useState} from 'react';
 import {View} from 'react-native';
 
@@ -8,7 +7,7 @@ import Sheet from '@/components/common/Sheet';
 import {GROUP_ICON} from '@/components/groups/groupLook';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Story} from '@/domain/story/story';
-import {showBook, showPostcard} from '@/services/navigation';
+import {showBook, showExport, showPostcard} from '@/services/navigation';
 
 import EditGroupButton from './EditGroupButton';
 import KeepAsGroup from './KeepAsGroup';
@@ -39,7 +38,7 @@ export default function StoryMenu({set, story}: Props) {
           onClose={close}
         >
           {shown === 'keep' ? (
-            <KeepAsGroup story={story} onDone={close} />
+            <KeepAsGroup trip={set} story={story} onDone={close} />
           ) : (
             <View>
               <Row
@@ -63,12 +62,7 @@ export default function StoryMenu({set, story}: Props) {
               <Row
                 icon="export-variant"
                 label="Export these entries"
-                onPress={leaveFor(() =>
-                  router.push({
-                    pathname: '/settings/export',
-                    params: {of: set},
-                  }),
-                )}
+                onPress={leaveFor(() => showExport(set))}
               />
             </View>
           )}

@@ -1,10 +1,10 @@
 import {useKeepAwake} from 'expo-keep-awake';
 import {View} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
 import ProgressBar from '@/components/common/ProgressBar';
-import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Scene} from '@/domain/story/scenes';
@@ -52,35 +52,34 @@ export default function StoryPlayer({set, scenes, stops}: Props) {
           .flatMap(({photo}) => photo ?? [])}
         onPress={() => showEntry(scene.entry.id, set)}
       />
-      <SafeArea bottom>
-        <View className="gap-3 p-4 pt-3">
-          <ProgressBar
-            label="How far the story has come"
-            fraction={(index + 1) / scenes.length}
+      <BottomBar className="gap-3 p-4 pt-3">
+        <ProgressBar
+          quiet
+          label="How far the story has come"
+          fraction={(index + 1) / scenes.length}
+        />
+        <View className="flex-row items-center justify-center gap-6">
+          <IconButton
+            icon="skip-previous"
+            label="Step back"
+            disabled={index === 0}
+            onPress={() => step(-1)}
           />
-          <View className="flex-row items-center justify-center gap-6">
-            <IconButton
-              icon="skip-previous"
-              label="Step back"
-              disabled={index === 0}
-              onPress={() => step(-1)}
-            />
-            <Tap
-              aria-label={TOGGLES[state].label}
-              className="h-14 w-14 items-center justify-center rounded-full bg-action"
-              onPress={toggle}
-            >
-              <Icon name={TOGGLES[state].icon} size={28} tone="onAction" />
-            </Tap>
-            <IconButton
-              icon="skip-next"
-              label="Step on"
-              disabled={index === scenes.length - 1}
-              onPress={() => step(1)}
-            />
-          </View>
+          <Tap
+            aria-label={TOGGLES[state].label}
+            className="h-14 w-14 items-center justify-center rounded-full bg-action"
+            onPress={toggle}
+          >
+            <Icon name={TOGGLES[state].icon} size={28} tone="onAction" />
+          </Tap>
+          <IconButton
+            icon="skip-next"
+            label="Step on"
+            disabled={index === scenes.length - 1}
+            onPress={() => step(1)}
+          />
         </View>
-      </SafeArea>
+      </BottomBar>
     </StoryFrame>
   );
 }

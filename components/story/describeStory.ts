@@ -1,8 +1,7 @@
 import {yearOf} from '@/domain/calendar';
-import {daysBetween} from '@/domain/dates';
 import type {EntrySet} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
-import {isJourney, type Story} from '@/domain/story/story';
+import {isJourney, nameDay, type Story} from '@/domain/story/story';
 import {joinWithDots} from '@/domain/text';
 import {formats} from '@/services/formats';
 
@@ -14,7 +13,7 @@ export function describeDay(
 ) {
   const numbered = isJourney(story, set);
   return joinWithDots(
-    numbered && `Day ${daysBetween(story.first, localDate) + 1}`,
+    numbered && nameDay(story, localDate),
     numbered || yearOf(story.first) === yearOf(story.last)
       ? formats.weekdayAndDay(localDate)
       : formats.fullDate(localDate),

@@ -1,6 +1,7 @@
 import {Text, View} from 'react-native';
 
 import ProgressBar from '@/components/common/ProgressBar';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {formats} from '@/services/formats';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -14,8 +15,16 @@ export default function FirstPullProgress() {
   return (
     <View className="gap-2 self-stretch">
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text className="text-sm font-semibold text-ink">{label}</Text>
-        <Text className="text-sm text-soft">
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-sm font-semibold text-ink"
+        >
+          {label}
+        </Text>
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-sm text-soft"
+        >
           {formats.number(done)} of {formats.entries(total)}
         </Text>
       </View>

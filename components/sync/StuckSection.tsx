@@ -7,7 +7,7 @@ import {showEntry} from '@/services/navigation';
 import {explainStuck, type StuckRecord} from '@/services/sync/stuck';
 import {useSyncStore} from '@/store/syncStore';
 
-const MOST_SHOWN = 20;
+const MAX_SHOWN = 20;
 const NAME_LENGTH = 60;
 const NOUNS = {
   entries: 'Entry',
@@ -36,9 +36,7 @@ export default function StuckSection() {
   if (!count) return null;
 
   const more =
-    count > MOST_SHOWN
-      ? `And ${formats.number(count - MOST_SHOWN)} more. `
-      : '';
+    count > MAX_SHOWN ? `And ${formats.number(count - MAX_SHOWN)} more. ` : '';
   return (
     <Section
       label="Stuck"
@@ -46,7 +44,7 @@ export default function StuckSection() {
     >
       {sync
         .listStuck()
-        .slice(0, MOST_SHOWN)
+        .slice(0, MAX_SHOWN)
         .map(stuck => (
           <Row
             key={`${stuck.collection}/${stuck.id}`}

@@ -6,7 +6,7 @@ import {useSyncStatus} from '@/hooks/sync/useSyncStatus';
 import {formats} from '@/services/formats';
 import {useUploadStore} from '@/store/uploadStore';
 
-import {summariseSync, SYNC_LOOKS} from './describeSync';
+import {describeSync, SYNC_LOOKS} from './describeSync';
 
 export default function SyncRow() {
   const sync = useSyncStatus();
@@ -16,9 +16,9 @@ export default function SyncRow() {
     <Row
       icon={icon}
       label="Sync"
-      value={summariseSync(sync)}
+      value={label}
       detail={joinWithDots(
-        sync.status !== 'synced' && label,
+        describeSync(sync),
         files > 0 && `${formats.count(files, 'file')} to upload`,
       )}
       onPress={() => router.push('/settings/sync')}

@@ -15,14 +15,17 @@ import FirstPullProgress from './FirstPullProgress';
 
 const SAFE = 'What you write is safe on this device';
 
+const REASONS: Partial<Record<keyof typeof SYNC_LOOKS, string>> = {
+  offline: `${SAFE}, and goes up when you are connected again.`,
+  // The account's banner above says why.
+  halted: `${SAFE}.`,
+};
+
 export default function SyncSummary() {
   const sync = useSyncStatus();
   const failure = useSyncStore(state => state.failure);
   const {icon, label, tone} = SYNC_LOOKS[sync.status];
-  const reason =
-    sync.status === 'offline'
-      ? `${SAFE}, and goes up when you are connected again.`
-      : failure && `${failure} ${SAFE}.`;
+  const reason = REASONS[sync.status] ?? (failure && `${failure} ${SAFE}.`);
 
   const [asked, ask] = useBusy(async () => {
     retryUploads();

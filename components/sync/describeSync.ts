@@ -1,3 +1,4 @@
+import {joinWithDots} from '@/domain/text';
 import type {useSyncStatus} from '@/hooks/sync/useSyncStatus';
 import {formats} from '@/services/formats';
 
@@ -5,6 +6,11 @@ import {describeInstant} from './describeInstant';
 
 export const SYNC_LOOKS = {
   synced: {icon: 'cloud-check-outline', label: 'Backed up', tone: 'accent'},
+  partial: {
+    icon: 'cloud-alert-outline',
+    label: 'Partly backed up',
+    tone: 'alert',
+  },
   sending: {icon: 'cloud-upload-outline', label: 'Backing up', tone: 'accent'},
   fetching: {icon: 'cloud-download-outline', label: 'Fetching', tone: 'accent'},
   offline: {icon: 'cloud-off-outline', label: 'Offline', tone: 'soft'},
@@ -15,19 +21,10 @@ export const SYNC_LOOKS = {
 
 type Status = ReturnType<typeof useSyncStatus>;
 
-const withPending = (last: string | false, pending: number) =>
-  `${last || 'No sync yet'} · ${formats.number(pending)}\u00a0pending`;
-
 export const describeSync = ({lastSyncedAt, pending, today}: Status) =>
-  withPending(
-    lastSyncedAt !== null &&
-      `Last synced ${describeInstant(lastSyncedAt, today)}`,
-    pending,
-  );
-
-/** Short enough for the right of a row. */
-export const summariseSync = ({lastSyncedAt, pending, today}: Status) =>
-  withPending(
-    lastSyncedAt !== null && describeInstant(lastSyncedAt, today),
-    pending,
+  joinWithDots(
+    lastSyncedAt === null
+      ? 'No sync yet'
+      : `Last synced ${describeInstant(lastSyncedAt, today)}`,
+    `${formats.number(pending)}\u00a0pending`,
   );

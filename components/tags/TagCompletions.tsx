@@ -9,7 +9,7 @@ import {useTags} from '@/hooks/search/useTags';
 import {formats} from '@/services/formats';
 import {haptics} from '@/services/haptics';
 
-const MOST_SHOWN = 12;
+const MAX_SHOWN = 12;
 
 type Props = {
   /** The start of a tag, with its #. */
@@ -27,7 +27,7 @@ export default function TagCompletions({
   otherwise,
   className,
 }: Props) {
-  const tags = completionsOf(useTags() ?? [], typed).slice(0, MOST_SHOWN);
+  const tags = completionsOf(useTags() ?? [], typed).slice(0, MAX_SHOWN);
   if (!tags.length) return otherwise;
   return (
     <ScrollView

@@ -1,6 +1,7 @@
 import {router} from 'expo-router';
 import {Text, View} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Icon from '@/components/common/Icon';
 import SafeArea from '@/components/common/SafeArea';
 import Tap from '@/components/common/Tap';
@@ -69,10 +70,12 @@ export default function EntrySteps({entry}: {entry: Entry}) {
   // Newest first. An edit may have taken the entry itself out of the list.
   const at = positionOf(entries, entry);
   const previous = entries[entries[at]?.id === entry.id ? at + 1 : at];
+  const next = entries[at - 1];
+  if (!previous && !next) return <SafeArea bottom />;
   return (
-    <SafeArea bottom className="flex-row border-t border-divider bg-paper">
+    <BottomBar ruled className="flex-row">
       <Step to={previous} way="Previous" />
-      <Step to={entries[at - 1]} way="Next" />
-    </SafeArea>
+      <Step to={next} way="Next" />
+    </BottomBar>
   );
 }

@@ -12,8 +12,8 @@ import {
   type ReactElement,
 } from 'react';
 import {Keyboard} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import ListEnd from '@/components/common/ListEnd';
 import {countLeading} from '@/domain/binarySearch';
 import {yearTextOf} from '@/domain/calendar';
 import {yearsOf} from '@/domain/entrySet';
@@ -78,7 +78,6 @@ export default function LongList<Row>({
   renderScrollComponent,
 }: Props<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
-  const {bottom} = useSafeAreaInsets();
   const [grown, setGrown] = useState({subject, reach: FIRST_REACH});
   const reach = grown.subject === subject ? grown.reach : FIRST_REACH;
   // FlashList fills its whole window before a frame is drawn. So that a tap is
@@ -132,6 +131,7 @@ export default function LongList<Row>({
         CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
+        ListFooterComponent={<ListEnd aboveBar={aboveBar} />}
         renderScrollComponent={renderScrollComponent}
         onScroll={({nativeEvent: {contentOffset}}) =>
           follow(scrubbed ? contentOffset.y : 0)
@@ -140,8 +140,7 @@ export default function LongList<Row>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingTop: header ? 0 : 10,
-          paddingBottom:
-            8 + (aboveBar ? 0 : bottom) + (scrubbed ? SCRUBBER_SIZE.height : 0),
+          paddingBottom: 8 + (scrubbed ? SCRUBBER_SIZE.height : 0),
         }}
       />
       {years && <YearScrubber years={years} {...place} onChoose={goToYear} />}

@@ -86,16 +86,16 @@ export default function YearScrubber({
             onPress={() => setPicking(!dragged.current)}
           >
             <View
-              className="h-8 flex-row items-center gap-0.5 rounded-full bg-action pl-3 pr-1.5"
+              className="h-8 flex-row items-center gap-0.5 rounded-full border border-rail bg-raised pl-3 pr-1.5"
               style={SHADOWS.floating}
             >
               <Text
                 maxFontSizeMultiplier={TEXT_SCALE}
-                className="text-caption font-bold text-onAction"
+                className="text-caption font-bold text-ink"
               >
                 {years[rank]}
               </Text>
-              <Icon name="unfold-more-horizontal" size={17} tone="onAction" />
+              <Icon name="unfold-more-horizontal" size={17} tone="soft" />
             </View>
           </Tap>
           {/* The finger hides the handle. */}

@@ -1,8 +1,9 @@
 import type {ReactNode} from 'react';
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Panel from '@/components/common/Panel';
 import Section from '@/components/common/Section';
 import type {EntrySet} from '@/domain/entrySet';
@@ -40,13 +41,13 @@ export default function ArchiveForm({set, scopeRow}: Props) {
           message="You're offline. Photos and videos that are not on this device will be left out, and listed."
         />
       )}
-      <View className="grow justify-end">
+      <PageActions>
         <Button
           label="Make the archive"
           disabled={!chosen.entries.length}
           onPress={() => makeArchive(currentAccount(), set, chosen)}
         />
-      </View>
+      </PageActions>
     </>
   );
 }

@@ -1,6 +1,7 @@
-import {Text, View} from 'react-native';
+import {Text} from 'react-native';
 
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Panel from '@/components/common/Panel';
 import {sumBy} from '@/domain/lists';
 import {joinWithDots} from '@/domain/text';
@@ -38,7 +39,7 @@ export default function ExportReady({exported, shared}: Props) {
         </Text>
       </Panel>
       <Omissions label="Not included" omissions={omissions} />
-      <View className="grow justify-end gap-3">
+      <PageActions>
         {files.map(({name}, at) => (
           <Button
             key={name}
@@ -53,7 +54,7 @@ export default function ExportReady({exported, shared}: Props) {
           />
         ))}
         {!next && <Button label="Done" onPress={goBack} />}
-      </View>
+      </PageActions>
     </>
   );
 }

@@ -1,12 +1,13 @@
 import {router} from 'expo-router';
 
-import IconButton from '@/components/common/IconButton';
+import Button from '@/components/common/Button';
 
 export default function ExportResultsButton() {
   return (
-    <IconButton
-      icon="export-variant"
-      label="Export these results"
+    <Button
+      look="link"
+      label="Export"
+      className="mr-4"
       onPress={() =>
         router.navigate({pathname: '/settings/export', params: {of: 'search'}})
       }

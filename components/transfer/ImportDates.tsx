@@ -31,7 +31,7 @@ export default function ImportDates({
 }: Props) {
   if (!undated && !order) return null;
   return (
-    <Section label="When was it?">
+    <Section label="When was this?">
       {order && (
         <View className="pb-3">
           <Row

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
-import {View} from 'react-native';
 
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Panel from '@/components/common/Panel';
 import EncryptionOffer from '@/components/encryption/EncryptionOffer';
 import {LARGE_IMPORT} from '@/domain/encryption/offers';
@@ -103,7 +103,7 @@ export default function ImportPreview({
       <Omissions label="Will be skipped" omissions={preview.skipped} />
       <Omissions label="Will be left out" omissions={preview.leftOut} />
 
-      <View className="grow justify-end gap-3">
+      <PageActions>
         <Button
           look={hasNews ? 'plain' : 'main'}
           label={hasNews ? 'Cancel' : 'Done'}
@@ -118,7 +118,7 @@ export default function ImportPreview({
             onPress={() => confirmImport(currentAccount())}
           />
         )}
-      </View>
+      </PageActions>
     </>
   );
 }

@@ -1,7 +1,6 @@
-import {View} from 'react-native';
-
 import Banner from '@/components/common/Banner';
 import Button from '@/components/common/Button';
+import PageActions from '@/components/common/PageActions';
 import Panel from '@/components/common/Panel';
 import NeedsPlaceLink from '@/components/search/NeedsPlaceLink';
 import {joinWithDots} from '@/domain/text';
@@ -73,12 +72,12 @@ export default function ImportReceipt({
       <Omissions label="Skipped" omissions={receipt.skipped} />
       <Omissions label="Left out" omissions={receipt.leftOut} />
 
-      <View className="grow justify-end gap-3">
+      <PageActions>
         {addedAnything(receipt) && (
           <Button look="plain" icon="undo" label="Undo" onPress={onUndo} />
         )}
         <Button label="Done" onPress={onDone} />
-      </View>
+      </PageActions>
     </>
   );
 }

@@ -15,6 +15,7 @@ import {chooseFile} from '@/services/import/importFlow';
 import {currentAccount} from '@/store/accountStore';
 
 import {EXPORT_LOOKS} from './exportLooks';
+import FileGuide from './FileGuide';
 
 type Props = {
   failure?: string;
@@ -46,28 +47,15 @@ export default function ImportStart({
       <Panel
         icon="tray-arrow-down"
         title="Bring your years"
-        detail="From Google Timeline, another diary, notes, a GPX track or an Inkmile archive. You see a preview first."
+        detail="From Day One, Polarsteps, Google Timeline, an Inkmile archive and more. You see a preview first."
       >
         <Button
           label="Choose a file"
           busy={choosing}
           onPress={() => chooseFile(currentAccount())}
         />
+        <FileGuide />
       </Panel>
-
-      <Section label="Take them away">
-        {Object.entries(EXPORT_LOOKS).map(([as, {icon, offer, contents}]) => (
-          <Row
-            key={as}
-            icon={icon}
-            label={offer}
-            detail={contents}
-            onPress={() =>
-              router.navigate({pathname: '/settings/export', params: {as}})
-            }
-          />
-        ))}
-      </Section>
 
       {history.length > 0 && (
         <Section label="Earlier imports">
@@ -88,35 +76,18 @@ export default function ImportStart({
         </Section>
       )}
 
-      <Section
-        label="Which file to choose"
-        note="Choose the ZIP as it came, so that its photos and videos come too. Importing a file twice makes no duplicates."
-      >
-        <Row
-          label="Google Timeline"
-          detail="Android: Settings → Location → Location services → Timeline → Export. iPhone: Google Maps → Settings → Export Timeline data. An older Takeout works too."
-        />
-        <Row
-          label="Day One"
-          detail="Export your journals as JSON, with media."
-        />
-        <Row
-          label="Daylio"
-          detail="A backup file, which has your photos, or the CSV export."
-        />
-        <Row label="Journey" detail="Export your entries as a ZIP." />
-        <Row
-          label="Polarsteps"
-          detail="Download a copy of your data from your account settings."
-        />
-        <Row
-          label="Strava, and other GPX"
-          detail="Your account’s download, or GPX files, alone or in a ZIP."
-        />
-        <Row
-          label="Obsidian, and other notes"
-          detail="A ZIP of Markdown or text files with dates in their names or front matter."
-        />
+      <Section label="Export">
+        {Object.entries(EXPORT_LOOKS).map(([as, {icon, offer, contents}]) => (
+          <Row
+            key={as}
+            icon={icon}
+            label={offer}
+            detail={contents}
+            onPress={() =>
+              router.navigate({pathname: '/settings/export', params: {as}})
+            }
+          />
+        ))}
       </Section>
     </>
   );

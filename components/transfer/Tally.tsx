@@ -10,7 +10,7 @@ type Props = Pick<Receipt, 'found' | 'alreadyHere' | 'skipped'> & {
   added: {amount: number; unit: string};
 };
 
-/** The entries found in a file, and the numbers that add up to them. */
+/** The entries found in a file, and the numbers that add up to them. Nothing if all are new. */
 export default function Tally({
   found,
   added,
@@ -18,6 +18,7 @@ export default function Tally({
   deleted,
   skipped,
 }: Props) {
+  if (added.amount === found) return null;
   const figures = [
     {amount: found, unit: 'found'},
     added,

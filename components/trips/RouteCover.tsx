@@ -10,7 +10,7 @@ import {useScheme} from '@/hooks/common/useTheme';
 import {tintOf} from '@/services/map/markers';
 
 /** More than this many are dots, since their numbers would cover each other. */
-const MOST_NUMBERED = 9;
+const MAX_NUMBERED = 9;
 
 type Props = {
   entries: Timeline;
@@ -35,7 +35,7 @@ export default function RouteCover({
     () => drawRoutePicture(stopsOf(entries, TOWN_M), {width, height}),
     [entries, width, height],
   );
-  const numbered = stops.length > 1 && stops.length <= MOST_NUMBERED;
+  const numbered = stops.length > 1 && stops.length <= MAX_NUMBERED;
 
   return (
     <View

@@ -8,20 +8,23 @@ import Tap from '@/components/common/Tap';
 import Photo from '@/components/media/Photo';
 import {tallyOf} from '@/domain/atlas/tally';
 import {setOfTrip} from '@/domain/entrySet';
-import {chooseCoverPhotos} from '@/domain/story/covers';
+import {
+  chooseCoverPhotos,
+  type AttachmentsByEntry,
+} from '@/domain/story/covers';
 import {summarise} from '@/domain/story/summary';
 import {joinWithDots} from '@/domain/text';
 import {nameTrip} from '@/domain/trips/nameTrip';
 import type {Trip} from '@/domain/trips/trips';
-import {useAttachments} from '@/hooks/media/useAttachments';
 import {formats} from '@/services/formats';
 import {showStory} from '@/services/navigation';
 
 import RouteCover from './RouteCover';
 
-export default memo(function TripCard({trip}: {trip: Trip}) {
+type Props = {trip: Trip; attachments: AttachmentsByEntry};
+
+export default memo(function TripCard({trip, attachments}: Props) {
   const {first, last, entries} = trip;
-  const attachments = useAttachments();
   const [lead, ...others] = chooseCoverPhotos(entries, attachments, 3);
   const {cities} = summarise(entries, attachments);
   const tally = tallyOf(entries);
@@ -52,15 +55,15 @@ export default memo(function TripCard({trip}: {trip: Trip}) {
           <RouteCover entries={entries} />
         )}
         <View className="px-3.5 py-3">
-          <View className="flex-row items-center gap-3">
-            <Text className="flex-1 text-body font-semibold text-ink">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <Text className="shrink text-body font-semibold text-ink">
               {name}
             </Text>
             {tally.hasMoods() && (
               <View
                 role="img"
                 aria-label={describeMoods(tally)}
-                className="h-1.5 w-20 justify-center overflow-hidden rounded-full"
+                className="my-1 h-1.5 w-20 justify-center overflow-hidden rounded-full"
               >
                 <MoodBar tally={tally} most={tally.entries} />
               </View>

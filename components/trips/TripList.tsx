@@ -1,8 +1,9 @@
 import {FlatList, View} from 'react-native';
 
-import SafeArea from '@/components/common/SafeArea';
+import ListEnd from '@/components/common/ListEnd';
 import SectionLabel from '@/components/common/SectionLabel';
 import {daysAwayIn, tripsIn, yearOfTrip, type Trip} from '@/domain/trips/trips';
+import {useAttachments} from '@/hooks/media/useAttachments';
 import {formats} from '@/services/formats';
 
 import TripCard from './TripCard';
@@ -14,6 +15,7 @@ const describeYear = (trips: readonly Trip[], year: string) =>
 type Props = {trips: readonly Trip[]; shown: readonly Trip[]};
 
 export default function TripList({trips, shown}: Props) {
+  const attachments = useAttachments();
   return (
     <FlatList
       data={shown}
@@ -21,7 +23,7 @@ export default function TripList({trips, shown}: Props) {
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       windowSize={7}
-      ListFooterComponent={<SafeArea bottom />}
+      ListFooterComponent={<ListEnd />}
       renderItem={({item, index}) => (
         <View className="px-4 pb-3">
           {(!index || yearOfTrip(item) !== yearOfTrip(shown[index - 1])) && (
@@ -31,7 +33,7 @@ export default function TripList({trips, shown}: Props) {
               </SectionLabel>
             </View>
           )}
-          <TripCard trip={item} />
+          <TripCard trip={item} attachments={attachments} />
         </View>
       )}
       className="rounded-t-sheet bg-wash"

@@ -6,7 +6,7 @@ import IconButton from '@/components/common/IconButton';
 import Row from '@/components/common/Row';
 import EntryCard from '@/components/entry/EntryCard';
 import Thumbnail from '@/components/media/Thumbnail';
-import {placeLabel} from '@/domain/entry';
+import {titleOrPlace} from '@/domain/entry';
 import type {Attachment} from '@/domain/records/schemas';
 import {
   daysLeft,
@@ -15,10 +15,11 @@ import {
 } from '@/domain/sync/recentlyDeleted';
 import {joinWithDots} from '@/domain/text';
 import {useBusy} from '@/hooks/common/useBusy';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {formats} from '@/services/formats';
 import {selectEntry, useDiaryStore} from '@/store/diaryStore';
 
-import {eraseDeleted, restoreDeleted} from './versionActions';
+import {askToDeleteForGood, restoreDeleted} from './versionActions';
 
 function RemovedMedia({attachment}: {attachment: Attachment}) {
   const entry = useDiaryStore(selectEntry(attachment.entryId));
@@ -26,11 +27,7 @@ function RemovedMedia({attachment}: {attachment: Attachment}) {
     <Card className="p-3.5">
       <Row
         label={attachment.kind === 'photo' ? 'Photo' : 'Video'}
-        detail={
-          entry
-            ? `From ${entry.title ?? placeLabel(entry)}`
-            : 'From a deleted entry'
-        }
+        detail={entry ? `From ${titleOrPlace(entry)}` : 'From a deleted entry'}
       >
         <Thumbnail attachment={attachment} />
       </Row>
@@ -46,6 +43,7 @@ function RestoreButton({item}: {item: DeletedItem}) {
 type Props = {item: DeletedItem; onOpen(id: string): void};
 
 export default function DeletedCard({item, onOpen}: Props) {
+  const isCramped = useIsCramped();
   const days = daysLeft(item.deletedAt, Date.now());
   const earlier = item.attachment ? 0 : item.versions.length - 1;
   return (
@@ -55,8 +53,10 @@ export default function DeletedCard({item, onOpen}: Props) {
       ) : (
         <EntryCard entry={lastWritten(item.versions).entry} onPress={onOpen} />
       )}
-      <View className="flex-row items-center gap-2 pl-3.5">
-        <Text className="flex-1 text-caption text-soft">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 pl-3.5">
+        <Text
+          className={`text-caption text-soft ${isCramped ? 'w-full pt-1' : 'flex-1'}`}
+        >
           {joinWithDots(
             days ? `${formats.count(days, 'day')} left` : 'Goes today',
             earlier > 0 && `with ${formats.count(earlier, 'earlier version')}`,
@@ -68,7 +68,7 @@ export default function DeletedCard({item, onOpen}: Props) {
           icon="trash-can-outline"
           label="Delete for good"
           tone="soft"
-          onPress={() => eraseDeleted([item])}
+          onPress={() => askToDeleteForGood([item])}
         />
       </View>
     </View>

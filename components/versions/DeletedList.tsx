@@ -4,14 +4,14 @@ import {useState} from 'react';
 import {Text} from 'react-native';
 
 import EmptyState from '@/components/common/EmptyState';
-import SafeArea from '@/components/common/SafeArea';
+import ListEnd from '@/components/common/ListEnd';
 import ScrollBody from '@/components/common/ScrollBody';
 import ListCell from '@/components/timeline/ListCell';
 import {LIMITS} from '@/domain/limits';
 import {lastWritten, type DeletedItem} from '@/domain/sync/recentlyDeleted';
 
 import DeletedCard from './DeletedCard';
-import {eraseDeleted, restoreDeleted} from './versionActions';
+import {askToDeleteForGood, restoreDeleted} from './versionActions';
 import VersionSheet from './VersionSheet';
 
 const PROMISE = `Entries, photos and videos that you delete wait here for ${LIMITS.recentlyDeletedDays} days, and are then gone for good.`;
@@ -42,14 +42,14 @@ export default function DeletedList({items}: {items: DeletedItem[]}) {
         ListHeaderComponent={
           <Text className="px-4 pb-4 text-label text-soft">{PROMISE}</Text>
         }
-        ListFooterComponent={<SafeArea bottom />}
+        ListFooterComponent={<ListEnd />}
       />
       {open && !open.attachment && (
         <VersionSheet
           title="Deleted entry"
           entry={lastWritten(open.versions).entry}
           onRestore={() => restoreDeleted(open)}
-          onDelete={() => eraseDeleted([open])}
+          onDelete={() => askToDeleteForGood([open])}
           onClose={() => setOpenId(undefined)}
         />
       )}

@@ -6,6 +6,7 @@ import {useShallow} from 'zustand/react/shallow';
 import Row from '@/components/common/Row';
 import SectionLabel from '@/components/common/SectionLabel';
 import {describeInstant} from '@/components/sync/describeInstant';
+import {LIMITS} from '@/domain/limits';
 import {useToday} from '@/hooks/common/useToday';
 import {dismissConflicts, useDiaryStore} from '@/store/diaryStore';
 
@@ -16,7 +17,7 @@ const REASONS = {
   conflict: 'Kept when two devices changed this entry',
   deleted: 'As it was when it was deleted',
   replaced: 'From before a restore, or from an archive',
-  edited: 'Before words or a route were removed. Kept for 30 days',
+  edited: `Before words or a route were removed. Kept for ${LIMITS.recentlyDeletedDays} days`,
 };
 
 export default function EarlierVersions({entryId}: {entryId: string}) {

@@ -10,7 +10,7 @@ import {notify, reportFailure} from '@/store/noticeStore';
 
 type Command = (diary: Diary) => Promise<void>;
 
-const restoreAndTell = (
+const restoreAndNotify = (
   command: Command,
   notice: Parameters<typeof notify>[0],
 ) =>
@@ -32,7 +32,7 @@ async function askAndDelete(what: string, command: Command) {
 }
 
 export const restoreEarlierVersion = ({id}: Version) =>
-  restoreAndTell(diary => diary.restoreVersions([id]), {
+  restoreAndNotify(diary => diary.restoreVersions([id]), {
     message: 'Restored. What it replaced is under Earlier versions.',
   });
 
@@ -41,7 +41,7 @@ export const deleteEarlierVersion = ({id}: Version) =>
 
 export function restoreDeleted(item: DeletedItem) {
   const entryId = item.attachment?.entryId ?? item.id;
-  return restoreAndTell(
+  return restoreAndNotify(
     diary =>
       item.attachment
         ? diary.restoreAttachment(item.id)
@@ -53,7 +53,7 @@ export function restoreDeleted(item: DeletedItem) {
   );
 }
 
-export const eraseDeleted = (items: DeletedItem[]) =>
+export const askToDeleteForGood = (items: DeletedItem[]) =>
   askAndDelete(
     items.length > 1
       ? formats.count(items.length, 'item')

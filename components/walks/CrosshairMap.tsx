@@ -2,9 +2,11 @@ import type {ComponentProps, ReactNode} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
+import Bar from '@/components/common/Bar';
+import BottomBar from '@/components/common/BottomBar';
 import FloatingBar from '@/components/common/FloatingBar';
 import IconButton from '@/components/common/IconButton';
-import SafeArea from '@/components/common/SafeArea';
+import KeepClear from '@/components/common/KeepClear';
 import DeniedBanner from '@/components/map/DeniedBanner';
 import LocateButton from '@/components/map/LocateButton';
 import MapCanvas from '@/components/map/MapCanvas';
@@ -63,27 +65,29 @@ export default function CrosshairMap({
             <Path d={HAIRS} stroke={palette.ink} strokeWidth={3} />
           </Svg>
         </View>
-        <FloatingBar className="absolute bottom-24 right-4">
-          <LocateButton onFound={here => crosshair.aimAt(here, ZOOM.street)} />
-        </FloatingBar>
-        <FloatingBar className="absolute bottom-11 right-4 flex-row">
-          {ARROWS.map(({icon, way, step: [east, south]}) => (
-            <IconButton
-              key={way}
-              icon={icon}
-              label={`Move ${way}`}
-              onPress={() => crosshair.nudge(east, south)}
+        <KeepClear className="absolute bottom-0 right-4 items-end gap-2 pb-11">
+          <FloatingBar>
+            <LocateButton
+              onFound={here => crosshair.aimAt(here, ZOOM.street)}
             />
-          ))}
-        </FloatingBar>
-        <View className="absolute inset-x-4 top-3 gap-2">
+          </FloatingBar>
+          <FloatingBar className="flex-row">
+            {ARROWS.map(({icon, way, step: [east, south]}) => (
+              <IconButton
+                key={way}
+                icon={icon}
+                label={`Move ${way}`}
+                onPress={() => crosshair.nudge(east, south)}
+              />
+            ))}
+          </FloatingBar>
+        </KeepClear>
+        <Bar className="absolute inset-x-4 top-3 gap-2">
           {overlay}
           <DeniedBanner />
-        </View>
+        </Bar>
       </View>
-      <SafeArea bottom>
-        <View className="gap-3 p-4">{children}</View>
-      </SafeArea>
+      <BottomBar className="gap-3 p-4">{children}</BottomBar>
     </>
   );
 }

@@ -6,7 +6,10 @@ import Button from '@/components/common/Button';
 import Card from '@/components/common/Card';
 import Icon from '@/components/common/Icon';
 import IconButton from '@/components/common/IconButton';
+import {BAR_TEXT_SCALE} from '@/constants/theme';
 import {elapsedMs, type Recording} from '@/domain/walks/recording';
+import {useStatusAnnouncement} from '@/hooks/common/useAnnouncement';
+import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {useRecorder} from '@/hooks/walks/useRecorder';
 import {formats} from '@/services/formats';
 import {usePresenceStore} from '@/store/presenceStore';
@@ -38,6 +41,8 @@ function Stopwatch({recording}: {recording: Recording}) {
 export default function RecordingBar() {
   const recording = useRecordingStore(state => state.recording);
   const {run, pause, stop} = useRecorder();
+  useStatusAnnouncement(recording && statusOf(recording));
+  const isCramped = useIsCramped();
   if (!recording) return null;
   const isPaused = recording.runningSince === null;
 
@@ -45,7 +50,7 @@ export default function RecordingBar() {
     <Card
       role="group"
       aria-label="Walk recording"
-      className="flex-row items-center gap-2 border border-divider py-2 pl-3 pr-2"
+      className="flex-row flex-wrap items-center justify-end gap-x-2 border border-divider py-2 pl-3 pr-2"
     >
       <Icon
         name={
@@ -53,11 +58,15 @@ export default function RecordingBar() {
         }
         tone={isPaused ? 'soft' : 'alert'}
       />
-      <View accessible className="flex-1">
-        <Text className="text-body font-bold text-ink">
+      <View accessible className={`flex-1 ${isCramped ? 'min-w-[80%]' : ''}`}>
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="text-body font-bold text-ink"
+        >
           {formats.distance(recording.distanceM)}
         </Text>
         <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
           className="text-caption text-soft"
           style={{fontVariant: ['tabular-nums']}}
         >

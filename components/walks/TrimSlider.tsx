@@ -29,7 +29,7 @@ export default function TrimSlider({
     <View className="flex-row items-center">
       <Text
         maxFontSizeMultiplier={BAR_TEXT_SCALE}
-        className="w-12 text-sm font-semibold text-ink"
+        className="min-w-12 text-sm font-semibold text-ink"
       >
         {end}
       </Text>

@@ -14,7 +14,7 @@ import CrosshairMap from './CrosshairMap';
 import Readout from './Readout';
 
 /** A recorded walk has thousands of points, which as dots would hide its line. */
-const MOST_DOTS = 60;
+const MAX_DOTS = 60;
 
 export default function WalkDrawing({entry}: {entry: Entry}) {
   const {segments, points, add, undo} = useDrawing(entry);
@@ -35,7 +35,7 @@ export default function WalkDrawing({entry}: {entry: Entry}) {
         label="Map for drawing the walk"
         crosshair={crosshair}
         lines={lines}
-        dots={points.slice(-MOST_DOTS)}
+        dots={points.slice(-MAX_DOTS)}
         onPress={add}
       >
         <Readout

@@ -1,8 +1,7 @@
 import {useDeferredValue, useMemo, useState} from 'react';
-import {View} from 'react-native';
 
+import BottomBar from '@/components/common/BottomBar';
 import Button from '@/components/common/Button';
-import SafeArea from '@/components/common/SafeArea';
 import StackScreen from '@/components/common/StackScreen';
 import MapCanvas from '@/components/map/MapCanvas';
 import type {Entry} from '@/domain/records/schemas';
@@ -55,31 +54,27 @@ export default function WalkTrimming({entry: live}: {entry: Entry}) {
       actions={<Button label="Done" className="mr-2" onPress={finish} />}
     >
       <KeptRoute entry={entry} span={useDeferredValue(span)} />
-      <SafeArea bottom>
-        <View className="gap-1 py-4 pl-4 pr-2">
-          <Readout
-            value={describeTravel(
-              {distanceM: end - start, ...keepRides(entry, span)},
-              formats,
-            )}
-            hint="Slide either end to leave out a ride or a false start."
-          />
-          <TrimSlider
-            end="Start"
-            {...{length, step, value: start}}
-            onChange={to =>
-              setSpan([Math.max(0, Math.min(to, end - step)), end])
-            }
-          />
-          <TrimSlider
-            end="End"
-            {...{length, step, value: end}}
-            onChange={to =>
-              setSpan([start, Math.min(length, Math.max(to, start + step))])
-            }
-          />
-        </View>
-      </SafeArea>
+      <BottomBar className="gap-1 py-4 pl-4 pr-2">
+        <Readout
+          value={describeTravel(
+            {distanceM: end - start, ...keepRides(entry, span)},
+            formats,
+          )}
+          hint="Slide either end to leave out a ride or a false start."
+        />
+        <TrimSlider
+          end="Start"
+          {...{length, step, value: start}}
+          onChange={to => setSpan([Math.max(0, Math.min(to, end - step)), end])}
+        />
+        <TrimSlider
+          end="End"
+          {...{length, step, value: end}}
+          onChange={to =>
+            setSpan([start, Math.min(length, Math.max(to, start + step))])
+          }
+        />
+      </BottomBar>
     </StackScreen>
   );
 }

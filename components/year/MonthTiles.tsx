@@ -10,7 +10,7 @@ import {yearTextOf} from '@/domain/calendar';
 import {formats} from '@/services/formats';
 import {showStory} from '@/services/navigation';
 
-const MOST_MOODS = 3;
+const MAX_MOODS = 3;
 
 function MonthTile({month, entries, photo}: YearReview['months'][number]) {
   const date = `${month}-01`;
@@ -30,7 +30,7 @@ function MonthTile({month, entries, photo}: YearReview['months'][number]) {
     return <View className="flex-1 rounded-xl border border-rail">{name}</View>;
 
   const moods = new Set(
-    entries.filter(entry => entry.resurface).map(entry => entry.mood),
+    entries.flatMap(({mood, resurface}) => (resurface && mood) || []),
   );
   return (
     <Tap
@@ -40,9 +40,16 @@ function MonthTile({month, entries, photo}: YearReview['months'][number]) {
     >
       {photo ? (
         <Photo attachment={photo} />
+      ) : !moods.size ? (
+        <Text
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          className="px-3.5 pt-2.5 text-xs text-soft"
+        >
+          {formats.entries(entries.length)}
+        </Text>
       ) : (
         <View className="flex-1 flex-row items-center justify-center pb-4 pr-2">
-          {[...moods].slice(0, MOST_MOODS).map(mood => (
+          {[...moods].slice(0, MAX_MOODS).map(mood => (
             <View key={mood} className="-mr-2 rounded-full bg-raised p-0.5">
               <MoodBadge mood={mood} />
             </View>

@@ -105,7 +105,7 @@ export default function MoodGrid({year, page, days}: Props) {
             })
           }
         >
-          {commonest && <MoodBadge mood={commonest} size={20} />}
+          <MoodBadge mood={commonest} size={20} />
           <Text className="flex-1 text-caption text-soft">
             {describeYear(page)}
           </Text>

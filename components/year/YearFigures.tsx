@@ -1,6 +1,6 @@
 import {router} from 'expo-router';
 
-import Figure, {describeFigure, toFigure} from '@/components/atlas/Figure';
+import Figure, {describeFigure} from '@/components/atlas/Figure';
 import Card from '@/components/common/Card';
 import Tap from '@/components/common/Tap';
 import type {YearReview} from '@/domain/atlas/year';
@@ -19,15 +19,15 @@ export default function YearFigures({year, review, trips, newCities}: Props) {
   const [length, unit] = formats.distance(review.metres).split(' ');
   const figures = [
     {
-      ...toFigure(review.days.size, 'day written', 'days written'),
+      ...formats.figure(review.days.size, 'day written', 'days written'),
       open: () => showSelection({period: year, facet: 'all', key: ''}),
     },
-    {
-      ...toFigure(trips, 'trip'),
+    trips > 0 && {
+      ...formats.figure(trips, 'trip'),
       open: () => router.push({pathname: '/trips', params: {year}}),
     },
     newCities > 0 && {
-      ...toFigure(newCities, 'new city', 'new cities'),
+      ...formats.figure(newCities, 'new city', 'new cities'),
       open: () =>
         router.push({
           pathname: '/atlas/places',

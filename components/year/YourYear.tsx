@@ -6,6 +6,7 @@ import {BAR_TEXT_SCALE} from '@/constants/theme';
 import type {Atlas} from '@/domain/atlas/atlas';
 import {newCitiesIn} from '@/domain/atlas/places';
 import {reviewYear} from '@/domain/atlas/year';
+import {useToday} from '@/hooks/common/useToday';
 import {useAttachments} from '@/hooks/media/useAttachments';
 import {useTimeline} from '@/hooks/timeline/useTimeline';
 import {showBook, showStory} from '@/services/navigation';
@@ -18,6 +19,7 @@ type Props = {atlas: Atlas; year: string; trips: number};
 
 export default function YourYear({atlas, year, trips}: Props) {
   const timeline = useTimeline();
+  const today = useToday();
   const attachments = useAttachments();
   const review = useMemo(
     () => reviewYear(timeline, attachments, year),
@@ -43,7 +45,11 @@ export default function YourYear({atlas, year, trips}: Props) {
         newCities={newCitiesIn(atlas, year).length}
       />
       <MoodGrid year={year} page={atlas.page(year)} days={review.days} />
-      <MonthTiles months={review.months} />
+      <MonthTiles
+        months={review.months.filter(
+          ({month, entries}) => month < today || entries.length,
+        )}
+      />
       <View className="flex-row flex-wrap gap-2">
         <Button
           icon="book-open-outline"

@@ -59,7 +59,7 @@ function createMap(interactive: boolean) {
     validateStyle: false,
     attributionControl: {compact: false},
   });
-  // A screen below another has no size. Following that would redraw its map twice.
+  // A map that was given back has no size. Following that would redraw it twice.
   new ResizeObserver(() => {
     const {clientWidth: width, clientHeight: height} = container;
     const canvas = map.getCanvas();

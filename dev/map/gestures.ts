@@ -7,6 +7,7 @@ import type {
 
 import {pointAt} from '@/domain/map/camera';
 import {TAP_BOX, type MapViewProps} from '@/services/map/mapView';
+import {PIN_LAYER_IDS} from '@/services/map/sources';
 
 const LONG_PRESS_MS = 500;
 const LETTING_GO = [
@@ -45,7 +46,17 @@ function tap(map: MapLibre, props: MapViewProps, event: MapMouseEvent) {
   props.onPress?.(point);
 }
 
-/** Reports taps, long presses and moves until the returned function is called. */
+function findDrawnPins(map: MapLibre) {
+  if (!PIN_LAYER_IDS.every(id => map.getLayer(id))) return null;
+  try {
+    return map.queryRenderedFeatures({layers: PIN_LAYER_IDS});
+  } catch {
+    // MapLibre can lose the features of a tile that is reloaded while it is parsed.
+    return null;
+  }
+}
+
+/** Reports taps, long presses, moves and rests until the returned function is called. */
 export function listenTo(map: MapLibre, props: () => MapViewProps) {
   let holding: ReturnType<typeof setTimeout> | undefined;
   let held = false;
@@ -72,6 +83,10 @@ export function listenTo(map: MapLibre, props: () => MapViewProps) {
         zoom: map.getZoom(),
       }),
     ),
+    map.on('idle', () => {
+      const pins = findDrawnPins(map);
+      if (pins) props().onPinsDrawn?.(pins);
+    }),
   ];
   return () => {
     letGo();

@@ -1,6 +1,7 @@
+import {joinAsBmp} from '@/domain/media/onWhite';
+
 const WIDTH = 720;
 const HEIGHT = 540;
-const HEADER_BYTES = 54;
 
 /** The top of the sky, the horizon, the sun and the nearest hills. */
 const LIGHTS = {
@@ -42,17 +43,6 @@ const SKYLINES = {
 
 export type Landscape = `${keyof typeof LIGHTS} ${keyof typeof SKYLINES}`;
 
-function bitmapFile() {
-  const bytes = new Uint8Array(HEADER_BYTES + WIDTH * HEIGHT * 3);
-  const header = new DataView(bytes.buffer);
-  const onePlaneOf24Bits = 0x180001;
-  bytes.set([0x42, 0x4d]);
-  [bytes.length, 0, HEADER_BYTES, 40, WIDTH, HEIGHT, onePlaneOf24Bits].forEach(
-    (field, index) => header.setUint32(2 + index * 4, field, true),
-  );
-  return bytes;
-}
-
 /** A skyline under a sun, as a BMP file, which every platform decodes. */
 export function drawLandscape(landscape: Landscape, seed: number) {
   const [light, skyline] = landscape.split(' ') as [
@@ -64,7 +54,7 @@ export function drawLandscape(landscape: Landscape, seed: number) {
     (rgb >> 8) & 255,
     rgb >> 16,
   ]);
-  const bytes = bitmapFile();
+  const bytes = new Uint8Array(WIDTH * HEIGHT * 3);
   const sunX = WIDTH * (0.5 + 0.3 * Math.sin(seed * 2.4 + 1));
 
   function paint(at: number, color: number[], cover: number, strength = 1) {
@@ -80,12 +70,12 @@ export function drawLandscape(landscape: Landscape, seed: number) {
     );
     // A bitmap's rows run upwards.
     for (let y = 0; y < HEIGHT; y++) {
-      const at = HEADER_BYTES + (y * WIDTH + x) * 3;
+      const at = (y * WIDTH + x) * 3;
       paint(at, horizon, 1);
       paint(at, sky, (y / HEIGHT - 0.35) / 0.65);
       paint(at, sun, 44 - Math.hypot(x - sunX, y - HEIGHT * 0.72));
       for (const top of ridges) paint(at, hills, top - y, 0.42);
     }
   }
-  return bytes;
+  return joinAsBmp([{width: WIDTH, height: HEIGHT, rows: bytes}]);
 }

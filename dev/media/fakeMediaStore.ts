@@ -11,7 +11,7 @@ const kept = (path: string): FilePath => `documents/fake-media-server/${path}`;
 export function createFakeMediaStore(
   files: Files,
   failure: () => Error | undefined = () => undefined,
-  listElsewhere: MediaStore['list'] = async () => [],
+  listElsewhere: MediaStore['list'] = async () => {},
 ): MediaStore {
   function failIfTold() {
     const error = failure();
@@ -48,9 +48,10 @@ export function createFakeMediaStore(
       failIfTold();
       await files.remove(kept(path));
     },
-    async list(folder) {
+    async list(folder, onPage) {
       failIfTold();
-      return [...(await listElsewhere(folder)), ...(await listHere(folder))];
+      await listElsewhere(folder, onPage);
+      onPage(await listHere(folder));
     },
     async sweepPlain(folder, keyId) {
       failIfTold();

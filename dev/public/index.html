@@ -40,6 +40,12 @@
         display: flex;
         height: 100%;
       }
+      /* As on a phone: a screen below another keeps its size. Without one, its list would draw every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       /* As on a phone: a field grows with its text, and its caret shows focus. */
       textarea {
         field-sizing: content;
@@ -52,8 +58,9 @@
       textarea:focus {
         outline: none;
       }
-      /* As on a phone: a switch's white thumb runs inside its track. */
-      html div:has(> [role='switch']) {
+      /* As on a phone: a switch's white thumb runs inside its track.
+         Asked of every div, :has() would restyle the editor at each key. */
+      html div[style*='width: 40px']:has(> [role='switch']) {
         width: 48px !important;
         height: 28px !important;
         > div:first-child {

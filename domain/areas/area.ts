@@ -10,7 +10,7 @@ import {PointSchema} from '../records/schemas';
 export const WIDEST_AREA_KM = 120;
 
 /** Mapbox stores 750 tile packs. Both themes should share theirs, but nothing promises it. */
-const MOST_TILE_PACKS = 750 / 2;
+const MAX_TILE_PACKS = 750 / 2;
 /** A pack holds one tile at one of these zooms, and the deeper ones inside it. */
 const TILE_PACK_ZOOMS = [0, 6, 11];
 
@@ -77,5 +77,5 @@ const listTilePacks = ([west, south, east, north]: Box) =>
 export function findObstacle(square: Square, areas: Square[]) {
   if (square.sideKm > WIDEST_AREA_KM) return 'tooWide';
   const packs = [square, ...areas].flatMap(boxesOf).flatMap(listTilePacks);
-  return new Set(packs).size > MOST_TILE_PACKS ? 'noRoom' : null;
+  return new Set(packs).size > MAX_TILE_PACKS ? 'noRoom' : null;
 }

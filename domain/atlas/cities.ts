@@ -7,6 +7,8 @@ export type City = Point & {
   key: string;
   name: string;
   countryCode: string | null;
+  /** Entries hold none, so it is looked up for namesakes. Empty if the data has none. */
+  region?: string;
 };
 
 /** Wider than any city, so two points further apart are namesakes. */
@@ -20,6 +22,15 @@ export function createCityRegister() {
   return {
     get: (key: string) => byKey.get(key),
     allNamed: (name: string) => namesakes.get(name) ?? [],
+    /** Those that share their name with another city of their country. */
+    listNamesakes: () =>
+      [...byKey.values()].filter(city =>
+        namesakes
+          .get(city.name)!
+          .some(
+            other => other !== city && other.countryCode === city.countryCode,
+          ),
+      ),
     count: () => byKey.size,
     of(entry: Entry) {
       if (!entry.city || !hasPlace(entry)) return undefined;

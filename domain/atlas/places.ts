@@ -19,8 +19,10 @@ export type VisitedPlace = {
   tally: PlaceTally;
 };
 
-/** Entries hold no state or province, so namesakes go by where they lie. */
+/** By its region. Where that is unknown or shared, by where it lies. */
 function locateAmong(city: City, others: City[]) {
+  if (city.region && others.every(({region}) => region !== city.region))
+    return city.region;
   const [other] = others;
   const north = city.lat - other.lat;
   const east = wrapLongitude(city.lng - other.lng);

@@ -21,7 +21,7 @@ export function reviewYear(
 
   const months = MONTHS.map(number => {
     const month = `${year}-${number}`;
-    const written = entriesBetween(entries, month, lastOfMonth(month));
+    const written = entriesBetween(entries, month, lastOfMonth(`${month}-01`));
     const photo = chooseCoverPhotos(written, attachments, 1).at(0);
     return {month, entries: written, photo};
   });

@@ -5,11 +5,11 @@ export const WORD_COUNT = 12;
 export const SECRET_BYTES = 16;
 
 /** No two words of BIP-39's list begin with the same four letters. */
-const TELLING_LETTERS = 4;
-const MOST_COMPLETIONS = 4;
+const UNIQUE_PREFIX_LENGTH = 4;
+const MAX_COMPLETIONS = 4;
 
 /** The twelve words, in lower case with one space between them. */
-export const spellSecret = (secret: Uint8Array) =>
+export const secretToWords = (secret: Uint8Array) =>
   entropyToMnemonic(secret, wordlist);
 
 /** Numbers, commas and capitals come with words that are pasted from the sheet. */
@@ -24,7 +24,7 @@ const wordsStarting = (start: string) =>
 
 function findWord(typed: string) {
   if (wordlist.includes(typed)) return typed;
-  if (typed.length >= TELLING_LETTERS) return wordsStarting(typed).at(0);
+  if (typed.length >= UNIQUE_PREFIX_LENGTH) return wordsStarting(typed).at(0);
 }
 
 const LAST_WORD = /\p{L}*$/u;
@@ -32,13 +32,13 @@ const LAST_WORD = /\p{L}*$/u;
 /** What the word at the end of the text may become. */
 export function listCompletions(text: string) {
   const [start] = splitWords(LAST_WORD.exec(text)![0]);
-  return start ? wordsStarting(start).slice(0, MOST_COMPLETIONS) : [];
+  return start ? wordsStarting(start).slice(0, MAX_COMPLETIONS) : [];
 }
 
 export const completeWith = (text: string, word: string) =>
   text.replace(LAST_WORD, `${word} `);
 
-const describeStranger = (typed: string[], index: number) =>
+const describeUnknownWord = (typed: string[], index: number) =>
   `Word ${index + 1}, “${typed[index].slice(0, 20)}”, is not one that Inkmile uses. Check its spelling.`;
 
 /** Names a word that is wrong already, while the last may still be unfinished. */
@@ -47,7 +47,9 @@ export function findMisspelling(text: string) {
   const index = typed.findIndex(word => !findWord(word));
   const isUnfinished =
     index === typed.length - 1 && listCompletions(text).length > 0;
-  return index < 0 || isUnfinished ? undefined : describeStranger(typed, index);
+  return index < 0 || isUnfinished
+    ? undefined
+    : describeUnknownWord(typed, index);
 }
 
 /** With `expected`, a fault names the first word that differs from it. */
@@ -58,7 +60,7 @@ export function readWords(
   const typed = splitWords(text);
   const found = typed.slice(0, WORD_COUNT).map(findWord);
   if (found.includes(undefined))
-    return {fault: describeStranger(typed, found.indexOf(undefined))};
+    return {fault: describeUnknownWord(typed, found.indexOf(undefined))};
   if (typed.length !== WORD_COUNT)
     return {fault: `Twelve words are needed, and this is ${typed.length}.`};
 

@@ -2,9 +2,8 @@ import {countryName} from '../countries';
 import type {Formats} from '../formats';
 import type {Entry, Mood} from '../records/schemas';
 import {listFigures} from '../story/figures';
+import {openingWords} from '../story/openingWords';
 import type {Story} from '../story/story';
-import {oneLine} from '../text';
-import {cutText} from './book/textFit';
 
 /** What a postcard says. It never has coordinates, not even for a place with no name. */
 export type Postcard = {
@@ -16,14 +15,6 @@ export type Postcard = {
   title: string | null;
   words: string;
 };
-
-const OPENING = {ems: 22, lines: 4};
-
-/** Whole sentences if they fit, and else as many words as do. */
-function openingWords(body: string) {
-  const [words, rest] = cutText(oneLine(body), OPENING.ems, OPENING.lines);
-  return rest && !/[.!?…。！？]["'”’»)」]*$/.test(words) ? `${words}…` : words;
-}
 
 export const postcardOfEntry = (entry: Entry, formats: Formats): Postcard => ({
   place: entry.placeName ?? entry.city,

@@ -12,7 +12,7 @@ export type Amendment = {
 };
 
 function amendmentsTo(row: Row<'entries'>, here: Entry, inFile: Entry) {
-  const {id, starred, route, distanceM, riddenM} = inFile;
+  const {id, starred, route, distanceM, riddenM, rides} = inFile;
   const editedAt = readEditTimes(row);
   const amendments: Amendment[] = [];
   // An entry that was edited before there were stars has one time for all its parts.
@@ -23,9 +23,20 @@ function amendmentsTo(row: Row<'entries'>, here: Entry, inFile: Entry) {
     !editedAt('kind') &&
     (distanceM ?? 0) > (here.distanceM ?? 0)
   )
-    amendments.push({id, part: 'kind', fields: {route, distanceM, riddenM}});
+    amendments.push({
+      id,
+      part: 'kind',
+      fields: {route, distanceM, riddenM, rides},
+    });
   return amendments;
 }
+
+/** Whether the diarist has left the part alone since the import began. */
+export const isUntouched = (
+  row: Row<'entries'> | undefined,
+  part: string,
+  importedAt: number,
+) => row !== undefined && readEditTimes(row)(part) <= importedAt;
 
 /** Whatever the diarist has changed by hand is left alone. */
 export function findAmendments(

@@ -1,13 +1,7 @@
 import {groupBy} from '../lists';
 import type {Job} from '../transfer/job';
-import {
-  chunksOf,
-  extensionOf,
-  folderOf,
-  withoutExtension,
-  type Bytes,
-  type Member,
-} from '../transfer/member';
+import {chunksOf, type Bytes, type Member} from '../transfer/member';
+import {extensionOf, folderOf, withoutExtension} from '../transfer/paths';
 import {checkLimit, Unreadable} from '../transfer/unreadable';
 import {listZip} from '../transfer/zip';
 

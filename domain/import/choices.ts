@@ -1,5 +1,5 @@
 import type {Optional} from './found';
-import type {Planned} from './parts';
+import type {PlannedEntry} from './parts';
 import type {Plan} from './plan';
 import type {Mood} from '../records/schemas';
 
@@ -59,7 +59,7 @@ export const isSettled = (
   today: string,
 ) => date <= today && !(dateOrder && monthFirst === null);
 
-const withMood = (planned: Planned, mood?: Mood | null): Planned =>
+const withMood = (planned: PlannedEntry, mood?: Mood | null): PlannedEntry =>
   mood === undefined
     ? planned
     : {

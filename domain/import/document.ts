@@ -1,7 +1,8 @@
 import {gunzip} from './unpack';
 import type {Job} from '../transfer/job';
 import {TRANSFER_LIMITS} from '../transfer/limits';
-import {extensionOf, type Member} from '../transfer/member';
+import {type Member} from '../transfer/member';
+import {extensionOf} from '../transfer/paths';
 import {checkLimit, Unreadable} from '../transfer/unreadable';
 
 /** A file that may hold entries, open for reading. */

@@ -2,7 +2,8 @@ import type {When} from '../dates';
 import type {Entry, Group} from '../records/schemas';
 import {sourceId} from '../sourceId';
 import {wellFormed} from '../text';
-import {extensionOf, nameOf, type Member} from '../transfer/member';
+import {type Member} from '../transfer/member';
+import {extensionOf, nameOf} from '../transfer/paths';
 
 type FileKind = 'photo' | 'video' | 'audio' | 'pdf' | 'file';
 
@@ -31,7 +32,7 @@ export type FoundGroup = Pick<Group, 'id' | 'name'> &
 export type Optional = 'stays' | 'cities' | 'walks' | 'wordless' | 'pins';
 
 /** An entry as its source has it, before the diary's limits are applied. */
-export type Found = {
+export type FoundEntry = {
   id: string;
   /** Or, where the source has no date, the zone in which to ask for one. */
   when: When | {undatedIn: string};
@@ -44,7 +45,7 @@ export type Found = {
   /** The source's own word, from which `fields.mood` is guessed. */
   moodName?: string;
   /** Where the source's dates do not show that the day comes first. */
-  ifMonthFirst?: Pick<Found, 'id' | 'when'>;
+  ifMonthFirst?: Pick<FoundEntry, 'id' | 'when'>;
 };
 
 /** What did not come in or go out. A note stands for an unknown number. */

@@ -1,12 +1,12 @@
 import {causeOf} from '../failure';
 import type {Bundle} from './bundle';
-import type {Found} from './found';
+import type {FoundEntry} from './found';
 import {planEntry} from './parts';
 import {skipEntry, type Plan} from './plan';
-import type {Intake, Surroundings} from './reader';
+import type {Intake, ImportContext} from './reader';
 import {measureVideos, needsMeasuring} from './videoLength';
 import {charactersOf} from '../transfer/importable';
-import {nameOf} from '../transfer/member';
+import {nameOf} from '../transfer/paths';
 import {checkLimit} from '../transfer/unreadable';
 
 type Source = {path: string; number: number};
@@ -15,14 +15,14 @@ type Source = {path: string; number: number};
 export function createIntake(
   plan: Plan,
   bundle: Bundle,
-  {userId, ...surroundings}: Surroundings & {userId: string},
+  {userId, ...context}: ImportContext & {userId: string},
 ) {
   const numbers = new Map<string, number>();
   const held = {entries: 0, characters: 0};
   /** Entries that wait for their videos to be measured. */
-  const waiting: {found: Found; source: Source}[] = [];
+  const waiting: {found: FoundEntry; source: Source}[] = [];
 
-  function add(found: Found) {
+  function add(found: FoundEntry) {
     const planned = planEntry(found, userId);
     plan.entries.push(planned);
     for (const {entry} of planned.parts) held.characters += charactersOf(entry);
@@ -38,7 +38,7 @@ export function createIntake(
   }
 
   const intake: Intake = {
-    ...surroundings,
+    ...context,
     bundle,
     group: group => void plan.groups.push(group),
     pin: pin => void plan.pins.push(pin),
@@ -66,7 +66,7 @@ export function createIntake(
     try {
       await work();
       for (const {found, source} of waiting) {
-        const measured = await measureVideos(found, surroundings.job);
+        const measured = await measureVideos(found, context.job);
         skipOnFault(source, () => add(measured));
       }
     } catch (error) {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import {atOffset, DAY_MS, startOf, wallInZone, type When} from '../dates';
+import {atOffset, noonOn, type When} from '../dates';
 import {createEntry} from '../entry';
 import {LIMITS} from '../limits';
 import {checkDuration, checkSize, MediaRefusal} from '../media/refusal';
@@ -8,7 +8,7 @@ import {EntrySchema, type Attachment, type Entry} from '../records/schemas';
 import {excerpt, wellFormed} from '../text';
 import {
   idFrom,
-  type Found,
+  type FoundEntry,
   type FoundMedia,
   type MediaFile,
   type Omission,
@@ -25,11 +25,11 @@ export type PlannedMedia = Pick<Attachment, 'id' | 'kind'> & {
 export type Part = {entry: Entry; media: PlannedMedia[]};
 
 /** One of the source's entries, as one or more of ours. */
-export type Planned = Pick<Found, 'optional' | 'moodName'> & {
+export type PlannedEntry = Pick<FoundEntry, 'optional' | 'moodName'> & {
   parts: Part[];
   leftOut: Omission[];
   undatedIn?: string;
-  ifMonthFirst?: Planned;
+  ifMonthFirst?: PlannedEntry;
 };
 
 const LABEL_LENGTH = 40;
@@ -77,7 +77,10 @@ function whyLeftOut({kind, file, durationSec}: FoundMedia) {
 }
 
 /** A title or place that is too long for its field stays whole in the text. */
-function textOf({fields: {title, placeName, body = ''}, tags = []}: Found) {
+function textOf({
+  fields: {title, placeName, body = ''},
+  tags = [],
+}: FoundEntry) {
   return [
     title && title.length > LIMITS.title && title,
     body,
@@ -120,7 +123,7 @@ const WhenSchema = v.pick(v.object(EntrySchema.entries), [
 ]);
 
 function entryOfPart(
-  {id, fields}: Found,
+  {id, fields}: FoundEntry,
   {
     userId,
     when,
@@ -162,7 +165,7 @@ function withIds(entryId: string, media: FoundMedia[]) {
 }
 
 /** Fits an entry to the diary's limits without losing any of it. */
-export function planEntry(found: Found, userId: string): Planned {
+export function planEntry(found: FoundEntry, userId: string): PlannedEntry {
   const {id, media = [], details, optional, moodName} = found;
   const undatedIn =
     'undatedIn' in found.when ? found.when.undatedIn : undefined;
@@ -201,9 +204,9 @@ export function planEntry(found: Found, userId: string): Planned {
 }
 
 /** An entry without a date is put at noon on the day that the diarist names. */
-export function partsOn({parts, undatedIn}: Planned, date: string) {
+export function partsOn({parts, undatedIn}: PlannedEntry, date: string) {
   if (!undatedIn) return parts;
-  const noon = wallInZone(startOf(date) + DAY_MS / 2, undatedIn);
+  const noon = noonOn(date, undatedIn);
   return parts.map(({entry, media}, index) => ({
     entry: {...entry, ...whenOfPart(noon, index), createdAt: noon.occurredAt},
     media,

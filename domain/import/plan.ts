@@ -1,6 +1,6 @@
 import {causeOf} from '../failure';
-import type {Found, FoundGroup, Omission} from './found';
-import {labelOf, planEntry, type Planned} from './parts';
+import type {FoundEntry, FoundGroup, Omission} from './found';
+import {labelOf, planEntry, type PlannedEntry} from './parts';
 import {sumBy} from '../lists';
 import type {Point} from '../records/schemas';
 
@@ -10,7 +10,7 @@ export type Pin = Point & {id: string};
 /** All that a source would add. Making it changes nothing. */
 export type Plan = {
   sources: string[];
-  entries: Planned[];
+  entries: PlannedEntry[];
   groups: FoundGroup[];
   pins: Pin[];
   skipped: Omission[];
@@ -28,7 +28,7 @@ export const emptyPlan = (): Plan => ({
 });
 
 /** As the diary will count them: a long entry once for each of its parts. */
-export const countEntries = (entries: readonly Planned[]) =>
+export const countEntries = (entries: readonly PlannedEntry[]) =>
   sumBy(entries, ({parts}) => parts.length);
 
 export const foundIn = ({entries, skipped}: Plan) =>
@@ -36,7 +36,7 @@ export const foundIn = ({entries, skipped}: Plan) =>
 
 type Contents = Partial<Pick<Plan, 'groups' | 'skipped'>> & {
   source: string;
-  entries: Found[];
+  entries: FoundEntry[];
   leftOut?: Omission[];
 };
 

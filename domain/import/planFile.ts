@@ -5,14 +5,15 @@ import {mediaNamed} from './found';
 import {createIntake} from './intake';
 import {readJson} from './json';
 import {emptyPlan, withoutRepeats} from './plan';
-import type {Reader, Surroundings} from './reader';
+import type {Reader, ImportContext} from './reader';
 import {READERS} from './readers';
 import {MB} from '../limits';
 import {sumBy} from '../lists';
-import {extensionOf, nameOf, type Bytes, type Member} from '../transfer/member';
+import {type Bytes, type Member} from '../transfer/member';
+import {extensionOf, nameOf} from '../transfer/paths';
 import {checkLimit, OverLimit, Unreadable} from '../transfer/unreadable';
 
-type Options = Surroundings & {userId: string};
+type Options = ImportContext & {userId: string};
 
 const EXTENSIONS = READERS.flatMap(({extensions}) => extensions);
 

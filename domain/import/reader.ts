@@ -1,13 +1,13 @@
 import type {Bundle} from './bundle';
 import type {Document} from './document';
-import type {Found, FoundGroup, Omission} from './found';
+import type {FoundEntry, FoundGroup, Omission} from './found';
 import type {Pin} from './plan';
 import type {Place} from '../places/place';
 import type {Entry, Point} from '../records/schemas';
 import type {Job} from '../transfer/job';
 
 /** What a reader may know of the device and the diary. */
-export type Surroundings = {
+export type ImportContext = {
   /** For an entry with neither a zone nor a place. */
   deviceZone: string;
   today: string;
@@ -19,10 +19,10 @@ export type Surroundings = {
 };
 
 /** Takes what a reader finds. */
-export type Intake = Surroundings & {
+export type Intake = ImportContext & {
   bundle: Bundle;
   /** If `read` throws, only that entry is skipped, by its number in the document. */
-  entry(path: string, read: () => Found, number?: number): void;
+  entry(path: string, read: () => FoundEntry, number?: number): void;
   group(group: FoundGroup): void;
   pin(pin: Pin): void;
   /** Names what will not come. */

@@ -1,4 +1,4 @@
-import type {Planned} from './parts';
+import type {PlannedEntry} from './parts';
 import type {Plan} from './plan';
 import type {Collection} from '../records/schemas';
 import type {Job} from '../transfer/job';
@@ -7,7 +7,7 @@ export type ChooseId = (collection: Collection, id: string) => string;
 
 /** The same plan under other ids. Its pins name entries of the diary, and stay. */
 export async function replaceIds(plan: Plan, chooseId: ChooseId, job: Job) {
-  const replaceIn = (planned: Planned): Planned => ({
+  const replaceIn = (planned: PlannedEntry): PlannedEntry => ({
     ...planned,
     ifMonthFirst: planned.ifMonthFirst && replaceIn(planned.ifMonthFirst),
     parts: planned.parts.map(({entry, media}) => ({
@@ -20,7 +20,7 @@ export async function replaceIds(plan: Plan, chooseId: ChooseId, job: Job) {
     })),
   });
 
-  const entries: Planned[] = [];
+  const entries: PlannedEntry[] = [];
   for (const planned of plan.entries) {
     entries.push(replaceIn(planned));
     await job.advance(0);

@@ -1,4 +1,4 @@
-import type {Found, FoundMedia} from './found';
+import type {FoundEntry, FoundMedia} from './found';
 import {LIMITS} from '../limits';
 import {findBox, readBody, uint64At, viewOf} from '../media/videoBoxes';
 import type {Job} from '../transfer/job';
@@ -31,10 +31,14 @@ async function readSeconds(member: Member, job: Job) {
   }
 }
 
-export const needsMeasuring = ({media}: Found) => media?.some(isUnmeasured);
+export const needsMeasuring = ({media}: FoundEntry) =>
+  media?.some(isUnmeasured);
 
 /** Where a source states no lengths, so that the preview promises no video that is too long. */
-export async function measureVideos(found: Found, job: Job): Promise<Found> {
+export async function measureVideos(
+  found: FoundEntry,
+  job: Job,
+): Promise<FoundEntry> {
   const media: FoundMedia[] = [];
   for (const one of found.media ?? [])
     media.push(

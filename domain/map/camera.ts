@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {clamp} from '../clamp';
+import {inZone} from '../dates';
 import {RADIANS, wrapLongitude} from '../geo';
 import {PointSchema, type Point} from '../records/schemas';
 
@@ -36,6 +37,18 @@ export type Bounds = Record<'south' | 'north' | 'west' | 'east', number>;
 export type Projection = (point: Point) => [x: number, y: number];
 
 export const WORLD: Region = {lat: 25, lng: 10, zoom: ZOOM.world};
+
+const MINUTES_PER_DEGREE = 4;
+/** One fixed day, so that summer time does not turn the world. */
+const A_JANUARY = Date.UTC(2025, 0);
+
+/** A phone shows half the world at a time. This is the half that keeps the zone's time. */
+export const worldAround = (zone: string): Region => ({
+  ...WORLD,
+  lng: wrapLongitude(
+    WORLD.lng + inZone(A_JANUARY, zone).tzOffsetMin / MINUTES_PER_DEGREE,
+  ),
+});
 
 /** The side of the world at zoom 0. */
 export const WORLD_PIXELS = 512;

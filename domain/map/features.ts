@@ -34,6 +34,9 @@ export function pinFeature(pin: Pin) {
   );
 }
 
+export const isSamePin = (a: Pin, b: Pin) =>
+  a === b || pinFeature(a) === pinFeature(b);
+
 /** A story's stop, in the mood that it was reached in. */
 export const stopFeature = ({lat, lng, number, entries: [{mood}]}: Stop) =>
   feature(

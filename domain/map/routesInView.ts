@@ -63,7 +63,9 @@ export function createRouteCollector(
 
   function draw(entry: Entry): Drawn {
     const {id, mood, route} = entry;
-    const segments = decodeRoute(route).map(line => thin(line, toleranceM));
+    const segments = decodeRoute(route, toleranceM).map(line =>
+      thin(line, toleranceM),
+    );
     const bounds = boundsOf(segments.flat());
     return {bounds, zoom, feature: lineFeature({id, mood, segments})};
   }

@@ -1,7 +1,7 @@
 import {wallAtOffset, wallInZone, type When} from '../dates';
 import type {PhotoFacts} from './photoFacts';
-import {zoneOf} from '../import/readers/time';
 import type {Point} from '../records/schemas';
+import {zoneOf} from '../zones';
 
 /** When and where a photo or video was taken, as far as that is known. */
 export type Capture = {when?: When; point?: Point};
@@ -17,7 +17,7 @@ export function captureOf(
   if (wall === undefined) return {point};
   const when =
     offsetMin === undefined
-      ? wallInZone(wall, point ? zoneOf(point, zone) : zone)
+      ? wallInZone(wall, zoneOf(point, zone))
       : wallAtOffset(wall, offsetMin);
   return when.occurredAt <= now ? {when, point} : {point};
 }

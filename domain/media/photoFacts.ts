@@ -8,10 +8,10 @@ import {
   OffsetTimeDigitized,
   OffsetTimeOriginal,
 } from 'exifreader/tags/exif';
-import * as v from 'valibot';
 
+import {pointOf} from '../geo';
 import {LIMITS} from '../limits';
-import {PointSchema, type Point} from '../records/schemas';
+import {type Point} from '../records/schemas';
 
 /** When and where a photo says that it was taken. */
 export type PhotoFacts = {wall?: number; offsetMin?: number; point?: Point};
@@ -77,14 +77,11 @@ export async function readPhotoFacts(head: Uint8Array): Promise<PhotoFacts> {
     .load(head)
     .catch(() => undefined);
   const exif = tags?.exif;
-  const point = {lat: tags?.gps?.Latitude, lng: tags?.gps?.Longitude};
   return {
     ...(parseDate(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal) ??
       // ExifTool calls it CreateDate.
       parseDate(exif?.DateTimeDigitized, exif?.OffsetTimeDigitized) ??
       (await readXmpDate(head))),
-    // A camera without a fix writes 0, 0.
-    point:
-      v.is(PointSchema, point) && (point.lat || point.lng) ? point : undefined,
+    point: pointOf(tags?.gps?.Latitude, tags?.gps?.Longitude),
   };
 }

@@ -54,3 +54,10 @@ export const notAdded = (
   {name, kind}: {name?: string | null; kind: MediaKind | null},
   cause: string,
 ) => `${name ? `“${name}”` : `A ${kind ?? 'file'}`} was not added. ${cause}`;
+
+/** What to say when the photo library gives nothing. */
+export const LIBRARY_MESSAGES = {
+  denied: 'Inkmile may not open your library. You can allow it in Settings.',
+  failed:
+    'The library could not hand over one of the files. It may be damaged, or not downloaded yet. Choose the others again.',
+};

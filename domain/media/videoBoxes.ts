@@ -1,15 +1,11 @@
-/** Reads part of a file, so that a video of 100 MB costs a few hundred bytes. */
-export type RangedFile = {
-  size: number;
-  read(offset: number, length: number): Promise<Uint8Array>;
-};
+import type {Bytes} from '../transfer/member';
 
 /** MP4 and QuickTime files are nested boxes. `body` is where the header ends. */
 export type Box = {type: string; start: number; body: number; end: number};
 
 /** So that a crafted file cannot keep the app reading. */
-const MOST_BOXES = 4096;
-const MOST_NOTE_BYTES = 2 ** 20;
+const MAX_BOXES = 4096;
+const MAX_NOTE_BYTES = 2 ** 20;
 
 const CONTAINERS = ['moov', 'trak', 'udta'];
 
@@ -20,7 +16,7 @@ export const uint64At = (view: DataView, offset: number) =>
   view.getUint32(offset) * 2 ** 32 + view.getUint32(offset + 4);
 
 /** Null where no box starts: some cameras append data of their own. */
-async function readBox(file: RangedFile, start: number, limit: number) {
+async function readBox(file: Bytes, start: number, limit: number) {
   const head = await file.read(start, Math.min(16, limit - start));
   if (head.length < 8) return null;
   const stated = viewOf(head).getUint32(0);
@@ -35,11 +31,11 @@ async function readBox(file: RangedFile, start: number, limit: number) {
 
 /** Reads only forwards, and no further than it must. */
 export async function findBox(
-  file: RangedFile,
+  file: Bytes,
   type: string,
   {body, end}: Pick<Box, 'body' | 'end'>,
 ) {
-  for (let start = body, count = 0; count < MOST_BOXES; count++) {
+  for (let start = body, count = 0; count < MAX_BOXES; count++) {
     const box = await readBox(file, start, end);
     if (!box || box.type === type) return box;
     start = box.end;
@@ -47,11 +43,11 @@ export async function findBox(
 }
 
 /** The boxes in a range, and those in the movie, its tracks and their notes. */
-export async function listBoxes(file: RangedFile, from = 0, to = file.size) {
+export async function listBoxes(file: Bytes, from = 0, to = file.size) {
   const boxes: Box[] = [];
   const ranges = [{body: from, end: to}];
   for (const {body, end} of ranges)
-    for (let start = body; start < end && boxes.length < MOST_BOXES;) {
+    for (let start = body; start < end && boxes.length < MAX_BOXES;) {
       const box = await readBox(file, start, end);
       if (!box) break;
       boxes.push(box);
@@ -61,8 +57,8 @@ export async function listBoxes(file: RangedFile, from = 0, to = file.size) {
   return boxes;
 }
 
-export const readBody = (file: RangedFile, {body, end}: Box) =>
-  file.read(body, Math.min(end - body, MOST_NOTE_BYTES));
+export const readBody = (file: Bytes, {body, end}: Box) =>
+  file.read(body, Math.min(end - body, MAX_NOTE_BYTES));
 
-export const readText = async (file: RangedFile, box: Box) =>
+export const readText = async (file: Bytes, box: Box) =>
   new TextDecoder().decode(await readBody(file, box));

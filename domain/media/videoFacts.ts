@@ -1,6 +1,5 @@
-import * as v from 'valibot';
-
 import {wallTime} from '../dates';
+import {pointOf} from '../geo';
 import type {PhotoFacts} from './photoFacts';
 import {
   listBoxes,
@@ -9,11 +8,10 @@ import {
   uint64At,
   viewOf,
   type Box,
-  type RangedFile,
 } from './videoBoxes';
-import {parseTime, whenOf} from '../import/readers/time';
 import {LIMITS} from '../limits';
-import {PointSchema} from '../records/schemas';
+import type {Bytes} from '../transfer/member';
+import {parseTime, whenOf} from '../zones';
 
 const MOVIE_EPOCH = Date.UTC(1904, 0, 1);
 
@@ -34,7 +32,7 @@ function parseLoci(body: Uint8Array) {
   const offset = body.indexOf(0, 6) + 2;
   if (offset < 8 || offset + 8 > body.length) return undefined;
   const degreesAt = (at: number) => viewOf(body).getInt32(at) / 2 ** 16;
-  return {lng: degreesAt(offset), lat: degreesAt(offset + 4)};
+  return pointOf(degreesAt(offset + 4), degreesAt(offset));
 }
 
 function parseMovieHeader(body: Uint8Array) {
@@ -48,7 +46,7 @@ function parseMovieHeader(body: Uint8Array) {
  * which is then read on the clocks of their place, or else of `deviceZone`.
  */
 export async function readVideoFacts(
-  file: RangedFile,
+  file: Bytes,
   deviceZone: string,
 ): Promise<PhotoFacts> {
   const boxes = await listBoxes(file);
@@ -63,14 +61,9 @@ export async function readVideoFacts(
     time ??= LOCAL_TIME.exec(text);
   }
 
-  const stated = position
-    ? {lat: Number(position[1]), lng: Number(position[2])}
+  const point = position
+    ? pointOf(Number(position[1]), Number(position[2]))
     : parseLoci(await bodyOf('loci'));
-  // A camera without a fix writes 0, 0.
-  const point =
-    v.is(PointSchema, stated) && (stated.lat || stated.lng)
-      ? stated
-      : undefined;
 
   const instant = time
     ? parseTime(time[0]).ms
@@ -85,7 +78,7 @@ export async function readVideoFacts(
 }
 
 /** The boxes that may give away where a video was filmed. */
-export async function findPositionBoxes(file: RangedFile) {
+export async function findPositionBoxes(file: Bytes) {
   const found: Box[] = [];
   for (const box of await listBoxes(file))
     if (

@@ -43,7 +43,7 @@ function splitToFit(visit: Shot[]): Shot[][] {
 }
 
 /** The undated come first, since they need an answer. */
-export const oldestFirst = (a: Shot, b: Shot) =>
+export const compareShots = (a: Shot, b: Shot) =>
   Number(isDated(a)) - Number(isDated(b)) || gapBetween(b, a);
 
 /**
@@ -54,9 +54,9 @@ export function groupShots(shots: readonly Shot[]) {
   const sorted = [
     ...shots.filter(shot => !isDated(shot)),
     ...borrowFromNeighbours(shots.filter(isDated)),
-  ].sort(oldestFirst);
+  ].sort(compareShots);
   return [sorted.filter(shot => !shot.added), sorted.filter(shot => shot.added)]
     .flatMap(splitIntoVisits)
     .flatMap(splitToFit)
-    .sort((a, b) => oldestFirst(a[0], b[0]));
+    .sort((a, b) => compareShots(a[0], b[0]));
 }

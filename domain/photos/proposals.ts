@@ -1,8 +1,8 @@
-import {DAY_MS, inZone, startOf, wallInZone} from '../dates';
+import {inZone, noonOn} from '../dates';
 import {metresBetween} from '../geo';
-import {groupShots, oldestFirst} from './grouping';
-import {zoneOf} from '../import/readers/time';
+import {groupShots, compareShots} from './grouping';
 import {LIMITS} from '../limits';
+import {zoneOf} from '../zones';
 import {isDated, type Shot} from './shots';
 import {sumBy} from '../lists';
 import type {Point} from '../records/schemas';
@@ -21,10 +21,13 @@ export type Proposal = {
 type Proposals = readonly Proposal[];
 
 const inOrder = (proposals: Proposal[]) =>
-  proposals.sort((a, b) => oldestFirst(a.shots[0], b.shots[0]));
+  proposals.sort((a, b) => compareShots(a.shots[0], b.shots[0]));
 
 export const shotsOf = (proposals: Proposals) =>
   proposals.flatMap(({shots}) => shots);
+
+export const mapShots = (proposals: Proposals, change: (shot: Shot) => Shot) =>
+  proposals.map(each => ({...each, shots: each.shots.map(change)}));
 
 /** The proposals for what has been chosen so far and these shots. */
 export function propose(earlier: Proposals, shots: readonly Shot[]) {
@@ -102,7 +105,7 @@ export function mergeProposals(
   const rest = proposals.filter(each => each.key !== other.key);
   return replace(rest, key, proposal => {
     const both = inOrder([proposal, other]);
-    const dated = shotsOf(both).filter(isDated).sort(oldestFirst);
+    const dated = shotsOf(both).filter(isDated).sort(compareShots);
     const undated = shotsOf(both).filter(shot => !isDated(shot));
     return [
       {
@@ -128,9 +131,8 @@ export const dateProposal = (
   {now, zone}: {now: number; zone: string},
 ) =>
   replace(proposals, key, proposal => {
-    const pin = pinOf(proposal);
-    const there = pin ? zoneOf(pin, zone) : zone;
-    const noon = wallInZone(startOf(date) + DAY_MS / 2, there);
+    const there = zoneOf(pinOf(proposal), zone);
+    const noon = noonOn(date, there);
     const when = inZone(Math.min(noon.occurredAt, now), there);
     return [
       {shots: proposal.shots.map(shot => ({...shot, when})), ticked: true},

@@ -4,7 +4,7 @@ import type {MediaKind} from '../media/names';
 import type {Point} from '../records/schemas';
 
 /** In one go. */
-export const MOST_SHOTS = 500;
+export const MAX_SHOTS = 500;
 
 /** A chosen photo or video, which is no attachment yet. */
 export type Shot = Capture & {
@@ -22,6 +22,8 @@ export type Shot = Capture & {
   nearPoint?: Point;
   /** Whether it was added this way before, and is still in the diary. */
   added?: 'here' | 'removed';
+  /** Its file went with a kill of the app, and it has yet to be chosen again. */
+  isMissing?: boolean;
 };
 
 type DatedShot = Shot & {when: When};

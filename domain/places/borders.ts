@@ -5,7 +5,7 @@ import type {Neighbour} from './site';
 import type {Point} from '../records/schemas';
 
 const TOWN_CENTRE_KM = 1;
-const WITNESSES = 3;
+const TOWNS_COMPARED = 3;
 
 export const encloses = ({rings}: Pick<Outline, 'rings'>, {lat, lng}: Point) =>
   rings.filter(ring => polygonContains(ring, [lng, lat])).length % 2 === 1;
@@ -26,17 +26,17 @@ export function countryAt(
   if (!drawn || !nearest || nearest.countryCode === drawn)
     return drawn ?? nearest?.countryCode;
 
-  const witnesses = neighbours
+  const nearestTowns = neighbours
     .filter(
       site =>
         site.kind === 'town' && (site.drawnIn ?? site.countryCode) === drawn,
     )
-    .slice(0, WITNESSES);
-  const first = witnesses.at(0);
+    .slice(0, TOWNS_COMPARED);
+  const first = nearestTowns.at(0);
   const overruled =
     first &&
     (first.km <= TOWN_CENTRE_KM ||
-      witnesses.every(site => site.countryCode === first.countryCode));
+      nearestTowns.every(site => site.countryCode === first.countryCode));
   return overruled ? first.countryCode : drawn;
 }
 

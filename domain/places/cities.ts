@@ -34,14 +34,14 @@ export function chooseCities(
     LARGE_CITY_KM,
     (PRESS_PIXELS * metresPerPixel(pressed)) / 1000,
   );
-  const doubt = (town: Neighbour) =>
+  const rankOf = (town: Neighbour) =>
     remoteness(town.km + reachKm / 2, town.radiusKm);
   const ranked = towns
     .filter(
       town =>
         town.km <= Math.max(reachKm, NEAR_KM) || town.name === place?.city,
     )
-    .sort((a, b) => doubt(a) - doubt(b));
+    .sort((a, b) => rankOf(a) - rankOf(b));
 
   const own = ranked.find(
     town => town.name === place?.city && town.countryCode === place.countryCode,

@@ -26,7 +26,7 @@ const EVERYDAY_NAMES: Partial<Record<string, string[]>> = {
   SZ: ['Swaziland', 'Eswatini'],
   TL: ['East Timor', 'Timor-Leste'],
   TR: ['Turkey', 'Türkiye'],
-  US: ['America', 'United States of America', 'The States'],
+  US: ['USA', 'America', 'United States of America', 'The States'],
   VA: ['Vatican', 'Holy See'],
   VG: ['BVI'],
   VI: ['USVI'],

@@ -5,12 +5,14 @@ import {nameWithin} from './ranking';
 import type {Site} from './site';
 import type {Point} from '../records/schemas';
 
+/** GeoNames has regions such as "Ho Chi Minh City (HCMC)". */
+export const dropAlias = (name: string) => name.split(' (')[0];
+
 /** What tells a site from its namesakes: "Illinois, United States". */
 export function describeWhereabouts(site: Site) {
   const {kind, name, city, region, countryCode} = site;
   const country = kind === 'country' ? 'Country' : countryName(countryCode);
-  // GeoNames has regions such as "Ho Chi Minh City (HCMC)".
-  const [within] = (kind === 'town' ? region : (city ?? region)).split(' (');
+  const within = dropAlias(kind === 'town' ? region : (city ?? region));
   return within && within !== name && within !== country
     ? `${within}, ${country}`
     : country;

@@ -2,6 +2,7 @@ import {countryName} from '../countries';
 import {countryAt, regionAt} from './borders';
 import {isNearCoast, NEAR_KM, splitLines, type Cell} from './cell';
 import {chooseCities} from './cities';
+import {dropAlias} from './found';
 import type {Place} from './place';
 import {kmBetween, nameAmong, nameWithin} from './ranking';
 import {decodeSite, namesPoints, type Neighbour, type Site} from './site';
@@ -54,7 +55,13 @@ export function openLookup(cell: Cell) {
     });
   }
 
-  return {lookUp, findCities};
+  /** The state or province of a city, by a point in it. */
+  function findRegion(point: Point, city: string) {
+    const site = findNeighbours(point).find(near => near.city === city);
+    return site ? dropAlias(site.region) : '';
+  }
+
+  return {lookUp, findCities, findRegion};
 }
 
 export type Lookup = ReturnType<typeof openLookup>;

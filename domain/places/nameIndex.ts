@@ -65,7 +65,7 @@ const TYPO_LENGTHS = {least: 5, most: 40};
 const FEW_SPELLINGS = 1000;
 
 /** What was meant, if the letter at `slip` is extra, out of turn, wrong or missing. */
-function listMendings(typed: string, slip: number) {
+function listCorrections(typed: string, slip: number) {
   const rest = typed.slice(slip);
   return [
     rest.slice(1),
@@ -79,16 +79,16 @@ export function findTypos(indexes: NameIndex[], typed: string) {
   if (typed.length < TYPO_LENGTHS.least || typed.length > TYPO_LENGTHS.most)
     return [];
   const bySlip = Array.from({length: typed.length + 1}, (_, slip) =>
-    listMendings(typed, slip),
+    listCorrections(typed, slip),
   );
-  const mendings = new Set(bySlip.flat());
+  const corrections = new Set(bySlip.flat());
 
   function findIn(index: NameIndex, slip: number): number[] {
     // Every mending from this letter on starts with what was typed before it.
     const range = locate(index, typed.slice(0, slip), 'start');
     if (range.end - range.first <= FEW_SPELLINGS || slip === typed.length)
       return listPositions(range).filter(at =>
-        mendings.has(index.spellingAt(at)),
+        corrections.has(index.spellingAt(at)),
       );
     return bySlip[slip]
       .flatMap(meant => listPositions(locate(index, meant, 'whole')))

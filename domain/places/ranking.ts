@@ -23,7 +23,7 @@ export const nameWithin = (part: string | null | undefined, whole: string) =>
  * No region's exact border is known. But the closer the nearest place, the
  * surer it is that the point shares its region: Hoboken is not New York City.
  */
-function claim(site: Neighbour, nearest: Neighbour) {
+function rank(site: Neighbour, nearest: Neighbour) {
   const certainty = Math.max(0, 1 - nearest.km / SAME_REGION_KM);
   const penalty =
     site.region === nearest.region ? 1 : 1 + OTHER_REGION * certainty;
@@ -50,8 +50,8 @@ export function nameAmong(
   if (!settled.length) return null;
 
   const ranked = settled
-    .map(site => ({site, claim: claim(site, settled[0])}))
-    .sort((a, b) => a.claim - b.claim)
+    .map(site => ({site, rank: rank(site, settled[0])}))
+    .sort((a, b) => a.rank - b.rank)
     .map(({site}) => site);
   const city = ranked.find(withinOutskirts)?.city;
   if (!city) return {name: `Near ${ranked[0].city}`, city: null, countryCode};

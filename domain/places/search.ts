@@ -22,6 +22,7 @@ const LIKENESS: Record<Likeness, number> = {whole: 6, start: 1, typo: 0.2};
 const WHOLE_QUERY = 2;
 const HALF_TYPED = 1 / 6;
 const NEARBY = 3;
+const OUTSHONE = 1 / 6;
 
 const NEARBY_KM = 100;
 const CITY_STATE_KM = 50;
@@ -115,15 +116,38 @@ const isNamedAfter = (area: Site, town: Site) =>
     ? area.radiusKm < CITY_STATE_KM
     : area.kind === 'region' && town.region === area.region);
 
+const bestFirst = (a: Match, b: Match) => b.score - a.score;
+
+const hasOtherName = ({site, spelling}: Match) =>
+  spelling !== undefined &&
+  !spellingsOf(splitName(site.name)).some(own => own.includes(spelling));
+
+/** Once Porto leads, it hardly matters that some language calls Bordeaux so too. */
+const demoteOtherNames = (matches: Match[]) =>
+  matches.length && isWhole(matches[0]) && !hasOtherName(matches[0])
+    ? matches
+        .map(match =>
+          hasOtherName(match)
+            ? {...match, score: match.score * OUTSHONE}
+            : match,
+        )
+        .sort(bestFirst)
+    : matches;
+
 /** Best first. The server runs it on the world's names, and the phone on its cells'. */
 export function searchNames(
   indexes: NameIndex[],
   query: string,
   near?: Point | null,
 ) {
-  const matches = matchLeniently(indexes, splitName(query))
-    .map(match => ({...match, score: match.score * nearness(match.site, near)}))
-    .sort((a, b) => b.score - a.score);
+  const matches = demoteOtherNames(
+    matchLeniently(indexes, splitName(query))
+      .map(match => ({
+        ...match,
+        score: match.score * nearness(match.site, near),
+      }))
+      .sort(bestFirst),
+  );
 
   const found = new Map<string, FoundPlace>();
   for (const match of matches) {

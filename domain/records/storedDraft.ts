@@ -24,7 +24,7 @@ const content = {
   attachments: v.array(storedRecord('attachments')),
 };
 
-const CaptureSchema = v.object({
+export const CaptureSchema = v.object({
   when: v.optional(
     v.pick(EntrySchema, ['occurredAt', 'tzOffsetMin', 'localDate']),
   ),

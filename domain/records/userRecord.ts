@@ -24,6 +24,8 @@ export type UserRecord = Preferences & {
   reviewedSeq?: number;
   /** Names the key of an encrypted diary, which takes only sealed records and files. */
   keyId?: string;
+  /** Sealed by the owner, once the diary has had more than one. */
+  importSalts?: string;
   /** Set until the server has found nothing readable left. */
   converting?: {
     /** No readable record has a higher seq. */
@@ -32,6 +34,9 @@ export type UserRecord = Preferences & {
     plainSignedAt?: number;
   };
 };
+
+/** What the owner sets outside a batch. */
+export type OwnFields = Partial<Preferences & Pick<UserRecord, 'importSalts'>>;
 
 export type Head = Pick<
   UserRecord,

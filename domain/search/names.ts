@@ -1,18 +1,17 @@
-import {countryName} from '../countries';
 import {fold} from './fold';
+import {namesOfCountry} from '../places/countryNames';
 
-/** What people call a country when it is not the name that the app shows. */
-const SHORT_NAMES: Partial<Record<string, string>> = {
-  AE: 'UAE',
-  GB: 'UK, Great Britain',
-  NL: 'Holland',
-  TR: 'Turkey',
-  US: 'USA, America',
-};
+const HAS_FILLER_WORD = /\b(the|of)\b/i;
 
-/** Every name of a country, folded. */
-export const foldCountry = (code: string) =>
-  fold([countryName(code), SHORT_NAMES[code]].filter(Boolean).join(', '));
+/** A country's names, folded. A nickname with "the" or "of" would match those words. */
+export function foldCountry(code: string) {
+  const [shown, ...nicknames] = namesOfCountry(code);
+  return fold(
+    [shown, ...nicknames.filter(name => !HAS_FILLER_WORD.test(name))].join(
+      ', ',
+    ),
+  );
+}
 
 const ENGLISH_MONTHS = [
   'january',

@@ -18,10 +18,10 @@ type Suggestion = {filter: SearchFilter; count: number};
 /** Work that pauses now and then, so that it can be done in slices. */
 type Steps<Result> = Generator<undefined, Result>;
 
-const MOST_MENDED = 4;
-const MOST_SHORTENED = 3;
+const MAX_MENDED = 4;
+const MAX_SHORTENED = 3;
 /** Each word costs a pass over the diary, and more than this is a paste. */
-const MOST_TERMS = 6;
+const MAX_TERMS = 6;
 
 const mostFirst = (a: {count: number}, b: {count: number}) => b.count - a.count;
 
@@ -115,9 +115,9 @@ export function* suggestSearches(
       mended.push(...(yield* mend(term, rest, word => replacing(term, word))));
     }
     return [
-      ...mended.sort(mostFirst).slice(0, MOST_MENDED),
+      ...mended.sort(mostFirst).slice(0, MAX_MENDED),
       // The fewer that are left, the more the remaining words say.
-      ...shortened.sort(mostFirst).reverse().slice(0, MOST_SHORTENED),
+      ...shortened.sort(mostFirst).reverse().slice(0, MAX_SHORTENED),
     ];
   }
 
@@ -135,12 +135,12 @@ export function* suggestSearches(
     const together = yield* offer(withWords(alone.map(one => one.filter.text)));
     return together.length
       ? together
-      : alone.sort(mostFirst).reverse().slice(0, MOST_SHORTENED);
+      : alone.sort(mostFirst).reverse().slice(0, MAX_SHORTENED);
   }
 
-  const nearest = terms.length <= MOST_TERMS ? yield* changeOneWord() : [];
+  const nearest = terms.length <= MAX_TERMS ? yield* changeOneWord() : [];
   const isLoose = terms.every(({kind}) => kind !== 'quoted');
-  if (!nearest.length && isLoose && terms[1] && terms.length <= MOST_TERMS)
+  if (!nearest.length && isLoose && terms[1] && terms.length <= MAX_TERMS)
     nearest.push(...(yield* changeSeveralWords()));
   if (terms.length && hasFacets(filter))
     nearest.unshift(...(yield* offer({...NO_FILTER, text: filter.text})));

@@ -4,11 +4,8 @@ import type {Story} from './story';
 /** A story's totals, the most telling first. A journey counts its unwritten days too. */
 export function listFigures(story: Story, journey: boolean, formats: Formats) {
   const {days, daysWritten, cities, metres, photos, entries} = story;
-  const counted = (amount: number, one: string, many = `${one}s`) =>
-    amount > 0 && {
-      value: formats.number(amount),
-      unit: amount === 1 ? one : many,
-    };
+  const counted = (amount: number, one: string, many?: string) =>
+    amount > 0 && formats.figure(amount, one, many);
   return [
     counted(journey ? days : daysWritten, 'day'),
     counted(cities, 'city', 'cities'),

@@ -11,17 +11,17 @@ export type Stop = Point & {number: number; entries: PlacedEntry[]};
 
 export const TOWN_M = 25_000;
 /** A stop is a corner in the story of a town, and a town in that of a country. */
-const RADIUS = {leastM: 100, mostM: TOWN_M, shareOfExtent: 1 / 25};
+const RADIUS = {minM: 100, maxM: TOWN_M, shareOfExtent: 1 / 25};
 
 /** In the order in which they were reached, numbered from 1. */
-export function stopsOf(entries: Timeline, leastM = RADIUS.leastM) {
+export function stopsOf(entries: Timeline, minM = RADIUS.minM) {
   const pinned = oldestFirst(entries).filter(hasPlace);
   const {south, west, north, east} = boundsOf(pinned);
   const extentM = metresBetween(
     {lat: south, lng: west},
     {lat: north, lng: Math.min(east, west + 180)},
   );
-  const radiusM = clamp(extentM * RADIUS.shareOfExtent, leastM, RADIUS.mostM);
+  const radiusM = clamp(extentM * RADIUS.shareOfExtent, minM, RADIUS.maxM);
 
   const stops: Stop[] = [];
   for (const entry of pinned) {

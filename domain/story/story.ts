@@ -1,3 +1,4 @@
+import {daysBetween} from '../dates';
 import type {EntrySet, TitledEntries} from '../entrySet';
 import {oldestFirst} from '../timeline';
 import type {AttachmentsByEntry} from './covers';
@@ -29,3 +30,7 @@ export const isJourney = ({days, daysWritten}: Story, set: EntrySet) =>
     days > 1 &&
     days <= 366 &&
     daysWritten * 2 >= days);
+
+/** "Day 5" of a journey. */
+export const nameDay = ({first}: Story, date: string) =>
+  `Day ${daysBetween(first, date) + 1}`;

@@ -55,15 +55,15 @@ export const planAutomatic = (
     changeParts(row, record, differingParts(record, row.record)),
   );
 
-/** The `insisted` parts count as edited even if they are as they were. */
+/** The `forced` parts count as edited even if they are as they were. */
 export function editParts(
   clock: Clock,
   before: Row,
   record: Row['record'],
-  insisted: Part[] = [],
+  forced: Part[] = [],
 ): Row {
   const parts = [
-    ...new Set([...differingParts(record, before.record), ...insisted]),
+    ...new Set([...differingParts(record, before.record), ...forced]),
   ];
   const timeOf = readEditTimes(before);
   const {updatedAt} = before.record;
@@ -178,7 +178,7 @@ export function keepAsVersion(
 }
 
 /** An imported record's tombstone is kept, to tell the next import what became of it. */
-const tellsOfImport = (collection: Collection, {record}: Row) =>
+const isImportTombstone = (collection: Collection, {record}: Row) =>
   collection !== 'versions' && (isSourceId(record.id) || 'undone' in record);
 
 /**
@@ -190,12 +190,12 @@ export function markSynced({collection, id, row}: RowChange): Change {
   const synced: Row = {...lasting, syncState: 'synced'};
   if (row.record.deleted && collection === 'attachments') synced.unswept = true;
   const stays =
-    !row.record.deleted || synced.unswept || tellsOfImport(collection, row);
+    !row.record.deleted || synced.unswept || isImportTombstone(collection, row);
   return {collection, id, row: stays ? synced : null};
 }
 
 export const markSwept = ({unswept, returnable, ...row}: Row): Change => ({
   collection: 'attachments',
   id: row.record.id,
-  row: tellsOfImport('attachments', row) ? row : null,
+  row: isImportTombstone('attachments', row) ? row : null,
 });

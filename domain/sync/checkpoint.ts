@@ -24,6 +24,8 @@ const CheckpointSchema = v.object({
   /** A time that the server's clock has passed. */
   serverTime: v.optional(v.number(), 0),
   encryption: v.optional(v.nullable(EncryptionNoteSchema), null),
+  /** Of every key that the diary has had, since imported ids outlast their words. */
+  importSalts: v.optional(v.array(v.string()), []),
   /** The pages that have been written, so that a lost one is noticed. */
   pages: v.optional(v.array(v.string()), []),
   /** The pages and rows that could not be read while the cursor came this far. */
@@ -48,6 +50,7 @@ const FIRST: Checkpoint = {
   syncedAt: null,
   serverTime: 0,
   encryption: null,
+  importSalts: [],
   pages: [],
   damaged: [],
   damageDismissed: false,

@@ -1,3 +1,4 @@
+import {groupBy} from '../lists';
 import {KEPT_MS} from './recentlyDeleted';
 import type {Collection} from '../records/schemas';
 
@@ -53,7 +54,7 @@ const holdsSomething = ({data}: StoredDocument) =>
 export const isTemporary = ({data}: StoredDocument) =>
   data.reason === 'edited' || Boolean(data.removedAt);
 
-const endOfStay = ({data, writtenAt}: StoredDocument) =>
+const expiryTime = ({data, writtenAt}: StoredDocument) =>
   data.expiresAt ?? writtenAt + KEPT_MS;
 
 /** Gives when each of an entry's versions and attachments ends, if ever. */
@@ -63,7 +64,7 @@ function findExpiry(
 ) {
   if (!entry?.data.deleted)
     return (each: StoredDocument) =>
-      isTemporary(each) ? endOfStay(each) : undefined;
+      isTemporary(each) ? expiryTime(each) : undefined;
 
   // A device deletes for good only the versions that it has seen. If it has
   // missed one, there are words left to restore, and they keep their photos.
@@ -76,9 +77,9 @@ function findExpiry(
   const together = others.filter(
     each => holdsSomething(each) && !each.data.removedAt,
   );
-  const last = Math.max(...[entry, ...together].map(endOfStay));
+  const last = Math.max(...[entry, ...together].map(expiryTime));
   return (each: StoredDocument) =>
-    together.includes(each) ? last : endOfStay(each);
+    together.includes(each) ? last : expiryTime(each);
 }
 
 function tombstoneFor({collection, id, data}: StoredDocument) {
@@ -100,16 +101,12 @@ function tombstoneFor({collection, id, data}: StoredDocument) {
  * entry that they name, the documents must be all that there are.
  */
 export function planEndings(documents: StoredDocument[], now: number) {
-  const byEntry = new Map<string | undefined, StoredDocument[]>();
-  for (const document of documents) {
-    const entryId = entryIdOf(document);
-    byEntry.set(entryId, [...(byEntry.get(entryId) ?? []), document]);
-  }
+  const byEntry = groupBy(documents, document => entryIdOf(document) ?? '');
 
   const endings: Ending[] = [];
-  for (const family of byEntry.values()) {
-    const entry = family.find(({collection}) => collection === 'entries');
-    const others = family.filter(each => each !== entry);
+  for (const ofEntry of byEntry.values()) {
+    const entry = ofEntry.find(({collection}) => collection === 'entries');
+    const others = ofEntry.filter(each => each !== entry);
     const expiryOf = findExpiry(entry, others);
     for (const document of others.filter(holdsSomething)) {
       const expiresAt = expiryOf(document);

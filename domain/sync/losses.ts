@@ -1,3 +1,4 @@
+import {countBy} from '../lists';
 import type {Entry} from '../records/schemas';
 
 const A_FEW_WORDS = 3;
@@ -24,8 +25,7 @@ export const losesAnything = (before: Entry, after: Entry) =>
 /** Whether a save takes away more than the mending of a slip does. */
 export function losesMuch(before: Entry, after: Entry) {
   if (isMissing(before.route, after.route)) return true;
-  const left = new Map<string, number>();
-  for (const word of wordsOf(after)) left.set(word, (left.get(word) ?? 0) + 1);
+  const left = countBy(wordsOf(after), word => word);
   let removed = 0;
   for (const word of wordsOf(before)) {
     const count = left.get(word);

@@ -67,7 +67,7 @@ function mergeLiving(replica: Replica, ours: Row, pulled: RowChange) {
 }
 
 /** Where either is a tombstone, one of the two stands whole. */
-function oursStands(
+function oursWins(
   replica: Replica,
   collection: Collection,
   ours: Row,
@@ -91,7 +91,7 @@ function oursStands(
 
 function mergeDeleted(replica: Replica, ours: Row, pulled: RowChange) {
   const {collection, row: theirs} = pulled;
-  const stands = oursStands(replica, collection, ours, theirs);
+  const stands = oursWins(replica, collection, ours, theirs);
   const [winner, loser] = stands ? [ours, theirs] : [theirs, ours];
   return [
     ...(collection === 'entries' ? keepDeleted(replica, loser, winner) : []),
@@ -102,9 +102,9 @@ function mergeDeleted(replica: Replica, ours: Row, pulled: RowChange) {
 }
 
 /**
- * An attachment's tombstone always stands at first, since its files are gone. But
- * if it only went with its entry, or either has been restored here, ours is noted
- * beside it for the sweeper.
+ * An attachment's tombstone always wins, since its files are gone from the
+ * server. If its entry may come back, our record is kept beside it, so that
+ * the sweeper can upload this device's copy again.
  */
 function noteReturnable(replica: Replica, pulled: RowChange): RowChange {
   const {collection, id, row} = pulled;

@@ -14,7 +14,7 @@ import type {Row} from '../records/rows';
 export const isOnTopOf = (ours: Row, theirs: Row) =>
   ours.baseRevisions?.includes(revisionOf(theirs.record)) ?? false;
 
-/** Those of the parts that the diarist wrote in `loser`, and had not read in making `winner`. */
+/** Of these parts, those that were edited in `loser` and that `winner` was not based on. */
 export function unseenParts(loser: Row, winner: Row, parts: Part[]) {
   if (loser.origin === 'automatic' || isOnTopOf(winner, loser)) return [];
   const timeOf = readEditTimes(loser);

@@ -16,7 +16,7 @@ export const daysLeft = (deletedAt: number, now: number) =>
   );
 
 /** The server's clock counts the days. Until it has spoken, the device's will do. */
-const startOfStay = ({expiresAt}: Row, byDevice: number) =>
+const deletionTime = ({expiresAt}: Row, byDevice: number) =>
   expiresAt === undefined ? byDevice : expiresAt - KEPT_MS;
 
 /**
@@ -34,7 +34,10 @@ export function recentlyDeleted(
     if (!version || !isGone(version.entry.id)) continue;
     const {id} = version.entry;
     const item = byEntry.get(id) ?? {id, deletedAt: -Infinity, versions: []};
-    item.deletedAt = Math.max(item.deletedAt, startOfStay(row, version.keptAt));
+    item.deletedAt = Math.max(
+      item.deletedAt,
+      deletionTime(row, version.keptAt),
+    );
     item.versions.push(version);
     byEntry.set(id, item);
   }
@@ -43,18 +46,23 @@ export function recentlyDeleted(
   for (const row of attachments) {
     const attachment = liveRecord(row);
     if (!attachment || attachment.removedAt === null) continue;
-    const deletedAt = startOfStay(row, attachment.removedAt);
+    const deletedAt = deletionTime(row, attachment.removedAt);
     items.push({id: attachment.id, deletedAt, attachment});
   }
   return items.sort((a, b) => b.deletedAt - a.deletedAt);
 }
 
-const wasReplaced = ({reason}: Version) =>
+const isSuperseded = ({reason}: Version) =>
   Number(reason === 'edited' || reason === 'replaced');
+
+const isConflict = ({reason}: Version) => Number(reason === 'conflict');
 
 /** The version that holds a deleted entry's last words. */
 export const lastWritten = (versions: Version[]) =>
   [...versions].sort(
     (a, b) =>
-      wasReplaced(a) - wasReplaced(b) || b.entry.updatedAt - a.entry.updatedAt,
+      isSuperseded(a) - isSuperseded(b) ||
+      b.entry.updatedAt - a.entry.updatedAt ||
+      // The words that lost a merge can share the merged entry's time.
+      isConflict(a) - isConflict(b),
   )[0];

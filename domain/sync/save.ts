@@ -9,7 +9,7 @@ import type {Attachment, Entry} from '../records/schemas';
 /** How the diarist treats an entry today, which its earlier words do not change. */
 const OUTLAST_A_RESTORE = ['resurface', 'starred'] satisfies (keyof Entry)[];
 
-/** A restored version goes, so these must be kept should they lose a merge. */
+/** Restoring deletes the version, so these count as edited: a conflict then keeps them. */
 const WORDED_PARTS = ['words', 'place', 'kind'];
 
 /** When each entry was last deleted, by its versions: the tombstone may be gone. */
@@ -84,8 +84,8 @@ export function restorePlanner(replica: Replica) {
       ...takeParts(entry, current ?? entry, OUTLAST_A_RESTORE),
       updatedAt: deletedAt.get(entry.id) ?? entry.updatedAt,
     };
-    // Its parts stay old, so that a rewrite wins. But they are not the very ones
-    // that another device may have replaced, or that device would keep no version.
+    // Its parts keep an old date, so that another device's later edit wins. One
+    // millisecond on, they count as unseen there, so they are kept as a version.
     const returning = {...entry, updatedAt: entry.updatedAt + 1};
     if (!row || !current)
       return [planEdit(replica, 'entries', next, returning)];

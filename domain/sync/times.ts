@@ -9,15 +9,15 @@ export type Clock = {
 };
 
 /** A time far in the future came from a wrong clock, and must outrank nothing. */
-const isBelievable = (clock: Clock, time: number) =>
+const isPlausible = (clock: Clock, time: number) =>
   time <= Math.max(clock.now(), clock.serverTime) + DAY_MS;
 
 /** Whether our change came after one from the server, which wins a tie. */
 export const isLater = (clock: Clock, ours: number, theirs: number) =>
-  ours > theirs && isBelievable(clock, ours);
+  ours > theirs && isPlausible(clock, ours);
 
 export function latestOf(clock: Clock, times: number[]) {
-  const believable = times.filter(time => isBelievable(clock, time));
+  const believable = times.filter(time => isPlausible(clock, time));
   return believable.length ? Math.max(...believable) : Math.min(...times);
 }
 

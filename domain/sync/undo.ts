@@ -5,8 +5,8 @@ export const isUndone = (row?: Row) =>
   Boolean(row?.record.deleted && row.record.undone);
 
 /**
- * An undo spares an edited entry's group, but may not have heard of the edit.
- * This is our record to set against its tombstone, if it is such a group.
+ * Another device may undo an import without knowing that we have edited one of
+ * its entries. If that deleted the entry's group, this is the group to restore.
  */
 export function findSparedGroup(
   replica: Replica,

@@ -22,15 +22,3 @@ export async function* chunksOf(bytes: Bytes, length = CHUNK) {
   for (let offset = 0; offset < bytes.size; offset += length)
     yield await bytes.read(offset, Math.min(length, bytes.size - offset));
 }
-
-export const folderOf = (path: string) =>
-  path.slice(0, path.lastIndexOf('/') + 1);
-
-export const nameOf = (path: string) => path.slice(path.lastIndexOf('/') + 1);
-
-const EXTENSION = /\.([a-z\d]{1,5}|daylio|markdown)$/i;
-
-export const withoutExtension = (path: string) => path.replace(EXTENSION, '');
-
-export const extensionOf = (path: string) =>
-  EXTENSION.exec(path)?.[1].toLowerCase() ?? '';

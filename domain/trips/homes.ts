@@ -2,17 +2,23 @@ import {countLeading} from '../binarySearch';
 import {DAY_MS, startOf} from '../dates';
 import {metresBetween} from '../geo';
 import {createAreaFinder} from './areas';
-import {countBy} from '../lists';
+import {countBy, groupBy} from '../lists';
 import type {Point} from '../records/schemas';
 
 /** Where somebody was on a date: an entry, or a night of a location history. */
-export type Whereabouts = Point & {localDate: string; kind?: string};
+export type Whereabouts = Point & {
+  localDate: string;
+  kind?: string;
+  placeName?: string | null;
+};
 
 const HOME_RADIUS_M = 50_000;
 /** A move must explain this many weeks, so moving away and back takes twice as many. */
 const MOVE_WEEKS = 6;
 /** More calendar weeks in half a year than a three-week holiday touches. */
 const SETTLED = {weeks: 5, withinWeeks: 26, spanDays: 90};
+/** Nobody is longer on the way to a new home, and few holidays stay so long in one town. */
+const RECENT_MOVE = {daysOnTheWay: 7, daysThere: 30};
 /** With no home to return to, a longer silence ends a journey. */
 export const LONGEST_SILENCE_DAYS = 21;
 
@@ -87,13 +93,32 @@ function guessHome<W extends Whereabouts>(days: Day<W>[], today: string) {
   return run.find(({area}) => counts.get(area)! * 2 > run.length)?.seen;
 }
 
+/** The first day in a new home, among the days since one was last in the old. */
+function findRecentMove<W extends Whereabouts>(away: Day<W>[], today: string) {
+  for (const there of groupBy(away, day => day.area).values()) {
+    const [first, last] = [there[0].number, there[there.length - 1].number];
+    const gaps = there.map(
+      ({number}, at) => (there[at + 1]?.number ?? dayNumber(today)) - number,
+    );
+    const hasStayed =
+      first - away[0].number <= RECENT_MOVE.daysOnTheWay &&
+      last - first >= RECENT_MOVE.daysThere &&
+      gaps.every(days => days <= LONGEST_SILENCE_DAYS);
+    const isCalledHome = there.some(({seen}) =>
+      /^(new )?home$/i.test(seen.placeName ?? ''),
+    );
+    if (hasStayed || isCalledHome) return there[0].seen;
+  }
+  return undefined;
+}
+
 /** Works out the home of each time from a history, which is oldest first. */
 export function findHomes<W extends Whereabouts>(
   history: readonly W[],
   today: string,
 ) {
   const all = listDays(history);
-  const eras = splitIntoEras(all).map(({area, days}) => {
+  let eras = splitIntoEras(all).map(({area, days}) => {
     const there = days.filter(day => day.area === area);
     const commonest = there[there.length >> 1].seen;
     const home = isSettled(there, all) ? commonest : guessHome(all, today);
@@ -103,16 +128,25 @@ export function findHomes<W extends Whereabouts>(
     eras.at(
       Math.max(0, countLeading(eras.length, at => eras[at].from <= date) - 1),
     );
+  function isAway(seen: Whereabouts) {
+    const home = eraOn(seen.localDate)?.home;
+    return !home || metresBetween(home, seen) > HOME_RADIUS_M;
+  }
+
+  const left = all.findLastIndex(({seen}) => !isAway(seen)) + 1;
+  const home = left && findRecentMove(all.slice(left), today);
+  if (home)
+    eras = [
+      ...eras.filter(({from}) => from < home.localDate),
+      {from: home.localDate, home, base: home},
+    ];
 
   return {
     /** Undefined where the history shows none, as when it holds only holidays. */
     homeOn: (date: string) => eraOn(date)?.home,
     /** The home, or else the place where most of that time was spent. */
     baseOn: (date: string) => eraOn(date)?.base,
-    isAway(seen: Whereabouts) {
-      const home = eraOn(seen.localDate)?.home;
-      return !home || metresBetween(home, seen) > HOME_RADIUS_M;
-    },
+    isAway,
   };
 }
 

@@ -15,7 +15,7 @@ export type Outing = {
 };
 
 /** How far apart two entries of one outing may be. The further from home, the longer. */
-const GAP = {leastDays: 4, mostDays: 30, metresPerDay: 300_000};
+const GAP = {minDays: 4, maxDays: 30, metresPerDay: 300_000};
 /** Further than people go and come back from in a day. */
 const DAY_TRIP_M = 300_000;
 /** So many outings to one area, each soon after the last, are a habit. */
@@ -33,11 +33,11 @@ export function createOutingLog(homes: Homes<PlacedEntry>) {
       metresBetween(home, next),
     );
     const days = Math.max(
-      GAP.leastDays,
+      GAP.minDays,
       fromHomeM / GAP.metresPerDay,
       daysBetween(entries[0].localDate, last) / 2,
     );
-    return Math.min(GAP.mostDays, days);
+    return Math.min(GAP.maxDays, days);
   }
 
   // By instants, since a flight over the date line lands before it took off.
@@ -82,14 +82,14 @@ export function keepJourneys(outings: Outing[]): Outing[] {
     return own;
   });
   const isRoutine = (at: number) => series[at].count >= ROUTINE.outings;
-  const haunts = new Set(
+  const routineAreas = new Set(
     outings.filter((_, at) => isRoutine(at)).map(each => areaOf(each.furthest)),
   );
 
   function trim(outing: Outing): Outing {
     const isJourney = outing.entries
       .map(areaOf)
-      .map(area => !haunts.has(area) || area === areaOf(outing.furthest));
+      .map(area => !routineAreas.has(area) || area === areaOf(outing.furthest));
     const entries = outing.entries.slice(
       isJourney.indexOf(true),
       isJourney.lastIndexOf(true) + 1,

@@ -86,7 +86,7 @@ function agree(a: Fix, b: Fix, c: Fix) {
 }
 
 /** `kept` is what to add to the line, and `breaks` that it starts a new one. */
-export function sift(
+export function filterFix(
   sieve: Sieve,
   fix: Fix,
 ): {sieve: Sieve; kept: Fix[]; breaks?: boolean} {

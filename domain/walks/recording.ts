@@ -1,14 +1,14 @@
 import {dequal} from 'dequal';
 import * as v from 'valibot';
 
-import {MINUTE_MS, type When} from '../dates';
+import {HOUR_MS, type When} from '../dates';
 import {
   clockJumpBetween,
   EMPTY_SIEVE,
   isVague,
   newestIn,
   SieveSchema,
-  sift,
+  filterFix,
   type Fix,
 } from './fixes';
 import {metresRidden, NO_PACE, updatePace, PaceSchema} from './pace';
@@ -49,7 +49,7 @@ type Leg = v.InferOutput<typeof LegSchema>;
 export type Recording = v.InferOutput<typeof RecordingSchema>;
 
 const POINTS_IN_A_LEG = 100;
-const ABANDONED_AFTER_MS = 60 * MINUTE_MS;
+const ABANDONED_AFTER_MS = HOUR_MS;
 
 export const newRecording = (id: string, started: When): Recording => ({
   id,
@@ -157,7 +157,7 @@ export function withFix(before: Recording, fix: Fix): Recording {
     before,
     newest ? clockJumpBetween(newest, fix) : 0,
   );
-  const {sieve, kept, breaks = false} = sift(recording.sieve, fix);
+  const {sieve, kept, breaks = false} = filterFix(recording.sieve, fix);
   return kept.reduce<Recording>(
     (sofar, each, index) => extend(sofar, each, breaks && !index),
     {...recording, sieve, weakSignal: isVague(fix)},

@@ -1,6 +1,6 @@
 import {decode, encode} from '@googlemaps/polyline-codec';
 
-import {metresBetween} from '../geo';
+import {METRES_PER_DEGREE, metresBetween} from '../geo';
 import {LIMITS} from '../limits';
 import {thinLine} from './thinning';
 import {sumBy} from '../lists';
@@ -71,12 +71,24 @@ export function encodeRoute(segments: Segments): RouteFields {
   return {route, distanceM};
 }
 
-/** To about a metre. */
-export const decodeRoute = (route: string | null): Point[][] =>
+function decodeLine(line: string, spacingM: number) {
+  const pairs = decode(line);
+  const spacing = spacingM / METRES_PER_DEGREE;
+  const points: Point[] = [];
+  let last = {lat: Infinity, lng: Infinity};
+  for (let at = 0; at < pairs.length; at++) {
+    const {0: lat, 1: lng} = pairs[at];
+    const apart = Math.abs(lat - last.lat) + Math.abs(lng - last.lng);
+    if (apart >= spacing || at === pairs.length - 1)
+      points.push((last = {lat, lng}));
+  }
+  return points;
+}
+
+/** To about a metre. Points within `spacingM` of the one before may be left out. */
+export const decodeRoute = (route: string | null, spacingM = 0): Point[][] =>
   keepDrawable(
-    (route?.split(SEPARATOR) ?? []).map(line =>
-      decode(line).map(([lat, lng]) => ({lat, lng})),
-    ),
+    (route?.split(SEPARATOR) ?? []).map(line => decodeLine(line, spacingM)),
   );
 
 /** Where each stretch begins, without decoding the rest. */

@@ -1,17 +1,8 @@
-import {expect, type BrowserContext, type Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
 import {storedValues} from './storage';
 
 type Spot = {x: number; y: number};
-
-/**
- * Without a GPU, filling a map's pixels is a quarter of a test's work. An
- * unpainted map still lays out its pins and answers taps and queries.
- */
-export const skipMapPainting = (context: BrowserContext) =>
-  context.addInitScript(() => {
-    WebGL2RenderingContext.prototype.drawElements = () => {};
-  });
 
 /** Screens below the open one keep their maps in the page, hidden. */
 const shownMap = (page: Page) =>
@@ -55,7 +46,7 @@ export const drawnPins = (page: Page) =>
     const {left, top} = element.getBoundingClientRect();
     const pins = new Map<string, Spot & {id?: string; count: number}>();
     for (const {layer, geometry, properties} of map.queryRenderedFeatures()) {
-      if (!/-pin$|^cluster-disc$/.test(layer.id)) continue;
+      if (!/(?<!last)-pin$|^cluster-disc$/.test(layer.id)) continue;
       const [lng, lat] = geometry.coordinates;
       const laps = Math.round((map.getCenter().lng - lng) / 360);
       const {x, y} = map.project([lng + 360 * laps, lat]);
@@ -97,10 +88,14 @@ export async function longPress(page: Page, {x, y} = {x: 195, y: 400}) {
   await page.mouse.up();
 }
 
-/** The ids of the entries in view whose pin is a photo. */
-export const picturedPins = (page: Page) =>
-  shownMap(page).evaluate(({map}) =>
-    map
-      .queryRenderedFeatures({layers: ['entries-photo']})
-      .map(({properties}) => properties.id),
+/** The ids of the entries that a layer draws in view. */
+export const drawnIn = (page: Page, layer: string) =>
+  shownMap(page).evaluate(
+    ({map}, id) =>
+      map
+        .queryRenderedFeatures({layers: [id]})
+        .map(({properties}) => properties.id),
+    layer,
   );
+
+export const picturedPins = (page: Page) => drawnIn(page, 'entries-photo');

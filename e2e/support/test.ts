@@ -5,7 +5,7 @@ import {aDiary} from '@/__tests__/support/entries';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 
 import {signIn, signInAs} from './actions';
-import {skipMapPainting} from './map';
+import {skipMapPainting} from './mapPainting';
 import {storeForLaunch} from './storage';
 import {spaceOutClicks} from './tapPace';
 
@@ -26,6 +26,7 @@ export const test = base.extend({
   /**
    * Opens the app on a new device, signed in to a new account or to `account`.
    * Only a test that looks at the map's pixels needs `paintsMap`.
+   * `prepare` gets the browser context before the app opens.
    * Other options go to the browser context. An uncaught error fails the test.
    */
   async openDevice({browser}, provide) {
@@ -41,6 +42,7 @@ export const test = base.extend({
         attachments = [],
         signedIn = true,
         paintsMap = false,
+        prepare,
         ...options
       } = {}) => {
         account ??= await createAccount();
@@ -51,6 +53,7 @@ export const test = base.extend({
         await spaceOutClicks(context);
         await signInAs(context, account.email);
         if (!paintsMap) await skipMapPainting(context);
+        await prepare?.(context);
 
         const page = await context.newPage();
         page.on('pageerror', error =>

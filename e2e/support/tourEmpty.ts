@@ -14,8 +14,12 @@ export async function tourEmptyDiary(openDevice, inspect: Inspect) {
   await stop('Sign-in, failed', text(page, 'Sign-in failed, try again'));
   await press('Continue with Google', 'Empty diary');
   await stop('Map, empty', text(page, 'Long-press the map'));
-  await press('Atlas');
+  await page.goto('/atlas');
   await stop('Atlas, empty', text(page, 'Your atlas is still blank'));
+  await page.goto('/trips');
+  await stop('Trips, empty', text(page, 'No trips yet'));
+  await press('Back', 'Write here');
+  await stop('Place the pin', button(page, 'Put the pin here'));
   await press('Back');
   await openTab(page, 'On This Day');
   await stop('On This Day, empty', text(page, 'No memories'));
@@ -47,6 +51,9 @@ export async function tourEmptyDiary(openDevice, inspect: Inspect) {
   await press('Back', /^Import and export/, /^Export an archive/);
   await stop('Export, empty', text(page, 'Nothing to export yet'));
   await press('Back');
+  await press('Which file to choose');
+  await stop('Import, which file', sheet('Which file to choose'));
+  await press('Close');
   await chooseFile(page, 'notes.txt', 'Not a diary');
   await stop('Import, refused', page.getByRole('alert'));
   await chooseFile(page, 'moods.csv', 'full_date,time,mood\n1/2/2020,9:00,rad');

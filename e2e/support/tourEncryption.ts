@@ -6,7 +6,8 @@ import {button, field, openTab, text, writeAndSave} from './actions';
 import {confirmNewWords, shownWords, wordsField} from './encryption';
 import {longPress} from './map';
 import {attach, fakeServerFiles} from './media';
-import {storedValues, storeValues} from './storage';
+import {setUserField} from './server';
+import {reconnectInTurn, storedValues, storeValues} from './storage';
 import {guide, type Inspect} from './tour';
 
 /** From the offer to an encrypted backup on the fake media store, then lost words and sign-out. */
@@ -14,6 +15,10 @@ export async function tourEncryption(openDevice, inspect: Inspect) {
   const entries = Array.from({length: 19}, () => anEntry({lookedUp: true}));
   const {page, context, account} = await openDevice({entries});
   const {press, stop, sheet} = guide(page, inspect);
+  async function setConverting(value?: object) {
+    await setUserField(account.uid, 'converting', value);
+    await reconnectInTurn([{page, context}]);
+  }
 
   await longPress(page);
   await attach(page, 'harbour.jpg');
@@ -38,11 +43,18 @@ export async function tourEncryption(openDevice, inspect: Inspect) {
     (await fakeServerFiles(page)).map(name => name.split('.').pop()),
   ).toEqual(['sealed', 'sealed']);
 
+  await setConverting({mapValue: {fields: {upTo: {integerValue: 0}}}});
+  await stop('Encryption, undone', button(page, 'Encrypt it again'));
+  await setConverting();
+  await expect(text(page, 'Your backup is encrypted')).toBeVisible();
+
   await storeValues(page, [[`keyStore/${account.uid}`, '']]);
   await page.goto('/');
   await field(page, 'Search for a place').fill('Kyoto');
   await stop('Place search, private', button(page, 'Search the world'));
-  await press('Search the world', /^Kyoto /, 'Enter my words');
+  await press('Search the world', /^Kyoto /);
+  await stop('Map, backup locked', button(page, 'Enter my words'));
+  await press('Enter my words');
   await stop('Unlock', wordsField(page));
   await press('I lost my words');
   await stop('Lost words', text(page, 'Ask another of your devices'));

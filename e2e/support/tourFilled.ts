@@ -129,6 +129,8 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await stop('Groups', page.getByTestId('group'));
   await press(/^Travel/, 'Edit group');
   await stop('Edit group', sheet('Edit group'));
+  await press(/^Merge into/);
+  await stop('Merge groups', sheet('Merge into'));
   await press(
     'Close',
     'Back',

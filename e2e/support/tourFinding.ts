@@ -4,7 +4,7 @@ import {anAttachment} from '@/__tests__/support/fakeMedia';
 import {button, cards, field, openTab, text} from './actions';
 import {guide, type Inspect} from './tour';
 
-/** Search's other views, and choosing several, on the smallest phone. */
+/** Search's other views, and choosing several. */
 export async function tourFinding(openDevice, inspect: Inspect) {
   const entries = Array.from({length: 12}, (_, index) =>
     anEntry({
@@ -19,7 +19,6 @@ export async function tourFinding(openDevice, inspect: Inspect) {
   const {page} = await openDevice({
     entries,
     attachments: entries.map(({id}) => anAttachment({entryId: id})),
-    viewport: {width: 320, height: 640},
   });
   const {press, stop, sheet, choose} = guide(page, inspect);
 
@@ -27,14 +26,20 @@ export async function tourFinding(openDevice, inspect: Inspect) {
   await choose('Photos');
   await stop('Search, photos', page.getByTestId('grid-photo'));
   await choose('List');
-  await press('More');
+  await press(/Go to another year/);
+  await stop('Search, years', sheet('Go to a year'));
+  await press('Close', 'More');
   await stop('Search, more filters', sheet('More filters'));
   await press('Done');
   await field(page, 'Search your diary').fill('raman japan');
   await stop('Search, suggestions', text(page, 'Try instead'));
   await press(/^ramen japan/, 'Select', 'All 12');
   await stop('Choosing several', text(page, '12 chosen'));
-  await press('Place');
+  await press('More');
+  await stop('Choosing several, more', sheet('12 entries'));
+  await press('Add a tag', 'Add');
+  await stop('Add a tag, refused', sheet('Add a tag').getByRole('alert'));
+  await press('Close', 'Place');
   await stop('Set the place', button(page, 'Put 12 entries here'));
   await press('Put 12 entries here');
   await stop('Not changed', sheet('1 entry not changed'));

@@ -26,7 +26,9 @@ export async function tourWriting(openDevice, inspect: Inspect) {
   await stop('From photos', button(page, 'Add 2 entries'));
   await press('When was this?');
   await stop('A proposed entry', sheet('No place'));
-  await press('Close', 'Back');
+  await page.reload();
+  await stop('From photos, after a kill', button(page, 'Choose again'));
+  await press('Back');
   await longPress(page);
   await press('Save');
   await stop('Editor, refused', page.getByRole('alert'));

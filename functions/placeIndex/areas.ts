@@ -1,9 +1,9 @@
 import {countryName} from '@/domain/countries';
 import {wrapLongitude} from '@/domain/geo';
+import {groupBy} from '@/domain/lists';
 import {codesOfCountry, namesOfCountry} from '@/domain/places/countryNames';
 import {kmBetween} from '@/domain/places/ranking';
 
-import {groupsOf} from './groups';
 import type {Listing} from './listings';
 import {readOurAirports} from './sources';
 
@@ -63,8 +63,8 @@ export function listAreas(towns: Listing[]): Listing[] {
       region.keywords.split(',').filter(name => !/airports/i.test(name)),
     ]),
   );
-  const countries = groupsOf(towns, town => town.countryCode);
-  const regions = groupsOf(
+  const countries = groupBy(towns, town => town.countryCode);
+  const regions = groupBy(
     towns.filter(town => town.region),
     town => town.countryCode + town.region,
   );

@@ -1,6 +1,7 @@
+import {groupBy} from '@/domain/lists';
 import {kmBetween} from '@/domain/places/ranking';
 
-import {commonest, groupsOf} from './groups';
+import {commonest} from './commonest';
 import {readCounted, readUncounted, type Settlement} from './sources';
 
 /** A centre moves about this much from one extract to the next. */
@@ -17,7 +18,7 @@ const regionKey = ({divisions}: Settlement) => divisions.slice(0, 2).join('.');
  * has there, or else the one that its old region's towns took, or else none.
  */
 function updateRegions(counted: Settlement[], later: Settlement[]) {
-  const namesakes = groupsOf(later, nameKey);
+  const namesakes = groupBy(later, nameKey);
   function findLaterCode(town: Settlement) {
     const codes = (namesakes.get(nameKey(town)) ?? [])
       .filter(other => kmBetween(town, other) <= SAME_PLACE_KM)
@@ -25,7 +26,7 @@ function updateRegions(counted: Settlement[], later: Settlement[]) {
     return codes.find(code => code === town.divisions[1]) ?? codes.at(0);
   }
 
-  return [...groupsOf(counted, regionKey).values()].flatMap(towns => {
+  return [...groupBy(counted, regionKey).values()].flatMap(towns => {
     const codes = towns.map(findLaterCode);
     const usual = commonest(codes.filter(code => code !== undefined));
     const isSure =

@@ -87,7 +87,6 @@ type Columns<Name extends string> = Record<
 
 export const readOurAirports = () =>
   load<{
-    countries: Columns<'code'>;
     regions: Columns<'iso_country' | 'local_code'>;
     airports: Columns<
       | 'type'

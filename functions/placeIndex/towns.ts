@@ -48,7 +48,7 @@ const shareDivisions = (a: Settlement, b: Settlement) =>
   );
 
 /** How many of its own radii away `city` may still hold `part`. */
-function hold(part: Settlement, city: Settlement) {
+function reachInRadii(part: Settlement, city: Settlement) {
   const sameRegion = part.divisions[1] === city.divisions[1];
   if (part.featureCode === 'PPLX')
     return shareDivisions(part, city) ? 10 : sameRegion ? 4 : 1;
@@ -59,7 +59,7 @@ function hold(part: Settlement, city: Settlement) {
 /** How weakly `city` holds `part`. Above 1, it does not. */
 function looseness(part: Settlement, city: Settlement) {
   const out = remoteness(kmBetween(part, city), radiusOf(city));
-  return out / hold(part, city);
+  return out / reachInRadii(part, city);
 }
 
 function listedHolder({

@@ -1,16 +1,14 @@
 import type {Query, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
+import {pagesOf} from './pagesOf';
+
 export const PAGE_SIZE = 20;
 
 /** Few, so that a run which the clock cuts short has finished some of its work. */
 export const AT_ONCE = 5;
 
 async function* documentsOf(query: Query) {
-  let {docs} = await query.limit(PAGE_SIZE).get();
-  while (docs.length) {
-    yield* docs;
-    ({docs} = await query.startAfter(docs.at(-1)).limit(PAGE_SIZE).get());
-  }
+  for await (const page of pagesOf(query, PAGE_SIZE)) yield* page;
 }
 
 /**
@@ -23,11 +21,11 @@ export async function forEachDocument(
 ) {
   const failures: unknown[] = [];
   const documents = documentsOf(query);
-  async function takeTurns() {
+  async function runWorker() {
     for await (const document of documents)
       await work(document).catch(error => failures.push(error));
   }
-  await Promise.all(Array.from({length: AT_ONCE}, takeTurns));
+  await Promise.all(Array.from({length: AT_ONCE}, runWorker));
   if (failures.length)
     throw new AggregateError(failures, 'Some work waits for the next run.');
 }

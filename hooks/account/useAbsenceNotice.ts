@@ -8,7 +8,7 @@ import {dismissAbsence, useCheckInStore} from '@/store/checkInStore';
 import {ask} from '@/store/dialogStore';
 import {useLockStore} from '@/store/lockStore';
 
-async function tellOfAbsence(absence: Absence) {
+async function announceAbsence(absence: Absence) {
   const day = formats.longDate(
     inZone(absence.lastActiveAt, deviceZone()).localDate,
   );
@@ -31,6 +31,6 @@ async function tellOfAbsence(absence: Absence) {
 export function useAbsenceNotice() {
   const absence = useCheckInStore(state => state.absence);
   useEffect(() => {
-    if (absence) void tellOfAbsence(absence);
+    if (absence) void announceAbsence(absence);
   }, [absence]);
 }

@@ -2,11 +2,8 @@ import {dequal} from 'dequal';
 import {useCallback, useEffect, useState} from 'react';
 
 import {useBusy} from '@/hooks/common/useBusy';
-import {
-  backUpEverything,
-  listOnlyHere,
-  type OnlyHere,
-} from '@/services/account/backup';
+import {backUpEverything} from '@/services/account/backup';
+import {listOnlyHere, type OnlyHere} from '@/services/account/onlyHere';
 import {withTimeout} from '@/services/backend/timeout';
 import {confirmLoss} from '@/store/dialogStore';
 import {reportFailure} from '@/store/noticeStore';
@@ -17,7 +14,7 @@ import {useUploadStore} from '@/store/uploadStore';
 import {useAccount} from './useAccount';
 
 /** After this the diarist may choose, while the backup carries on. */
-const PATIENCE_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 
 function describeCost({unsent, unconfirmed}: OnlyHere) {
   if (unsent.length) return `Lost for good: ${unsent.join(', ')}.`;
@@ -45,7 +42,7 @@ export function useSignOut() {
     const done = () => setTried(true);
     setTried(false);
     setOnlyHere(undefined);
-    withTimeout(backUpEverything(account), PATIENCE_MS).then(done, done);
+    withTimeout(backUpEverything(account), TIMEOUT_MS).then(done, done);
   }, [account]);
   useEffect(backUp, [backUp]);
 

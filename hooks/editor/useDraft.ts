@@ -1,4 +1,4 @@
-import {createContext, use, useMemo} from 'react';
+import {createContext, use, useMemo, useRef} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 
 import type {Draft} from '@/domain/draft';
@@ -34,10 +34,18 @@ export function useDraft<Part>(select: (draft: Draft) => Part) {
 export const useDraftId = () => useDraft(({entry}) => entry.id);
 
 /** These fields of the draft's entry, with its id. */
-export const useEntryFields = <Field extends keyof Entry>(...fields: Field[]) =>
-  useDraft(
-    ({entry}) =>
-      Object.fromEntries(
-        ['id' as const, ...fields].map(field => [field, entry[field]]),
-      ) as Pick<Entry, 'id' | Field>,
-  );
+export function useEntryFields<Field extends keyof Entry>(...fields: Field[]) {
+  const last = useRef<Pick<Entry, 'id' | Field>>(undefined);
+  const names = ['id' as const, ...fields];
+  return useDraft(({entry}) => {
+    // Every field asks at every key, so an unchanged answer is not built again.
+    if (
+      !last.current ||
+      names.some(name => last.current?.[name] !== entry[name])
+    )
+      last.current = Object.fromEntries(
+        names.map(name => [name, entry[name]]),
+      ) as Pick<Entry, 'id' | Field>;
+    return last.current;
+  });
+}

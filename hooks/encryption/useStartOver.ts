@@ -4,7 +4,7 @@ import {useAccount} from '@/hooks/account/useAccount';
 import {useBusy} from '@/hooks/common/useBusy';
 import {
   startOver,
-  weighStartOver,
+  countStartOverCost,
   type StartOverCost,
 } from '@/services/encryption/startOver';
 import {describeFailure} from '@/services/sync/failure';
@@ -15,8 +15,8 @@ export function useStartOver() {
   const [cost, setCost] = useState<StartOverCost>();
   const [failure, setFailure] = useState<string>();
 
-  const [weighing, weigh] = useBusy(() =>
-    weighStartOver(account).then(setCost, error =>
+  const [counting, countCost] = useBusy(() =>
+    countStartOverCost(account).then(setCost, error =>
       setFailure(`Starting over needs a connection. ${describeFailure(error)}`),
     ),
   );
@@ -32,5 +32,5 @@ export function useStartOver() {
     if (agreed) await startOver(account, words);
   }
 
-  return {cost, failure, weighing, weigh, start: startIfAgreed};
+  return {cost, failure, counting, countCost, start: startIfAgreed};
 }

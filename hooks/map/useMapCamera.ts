@@ -1,14 +1,9 @@
 import {useEffect} from 'react';
 
 import {hasPlace} from '@/domain/entry';
-import {WORLD} from '@/domain/map/camera';
 import {useDiaryStore} from '@/store/diaryStore';
-import {
-  checkLocationAccess,
-  keepInView,
-  openMap,
-  useMapStore,
-} from '@/store/mapStore';
+import {checkLocationAccess, useLocationStore} from '@/store/locationStore';
+import {keepInView, openMap, useMapStore} from '@/store/mapStore';
 import {usePresenceStore} from '@/store/presenceStore';
 
 /** Where the Map tab looks, and whether it may show the device there. */
@@ -21,7 +16,7 @@ export function useMapCamera() {
   }, [foreground]);
 
   // A new phone opens on the world, and turns to the diary as that arrives.
-  const isOnWorld = useMapStore(state => state.target === WORLD);
+  const isOnWorld = useMapStore(state => state.target === state.world);
   const hasPins = useDiaryStore(({entries}) => entries.some(hasPlace));
   useEffect(() => {
     if (isOnWorld && hasPins)
@@ -30,6 +25,6 @@ export function useMapCamera() {
 
   return {
     target: useMapStore(state => state.target),
-    showsPosition: useMapStore(state => state.access === 'granted'),
+    showsPosition: useLocationStore(state => state.access === 'granted'),
   };
 }

@@ -25,15 +25,19 @@ export function usePhotoPins(
   useEffect(() => {
     if (!entries || !window) return;
     let wanted = true;
-    const timer = setTimeout(async () => {
+    const find = async () => {
       const found = await findPins(entries, attachments, window, () => wanted);
       if (wanted) setPins(shown => (dequal(shown, found) ? shown : found));
-    }, WAIT_MS);
+    };
+    const timer = setTimeout(find, WAIT_MS);
+    // A picture that could not be fetched may come now.
+    const stopWaiting = account.presence.onWake(find);
     return () => {
       wanted = false;
       clearTimeout(timer);
+      stopWaiting();
     };
-  }, [findPins, entries, attachments, window]);
+  }, [account, findPins, entries, attachments, window]);
 
   return pins;
 }

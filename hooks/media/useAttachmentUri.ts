@@ -8,7 +8,7 @@ import {useAccount} from '@/hooks/account/useAccount';
 import {services} from '@/services/services';
 
 const NOT_SENT = 'It has not been backed up from the device that has it.';
-const RETRY = {firstMs: 3000, mostMs: 60_000};
+const RETRY = {firstMs: 3000, maxMs: 60_000};
 
 type Outcome = {id: string; uri?: string; failure?: string};
 

@@ -5,7 +5,7 @@ import {useUploadStore} from '@/store/uploadStore';
 export function useUploadHold() {
   const {online, cellular} = usePresenceStore(state => state);
   const wifiOnly = useUploadStore(state => state.wifiOnly);
-  const restCause = useUploadStore(state => state.backoffCause);
+  const backoffCause = useUploadStore(state => state.backoffCause);
   if (!online) return 'Waiting for a connection.';
-  return wifiOnly && cellular ? 'Waiting for Wi-Fi.' : restCause;
+  return wifiOnly && cellular ? 'Waiting for Wi-Fi.' : backoffCause;
 }

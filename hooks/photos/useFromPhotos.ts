@@ -1,6 +1,6 @@
 import {router, useNavigation} from 'expo-router';
 import {usePreventRemove} from 'expo-router/react-navigation';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {pinOf} from '@/domain/photos/proposals';
 import {tickedIn} from '@/domain/photos/roll';
@@ -13,6 +13,7 @@ export function useFromPhotos() {
   const {transfers} = useAccount();
   const stage = usePhotosStore(state => state.stage);
   const navigation = useNavigation();
+  const isLeft = useRef(false);
 
   const isEdited =
     stage.step !== 'start' &&
@@ -25,11 +26,22 @@ export function useFromPhotos() {
       proceed: 'Discard',
       stay: 'Keep choosing',
     });
+    isLeft.current = discard;
     if (discard) navigation.dispatch(data.action);
   });
 
   useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        isLeft.current ||= !isEdited;
+      }),
+    [navigation, isEdited],
+  );
+
+  useEffect(
     () => () => {
+      // Android also takes the screen down by itself, which discards nothing.
+      if (!isLeft.current) return;
       const isOurs = transfers.photos.state.getState().stage.step === 'adding';
       const {step} = transfers.import.state.getState().stage;
       // Adding carries on after the screen is left, and its receipt waits.

@@ -5,7 +5,7 @@ import type {Point} from '@/domain/records/schemas';
 import {useAccount} from '@/hooks/account/useAccount';
 
 /** Nothing waits for the answer, so a slow one is still welcome. */
-const PATIENCE_MS = 30_000;
+const TIMEOUT_MS = 30_000;
 
 /** What the point is called, once the lookup has answered. */
 export function usePlaceAt(point: Point | undefined) {
@@ -16,7 +16,7 @@ export function usePlaceAt(point: Point | undefined) {
     let current = true;
     if (point)
       void naming
-        .lookUp([point], PATIENCE_MS)
+        .lookUp([point], TIMEOUT_MS)
         .then(([place]) => current && setAnswer({point, place}));
     return () => void (current = false);
   }, [naming, point]);

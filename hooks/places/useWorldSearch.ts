@@ -1,10 +1,11 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 
 import type {NameIndex} from '@/domain/places/nameIndex';
 import type {FoundPlace} from '@/domain/places/place';
 import {searchNames} from '@/domain/places/search';
 import {useAccount} from '@/hooks/account/useAccount';
 import {withTimeout} from '@/services/backend/timeout';
+import {createPlainCheck} from '@/services/encryption/plainCheck';
 import {useEncryptionStatus} from '@/store/encryptionStore';
 import {lastRegion} from '@/store/mapStore';
 import {usePresenceStore} from '@/store/presenceStore';
@@ -22,13 +23,16 @@ type Answer = {request: string; places: FoundPlace[]; status: SearchStatus};
  * names private places, so an encrypted diary asks the server only when told to.
  */
 export function useWorldSearch(query: string) {
-  const {naming, services} = useAccount();
+  const account = useAccount();
+  const {naming, services} = account;
+  const checkPlain = useMemo(() => createPlainCheck(account), [account]);
   const online = usePresenceStore(state => state.online);
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<Answer>();
   const keptNames = useRef<Promise<NameIndex[]>>(undefined);
   const [allowed, setAllowed] = useState<string>();
-  const maySend = useEncryptionStatus() === 'off' || allowed === query;
+  const isAllowed = allowed === query;
+  const maySend = useEncryptionStatus() === 'off' || isAllowed;
   const request = [query, online, attempt, maySend].join();
 
   useEffect(() => {
@@ -37,6 +41,8 @@ export function useWorldSearch(query: string) {
       return setAnswer(undefined);
     }
     let current = true;
+    // Asked during the pause, so that it delays no answer.
+    const permission = maySend && !isAllowed ? checkPlain() : Promise.resolve();
     const show = (places: FoundPlace[], status: SearchStatus) =>
       current && setAnswer({request, places, status});
 
@@ -49,8 +55,10 @@ export function useWorldSearch(query: string) {
     async function search() {
       if (!maySend) return show(await searchKept(), 'unasked');
       // It asks even when the phone says it is offline, which is only a hint.
-      const asking = services.api
-        .searchPlaces(query, lastRegion())
+      const asking = permission
+        .then(() =>
+          current ? services.api.searchPlaces(query, lastRegion()) : null,
+        )
         .catch(() => null);
       const prompt =
         online && (await withTimeout(asking, SLOW_MS).catch(() => null));
@@ -69,7 +77,16 @@ export function useWorldSearch(query: string) {
       current = false;
       clearTimeout(timer);
     };
-  }, [naming, services, query, online, maySend, request]);
+  }, [
+    naming,
+    services,
+    query,
+    online,
+    maySend,
+    isAllowed,
+    checkPlain,
+    request,
+  ]);
 
   const isStale = query !== '' && answer?.request !== request;
   const shown = query ? answer : undefined;

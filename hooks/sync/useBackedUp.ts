@@ -5,8 +5,8 @@ import {countBackedUp} from '@/services/account/countBackedUp';
 import {useSyncStore} from '@/store/syncStore';
 import {useUploadStore} from '@/store/uploadStore';
 
-/** Null while this device cannot tell what the backup holds. */
-export function useBackedUp() {
+/** It goes over every photo. Null while this device cannot tell what the backup holds. */
+export function useBackedUp(wanted = true) {
   const account = useAccount();
   // The counts can change only when one of these does.
   const [isKnown] = useSyncStore(
@@ -17,5 +17,5 @@ export function useBackedUp() {
     ]),
   );
   useUploadStore(({waiting, failed}) => waiting + failed);
-  return isKnown ? countBackedUp(account) : null;
+  return wanted && isKnown ? countBackedUp(account) : null;
 }

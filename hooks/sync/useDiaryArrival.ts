@@ -5,8 +5,12 @@ import {useSyncStore} from '@/store/syncStore';
 /** Why this device does not hold the whole diary yet. Null once it does. */
 export function useDiaryArrival() {
   const online = usePresenceStore(state => state.online);
-  const arrived = useSyncStore(state => state.firstPull === 'done');
-  const failure = useSyncStore(state => (arrived ? null : state.failure));
+  const firstPull = useSyncStore(state => state.firstPull);
+  const arrived = firstPull === 'done';
+  // That failure outlasts the typing of the words, until the server has answered.
+  const failure = useSyncStore(({halt, failure}) =>
+    arrived || halt === 'needs-words' ? null : failure,
+  );
   const isLocked = useEncryptionStatus() === 'locked';
   if (arrived) return null;
   if (isLocked)
@@ -15,6 +19,14 @@ export function useDiaryArrival() {
       title: 'Your diary is encrypted',
       hint: 'It arrives once you have typed your twelve words.',
       cause: 'locked',
+    } as const;
+  // A new diarist sees this too, and has no diary to wait for.
+  if (!failure && firstPull === 'waiting')
+    return {
+      icon: 'cloud-download-outline',
+      title: 'Checking for a backup',
+      hint: 'If you have written before, your entries come next.',
+      cause: 'fetching',
     } as const;
   if (!failure)
     return {

@@ -22,3 +22,6 @@ export const useDeferredTimeline = () =>
 
 export const useDiaryIsLoading = () =>
   useDiaryStore(state => state.status === 'loading');
+
+export const useDiaryIsEmpty = () =>
+  useDiaryStore(({status, entries}) => status !== 'loading' && !entries.length);

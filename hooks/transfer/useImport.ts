@@ -15,7 +15,7 @@ const OUTLIVE_THE_SCREEN = ['importing', 'undoing', 'receipt'];
 export async function confirmUndo(past: PastImport) {
   const sure = await confirmLoss({
     title: 'Undo this import?',
-    message: `This removes what “${past.fileName}” added, on all your devices. Entries that you have edited since stay.`,
+    message: `This removes what “${past.fileName}” added, on all your devices. Entries that you have edited since stay.${past.isTyped ? ' Any with a line of yours waits in Recently deleted.' : ''}`,
     proceed: 'Undo import',
     stay: 'Keep the entries',
   });

@@ -1,4 +1,4 @@
-import {cornerOf} from '@/domain/places/cell';
+import {cellKey, cornerOf} from '@/domain/places/cell';
 import {openLookup, type Lookup} from '@/domain/places/lookup';
 import type {Point} from '@/domain/records/schemas';
 import {ensurePlaceIndex} from '@/functions/placeIndex/ensure';
@@ -12,7 +12,7 @@ export async function lookUpAll(points: readonly Point[]) {
   const gazetteer = await opening;
   return points.map(point => {
     const corner = cornerOf(point);
-    const key = JSON.stringify(corner);
+    const key = cellKey(corner);
     if (!cells.has(key)) cells.set(key, openLookup(gazetteer.cutCell(corner)));
     return cells.get(key)!.lookUp(point);
   });

@@ -50,11 +50,11 @@ export const BREAKAGES = {
   },
   'pull-again': {
     file: 'services/sync/pull.ts',
-    safeguard: 'missing > 0 && !resumable',
+    safeguard: 'missing > 0 && store.checkpoint.mark === mark',
     instead: 'false',
   },
   'history-mark': {
-    file: 'services/sync/engine.ts',
+    file: 'services/sync/history.ts',
     safeguard: 'server.hasMark(mark)',
     instead: 'true',
   },

@@ -4,7 +4,7 @@ import {createMemoryFiles} from '@/__tests__/support/memoryFiles';
 import {createMemoryStorage} from '@/__tests__/support/memoryStorage';
 import {createMemoryKeyStore, nodeCipher} from '@/__tests__/support/nodeCipher';
 import {anEngine} from '@/__tests__/support/sync/engine';
-import {DAY_MS} from '@/domain/dates';
+import {DAY_MS, HOUR_MS} from '@/domain/dates';
 import {isSealed} from '@/domain/encryption/envelope';
 import {parseStoredName} from '@/domain/encryption/sealedFiles';
 import type {Entry} from '@/domain/records/schemas';
@@ -18,13 +18,12 @@ import {TimeoutError} from '@/services/backend/timeout';
 import {initialDraftsState} from '@/services/drafts/openDrafts';
 import {OutOfReach, type MediaStore} from '@/services/media/mediaStore';
 import {openMedia, type Media} from '@/services/media/openMedia';
-import {OWN_FOLDER} from '@/services/media/ownFiles';
+import {ownFolder} from '@/services/media/ownFiles';
 import type {SyncEngine} from '@/services/sync/engine';
 import {interceptRequests, type SyncServer} from '@/services/sync/server';
 
 import {UID, type World} from './world';
 
-const HOUR_MS = 3_600_000;
 const CLOCK_ERRORS = [0, 0, -HOUR_MS, HOUR_MS, -5000, -400 * DAY_MS];
 export const JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xd9]);
 
@@ -163,7 +162,7 @@ export class Device {
         ...files,
         move: (file: string, to: string) => write(() => files.move(file, to)),
         remove: async (file: string) => {
-          if (!file.startsWith(OWN_FOLDER)) files.contents.delete(file);
+          if (!file.startsWith(ownFolder(UID))) files.contents.delete(file);
           if (!files.contents.has(file)) return;
           if (this.app.engines) this.onRemove(file, this.app.engines);
           await change(() => files.remove(file));
@@ -184,10 +183,10 @@ export class Device {
       },
       getUrl: path => relay(() => store.getUrl(path)),
       remove: path => relay(() => store.remove(path)),
-      list: folder =>
+      list: (...request) =>
         this.isOld
           ? Promise.reject(new OutOfReach())
-          : relay(() => store.list(folder)),
+          : relay(() => store.list(...request)),
       sweepPlain: (...request) => relay(() => store.sweepPlain(...request)),
     };
   }

@@ -14,9 +14,9 @@ import {SecretLedger} from './secretLedger';
 import {World} from './world';
 
 const ACTS_PER_SCHEDULE = {plain: 60, encrypted: 80};
-const MOST_STEPS_BETWEEN_ACTS = 24;
+const MAX_STEPS_BETWEEN_ACTS = 24;
 const CALM_ROUNDS = 10;
-const MOST_CALM_STEPS = 5000;
+const MAX_CALM_STEPS = 5000;
 
 export const FAULTS = [
   'devices disagree',
@@ -30,7 +30,7 @@ type Mode = keyof typeof ACTS_PER_SCHEDULE;
 type Fault = (typeof FAULTS)[number];
 
 /** Syncs and uploads until a whole round changes nothing. False if that never comes. */
-async function calmDown(
+async function syncUntilQuiet(
   world: World,
   devices: Device[],
   attend: (device: Device) => void,
@@ -40,7 +40,7 @@ async function calmDown(
     for (const device of devices) {
       attend(device);
       device.app.engines?.media.retryUploads();
-      if (!(await world.takeSteps(MOST_CALM_STEPS))) return false;
+      if (!(await world.takeSteps(MAX_CALM_STEPS))) return false;
     }
     const isUnsent = devices.some(({app}) =>
       Object.values(app.engines!.diary.store.unsynced.counts()).some(Boolean),
@@ -96,7 +96,7 @@ async function runSchedule(world: World, mode: Mode) {
 
   const acts = isEncrypted ? [...ACTS, ...ENCRYPTION_ACTS] : ACTS;
   for (let count = 0; count < ACTS_PER_SCHEDULE[mode]; count++) {
-    await world.takeSteps(1 + number.int(MOST_STEPS_BETWEEN_ACTS));
+    await world.takeSteps(1 + number.int(MAX_STEPS_BETWEEN_ACTS));
     secrets.checkServer();
     if (world.chance(0.8)) world.time += number.int(2000);
     if (world.chance(0.1)) world.rollBack ??= world.server.takeBackup();
@@ -108,17 +108,17 @@ async function runSchedule(world: World, mode: Mode) {
   devices.push(newDevice());
   for (const device of devices)
     Object.assign(device, {online: true, diskFull: false}).update();
-  await world.takeSteps(MOST_CALM_STEPS);
-  let isCalm = await calmDown(world, devices, attend);
+  await world.takeSteps(MAX_CALM_STEPS);
+  let isCalm = await syncUntilQuiet(world, devices, attend);
   // The daily check. Without a disaster, all must be true with no help from it.
   if (photos.disasters) {
     void devices[0].app.engines!.media.checkFiles();
-    isCalm &&= await calmDown(world, devices, attend);
+    isCalm &&= await syncUntilQuiet(world, devices, attend);
   }
 
   // What counts is on the disks.
   devices.forEach(device => device.relaunch());
-  await world.takeSteps(MOST_CALM_STEPS);
+  await world.takeSteps(MAX_CALM_STEPS);
   const stores = devices.map(({app}) => app.engines!.diary.store);
   const found: Record<Fault, boolean> = {
     'devices disagree': !isCalm || disagree(stores),

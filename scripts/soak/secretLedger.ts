@@ -1,5 +1,5 @@
 import {nodeCipher} from '@/__tests__/support/nodeCipher';
-import {spellSecret} from '@/domain/encryption/words';
+import {secretToWords} from '@/domain/encryption/words';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Keyring} from '@/services/encryption/keyring';
 import {createKeys, type Keys} from '@/services/encryption/keys';
@@ -17,7 +17,7 @@ export class SecretLedger {
   constructor(private world: World) {}
 
   newWords() {
-    const words = spellSecret(new Uint8Array(16).fill(this.words.length));
+    const words = secretToWords(new Uint8Array(16).fill(this.words.length));
     this.words.push(words);
     this.keys.push(createKeys(nodeCipher, UID, words));
     return words;

@@ -2,12 +2,12 @@ import {createStore} from 'zustand/vanilla';
 
 import {AbsenceSchema, type Absence} from '@/domain/account/dormancy';
 import {backoffMs} from '@/domain/backoff';
-import {MINUTE_MS} from '@/domain/dates';
+import {HOUR_MS, MINUTE_MS} from '@/domain/dates';
 
 import type {AccountContext} from './context';
 
-const EVERY_MS = 60 * MINUTE_MS;
-const RETRY = {firstMs: MINUTE_MS, mostMs: EVERY_MS};
+const EVERY_MS = HOUR_MS;
+const RETRY = {firstMs: MINUTE_MS, maxMs: EVERY_MS};
 
 /** `absence` is set until the diarist has read that the account was dormant. */
 export const initialCheckInState = () => ({absence: null as Absence | null});

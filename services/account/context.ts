@@ -25,7 +25,7 @@ export type AccountOptions = AccountListener & {
   services: Services;
   preferences: DevicePreferences;
   /** A sync was refused in a way that the account's deletion would explain. */
-  onTurnedAway(): void;
+  onAccessDenied(): void;
 };
 
 /** What every engine of one open account is handed. */

@@ -1,17 +1,32 @@
+import type {DiaryState} from '@/services/diary/diaryView';
+
 import type {Account} from './openAccount';
 
+function sortFiles({attachments, findEntry}: DiaryState) {
+  const files = {sent: 0, unsentIds: [] as string[]};
+  attachments.forEach((own, entryId) => {
+    if (!findEntry(entryId)) return;
+    for (const {id, remotePath} of own)
+      if (remotePath) files.sent++;
+      else files.unsentIds.push(id);
+  });
+  return files;
+}
+
+/** Several rows ask at each drawing, so the photos are gone over once for each state of the diary. */
+const sorted = new WeakMap<DiaryState, ReturnType<typeof sortFiles>>();
+
 /** What the backup is known to hold of the diary, leaving out Recently deleted. */
-export function countBackedUp({diary: {store}, media}: Account) {
+export function countBackedUp({diary, view, media}: Account) {
+  const shown = view.state.getState();
+  const files = sorted.get(shown) ?? sortFiles(shown);
+  sorted.set(shown, files);
+  const {pending, error} = diary.store.unsynced;
+  const waiting = [...pending.entries.keys(), ...error.entries.keys()];
   const {unsent} = media.state.getState();
-  const counts = {entries: 0, files: 0, filesElsewhere: 0};
-  for (const {record, syncState} of store.rows('entries'))
-    if (!record.deleted && syncState === 'synced') counts.entries++;
-  for (const {id, entryId, removedAt, remotePath} of store.records(
-    'attachments',
-  )) {
-    if (removedAt || !store.record('entries', entryId)) continue;
-    if (remotePath) counts.files++;
-    else if (!unsent.has(id)) counts.filesElsewhere++;
-  }
-  return counts;
+  return {
+    entries: shown.entries.length - waiting.filter(shown.findEntry).length,
+    files: files.sent,
+    filesElsewhere: files.unsentIds.filter(id => !unsent.has(id)).length,
+  };
 }

@@ -34,7 +34,6 @@ async function openEngines(context: AccountContext) {
   const picks = openPicks(context, drafts, media);
   const walks = openWalks(context, drafts);
   const reminder = openReminder(context);
-  const atlas = openAtlas(context);
   const transfers = openTransfers(context);
   const checkIn = openCheckIn(context);
   const sync = openSync(context, checkIn, media);
@@ -42,6 +41,7 @@ async function openEngines(context: AccountContext) {
   const encryptionOffers = openOffers(context);
   const backupAlarm = openBackupAlarm(context, sync, media);
   const naming = openNaming(context, sync, drafts);
+  const atlas = openAtlas(context, naming);
   const areas = openAreas(context, naming.cells);
 
   async function repairDamagedRows() {

@@ -15,7 +15,7 @@ import {
   wipeKeys,
 } from './wipe';
 
-type Options = Omit<AccountOptions, 'onTurnedAway'> & {
+type Options = Omit<AccountOptions, 'onAccessDenied'> & {
   onAccount(account: Account | null): void;
   /** The open account has been deleted, and this device cleared. */
   onDeleted(status: Deleted): void;
@@ -38,13 +38,13 @@ export function createSession({
 
   const report = (what: string) => (error: unknown) => onFailure(what, error);
   const reportLeftovers = report(
-    'Part of the diary is still on this device, and is cleared at the next launch.',
+    'Whatever is still on this device from a signed-out account is cleared at the next launch.',
   );
 
   async function open({uid, email}: Identity) {
-    const onTurnedAway = () =>
+    const onAccessDenied = () =>
       void clearIfDeleted(uid).catch(report('This device was not cleared.'));
-    account = await openAccount({uid, email}, {...options, onTurnedAway});
+    account = await openAccount({uid, email}, {...options, onAccessDenied});
     onAccount(account);
   }
 
@@ -88,7 +88,7 @@ export function createSession({
     onDeleted(status);
   }
 
-  /** A session that has ended proves nothing: only the server's marker wipes. */
+  /** A session can end by mistake, so the device is wiped only if the server confirms a deletion. */
   async function clearIfDeleted(uid: string) {
     const status = await deletion.check(uid);
     if (!status) return;
@@ -96,15 +96,16 @@ export function createSession({
     deletion.resume();
   }
 
-  /** A diary that another account took over from has no sync to be turned away. */
+  /** A diary that is hidden behind another account never syncs, so it would not hear of its deletion. */
   async function wipeHiddenIfDeleted() {
-    for (const uid of await listStoredAccounts(services))
+    // If the disk does not answer, no wipe is known to be due, and the next launch looks again.
+    for (const uid of await listStoredAccounts(services).catch(() => []))
       if (uid !== account?.uid && (await deletion.check(uid)))
         await queue(() => stored.beginWipe(uid).then(finishWipes));
   }
 
   /** Another account may take over from an invalid session, which is not wiped. */
-  async function makeWayFor(next: Identity) {
+  async function closeOtherAccount(next: Identity) {
     if (!account || account.uid === next.uid) return;
     if (!(await confirmSwitch(account, next)))
       throw new Error('Sign-in was cancelled.');
@@ -149,7 +150,7 @@ export function createSession({
     signIn: () =>
       queue(async () => {
         await finishWipes();
-        const identity = await services.auth.signIn(makeWayFor);
+        const identity = await services.auth.signIn(closeOtherAccount);
         await stored.setIdentity(identity);
         if (account) {
           void account.sync.syncNow();

@@ -1,6 +1,6 @@
 import {TEMPORARY_FOLDER} from '@/services/files/files';
-import {FETCHED_FOLDER} from '@/services/media/fetchedFiles';
-import {OWN_FOLDER} from '@/services/media/ownFiles';
+import {fetchedFolder} from '@/services/media/fetchedFiles';
+import {ownFolder} from '@/services/media/ownFiles';
 import type {Services} from '@/services/services';
 import {accountKey} from '@/services/storage/keys';
 
@@ -27,10 +27,7 @@ export const clearCaches = ({files, map}: Services) =>
   ]);
 
 export const wipeFiles = ({files}: Services, uid: string) =>
-  runAll([
-    files.remove(`${OWN_FOLDER}/${uid}`),
-    files.remove(`${FETCHED_FOLDER}/${uid}`),
-  ]);
+  runAll([files.remove(ownFolder(uid)), files.remove(fetchedFolder(uid))]);
 
 export async function wipeKeys({storage}: Services, uid: string) {
   const keys = await storage.getAllKeys();

@@ -7,10 +7,11 @@ import type {Timeline} from '@/domain/timeline';
 import {beginTripSearch, type Trip} from '@/domain/trips/trips';
 import type {AccountContext} from '@/services/account/context';
 import {diffRecords} from '@/services/diary/diaryView';
+import type {Naming} from '@/services/places/openNaming';
 import {inSlices, pause} from '@/services/slices';
 
 /** A lull in which an import or a first sync has probably ended. */
-const FIND_TRIPS_AFTER_MS = 2000;
+const LULL_MS = 2000;
 
 /**
  * `counted` is null until every entry is in. The atlas then changes in place,
@@ -23,14 +24,10 @@ export const initialAtlasState = () => ({
 });
 
 /** Counts the diary once, between frames, and then only what changes. */
-export function openAtlas({
-  diary,
-  view,
-  lifetime,
-  afterLoad,
-  report,
-  hereAndNow,
-}: AccountContext) {
+export function openAtlas(
+  {diary, view, lifetime, afterLoad, report, hereAndNow}: AccountContext,
+  naming: Pick<Naming, 'findRegions'>,
+) {
   let search = beginTripSearch([], hereAndNow().localDate);
   function searchIn(timeline: Timeline) {
     if (search.timeline !== timeline)
@@ -58,6 +55,16 @@ export function openAtlas({
     ).catch(report('Your trips could not be found.'));
   }
 
+  async function findRegions(atlas: Atlas) {
+    const cities = atlas.cities
+      .listNamesakes()
+      .filter(({region}) => region === undefined);
+    if (!cities.length) return;
+    const regions = await naming.findRegions(cities);
+    cities.forEach((city, at) => (city.region ??= regions[at]));
+    await queue(() => atlas === latest && state.setState({counted: {atlas}}));
+  }
+
   function count(gone: readonly Entry[], added: readonly Entry[]) {
     const atlas = latest;
     const isWanted = () => lifetime.isAlive() && atlas === latest;
@@ -67,7 +74,10 @@ export function openAtlas({
       if (!isWanted()) return;
       state.setState({counted: {atlas}});
       clearTimeout(resting);
-      resting = setTimeout(findTrips, FIND_TRIPS_AFTER_MS);
+      resting = setTimeout(() => {
+        findTrips();
+        findRegions(atlas).catch(report('Regions could not be looked up.'));
+      }, LULL_MS);
     }).catch(report('The Atlas could not be counted.'));
   }
 

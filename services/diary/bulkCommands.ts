@@ -24,7 +24,7 @@ export type BulkOutcome = {
   undo?(): Promise<BulkOutcome>;
 };
 
-/** Changes to many entries, each of which is one commit and can be taken back. */
+/** Changes to many entries, each of which can be taken back. */
 export function createBulkCommands(store: LocalStore) {
   const {deleteEntries} = createEntryCommands(store);
   const {listDeleted, restoreVersions} = createRestoreCommands(store);
@@ -102,9 +102,10 @@ export function createBulkCommands(store: LocalStore) {
           ids: store
             .records('entries')
             .flatMap(entry => (entry.groupId === id ? entry.id : [])),
-          also: planRemoval(store, 'groups', [id]),
         };
       }, move.apply);
+      // Only now, so that a merge which is cut short leaves no entry without a group.
+      await store.commit(() => planRemoval(store, 'groups', [id]));
       return {
         ...outcome,
         undo: () =>

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 
 import {sortGroups} from '@/domain/groups';
+import {groupBy} from '@/domain/lists';
 import {liveRecord, type Row} from '@/domain/records/rows';
 import type {
   Attachment,
@@ -71,14 +72,16 @@ function reviseAttachments(
       entryId,
       (byEntry.get(entryId) ?? []).filter(other => other.id !== id),
     );
-  for (const attachment of added) {
-    if (attachment.removedAt !== null) continue;
-    const all = [...(byEntry.get(attachment.entryId) ?? []), attachment];
+  const kept = groupBy(added, each =>
+    each.removedAt === null ? each.entryId : null,
+  );
+  for (const [entryId, own] of kept)
     byEntry.set(
-      attachment.entryId,
-      all.sort((a, b) => a.order - b.order),
+      entryId,
+      (byEntry.get(entryId) ?? [])
+        .concat(own)
+        .sort((a, b) => a.order - b.order),
     );
-  }
   return {attachments: byEntry, albums: {get: (id: string) => byEntry.get(id)}};
 }
 

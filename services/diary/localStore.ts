@@ -79,7 +79,7 @@ export class LocalStore {
         packing,
       );
     this.tables = byCollection(name =>
-      createTable<Row>(name, row => row.record.id, packingOf(name)),
+      createTable<Row>(name, row => row.record.id, packingOf(name, uid)),
     );
     this.quarantined = createTable<ServerDocument>('unreadable', pathOf);
     this.damagedRows = createTable<DamagedRow>('damagedRows', ({key}) => key);

@@ -1,6 +1,5 @@
-import {chunk} from '@/domain/lists';
 import type {Change} from '@/domain/records/rows';
-import {pause} from '@/services/slices';
+import {inPieces} from '@/services/slices';
 
 /** About a frame's work on a phone. */
 const PIECE = 100;
@@ -11,9 +10,6 @@ export async function planInPieces<T>(
   plan: (item: T) => Change | Change[],
 ) {
   const changes: Change[] = [];
-  for (const [at, piece] of chunk(items, PIECE).entries()) {
-    if (at) await pause(0);
-    changes.push(...piece.flatMap(plan));
-  }
+  await inPieces(items, PIECE, piece => changes.push(...piece.flatMap(plan)));
   return changes;
 }

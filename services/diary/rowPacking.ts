@@ -64,13 +64,18 @@ function unpackEntry(stored: unknown) {
   return row;
 }
 
-export const packingOf = (collection: Collection): Packing<Row> =>
-  collection === 'entries'
-    ? {
-        pack: packEntry,
-        unpack: stored => upgradeRow(collection, unpackEntry(stored)) as Row,
-      }
-    : {
-        pack: row => row,
-        unpack: stored => upgradeRow(collection, stored) as Row,
-      };
+export const packingOf = (
+  collection: Collection,
+  uid: string,
+): Packing<Row> => ({
+  pack: collection === 'entries' ? packEntry : row => row,
+  unpack(stored) {
+    const row = upgradeRow(
+      collection,
+      collection === 'entries' ? unpackEntry(stored) : stored,
+    ) as Row;
+    // Parsing made a copy of it for each row.
+    if (row.record.userId === uid) row.record.userId = uid;
+    return row;
+  },
+});

@@ -7,7 +7,7 @@ import {withTimeout} from '@/services/backend/timeout';
 import {withTemporaryFile} from '@/services/files/withTemporaryFile';
 import {signDownload} from '@/services/media/download';
 import {OutOfReach} from '@/services/media/mediaStore';
-import {OWN_FOLDER} from '@/services/media/ownFiles';
+import {ownFolder} from '@/services/media/ownFiles';
 import type {Services} from '@/services/services';
 import type {Progress} from '@/services/sync/round';
 
@@ -42,7 +42,7 @@ async function convertFile(
   const send = (file: string) =>
     remoteMedia.upload(file, path, () => {}, signal);
 
-  const original = `${OWN_FOLDER}/${uid}/${name}`;
+  const original = `${ownFolder(uid)}/${name}`;
   if (await isWhole(original)) return send(original);
   return withTemporaryFile(services, async copy => {
     const download = await signDownload(services, path);

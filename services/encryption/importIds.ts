@@ -13,9 +13,13 @@ export const chooseImportIds =
   ({keyring, diary: {store}}: Importer): ChooseId =>
   (collection, id) => {
     const salt = keyring.importSalt();
-    const isKnown =
-      store.row(collection, id) || store.isUnreadable({collection, id});
-    return !salt || isKnown ? id : sourceId(`${salt}/${id}`);
+    if (!salt) return id;
+    const saltWith = (one: string) => sourceId(`${one}/${id}`);
+    const earlier = store.checkpoint.importSalts.filter(one => one !== salt);
+    const known = [id, ...earlier.map(saltWith)].find(
+      id => store.row(collection, id) || store.isUnreadable({collection, id}),
+    );
+    return known ?? saltWith(salt);
   };
 
 /** Rejects while an encrypted diary cannot tell which ids to use. */

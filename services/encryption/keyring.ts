@@ -3,7 +3,11 @@ import pLimit from 'p-limit';
 import {createStore} from 'zustand/vanilla';
 
 import {noteHead, type EncryptionStatus} from '@/domain/encryption/stage';
-import {readWords, SECRET_BYTES, spellSecret} from '@/domain/encryption/words';
+import {
+  readWords,
+  SECRET_BYTES,
+  secretToWords,
+} from '@/domain/encryption/words';
 import type {UserRecord} from '@/domain/records/userRecord';
 import type {FunctionsApi} from '@/services/backend/functionsApi';
 import type {LocalStore} from '@/services/diary/localStore';
@@ -21,7 +25,7 @@ type Parts = {
 export const initialKeyringState = () => ({
   status: 'unknown' as EncryptionStatus,
   /** This device holds words, but the backup has others. */
-  hasVoidWords: false,
+  hasOutdatedWords: false,
   /** Of the backup, whether or not this device can open it. */
   secrecy: 'plain' as 'plain' | 'partly' | 'sealed',
 });
@@ -58,16 +62,18 @@ export function createKeyring(
     const isSealed = store.checkpoint.encryption?.stage === 'on';
     const next = {
       status,
-      hasVoidWords: status === 'locked' && Boolean(held),
+      hasOutdatedWords: status === 'locked' && Boolean(held),
       secrecy: isSealed ? 'sealed' : status === 'off' ? 'plain' : 'partly',
     } as const;
     if (!dequal(next, state.getState())) state.setState(next);
   }
 
-  const inTurn = <T>(work: (status: EncryptionStatus) => T | Promise<T>) =>
+  const enqueue = <T>(work: (status: EncryptionStatus) => T | Promise<T>) =>
     queue(async () => {
       await store.loaded;
       if (held === undefined) await load();
+      // On a full disk, the next turn does it.
+      if (held) await noteSalt(held).catch(() => {});
       try {
         return await work(findStatus());
       } finally {
@@ -75,7 +81,7 @@ export function createKeyring(
       }
     });
 
-  async function hold(keys: Keys) {
+  async function storeKeys(keys: Keys) {
     await keyStore.write(uid, keys.words);
     if ((await keyStore.read(uid)) !== keys.words)
       throw new Error('This device could not store the words.');
@@ -85,14 +91,20 @@ export function createKeyring(
   const noteStart = ({keyId}: Keys, diaryId = store.checkpoint.diaryId) =>
     store.saveCheckpoint({encryption: {keyId, diaryId, stage: 'starting'}});
 
+  async function noteSalt({importSalt}: Keys) {
+    const {importSalts} = store.checkpoint;
+    if (!importSalts.includes(importSalt))
+      await store.saveCheckpoint({importSalts: [...importSalts, importSalt]});
+  }
+
   /** Null if the diary is not encrypted. It rejects if it is, and the key is not here. */
   const readKeys = () =>
-    inTurn(status => {
+    enqueue(status => {
       if (status === 'locked') throw new HaltError('needs-words');
       return held ?? null;
     });
 
-  const readStatus = () => inTurn(status => status);
+  const readStatus = () => enqueue(status => status);
   // A failure comes again with the next sync, which shows it.
   readStatus().catch(() => {});
 
@@ -101,11 +113,11 @@ export function createKeyring(
     readKeys,
     readStatus,
     importSalt: () => held?.importSalt,
-    createWords: () => spellSecret(cipher.randomBytes(SECRET_BYTES)),
+    createWords: () => secretToWords(cipher.randomBytes(SECRET_BYTES)),
 
     /** For each read of the head. It rejects if sync must not go on. */
     follow: (head: UserRecord) =>
-      inTurn<EncryptionStatus>(async () => {
+      enqueue<EncryptionStatus>(async () => {
         const before = store.checkpoint.encryption;
         const encryption = noteHead(head, before, held?.keyId);
         if (!dequal(encryption, before))
@@ -124,38 +136,38 @@ export function createKeyring(
 
     /** Needs no connection: from here on, nothing readable leaves this device. */
     turnOn: (words: string) =>
-      inTurn(async status => {
+      enqueue(async status => {
         if (status !== 'off')
           throw new Error('Your backup has twelve words already.');
         const keys = await createKeys(cipher, uid, words);
-        await hold(keys);
+        await storeKeys(keys);
         await noteStart(keys);
       }),
 
     /** False, with nothing changed, unless these are the backup's words. */
     unlock: (words: string) =>
-      inTurn(async () => {
+      enqueue(async () => {
         const keys = await createKeys(cipher, uid, words);
         const fits = keys.keyId === store.checkpoint.encryption?.keyId;
-        if (fits) await hold(keys);
+        if (fits) await storeKeys(keys);
         return fits;
       }),
 
     /** Accepts what a server that has gone back holds, in order to seal it. */
     encryptAgain: () =>
-      inTurn(status => (status === 'undone' ? noteStart(held!) : undefined)),
+      enqueue(status => (status === 'undone' ? noteStart(held!) : undefined)),
 
     /** Has the server remove the backup that nobody can open, and expect these words. */
     async startOver(words: string) {
       const keys = await createKeys(cipher, uid, words);
-      const lostKeyId = await inTurn(async status => {
+      const lostKeyId = await enqueue(async status => {
         if (status !== 'locked')
           throw new Error('This device can still open your backup.');
-        await hold(keys);
+        await storeKeys(keys);
         return store.checkpoint.encryption!.keyId;
       });
       await api.startOver(lostKeyId, keys.keyId);
-      await inTurn(() => noteStart(keys, null));
+      await enqueue(() => noteStart(keys, null));
     },
   };
 }

@@ -10,7 +10,7 @@ import type {Progress} from '@/services/sync/round';
 
 import {convertFiles} from './convertFiles';
 
-const RETRY = {firstMs: 10_000, mostMs: 15 * MINUTE_MS};
+const RETRY = {firstMs: 10_000, maxMs: 15 * MINUTE_MS};
 
 type ConversionState = {
   files: Progress | null;
@@ -38,14 +38,14 @@ export function openConversion(
 ) {
   const state = createStore(initialConversionState);
   let running: AbortController | undefined;
-  let resting: ReturnType<typeof setTimeout> | undefined;
-  let setbacks = 0;
+  let backoff: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
 
   const mayUpload = () => !media.waitsForWifi();
 
-  function endRest() {
-    clearTimeout(resting);
-    resting = undefined;
+  function endBackoff() {
+    clearTimeout(backoff);
+    backoff = undefined;
   }
 
   /** Resolves to how long to rest before the next try. */
@@ -68,13 +68,13 @@ export function openConversion(
       confirmsAt: waitMs ? services.now() + waitMs : null,
     });
     if (!hasPlainRecords) {
-      setbacks = 0;
+      failures = 0;
       await sync.syncNow();
       return waitMs || RETRY.firstMs;
     }
     await sync.retry();
     // The first time, it is likely that the pass merely lost a race.
-    if (setbacks++) throw new Error('Some entries are not encrypted yet.');
+    if (failures++) throw new Error('Some entries are not encrypted yet.');
     return 0;
   }
 
@@ -82,16 +82,17 @@ export function openConversion(
     const isDue =
       keyring.state.getState().status === 'converting' &&
       (mayUpload() || !state.getState().waitsForWifi);
-    if (!isDue || running || resting || !lifetime.isAlive()) return;
+    if (!isDue || running || backoff || !lifetime.isAlive()) return;
     running = new AbortController();
-    const restMs = await convert(running.signal).catch(error => {
+    const delayMs = await convert(running.signal).catch(error => {
       state.setState({failure: describeFailure(error)});
-      return backoffMs(++setbacks, RETRY);
+      return backoffMs(++failures, RETRY);
     });
     // Ends any transfer that ran out of time.
     running.abort();
     running = undefined;
-    if (restMs && lifetime.isAlive()) resting = setTimeout(endRest, restMs);
+    if (delayMs && lifetime.isAlive())
+      backoff = setTimeout(endBackoff, delayMs);
   }
 
   function followConnection() {
@@ -101,19 +102,19 @@ export function openConversion(
   sync.state.subscribe((now, before) => {
     if (before.running && !now.running && !now.failure) void convertIfDue();
   });
-  keyring.state.subscribe(endRest);
-  presence.onWake(endRest);
+  keyring.state.subscribe(endBackoff);
+  presence.onWake(endBackoff);
   presence.state.subscribe(followConnection);
   media.state.subscribe(followConnection);
   lifetime.onEnd(() => {
-    endRest();
+    endBackoff();
     running?.abort();
   });
 
   return {
     state,
     retry() {
-      endRest();
+      endBackoff();
       return sync.retry();
     },
   };

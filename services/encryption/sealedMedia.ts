@@ -2,6 +2,7 @@ import {
   openedSize,
   parseStoredName,
   sealedName,
+  type ListedFile,
 } from '@/domain/encryption/sealedFiles';
 import {isAgreed, wasConverted} from '@/domain/encryption/stage';
 import type {FilePath} from '@/services/files/files';
@@ -71,17 +72,18 @@ export function sealMedia(
     },
 
     /** Leaves out what this device would not open, so that it is sent again. */
-    async list(folder) {
+    async list(folder, onPage) {
       const keys = await keyring.readKeys();
       const status = await keyring.readStatus();
       if (!isAgreed(status)) throw new OutOfReach();
-      return (await mediaStore.list(folder)).flatMap(file => {
+      function toOpened(file: ListedFile) {
         const {name, keyId} = parseStoredName(file.name);
         if (!keyId) return wasConverted(status) ? [] : file;
         return keyId === keys?.keyId
           ? {name, bytes: openedSize(file.bytes)}
           : [];
-      });
+      }
+      await mediaStore.list(folder, page => onPage(page.flatMap(toOpened)));
     },
   };
 }

@@ -1,8 +1,8 @@
 import {fileName} from '@/domain/media/names';
 import {backUpAgain} from '@/services/account/backup';
 import type {Account} from '@/services/account/openAccount';
-import {FETCHED_FOLDER} from '@/services/media/fetchedFiles';
-import {OWN_FOLDER} from '@/services/media/ownFiles';
+import {fetchedFolder} from '@/services/media/fetchedFiles';
+import {ownFolder} from '@/services/media/ownFiles';
 import type {Range, SyncServer} from '@/services/sync/server';
 
 const PAGE_SIZE = 500;
@@ -18,7 +18,11 @@ async function listLiving(server: SyncServer, range: Range) {
 }
 
 /** What starting over on this device would keep and lose. The clear fields tell that much. */
-export async function weighStartOver({uid, diary: {store}, services}: Account) {
+export async function countStartOverCost({
+  uid,
+  diary: {store},
+  services,
+}: Account) {
   const server = services.syncServer(uid);
   const head = await server.readHead();
   const {diaryId, cursor} = store.checkpoint;
@@ -34,8 +38,8 @@ export async function weighStartOver({uid, diary: {store}, services}: Account) {
   ];
 
   const names = new Set([
-    ...(await services.files.list(`${OWN_FOLDER}/${uid}`)),
-    ...(await services.files.list(`${FETCHED_FOLDER}/${uid}`)),
+    ...(await services.files.list(ownFolder(uid))),
+    ...(await services.files.list(fetchedFolder(uid))),
   ]);
   const attachments = store.records('attachments');
   const here = attachments.filter(each => names.has(fileName(each, 'full')));
@@ -43,17 +47,27 @@ export async function weighStartOver({uid, diary: {store}, services}: Account) {
     ...attachments.map(({id}) => id),
     ...(await listUnread('attachments')),
   ]);
-  const entries = [...new Set(await listUnread('entries'))];
+  const countLost = async (collection: Range['collection']) =>
+    new Set(
+      (await listUnread(collection)).filter(id => !store.row(collection, id)),
+    ).size;
   return {
-    kept: {entries: store.records('entries').length, files: here.length},
+    kept: {
+      entries: store.records('entries').length,
+      files: here.length,
+      groups: store.records('groups').length,
+      versions: store.records('versions').length,
+    },
     lost: {
-      entries: entries.filter(id => !store.row('entries', id)).length,
+      entries: await countLost('entries'),
       files: files.size - here.length,
+      groups: await countLost('groups'),
+      versions: await countLost('versions'),
     },
   };
 }
 
-export type StartOverCost = Awaited<ReturnType<typeof weighStartOver>>;
+export type StartOverCost = Awaited<ReturnType<typeof countStartOverCost>>;
 
 /** Replaces a backup whose words are lost by what this device holds, under new words. */
 export async function startOver(account: Account, words: string) {

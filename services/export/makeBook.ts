@@ -2,7 +2,7 @@ import type {TitledEntries} from '@/domain/entrySet';
 import {
   listPictures,
   planBook,
-  type Binding,
+  type BookOptions,
 } from '@/domain/export/book/planBook';
 import type {Omission} from '@/domain/import/found';
 import {chooseCover} from '@/domain/story/covers';
@@ -16,7 +16,7 @@ import {printBook, STEPS_FOR_A_PAGE} from './printBook';
 /** `without` has the pictures, by id, that the diarist has agreed to go without. */
 export function makeBook(
   account: Account,
-  order: TitledEntries & Binding,
+  order: TitledEntries & BookOptions,
   without: ReadonlyMap<string, Omission> = new Map(),
 ): Promise<void> {
   const selection = selectEntries(account, order);

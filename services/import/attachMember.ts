@@ -1,6 +1,6 @@
 import {fileExtension} from '@/domain/media/names';
 import type {Job} from '@/domain/transfer/job';
-import {extensionOf} from '@/domain/transfer/member';
+import {extensionOf} from '@/domain/transfer/paths';
 import type {Account} from '@/services/account/openAccount';
 import type {FilePath} from '@/services/files/files';
 

@@ -3,7 +3,7 @@ import {createStore} from 'zustand/vanilla';
 
 import type {AccountContext} from '@/services/account/context';
 
-const MOST_LISTED = 10;
+const MAX_LISTED = 10;
 
 const PastImportSchema = v.object({
   importedAt: v.number(),
@@ -11,6 +11,8 @@ const PastImportSchema = v.object({
   /** Null until it has ended, so also if the app was closed during it. */
   imported: v.nullable(v.number()),
   cancelled: v.optional(v.boolean()),
+  /** Its words were typed in Inkmile, so no file holds them. */
+  isTyped: v.optional(v.boolean()),
 });
 
 export type PastImport = v.InferOutput<typeof PastImportSchema>;
@@ -45,7 +47,7 @@ export function openImportHistory({storedValue, report}: AccountContext) {
       const others = ((await stored.read()) ?? []).filter(
         other => other.importedAt !== importedAt,
       );
-      const history = past ? [past, ...others].slice(0, MOST_LISTED) : others;
+      const history = past ? [past, ...others].slice(0, MAX_LISTED) : others;
       await stored.write(history);
       state.setState({history});
     },

@@ -27,7 +27,7 @@ import {previewImport, type Preview} from './preview';
 import {findRestoration, isOwnArchive} from './restoration';
 import {keepReversals, undoAmendments} from './reversals';
 import {addedAnything, runImport} from './runImport';
-import {findUntouched, undoImport} from './undoImport';
+import {deleteWorded, findUntouched, undoImport} from './undoImport';
 
 /** Runs a step, and shows the stage that it leads to. */
 const runStep = (
@@ -46,7 +46,7 @@ const runStep = (
   });
 
 /** Behind a progress bar with Cancel, place names are worth a long wait. */
-const NAMES_PATIENCE_MS = 30_000;
+const NAMES_TIMEOUT_MS = 30_000;
 
 const todayOf = (account: Account) => account.hereAndNow().localDate;
 
@@ -86,7 +86,7 @@ export const chooseFile = (account: Account) =>
       deviceZone: services.deviceZone(),
       today: todayOf(account),
       placeless: diary.store.records('entries').filter(({lat}) => lat === null),
-      lookUp: points => account.naming.lookUp(points, NAMES_PATIENCE_MS),
+      lookUp: points => account.naming.lookUp(points, NAMES_TIMEOUT_MS),
       job,
     });
     // What an archive can restore depends on what the backup really holds.
@@ -175,20 +175,20 @@ async function writeImport(
     preview.alreadyHere || !unfinished?.imported ? unfinished : undefined;
   const importedAt = resumed?.importedAt ?? services.now();
   const earlier = findUntouched(diary, 'entries', importedAt).length;
-  // Noted first, so that an import which a crash cuts short can be undone.
-  await transfers.history.note(importedAt, {
+  const begun = {
     importedAt,
     fileName,
-    imported: null,
-  });
+    ...(preview.sources.includes('Photos') && {isTyped: true}),
+  };
+  // Noted first, so that an import which a crash cuts short can be undone.
+  await transfers.history.note(importedAt, {...begun, imported: null});
   await keepReversals(account, preview.amendments, importedAt);
   const receipt = await media.whileAdding(() =>
     runImport(preview, {diary, job, attach, importedAt, date}),
   );
 
   const past = {
-    importedAt,
-    fileName,
+    ...begun,
     imported: earlier + receipt.imported,
     cancelled: receipt.stopped?.cancelled,
   };
@@ -204,16 +204,17 @@ async function writeImport(
 /** `onUndone` hears how many entries went. */
 export const undoPastImport = (
   account: Account,
-  {fileName, importedAt}: PastImport,
+  {fileName, importedAt, isTyped}: PastImport,
   onUndone: (removed: number) => void,
 ) =>
   runStep(account, 'The import was not fully undone.', async job => {
     const {diary, view, transfers} = account;
     transfers.import.show({step: 'undoing', fileName});
     await view.ready;
-    const removed = await undoImport(diary, importedAt, job);
+    const deleted = isTyped ? await deleteWorded(diary, importedAt) : 0;
+    const undone = await undoImport(diary, importedAt, job);
     await undoAmendments(account, importedAt);
     await transfers.history.note(importedAt, null);
-    onUndone(removed);
+    onUndone(deleted + undone);
     return {step: 'start'};
   });

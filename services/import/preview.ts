@@ -1,7 +1,11 @@
 import {yearTextOf} from '@/domain/calendar';
 import {findAmendments, type Amendment} from '@/domain/import/amendments';
 import type {Omission} from '@/domain/import/found';
-import {mediaOmission, type Part, type Planned} from '@/domain/import/parts';
+import {
+  mediaOmission,
+  type Part,
+  type PlannedEntry,
+} from '@/domain/import/parts';
 import {foundIn, type Plan} from '@/domain/import/plan';
 import {LIMITS} from '@/domain/limits';
 import {countBy} from '@/domain/lists';
@@ -11,7 +15,7 @@ import type {Diary} from '@/services/diary/diary';
 
 import type {Restoration} from './restoration';
 
-/** A plan held against the diary. */
+/** What a plan would add to the diary. */
 export type Preview = Plan & {
   found: number;
   /** Or deleted from the diary, which only our own archive can undo. */
@@ -97,7 +101,7 @@ export function countMedia(
   for (const {kind} of media) totals[`${kind}s`]++;
 }
 
-function count(preview: Preview, planned: Planned) {
+function count(preview: Preview, planned: PlannedEntry) {
   const {parts, leftOut, undatedIn} = planned;
   const [{entry}] = parts;
   preview.entries.push(planned);

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
-import type {Amendment} from '@/domain/import/amendments';
+import {isUntouched, type Amendment} from '@/domain/import/amendments';
 import type {Entry} from '@/domain/records/schemas';
 import {takeParts} from '@/domain/sync/parts';
-import {readEditTimes} from '@/domain/sync/times';
 import type {AccountContext} from '@/services/account/context';
 import {accountKey} from '@/services/storage/keys';
 import {parseStored} from '@/services/storage/storedValue';
@@ -44,17 +43,13 @@ export async function undoAmendments(
   {uid, diary, services: {storage}}: Context,
   importedAt: number,
 ) {
-  const isUntouched = ({id, part}: {id: string; part: string}) => {
-    const row = diary.store.row('entries', id);
-    return row && readEditTimes(row)(part) <= importedAt;
-  };
-
   for (const key of await storage.getAllKeys()) {
     if (!key.startsWith(prefixOf(uid, importedAt))) continue;
     const page = parseStored(await storage.getItem(key), ReversalsSchema) ?? [];
     const before = new Map<string, object>();
-    for (const one of page.filter(isUntouched))
-      before.set(one.id, {...before.get(one.id), ...one.before});
+    for (const one of page)
+      if (isUntouched(diary.store.row('entries', one.id), one.part, importedAt))
+        before.set(one.id, {...before.get(one.id), ...one.before});
     await diary.amend('entries', [...before.keys()], ({id}) => before.get(id)!);
     await storage.multiRemove([key]);
   }

@@ -126,7 +126,7 @@ export async function runImport(preview: Preview, options: Options) {
   }
 
   /** An entry made from photos has nothing of its own to keep. */
-  const isHollow = ({id, body}: Entry) =>
+  const lostAllItsPhotos = ({id, body}: Entry) =>
     preview.sources.includes('Photos') &&
     !body &&
     batch.attachments.at(-1)?.entryId !== id;
@@ -167,7 +167,7 @@ export async function runImport(preview: Preview, options: Options) {
       await job.advance(1);
       for (const part of partsOn(planned, date)) {
         if (part.media.length) await addMedia(part);
-        if (isHollow(part.entry)) {
+        if (lostAllItsPhotos(part.entry)) {
           const cause = 'None of its photos or videos could be read.';
           batch.skipped.push({kind: 'entry', name: labelOf(part.entry), cause});
           continue;

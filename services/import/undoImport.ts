@@ -31,6 +31,15 @@ export function undoUnusedGroups(diary: Diary, importedAt: number) {
   return diary.undoImported('groups', ids, importedAt);
 }
 
+/** Moves those of an import's entries that have words to Recently deleted, and counts them. */
+export async function deleteWorded(diary: Diary, importedAt: number) {
+  const ids = findUntouched(diary, 'entries', importedAt).flatMap(
+    ({id, body}) => (body ? id : []),
+  );
+  await diary.deleteEntries(ids);
+  return ids.length;
+}
+
 /** Resolves to the number of entries removed. */
 export async function undoImport(diary: Diary, importedAt: number, job: Job) {
   const {store} = diary;

@@ -11,10 +11,10 @@ const COUNT: Expression = ['get', 'point_count'];
 
 // The style spec has no pie, so a ring is equal arcs. Each takes the mood that
 // lies at its middle when the cluster's entries are laid round in order.
-function ringStep(step: number, scheme: Scheme): MapLayer {
+function ringStep(id: string, step: number, scheme: Scheme): MapLayer {
   const share = (step + 0.5) / MARKERS.ringSteps;
   return {
-    id: `cluster-ring-${step}`,
+    id: `${id}-ring-${step}`,
     type: 'symbol',
     filter: IS_CLUSTER,
     layout: {
@@ -29,9 +29,9 @@ function ringStep(step: number, scheme: Scheme): MapLayer {
   };
 }
 
-export const clusterLayers = (scheme: Scheme): MapLayer[] => [
+export const clusterLayers = (id: string, scheme: Scheme): MapLayer[] => [
   {
-    id: 'cluster-shadow',
+    id: `${id}-shadow`,
     type: 'circle',
     filter: IS_CLUSTER,
     paint: {
@@ -42,7 +42,7 @@ export const clusterLayers = (scheme: Scheme): MapLayer[] => [
     },
   },
   {
-    id: 'cluster-disc',
+    id: `${id}-disc`,
     type: 'circle',
     filter: IS_CLUSTER,
     paint: {
@@ -51,10 +51,10 @@ export const clusterLayers = (scheme: Scheme): MapLayer[] => [
     },
   },
   ...Array.from({length: MARKERS.ringSteps}, (_, step) =>
-    ringStep(step, scheme),
+    ringStep(id, step, scheme),
   ),
   {
-    id: 'cluster-count',
+    id: `${id}-count`,
     type: 'symbol',
     filter: IS_CLUSTER,
     layout: {

@@ -1,6 +1,6 @@
 import {hasPlace, type PlacedEntry} from '@/domain/entry';
-import {collectionOf, pinFeature} from '@/domain/map/features';
-import type {Entry} from '@/domain/records/schemas';
+import {chunk} from '@/domain/lists';
+import {collectionOf, isSamePin, pinFeature} from '@/domain/map/features';
 import type {Timeline} from '@/domain/timeline';
 import {inSlices, pause} from '@/services/slices';
 
@@ -13,17 +13,28 @@ const lullMs = (entries: Timeline) => Math.min(3000, entries.length / 4);
 /** During a run, a map is redrawn each time it has grown or shrunk this much. */
 const GROWTH = 1.5;
 
+/** Joined as it goes, so that the pins' texts are never all in memory apart. */
+const PINS_PER_STEP = 100;
+
 /** Works in short slices, and gives null once it is no longer wanted. */
-export async function shapesOf(entries: Timeline, isWanted: () => boolean) {
-  const pins: string[] = [];
-  const points: PlacedEntry[] = [];
-  function add(entry: Entry) {
-    if (!hasPlace(entry)) return;
-    points.push(entry);
-    pins.push(pinFeature(entry));
-  }
-  if (!(await inSlices(entries, add, isWanted))) return null;
-  return {pins: collectionOf(pins), points};
+export async function shapesOf(
+  entries: Timeline,
+  isWanted: () => boolean,
+  earlier?: EntryShapes,
+) {
+  const points = entries.filter(hasPlace);
+  if (
+    points.length === earlier?.points.length &&
+    points.every((point, at) => isSamePin(point, earlier.points[at]))
+  )
+    return {pins: earlier.pins, points};
+
+  const texts: string[] = [];
+  const write = (some: PlacedEntry[]) =>
+    texts.push(some.map(pinFeature).join());
+  if (!(await inSlices(chunk(points, PINS_PER_STEP), write, isWanted)))
+    return null;
+  return {pins: collectionOf(texts), points};
 }
 
 const differMuch = (a: Timeline, b: Timeline) =>
@@ -36,14 +47,16 @@ const differMuch = (a: Timeline, b: Timeline) =>
 export function createShapeFeed(draw: (shapes: EntryShapes) => void) {
   let wanted: Timeline | null = null;
   let drawn: Timeline | null = null;
+  let earlier: EntryShapes | undefined;
   let quietMs = 0;
   let running = false;
 
   async function catchUp(entries: Timeline) {
     if (entries === drawn) return;
-    const shapes = await shapesOf(entries, () => wanted !== null);
+    const shapes = await shapesOf(entries, () => wanted !== null, earlier);
     if (!shapes) return;
     drawn = entries;
+    earlier = shapes;
     draw(shapes);
   }
 

@@ -64,6 +64,8 @@ export type MapViewProps = {
   onLongPress?(point: Point): void;
   /** May be called for every frame of a move. */
   onMove?(region: Region): void;
+  /** The entries' pins and clusters in view, each time the engine has come to rest. */
+  onPinsDrawn?(features: GeoJSON.Feature[]): void;
 };
 
 export type MapService = {

@@ -11,7 +11,7 @@ import {
 import {inSlices} from '@/services/slices';
 
 /** Mapbox frees no image for as long as a map lives. */
-const MOST_PHOTOS = 200;
+const MAX_PHOTOS = 200;
 
 export type PhotoPin = {entryId: string; image: string; uri: string};
 
@@ -24,7 +24,7 @@ export function createPhotoPins(
   const limit = pLimit(2);
 
   function load(photo: Attachment) {
-    if (!squares.has(photo.id) && squares.size < MOST_PHOTOS)
+    if (!squares.has(photo.id) && squares.size < MAX_PHOTOS)
       squares.set(
         photo.id,
         limit(makeSquare, photo).then(

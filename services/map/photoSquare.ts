@@ -3,17 +3,16 @@ import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {LIMITS} from '@/domain/limits';
 import type {Attachment} from '@/domain/records/schemas';
 import type {Account} from '@/services/account/openAccount';
+import {releaseAfter} from '@/services/media/jpeg';
 
 import {MARKERS} from './markers';
 
 const SIDE = MARKERS.photoSide * MARKERS.density;
 
-async function cropSquare(uri: string) {
-  const context = ImageManipulator.manipulate(uri);
-  const held: {release(): void}[] = [context];
-  try {
-    const whole = await context.renderAsync();
-    held.push(whole);
+const cropSquare = (uri: string) =>
+  releaseAfter(async hold => {
+    const context = hold(ImageManipulator.manipulate(uri));
+    const whole = hold(await context.renderAsync());
     const side = Math.min(whole.width, whole.height);
     context.crop({
       originX: (whole.width - side) >> 1,
@@ -22,17 +21,13 @@ async function cropSquare(uri: string) {
       height: side,
     });
     context.resize({width: SIDE, height: SIDE});
-    const square = await context.renderAsync();
-    held.push(square);
-    return await square.saveAsync({
+    const square = hold(await context.renderAsync());
+    return square.saveAsync({
       format: SaveFormat.JPEG,
       compress: LIMITS.photoQuality,
       base64: true,
     });
-  } finally {
-    held.forEach(each => each.release());
-  }
-}
+  });
 
 /**
  * A pin's picture, since a map neither crops an image nor decodes it small. It

@@ -55,6 +55,13 @@ const define = (scheme: Scheme) =>
     },
     {id: 'position', layers: positionLayers(scheme)},
     {
+      id: 'lastPins',
+      layers: [
+        ...pinLayers('last', scheme),
+        ...clusterLayers('last-cluster', scheme),
+      ],
+    },
+    {
       id: 'entries',
       tappable: true,
       options: {
@@ -65,7 +72,10 @@ const define = (scheme: Scheme) =>
         maxzoom: Math.ceil(ZOOM.closest),
         clusterProperties: CLUSTER_PROPERTIES,
       },
-      layers: [...pinLayers('entries', scheme), ...clusterLayers(scheme)],
+      layers: [
+        ...pinLayers('entries', scheme),
+        ...clusterLayers('cluster', scheme),
+      ],
     },
     {id: 'pins', layers: pinLayers('pins', scheme)},
     {
@@ -81,6 +91,9 @@ const SOURCES = {light: define('light'), dark: define('dark')};
 
 /** Of all that any map may draw, bottom first. */
 export const SOURCE_IDS = SOURCES.light.map(({id}) => id);
+
+/** One layer of the entries' pins, and one of their clusters. */
+export const PIN_LAYER_IDS = ['entries-pin', 'cluster-disc'];
 
 /** GeoJSON text for each source that a map draws. */
 export type MapData = Partial<

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@/domain/dates';
+import {HOUR_MS} from '@/domain/dates';
 import {LIMITS} from '@/domain/limits';
 import {sumBy} from '@/domain/lists';
 import {remoteFolder} from '@/domain/media/names';
@@ -13,10 +13,10 @@ import type {KeyValueStore} from '@/services/storage/keys';
 import type {Download} from './download';
 import {openLedger} from './ledger';
 
-export const FETCHED_FOLDER = 'cache/media';
+export const fetchedFolder = (uid: string): FilePath => `cache/media/${uid}`;
 
 /** Noting every look would cost a write for each card that scrolls by. */
-const NOTE_USE_EVERY_MS = 60 * MINUTE_MS;
+const NOTE_USE_EVERY_MS = HOUR_MS;
 
 /** Evicting goes well below the limit, so that it is seldom needed. */
 const EVICT_TO = 0.8;
@@ -39,7 +39,7 @@ export async function openFetchedFiles(
   const ledger = await openLedger<Fetched>(storage, uid, 'fetched');
   const underWay = new Map<string, Promise<FilePath>>();
   const closing = new AbortController();
-  const pathOf = (name: string): FilePath => `${FETCHED_FOLDER}/${uid}/${name}`;
+  const pathOf = (name: string): FilePath => `${fetchedFolder(uid)}/${name}`;
   let total = sumBy(ledger.all(), row => row.bytes);
 
   const forget = (names: string[]) =>

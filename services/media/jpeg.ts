@@ -22,7 +22,7 @@ async function decodeWithin(uri: string, edge: number, hold: Hold) {
 }
 
 /** A decoded photo is tens of megabytes that the collector does not see. */
-async function releaseAfter<T>(work: (hold: Hold) => Promise<T>) {
+export async function releaseAfter<T>(work: (hold: Hold) => Promise<T>) {
   const held: {release(): void}[] = [];
   try {
     return await work(object => (held.push(object), object));

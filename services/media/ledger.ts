@@ -21,7 +21,6 @@ export async function openLedger<Row extends {id: string}>(
   let closed = false;
 
   return {
-    isDamaged: table.damaged.length > 0,
     get: (id: string) => table.get(id),
     all: () => table.all(),
     /** Changes run one at a time, so a row and its files move together. */

@@ -14,8 +14,8 @@ export type MediaStore = {
   getUrl(path: string): Promise<string>;
   /** A file that is not there is no error. */
   remove(path: string): Promise<void>;
-  /** Every file in the folder. It rejects if it cannot tell of them all. */
-  list(folder: string): Promise<ListedFile[]>;
+  /** Hands over every file in the folder, a page at a time. It rejects if it cannot tell of them all. */
+  list(folder: string, onPage: (files: ListedFile[]) => void): Promise<void>;
   /**
    * Removes the plain files that have a whole sealed twin. It counts those that
    * are left and those that are sealed, and names the next to seal.

@@ -8,13 +8,12 @@ import {causeOf} from '@/domain/failure';
 import type {AccountContext} from '@/services/account/context';
 import type {Drafts} from '@/services/drafts/openDrafts';
 import {TEMPORARY_FOLDER} from '@/services/files/files';
-import {inSlices} from '@/services/slices';
 
 import {createAttachmentFiles} from './attachmentFiles';
+import {createOwnCopyKeeper} from './ensureOwnCopy';
 import {openFetchedFiles} from './fetchedFiles';
 import {openOwnFiles} from './ownFiles';
 import {correctRemotePaths} from './remotePaths';
-import {createFileSecurer} from './secureFile';
 import {createSweeper} from './sweeper';
 import {openUploadFailures} from './uploadFailures';
 import {UploadQueue} from './uploadQueue';
@@ -51,11 +50,11 @@ export function openMedia(
     if (!lifetime.isAlive()) throw new Error('The diary is closed.');
     state.setState({wifiOnly});
 
-    const secureFile = createFileSecurer(services, own, fetched);
+    const ensureOwnCopy = createOwnCopyKeeper(services, own, fetched);
     const queue = new UploadQueue({
       diary,
       failures,
-      secureFile,
+      ensureOwnCopy,
       remoteMedia,
       seemsOnline: () => presence.state.getState().online,
       mayUpload: () =>
@@ -70,26 +69,32 @@ export function openMedia(
       return Promise.all([own.close(), fetched.close()]);
     });
 
-    const sweeper = createSweeper(context, {drafts, own, fetched, secureFile});
+    const sweeper = createSweeper(context, {
+      drafts,
+      own,
+      fetched,
+      ensureOwnCopy,
+    });
     presence.onWake(() => queue.wake());
     // A file that the server refused for its key was not at fault.
     keyring.state.subscribe((_now, before) =>
       before.status === 'unknown' ? queue.wake() : queue.retry(),
     );
     store.subscribe(changes => {
-      for (const {collection, id} of changes)
-        if (collection === 'attachments') queue.review(id);
+      for (const {collection, id, before, after} of changes) {
+        const isNews = before?.record !== after?.record || isQueued(id);
+        if (collection === 'attachments' && isNews) queue.review(id);
+      }
     });
     sweeper.sweepOrphans();
-    return {own, fetched, queue, sweeper, listed: reviewAll(queue)};
+    reviewAll(queue);
+    return {own, fetched, queue, sweeper};
   }
 
-  const reviewAll = (queue: UploadQueue) =>
-    inSlices(
-      store.records('attachments').filter(({remotePath}) => !remotePath),
-      ({id}) => queue.review(id),
-      lifetime.isAlive,
-    );
+  function reviewAll(queue: UploadQueue) {
+    for (const {id, remotePath} of store.records('attachments'))
+      if (!remotePath) queue.review(id);
+  }
 
   let starting: ReturnType<typeof start> | undefined;
   /** A start that failed is tried again by whatever needs it next. */
@@ -151,8 +156,7 @@ export function openMedia(
     },
 
     async countUnsent() {
-      const {queue, listed} = await whenStarted();
-      await listed;
+      const {queue} = await whenStarted();
       await queue.reviewed;
       return state.getState().unsent.size;
     },
@@ -167,7 +171,8 @@ export function openMedia(
     /** Resolves once each file whose entry has synced has had one more try. */
     async flushUploads() {
       const {queue} = await whenStarted();
-      await reviewAll(queue);
+      reviewAll(queue);
+      await queue.reviewed;
       queue.retry();
       await queue.settled();
     },

@@ -9,13 +9,13 @@ import type {KeyValueStore} from '@/services/storage/keys';
 
 import {openLedger} from './ledger';
 
-export const OWN_FOLDER = 'documents/media';
+export const ownFolder = (uid: string): FilePath => `documents/media/${uid}`;
 
 export const ownPath = (
   uid: string,
   named: Named,
   variant: Variant,
-): FilePath => `${OWN_FOLDER}/${uid}/${fileName(named, variant)}`;
+): FilePath => `${ownFolder(uid)}/${fileName(named, variant)}`;
 
 /** A tombstone does not say which kind it was. The thumbnail comes last. */
 export const possibleFileNames = (id: string) => [
@@ -46,7 +46,7 @@ export async function openOwnFiles(
     async findNames(id: string) {
       const found = [];
       for (const name of possibleFileNames(id))
-        if (await files.size(`${OWN_FOLDER}/${uid}/${name}`)) found.push(name);
+        if (await files.size(`${ownFolder(uid)}/${name}`)) found.push(name);
       return found;
     },
 
@@ -67,7 +67,7 @@ export async function openOwnFiles(
         for (const id of ids) {
           if (isNeeded(id)) continue;
           for (const name of possibleFileNames(id))
-            await files.remove(`${OWN_FOLDER}/${uid}/${name}`);
+            await files.remove(`${ownFolder(uid)}/${name}`);
           gone.push(id);
         }
         await write(gone.map(id => [id, null]));

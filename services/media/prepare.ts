@@ -48,7 +48,7 @@ async function checkWritten(files: Files, jpeg: FileRef) {
   return bytes;
 }
 
-function blameTheFile(error: unknown): never {
+function rethrowAsUnreadable(error: unknown): never {
   throw isDiskFull(error) ? error : unreadable();
 }
 
@@ -67,7 +67,7 @@ export async function prepareMedia(
 
   const leftovers: FileRef[] = [];
   async function encode(source: string, longEdge: number) {
-    const jpeg = await encodeJpeg(source, longEdge).catch(blameTheFile);
+    const jpeg = await encodeJpeg(source, longEdge).catch(rethrowAsUnreadable);
     leftovers.push(jpeg.uri);
     return {...jpeg, bytes: await checkWritten(files, jpeg.uri)};
   }
@@ -82,7 +82,8 @@ export async function prepareMedia(
   }
 
   async function video() {
-    const {seconds, thumbnail} = await inspectVideo(uri).catch(blameTheFile);
+    const {seconds, thumbnail} =
+      await inspectVideo(uri).catch(rethrowAsUnreadable);
     leftovers.push(thumbnail.uri);
     const durationSec = checkDuration(seconds);
     await checkWritten(files, thumbnail.uri);
@@ -106,7 +107,7 @@ export async function prepareMedia(
   }
 
   async function photo() {
-    const onWhite = await copyOnWhite(services, uri).catch(blameTheFile);
+    const onWhite = await copyOnWhite(services, uri).catch(rethrowAsUnreadable);
     if (onWhite) leftovers.push(onWhite);
     const source = onWhite ? await files.uri(onWhite) : uri;
     const {

@@ -1,5 +1,6 @@
 import {
   fileName,
+  idOfFile,
   remoteFolder,
   remotePathOf,
   VARIANTS,
@@ -7,6 +8,9 @@ import {
 import type {Attachment} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
 import type {RemoteMedia} from '@/services/encryption/sealedMedia';
+import {inPieces} from '@/services/slices';
+
+const RECORDS_AT_ONCE = 400;
 
 /**
  * Makes each remotePath say what the media server really holds. Whichever device
@@ -22,21 +26,36 @@ export async function correctRemotePaths(
   // Read first: the listing says nothing of an upload that ends after it began.
   const records = store.records('attachments');
   if (!records.length) return false;
-  const listing = await remoteMedia.list(remoteFolder(store.uid));
-  const held = new Set(listing.flatMap(({name, bytes}) => (bytes ? name : [])));
-  const isHeld = (attachment: Attachment) =>
-    VARIANTS.every(variant => held.has(fileName(attachment, variant)));
-  const found = new Set(
-    records.filter(
-      each => !each.remotePath && isHeld(each) && !isQueued(each.id),
-    ),
-  );
-  const missing = records.filter(each => each.remotePath && !isHeld(each));
-  const ids = [...missing, ...found].map(({id}) => id);
-  await diary.amend('attachments', ids, record => {
-    if (found.has(record))
-      return {remotePath: remotePathOf(store.uid, record, 'full')};
-    return record.remotePath && !isHeld(record) ? {remotePath: null} : null;
+  // By the records' own ids, since a lifetime's file names would fill tens of megabytes.
+  const held = VARIANTS.map(variant => ({variant, ids: new Set<string>()}));
+  await remoteMedia.list(remoteFolder(store.uid), files => {
+    for (const {name, bytes} of files) {
+      const record = store.record('attachments', idOfFile(name) ?? '');
+      if (record && bytes)
+        held
+          .find(({variant}) => fileName(record, variant) === name)
+          ?.ids.add(record.id);
+    }
   });
-  return ids.length > 0;
+  const isHeld = ({id}: Attachment) => held.every(({ids}) => ids.has(id));
+
+  let wasWrong = false;
+  // A commit for each piece, so that a save does not wait for them all.
+  await inPieces(records, RECORDS_AT_ONCE, async piece => {
+    const found = new Set(
+      piece.filter(
+        each => !each.remotePath && isHeld(each) && !isQueued(each.id),
+      ),
+    );
+    const missing = piece.filter(each => each.remotePath && !isHeld(each));
+    const ids = [...missing, ...found].map(({id}) => id);
+    if (!ids.length) return;
+    wasWrong = true;
+    await diary.amend('attachments', ids, record => {
+      if (found.has(record))
+        return {remotePath: remotePathOf(store.uid, record, 'full')};
+      return record.remotePath && !isHeld(record) ? {remotePath: null} : null;
+    });
+  });
+  return wasWrong;
 }

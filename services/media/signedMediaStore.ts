@@ -57,17 +57,15 @@ export function createSignedMediaStore(
     remove: async path =>
       void (await api.removeMedia(path).catch(explainRefusal)),
     sweepPlain: () => api.sweepPlainMedia().catch(explainRefusal),
-    async list(folder) {
-      const listed = [];
+    async list(folder, onPage) {
       let after: string | null = null;
       do {
         const page: CallAnswer<'listMedia'> = await api
           .listMedia(folder, after)
           .catch(explainRefusal);
-        listed.push(...page.files);
+        onPage(page.files);
         after = page.next;
       } while (after);
-      return listed;
     },
   };
 }

@@ -13,7 +13,7 @@ type Parts = {
   drafts: Pick<Drafts, 'state'>;
   own: OwnFiles;
   fetched: FetchedFiles;
-  secureFile(attachment: Attachment): Promise<number | null>;
+  ensureOwnCopy(attachment: Attachment): Promise<number | null>;
 };
 
 const attachmentIdsIn = ({drafts}: DraftsState) =>
@@ -27,7 +27,7 @@ const attachmentIdsIn = ({drafts}: DraftsState) =>
  */
 export function createSweeper(
   {uid, remoteMedia, diary, view, report}: AccountContext,
-  {drafts, own, fetched, secureFile}: Parts,
+  {drafts, own, fetched, ensureOwnCopy}: Parts,
 ) {
   const {store} = diary;
   const rowOf = (id: string) => store.row('attachments', id);
@@ -72,7 +72,7 @@ export function createSweeper(
     if (unsaved.length) removeFiles(unsaved).catch(reportLeft);
   }
 
-  /** An import's files are no originals, so undoing it here frees them at once. */
+  /** An import's files are copies, so undoing it on this device deletes them at once. */
   function sweepUndone(changes: Committed[]) {
     const {attachments} = view.state.getState();
     const ids = changes
@@ -86,7 +86,7 @@ export function createSweeper(
   }
 
   /** The server does the same for a tombstone, but an upload may have landed after it. */
-  async function withdraw(names: string[]) {
+  async function removeFromServer(names: string[]) {
     for (const name of names)
       if (!isInDiary(idOfFile(name)!))
         await remoteMedia.remove(remoteFolder(uid) + name);
@@ -143,7 +143,7 @@ export function createSweeper(
         const attachment = rowOf(id)?.returnable;
         const standing = attachment && standingOf(attachment.entryId);
         if (attachment && !standing) ofGoneEntries.set(id, attachment.entryId);
-        if (!standing || !(await secureFile(attachment))) unwanted.push(id);
+        if (!standing || !(await ensureOwnCopy(attachment))) unwanted.push(id);
         // The server ended it before it heard that its entry is back.
         else if (standing === 'synced') returning.push(attachment);
       }
@@ -156,7 +156,7 @@ export function createSweeper(
         id => isNeeded(id) || isBack(id),
       );
       // The server's own sweep finds whatever this leaves.
-      if (gone.length) withdraw(sent.flat()).catch(() => {});
+      if (gone.length) removeFromServer(sent.flat()).catch(() => {});
       await store.commit(() => [
         ...gone.flatMap(id => (unswept.has(id) ? markSwept(rowOf(id)!) : [])),
         ...returning

@@ -12,13 +12,15 @@ import {
 import type {Attachment} from '@/domain/records/schemas';
 import type {Diary} from '@/services/diary/diary';
 import type {RemoteMedia} from '@/services/encryption/sealedMedia';
+import {inPieces} from '@/services/slices';
 
 import {OutOfReach, StoreFull} from './mediaStore';
 import {sendFile} from './sendFile';
 import type {UploadFailures} from './uploadFailures';
 
 const AT_ONCE = 2;
-const BACKOFF = {firstMs: 30_000, mostMs: 15 * MINUTE_MS};
+const LOOKS_AT_ONCE = 50;
+const BACKOFF = {firstMs: 30_000, maxMs: 15 * MINUTE_MS};
 /** Each write of a remotePath costs a page, so finished uploads share one. */
 const GATHER_MS = 2000;
 
@@ -29,7 +31,7 @@ type Parts = {
   remoteMedia: RemoteMedia;
   failures: UploadFailures;
   /** Resolves to the size of this device's copy, or null if it has none. */
-  secureFile(attachment: Attachment): Promise<number | null>;
+  ensureOwnCopy(attachment: Attachment): Promise<number | null>;
   /** Only a hint: it excuses a failure, and never prevents a try. */
   seemsOnline(): boolean;
   /** False while uploads wait for Wi-Fi, or for the backup's key. */
@@ -50,13 +52,14 @@ export class UploadQueue {
   /** Resolves once the disk has been asked for each file that is under review. */
   reviewed = Promise.resolve();
 
+  private unreviewed = new Set<string>();
   /** The size of each unsent file. */
   private unsent = new Map<string, number>();
   private ready = new Set<string>();
   private retryTimers = new Map<string, Timer>();
   private sending = new Map<string, AbortController>();
   /** Sent, as the record then was, and yet to get its remotePath. */
-  private landed = new Map<string, Attachment>();
+  private uploaded = new Map<string, Attachment>();
   private gathering?: Timer;
   /** These two count since an upload last went well. */
   private failing = new Set<string>();
@@ -69,15 +72,12 @@ export class UploadQueue {
 
   /** Call it when an attachment or its file may have changed. */
   review(id: string) {
-    const record = this.findUnsentRecord(id);
-    if (!record) return this.forget(id);
-    const look = this.track(async () => {
-      const bytes = await this.parts.secureFile(record);
-      if (!bytes || !this.findUnsentRecord(id)) return this.forget(id);
-      this.unsent.set(id, bytes);
-      this.schedule(id);
-    });
-    this.reviewed = this.reviewed.then(() => look);
+    if (!this.findUnsentRecord(id)) return this.forget(id);
+    if (!this.unreviewed.size)
+      this.reviewed = this.track(() =>
+        this.reviewed.then(() => this.lookForFiles()),
+      );
+    this.unreviewed.add(id);
   }
 
   /** Call it when the connection has changed, or what `mayUpload` answers. */
@@ -87,7 +87,7 @@ export class UploadQueue {
     this.backoff = undefined;
     this.parts.onBackoff();
     if (!this.parts.mayUpload()) this.sending.forEach(each => each.abort());
-    void this.track(() => this.recordLanded());
+    void this.track(() => this.recordUploaded());
   }
 
   /** Gives the files their retries back, and sends them now. */
@@ -117,6 +117,24 @@ export class UploadQueue {
     return record?.remotePath === null ? record : undefined;
   }
 
+  /** Thousands may be under review at once, as when the bucket has lost its files. */
+  private lookForFiles() {
+    const ids = [...this.unreviewed];
+    this.unreviewed.clear();
+    return inPieces(ids, LOOKS_AT_ONCE, piece =>
+      Promise.all(piece.map(id => this.track(() => this.lookForFile(id)))),
+    );
+  }
+
+  private async lookForFile(id: string) {
+    if (this.stopped) return;
+    const record = this.findUnsentRecord(id);
+    const bytes = record && (await this.parts.ensureOwnCopy(record));
+    if (!bytes || !this.findUnsentRecord(id)) return this.forget(id);
+    this.unsent.set(id, bytes);
+    this.schedule(id);
+  }
+
   /** A fault that no one file is blamed for holds up the whole queue. */
   private track(work: () => Promise<void>) {
     const tracked: Promise<void> = work()
@@ -132,7 +150,7 @@ export class UploadQueue {
   private forget(id: string) {
     if (!this.unsent.delete(id)) return;
     this.ready.delete(id);
-    this.landed.delete(id);
+    this.uploaded.delete(id);
     this.sending.get(id)?.abort();
     this.parts.failures.clear([id]);
     this.parts.onFile(id);
@@ -144,7 +162,8 @@ export class UploadQueue {
     if (this.stopped || !this.unsent.has(id)) return;
     const file = {lastFailure: this.parts.failures.get(id)};
     this.parts.onFile(id, file);
-    if (hasFailed(file) || this.sending.has(id) || this.landed.has(id)) return;
+    if (hasFailed(file) || this.sending.has(id) || this.uploaded.has(id))
+      return;
 
     const wait = timeToRetry(file, Date.now());
     if (wait <= 0) return void this.ready.add(id);
@@ -157,7 +176,7 @@ export class UploadQueue {
   private startUploads() {
     const {diary, mayUpload} = this.parts;
     // After a backoff, one file finds out whether the trouble is over.
-    const most = this.backoffs ? 1 - this.landed.size : AT_ONCE;
+    const most = this.backoffs ? 1 - this.uploaded.size : AT_ONCE;
     for (const id of this.ready) {
       if (this.stopped || this.backoff || !mayUpload()) return;
       if (this.sending.size >= most) return;
@@ -185,7 +204,7 @@ export class UploadQueue {
         signal,
         onProgress: fraction => onProgress(id, fraction),
       }).then(
-        () => (signal.aborted ? undefined : this.noteLanded(record)),
+        () => (signal.aborted ? undefined : this.noteUploaded(record)),
         error => (signal.aborted ? undefined : this.noteFailure(id, error)),
       );
     } finally {
@@ -207,21 +226,21 @@ export class UploadQueue {
     if (this.failing.add(id).size > LIMITS.attachments) throw error;
   }
 
-  private async noteLanded(record: Attachment) {
-    this.landed.set(record.id, record);
+  private async noteUploaded(record: Attachment) {
+    this.uploaded.set(record.id, record);
     const isLast = !this.ready.size && this.sending.size === 1;
-    if (isLast || this.backoffs) return this.recordLanded();
+    if (isLast || this.backoffs) return this.recordUploaded();
     this.gathering ??= setTimeout(
-      () => this.track(() => this.recordLanded()),
+      () => this.track(() => this.recordUploaded()),
       GATHER_MS,
     );
   }
 
   /** On a full disk this alone is tried again, and no file is sent twice. */
-  private async recordLanded() {
+  private async recordUploaded() {
     clearTimeout(this.gathering);
     this.gathering = undefined;
-    const sent = new Map(this.landed);
+    const sent = new Map(this.uploaded);
     if (!sent.size) return;
     // A record that has been written anew may have lost its file in between.
     await this.parts.diary.amend('attachments', [...sent.keys()], record =>
@@ -231,7 +250,8 @@ export class UploadQueue {
     );
     this.backoffs = 0;
     this.failing.clear();
-    for (const id of sent.keys()) if (this.landed.delete(id)) this.schedule(id);
+    for (const id of sent.keys())
+      if (this.uploaded.delete(id)) this.schedule(id);
   }
 
   private backOff(error: unknown) {

@@ -18,6 +18,7 @@ import {
   type FileRef,
   type Files,
 } from '@/services/files/files';
+import {createPacer} from '@/services/slices';
 
 /** Where Expo's modules leave their results. */
 const LIBRARY_FOLDERS = [
@@ -29,10 +30,15 @@ const LIBRARY_FOLDERS = [
   applicationId,
 ];
 
+const ROOTS = {cache: Paths.cache.uri, documents: Paths.document.uri};
+
+/** Not Paths.join, whose URL parser would double the cost of each look at a file. */
 function uriOf(file: FileRef) {
   if (!isFilePath(file)) return file;
   const [root, ...names] = file.split('/');
-  return Paths.join(root === 'cache' ? Paths.cache : Paths.document, ...names);
+  return (
+    ROOTS[root as keyof typeof ROOTS] + names.map(encodeURIComponent).join('/')
+  );
 }
 
 const fileAt = (file: FileRef) => new File(uriOf(file));
@@ -73,11 +79,23 @@ function readOwn(file: FileRef): FileReader {
 }
 
 /**
+ * Null unless it can be read in place. A cloud drive may lend a stream, and the
+ * library opens no handle on what a phone maker's own file manager lends.
+ */
+function measureLent(file: FileRef) {
+  try {
+    return withHandle(file, FileMode.ReadOnly, handle => handle.size);
+  } catch {
+    return null;
+  }
+}
+
+/**
  * Opened anew for each read, since the library keeps no hold on a lent file's
  * descriptor and the next garbage collection closes it.
  */
 async function readLent(file: FileRef): Promise<FileReader> {
-  const size = withHandle(file, FileMode.ReadOnly, handle => handle.size);
+  const size = measureLent(file);
   if (size)
     return {
       size,
@@ -88,7 +106,6 @@ async function readLent(file: FileRef): Promise<FileReader> {
       close() {},
     };
 
-  // A cloud drive may lend a stream, which has no size and cannot seek.
   const copy = `${TEMPORARY_FOLDER}/${newId()}` as const;
   await files.copy(file, copy);
   const reader = readOwn(copy);
@@ -108,14 +125,18 @@ function emptyIosTmp() {
     if (!/^(com\.apple\.|TemporaryItems)/.test(item.name)) item.delete();
 }
 
+// The library's calls block, so a loop over thousands of files would freeze the app.
+const pace = createPacer();
+
 /** Nothing here calls bytes() or slice(), which read a whole file into memory. */
 export const files: Files = {
   uri: async path => uriOf(path),
 
-  async size(ref) {
-    const file = fileAt(ref);
-    return file.exists ? file.size : null;
-  },
+  size: ref =>
+    pace(() => {
+      const file = fileAt(ref);
+      return file.exists ? file.size : null;
+    }),
 
   read: async ref => (isLent(ref) ? readLent(ref) : readOwn(ref)),
 
@@ -143,19 +164,18 @@ export const files: Files = {
       ? files.copy(ref, to)
       : fileAt(ref).move(withFolder(fileAt(to)), {overwrite: true}),
 
-  async remove(ref) {
-    if (isLent(ref)) return;
-    const uri = uriOf(ref);
-    const target = Paths.info(uri).isDirectory
-      ? new Directory(uri)
-      : new File(uri);
-    if (target.exists) target.delete();
-  },
+  remove: ref =>
+    pace(() => {
+      if (isLent(ref)) return;
+      const uri = uriOf(ref);
+      const target = Paths.info(uri).isDirectory
+        ? new Directory(uri)
+        : new File(uri);
+      if (target.exists) target.delete();
+    }),
 
-  async list(path) {
-    const folder = new Directory(uriOf(path));
-    return folder.exists ? folder.list().map(item => item.name) : [];
-  },
+  // Not list(), which takes about a millisecond to make an object of each name.
+  list: async path => new Directory(uriOf(path)).info().files ?? [],
 
   async send(ref, url, {type, onProgress, signal}) {
     const {status} = await fileAt(ref).upload(url, {

@@ -11,5 +11,10 @@ const nameOf = (uid: string) => `words.${uid}`;
 export const keyStore: KeyStore = {
   read: uid => SecureStore.getItemAsync(nameOf(uid), OPTIONS),
   write: (uid, words) => SecureStore.setItemAsync(nameOf(uid), words, OPTIONS),
-  remove: uid => SecureStore.deleteItemAsync(nameOf(uid), OPTIONS),
+  async remove(uid) {
+    await SecureStore.deleteItemAsync(nameOf(uid), OPTIONS);
+    // On iOS the library does not say when that has failed.
+    if (await keyStore.read(uid))
+      throw new Error('The twelve words are still on this device.');
+  },
 };

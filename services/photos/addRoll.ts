@@ -1,4 +1,4 @@
-import {shotsOf} from '@/domain/photos/proposals';
+import {mapShots, shotsOf, type Proposal} from '@/domain/photos/proposals';
 import {suggestGroupName, type Roll} from '@/domain/photos/roll';
 import type {Account} from '@/services/account/openAccount';
 import {importPlan} from '@/services/import/importFlow';
@@ -6,20 +6,22 @@ import {importPlan} from '@/services/import/importFlow';
 import {planRoll} from './planRoll';
 import {traceShot} from './traceShot';
 
-/** Back from an import that was cut short or undone. What it has left in the diary is unticked. */
+export const untickAdded = (account: Account, proposals: readonly Proposal[]) =>
+  mapShots(proposals, shot => ({
+    ...shot,
+    added: traceShot(account, shot.key).added,
+  })).map(each => ({
+    ...each,
+    ticked: each.ticked && each.shots.every(({added}) => added !== 'here'),
+  }));
+
+/** Back from an import that was cut short or undone. */
 export async function reviewAgain(account: Account) {
   const {transfers} = account;
   const {stage} = transfers.photos.state.getState();
   const ended = transfers.import.state.getState().stage;
   if (stage.step !== 'adding') return;
-  const proposals = stage.roll.proposals.map(proposal => {
-    const shots = proposal.shots.map(shot => ({
-      ...shot,
-      added: traceShot(account, shot.key).added,
-    }));
-    const isAdded = shots.some(({added}) => added === 'here');
-    return {...proposal, shots, ticked: proposal.ticked && !isAdded};
-  });
+  const proposals = untickAdded(account, stage.roll.proposals);
   transfers.photos.show({
     step: 'review',
     roll: {...stage.roll, proposals},
@@ -65,5 +67,8 @@ export async function addRoll(account: Account) {
   await removeStrays(account, roll).catch(
     account.report('Spare copies of some photos were not removed.'),
   );
-  if (importStep() === 'start') await reviewAgain(account);
+  const ended = transfers.import.state.getState().stage;
+  if (ended.step === 'start') await reviewAgain(account);
+  if (ended.step === 'receipt' && !ended.receipt.stopped)
+    await transfers.photos.removeStored();
 }

@@ -1,9 +1,13 @@
 import {causeOf, isDiskFull} from '@/domain/failure';
 import type {Omission} from '@/domain/import/found';
-import {MediaRefusal, unreadable} from '@/domain/media/refusal';
-import {pinOf, propose, shotsOf} from '@/domain/photos/proposals';
+import {
+  LIBRARY_MESSAGES,
+  MediaRefusal,
+  unreadable,
+} from '@/domain/media/refusal';
+import {mapShots, pinOf, propose, shotsOf} from '@/domain/photos/proposals';
 import {EMPTY_ROLL, type Roll} from '@/domain/photos/roll';
-import {MOST_SHOTS, type Shot} from '@/domain/photos/shots';
+import {MAX_SHOTS, type Shot} from '@/domain/photos/shots';
 import {Cancelled, type Job} from '@/domain/transfer/job';
 import type {Account} from '@/services/account/openAccount';
 import type {Picked} from '@/services/picks/picker';
@@ -14,13 +18,12 @@ import {traceShot} from './traceShot';
 
 /** The proposals wait only a moment for their names, which may still come later. */
 const NAMING_DELAY_MS = 1000;
-const NAMING_PATIENCE_MS = 30_000;
+const NAMING_TIMEOUT_MS = 30_000;
 
-const DENIED =
-  'Inkmile may not open your library. You can allow it in Settings.';
-const NOT_HANDED_OVER =
-  'The library could not hand over one of the files. It may be damaged, or not downloaded yet. Choose the others again.';
-const TOO_MANY = `The limit is ${MOST_SHOTS} at a time. Choose the rest afterwards.`;
+const TOO_MANY = `The limit is ${MAX_SHOTS} at a time. Choose the rest afterwards.`;
+
+const countPresent = ({proposals}: Roll) =>
+  shotsOf(proposals).filter(({isMissing}) => !isMissing).length;
 
 async function readInto(
   roll: Roll,
@@ -31,20 +34,28 @@ async function readInto(
   const {services, transfers} = account;
   const keys = new Set(shotsOf(roll.proposals).map(({key}) => key));
   const shots: Shot[] = [];
+  const repeats = new Map<string, Shot>();
+  const hasMissing = countPresent(roll) < keys.size;
+  function checkRoom() {
+    if (keys.size === MAX_SHOTS) throw new MediaRefusal('tooMany', TOO_MANY);
+  }
   const leftOut: Omission[] = [...roll.leftOut];
 
   job.begin(picked.length);
   for (const file of picked) {
     try {
-      if (keys.size === MOST_SHOTS) throw new MediaRefusal('tooMany', TOO_MANY);
+      if (!hasMissing) checkRoom();
       const shot = await readShot(services, file);
       if (shot.kind === 'video')
         transfers.photos.onCleanUp(() =>
           services.files.remove(shot.pictureUri),
         );
-      if (!keys.has(shot.key))
+      if (keys.has(shot.key)) repeats.set(shot.key, shot);
+      else {
+        checkRoom();
         shots.push({...shot, added: traceShot(account, shot.key).added});
-      keys.add(shot.key);
+        keys.add(shot.key);
+      }
     } catch (error) {
       leftOut.push({
         kind: file.kind ?? 'file',
@@ -54,11 +65,17 @@ async function readInto(
     }
     await job.advance(1);
   }
-  return {...roll, proposals: propose(roll.proposals, shots), leftOut};
+  const earlier = mapShots(roll.proposals, shot => {
+    const again = repeats.get(shot.key);
+    if (!again) return shot;
+    const {uri, pictureUri} = again;
+    return {...shot, uri, pictureUri, isMissing: false};
+  });
+  return {...roll, proposals: propose(earlier, shots), leftOut};
 }
 
 /** A pin that cannot be named now is saved without a name, and gets one later. */
-async function namePins(
+export async function namePins(
   {transfers, naming}: Account,
   {proposals, places}: Roll,
 ) {
@@ -66,7 +83,7 @@ async function namePins(
     .flatMap(each => pinOf(each) ?? [])
     .filter(pin => !places.has(pin));
   if (!pins.length) return;
-  const answers = await naming.lookUp(pins, NAMING_PATIENCE_MS);
+  const answers = await naming.lookUp(pins, NAMING_TIMEOUT_MS);
 
   const {stage} = transfers.photos.state.getState();
   if (stage.step === 'start') return;
@@ -91,15 +108,13 @@ export const choosePhotos = (account: Account) =>
 
     async function pickAndRead(roll: Roll) {
       transfer.show({step: 'choosing', roll});
-      const picking = picker.pickMany(
-        MOST_SHOTS - shotsOf(roll.proposals).length,
-      );
+      const picking = picker.pickMany(MAX_SHOTS - countPresent(roll));
       const picked = await job.wait(picking).catch(error => {
         // The picker goes on copying after the screen has been left.
         picking.then(discard).catch(() => {});
         throw error;
       });
-      if (picked === 'denied') return DENIED;
+      if (picked === 'denied') return LIBRARY_MESSAGES.denied;
       transfer.onCleanUp(() => discard(picked));
 
       transfer.show({step: 'reading', roll});
@@ -114,7 +129,7 @@ export const choosePhotos = (account: Account) =>
     if (transfer.state.getState().stage.step === 'adding') return;
     const failure = await pickAndRead(currentRoll()).catch(error => {
       if (error instanceof Cancelled) return undefined;
-      return isDiskFull(error) ? causeOf(error) : NOT_HANDED_OVER;
+      return isDiskFull(error) ? causeOf(error) : LIBRARY_MESSAGES.failed;
     });
     const roll = currentRoll();
     transfer.show(

@@ -1,6 +1,6 @@
-import {idFrom, type Found} from '@/domain/import/found';
+import {idFrom, type FoundEntry} from '@/domain/import/found';
 import {planEntries} from '@/domain/import/plan';
-import {pinOf, type Proposal} from '@/domain/photos/proposals';
+import {pinOf, shotsOf, type Proposal} from '@/domain/photos/proposals';
 import {tickedIn, type Roll} from '@/domain/photos/roll';
 import {isBlank} from '@/domain/text';
 import type {Importer} from '@/services/encryption/importIds';
@@ -11,7 +11,7 @@ function toFound(
   proposal: Proposal,
   {places}: Roll,
   importer: Importer,
-): Found[] {
+): FoundEntry[] {
   const {shots, words} = proposal;
   const {when} = shots[0];
   if (!when) return [];
@@ -34,9 +34,12 @@ function toFound(
     lookedUp: place !== undefined,
     body: isBlank(words) ? '' : words.trim(),
   };
-  return [
-    {id: idFrom(...media.map(({id}) => id), 'entry'), when, fields, media},
-  ];
+  // Two imports of one id are taken for the same, and no two typed lines are.
+  const id = fields.body
+    ? idFrom(importer.diary.store.newId())
+    : idFrom(...media.map(({id}) => id), 'entry');
+  const present = media.filter((_, at) => !shots[at].isMissing);
+  return [{id, when, fields, media: present}];
 }
 
 /** `suggested` names the group to make, unless the diarist has chosen otherwise. */
@@ -59,7 +62,12 @@ export function planRoll(
         fields: {...found.fields, groupId},
       })),
       groups,
-      leftOut: roll.leftOut,
+      leftOut: [
+        ...roll.leftOut,
+        ...shotsOf(tickedIn(roll)).flatMap(({isMissing, kind, name}) =>
+          isMissing ? {kind, name, cause: 'It was not chosen again.'} : [],
+        ),
+      ],
     },
     importer.diary.store.uid,
   );

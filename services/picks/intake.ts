@@ -15,7 +15,7 @@ import type {AccountContext} from '@/services/account/context';
 import type {Drafts} from '@/services/drafts/openDrafts';
 import {TEMPORARY_FOLDER, type FilePath} from '@/services/files/files';
 import type {Media} from '@/services/media/openMedia';
-import {OWN_FOLDER} from '@/services/media/ownFiles';
+import {ownFolder} from '@/services/media/ownFiles';
 import {readFacts} from '@/services/media/readFacts';
 
 import type {Picked} from './picker';
@@ -26,10 +26,10 @@ import type {PickStatus} from './pickState';
  * A camera shot has no other copy, and the system may empty the cache.
  */
 export const incomingPath = (uid: string, ...names: string[]) =>
-  [OWN_FOLDER, uid, 'incoming', ...names].join('/') as FilePath;
+  [ownFolder(uid), 'incoming', ...names].join('/') as FilePath;
 
 /** Two, since the diarist may have closed the app the first time. */
-const MOST_CRASHES = 2;
+const MAX_CRASHES = 2;
 
 /** The file that is being prepared. One that is found at launch may have ended the app. */
 const AttemptSchema = v.object({file: v.string(), tries: v.number()});
@@ -101,7 +101,7 @@ export function createPickIntake(
   async function addUnlessFatal(id: string, file: FilePath) {
     const last = await attempt.read();
     const crashes = last?.file === file ? last.tries : 0;
-    if (crashes >= MOST_CRASHES)
+    if (crashes >= MAX_CRASHES)
       throw new MediaRefusal(
         'tooLarge',
         'Inkmile closed twice while adding it, so it may be too large for this device.',

@@ -78,7 +78,7 @@ const pickFromLibrary = (room: number) =>
   );
 
 /** iOS copies every file before it answers, and shows no progress meanwhile. */
-const MOST_COPIES = 100;
+const MAX_COPIES = 100;
 
 /**
  * For hundreds of files, which the caller removes when it is done. Android's photo
@@ -87,7 +87,7 @@ const MOST_COPIES = 100;
  */
 async function pickMany(room: number): Promise<PickResult> {
   if (Platform.OS !== 'android')
-    return pickFromLibrary(Math.min(room, MOST_COPIES));
+    return pickFromLibrary(Math.min(room, MAX_COPIES));
 
   // Refused, the files still come, without their positions.
   const {ACCESS_MEDIA_LOCATION} = PermissionsAndroid.PERMISSIONS;

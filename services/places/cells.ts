@@ -66,13 +66,13 @@ export function openCells(context: AccountContext) {
   return {
     /**
      * An answer for each point, in order. It is undefined where the cell is not
-     * kept, and a request failed or took longer than `patienceMs`. A cell that
+     * kept, and a request failed or took longer than `timeoutMs`. A cell that
      * comes too late is still kept for the next time.
      */
-    async ask<Answer>(
-      points: readonly Point[],
-      question: (lookup: Lookup, point: Point) => Answer,
-      patienceMs: number,
+    async ask<P extends Point, Answer>(
+      points: readonly P[],
+      question: (lookup: Lookup, point: P) => Answer,
+      timeoutMs: number,
     ) {
       const answers = points.map((): Answer | undefined => undefined);
       const answerFrom = (lookup: Lookup, {positions}: Visit) =>
@@ -93,7 +93,7 @@ export function openCells(context: AccountContext) {
         const batch = missing.splice(0, CELL_BATCH);
         const cells = await withTimeout(
           fetchCells(batch.map(visit => visit.corner)),
-          patienceMs,
+          timeoutMs,
         ).catch(() => null);
         if (!cells) break;
         for (const [at, visit] of batch.entries())

@@ -1,16 +1,17 @@
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 
+import {DAY_MS} from '@/domain/dates';
 import {sumBy} from '@/domain/lists';
 import {CellSchema, type Cell} from '@/domain/places/cell';
 import type {AccountContext} from '@/services/account/context';
 
 /** Beyond the saved areas' cells. The densest cell is about 500,000 characters. */
-export const MOST_KEPT_CHARACTERS = 12_000_000;
+export const MAX_KEPT_CHARACTERS = 12_000_000;
 /** What a cell counts as at least, so that an ocean cannot fill the list. */
-const LEAST_CHARACTERS = 10_000;
+const MIN_CHARACTERS = 10_000;
 /** The server's data gets better, so a cell in use is fetched again after this long. */
-const FRESH_MS = 90 * 24 * 3_600_000;
+const FRESH_MS = 90 * DAY_MS;
 
 const ListSchema = v.object({
   /** The one that was used longest ago comes first. */
@@ -49,7 +50,7 @@ export function openKeptCells({
     const loose = [...cells].filter(([key]) => !pinned.has(key));
     let total = sumBy(loose, ([, {size}]) => size);
     for (const [key, {size}] of loose) {
-      if (total <= MOST_KEPT_CHARACTERS) break;
+      if (total <= MAX_KEPT_CHARACTERS) break;
       await storedCell(key).remove();
       cells.delete(key);
       total -= size;
@@ -92,7 +93,7 @@ export function openKeptCells({
     },
 
     keep(key: string, cell: Cell) {
-      const size = Math.max(LEAST_CHARACTERS, JSON.stringify(cell).length);
+      const size = Math.max(MIN_CHARACTERS, JSON.stringify(cell).length);
       return change(
         ({cells}) => {
           cells.delete(key);

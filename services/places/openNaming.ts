@@ -22,8 +22,8 @@ export function openNaming(
   const {diary, presence, lifetime, afterLoad, report} = context;
   const cells = openCells(context);
 
-  const lookUp = (points: readonly Point[], patienceMs = WATCHED_MS) =>
-    cells.ask(points, (lookup, point) => lookup.lookUp(point), patienceMs);
+  const lookUp = (points: readonly Point[], timeoutMs = WATCHED_MS) =>
+    cells.ask(points, (lookup, point) => lookup.lookUp(point), timeoutMs);
 
   async function askAt<Answer>(
     point: Point,
@@ -58,6 +58,14 @@ export function openNaming(
     findCities: (point: Point, zoom: number = ZOOM.street) =>
       askAt(point, lookup => lookup.findCities(point, zoom)),
 
+    /** The state or province of each city, in order: undefined without its cell. */
+    findRegions: (cities: readonly (Point & {name: string})[]) =>
+      cells.ask(
+        cities,
+        (lookup, city) => lookup.findRegion(city, city.name),
+        UNWATCHED_MS,
+      ),
+
     /** If it rejects, the entry saves without a name and is given one later. */
     async nameDraft(id: string, point: Point) {
       const place = await askAt(point, lookup => {
@@ -70,3 +78,5 @@ export function openNaming(
     },
   };
 }
+
+export type Naming = ReturnType<typeof openNaming>;

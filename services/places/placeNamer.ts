@@ -10,7 +10,7 @@ import {inSlices} from '@/services/slices';
 const SETTLE_MS = 1000;
 /** The most entries in one commit. */
 const BATCH = 1000;
-const RETRY = {firstMs: 5000, mostMs: 300_000};
+const RETRY = {firstMs: 5000, maxMs: 300_000};
 
 type Options = {
   /** Undefined for a point that cannot be named for now. */

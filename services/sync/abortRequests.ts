@@ -1,7 +1,7 @@
 const FIRESTORE_URL = /\/v1\/projects\/[^/]+\/databases\//;
 
-/** More than are ever under way. A fetch resolves before its body has come, so none tells of its end. */
-const MOST_REMEMBERED = 64;
+/** More than are ever in flight. A fetch resolves before its body arrives, so we cannot tell when one ends. */
+const MAX_REMEMBERED = 64;
 
 const latest: AbortController[] = [];
 let abortable: typeof fetch | undefined;
@@ -9,7 +9,7 @@ let abortable: typeof fetch | undefined;
 // One for each request: a shared signal would gather a listener from every one.
 function createSignal() {
   const control = new AbortController();
-  if (latest.push(control) > MOST_REMEMBERED) latest.shift();
+  if (latest.push(control) > MAX_REMEMBERED) latest.shift();
   return control.signal;
 }
 

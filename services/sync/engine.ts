@@ -2,13 +2,15 @@ import pLimit from 'p-limit';
 
 import type {Preferences} from '@/domain/preferences';
 import {COLLECTIONS} from '@/domain/records/schemas';
-import type {Head, UserRecord} from '@/domain/records/userRecord';
+import type {UserRecord} from '@/domain/records/userRecord';
 import {rewindForDamage, REWOUND} from '@/domain/sync/checkpoint';
 import {convertRecords} from '@/services/encryption/convertRecords';
+import {exchangeSalts} from '@/services/encryption/exchangeSalts';
 import type {Keyring} from '@/services/encryption/keyring';
 import {sealServer} from '@/services/encryption/sealedServer';
 
 import {HaltError} from './failure';
+import {sharesHistory} from './history';
 import {pull} from './pull';
 import {push} from './push';
 import {
@@ -20,7 +22,7 @@ import {
 import type {Progress, Round} from './round';
 import {interceptRequests, type SyncServer} from './server';
 
-const MOST_LOST_RACES = 8;
+const MAX_LOST_RACES = 8;
 const SLOWEST_PACE = 1 / 32;
 /** So that an idle app does not write to the disk at every look at the head. */
 const STAMP_EVERY_MS = 60_000;
@@ -41,7 +43,7 @@ type Options = Omit<Round, 'pace'> & {
   };
 };
 
-/** Pulls, merges and pushes on top, as docs/sync.md describes. */
+/** Pulls, merges and pushes on top, as docs/engineers/sync.md describes. */
 export class SyncEngine {
   private round: Round;
   /** The server with its documents as they are stored, sealed or not. */
@@ -113,7 +115,7 @@ export class SyncEngine {
 
     const unsent = preferences.unsent();
     if (Object.keys(unsent).length) {
-      await server.savePreferences(unsent);
+      await server.updateUser(unsent);
       await preferences.follow({...head, ...unsent});
     }
     const {syncedAt} = store.checkpoint;
@@ -140,9 +142,11 @@ export class SyncEngine {
 
   private async exchangeRecords() {
     const {store} = this.round;
-    for (let lostRaces = 0; lostRaces < MOST_LOST_RACES;) {
+    for (let lostRaces = 0; lostRaces < MAX_LOST_RACES;) {
       const head = await this.readHead();
       await this.options.preferences.follow(head);
+      const keys = await this.options.keyring.readKeys();
+      if (keys) await exchangeSalts(this.round, keys, head);
       const {cursor, mark, firstPullCount} = store.checkpoint;
       const behind =
         cursor < head.seq ||
@@ -160,15 +164,6 @@ export class SyncEngine {
     throw new Error('Another device is busy syncing.');
   }
 
-  /** Whether every batch that this device has seen lies behind the head. */
-  private async sharesHistory(head: Head) {
-    const {store, server} = this.round;
-    const {cursor, mark} = store.checkpoint;
-    if (head.seq < cursor) return false;
-    if (!mark || mark === head.mark || mark === head.previousMark) return true;
-    return server.hasMark(mark);
-  }
-
   /** The head of the diary that the cursor counts in. */
   private async readHead() {
     const {store, server} = this.round;
@@ -184,7 +179,8 @@ export class SyncEngine {
     if (head.lastActiveAt - serverTime > STAMP_EVERY_MS)
       await store.saveCheckpoint({serverTime: head.lastActiveAt});
     if (head.diaryId === diaryId) {
-      if (!(await this.sharesHistory(head))) await requeueAfterRollback(store);
+      if (!(await sharesHistory(this.round, head)))
+        await requeueAfterRollback(store);
       return head;
     }
     if (diaryId && COLLECTIONS.some(name => store.records(name).length))

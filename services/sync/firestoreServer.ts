@@ -125,7 +125,6 @@ export function createFirestoreServer(auth: Auth, uid: string): SyncServer {
         throw error;
       }),
 
-    savePreferences: preferences =>
-      request(SMALL_MS, () => updateDoc(user, preferences)),
+    updateUser: fields => request(SMALL_MS, () => updateDoc(user, fields)),
   };
 }

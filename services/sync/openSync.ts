@@ -16,10 +16,10 @@ import {stuckRecords} from './stuck';
 import {initialSyncState, type SyncState} from './syncState';
 
 const POLL_MS = 15_000;
-const RETRY = {firstMs: 2000, mostMs: 60_000};
+const RETRY = {firstMs: 2000, maxMs: 60_000};
 const RACE_JITTER_MS = 200;
 /** Automatic writes wait for one another, the longer the more of them come. */
-const GATHER = {firstMs: 250, mostMs: POLL_MS};
+const GATHER = {firstMs: 250, maxMs: POLL_MS};
 
 const isNewWork = ({before, after}: Committed) =>
   after?.syncState === 'pending' && after.record !== before?.record;
@@ -106,7 +106,7 @@ export function openSync(
     if (!lifetime.isAlive() || runs) return;
 
     if (outcome.halt === 'session-invalid' || outcome.halt === 'being-deleted')
-      context.onTurnedAway();
+      context.onAccessDenied();
     if (hasDeletedForGood && !outcome.failure) askServerToEnd();
     failures = outcome.failure ? failures + 1 : 0;
     clearTimeout(timer);

@@ -7,6 +7,7 @@ import {readDocument, type ServerDocument} from '@/domain/sync/documents';
 import {planMerge} from '@/domain/sync/merge';
 import type {LocalStore} from '@/services/diary/localStore';
 
+import {followMark} from './history';
 import type {Round} from './round';
 
 const PAGE_SIZE = 500;
@@ -58,12 +59,12 @@ async function pullCollection(
   const size = pageSizeOf(round);
   let {firstPullCount} = store.checkpoint;
   let after = reached[collection];
-  let held: (ServerDocument & Position)[] = [];
+  let buffered: (ServerDocument & Position)[] = [];
   let stored = 0;
 
-  async function storeHeld() {
-    const documents = held;
-    held = [];
+  async function storeBuffered() {
+    const documents = buffered;
+    buffered = [];
     if (!documents.length) return;
     await applyPulled(store, documents);
     if (resumable)
@@ -78,13 +79,6 @@ async function pullCollection(
     while (left > 0) {
       const range = {collection, cursor, head};
       const page = await server.readPage({...range, after, size});
-      const last = page.at(-1);
-      if (last) after = {seq: last.seq, id: last.id};
-      held.push(...page);
-      if (firstPullCount !== null && collection === 'entries') {
-        firstPullCount += page.filter(({data}) => !data.deleted).length;
-        onCounted(firstPullCount);
-      }
       left -= page.length;
       if (left > 0 && page.length < size) {
         // Either the rest has been rewritten since, or the reply was cut short.
@@ -92,10 +86,18 @@ async function pullCollection(
         if (left && !page.length)
           throw new Error("The server's answer was cut short.");
       }
-      if (held.length >= stored * COMMIT_GROWTH) await storeHeld();
+      if (resumable) await followMark(round);
+      const last = page.at(-1);
+      if (last) after = {seq: last.seq, id: last.id};
+      buffered.push(...page);
+      if (firstPullCount !== null && collection === 'entries') {
+        firstPullCount += page.filter(({data}) => !data.deleted).length;
+        onCounted(firstPullCount);
+      }
+      if (buffered.length >= stored * COMMIT_GROWTH) await storeBuffered();
     }
   } finally {
-    await storeHeld();
+    await storeBuffered();
   }
   return stored;
 }
@@ -103,8 +105,8 @@ async function pullCollection(
 /**
  * Brings the device up to the head: its mark first, then the rows, and the cursor
  * last. A record that is rewritten meanwhile moves beyond the head, and a restore
- * of the server could put it back behind the cursor. So a pull of one page that
- * gets fewer than all is made again, and only a longer one keeps its place.
+ * of the server could put it back behind the cursor. So a pull that gets fewer than
+ * all is made again, unless it is a long one and has noted the mark of the rewrite.
  */
 export async function pull(round: Round, user: UserRecord) {
   const {store, server, onFirstPullProgress} = round;
@@ -138,7 +140,8 @@ export async function pull(round: Round, user: UserRecord) {
       report,
     );
   round.pulledUpTo = `${head}/${mark}`;
-  if (missing > 0 && !resumable) return;
+  if (missing > 0 && store.checkpoint.mark === mark)
+    return store.saveCheckpoint({reached, firstPullCount});
 
   await store.saveCheckpoint({cursor: head, reached: {}, firstPullCount: null});
   if (firstPullCount !== null) onFirstPullProgress(null);

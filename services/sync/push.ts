@@ -59,12 +59,12 @@ const send = (round: Round, batch: Outgoing[]) =>
  * dropped, so the server is asked whether they were deleted.
  */
 async function withoutDeleted({store, server}: Round, batch: Outgoing[]) {
-  const doubtful = batch.filter(
+  const maybeDeleted = batch.filter(
     ({id, row}) =>
       (row.origin === 'import' || isUndone(row)) && !isSourceId(id),
   );
-  for (const name of new Set(doubtful.map(each => each.collection))) {
-    const ids = doubtful.flatMap(each =>
+  for (const name of new Set(maybeDeleted.map(each => each.collection))) {
+    const ids = maybeDeleted.flatMap(each =>
       each.collection === name ? each.id : [],
     );
     await applyPulled(store, await server.readDocuments(name, ids));
@@ -86,8 +86,8 @@ export async function push(round: Round) {
 
   for (let batch; (batch = nextBatch()).length;) {
     // Words that this app cannot read could not be kept as a version.
-    const blind = batch.filter(row => store.isUnreadable(row));
-    if (blind.length) await settle(store, blind, markRefused);
+    const heldBack = batch.filter(row => store.isUnreadable(row));
+    if (heldBack.length) await settle(store, heldBack, markRefused);
     else if (!(await send(round, await withoutDeleted(round, batch))))
       return false;
   }

@@ -1,6 +1,5 @@
-import type {Preferences} from '@/domain/preferences';
 import type {Collection} from '@/domain/records/schemas';
-import type {Head, UserRecord} from '@/domain/records/userRecord';
+import type {Head, OwnFields, UserRecord} from '@/domain/records/userRecord';
 import type {Position} from '@/domain/sync/checkpoint';
 import type {ServerDocument} from '@/domain/sync/documents';
 
@@ -34,7 +33,7 @@ export type SyncServer = {
    * which is so of a lost race and of a bad record alike.
    */
   push(head: Head, documents: ServerDocument[]): Promise<boolean>;
-  savePreferences(preferences: Partial<Preferences>): Promise<void>;
+  updateUser(fields: OwnFields): Promise<void>;
 };
 
 /** The same server, with each request passing through `relay`. */
@@ -50,6 +49,5 @@ export const interceptRequests = (
     relay(() => server.readDocuments(...ids), 'readDocuments'),
   countEntries: () => relay(server.countEntries, 'countEntries'),
   push: (...batch) => relay(() => server.push(...batch), 'push'),
-  savePreferences: preferences =>
-    relay(() => server.savePreferences(preferences), 'savePreferences'),
+  updateUser: fields => relay(() => server.updateUser(fields), 'updateUser'),
 });

@@ -2,7 +2,7 @@ import type {AccountContext} from '@/services/account/context';
 import type {ExportStage} from '@/services/export/exportStage';
 import {openImportHistory} from '@/services/import/history';
 import type {ImportStage} from '@/services/import/importStage';
-import type {PhotosStage} from '@/services/photos/photosStage';
+import {openPhotos} from '@/services/photos/openPhotos';
 
 import {createTransfer} from './transfer';
 
@@ -12,7 +12,7 @@ import {createTransfer} from './transfer';
  */
 export const openTransfers = (context: AccountContext) => ({
   // It ends after the import, which reads its files.
-  photos: createTransfer<PhotosStage>(context),
+  photos: openPhotos(context),
   import: createTransfer<ImportStage>(context),
   export: createTransfer<ExportStage>(context),
   history: openImportHistory(context),

@@ -85,3 +85,16 @@ test('only the server writes the key id and the state of conversion', async () =
     expect(await isAllowed(attempt())).toBe(false);
   expect(await push('entries', [], {seq: 6, keyId})).toBe(true);
 });
+
+test("only an encrypted diary's owner stores its import salts, as bounded text", async () => {
+  const store = async (who, head, importSalts) =>
+    isAllowed((await diarySeenBy(who, head)).user.update({importSalts}));
+  expect(await store('the owner', ENCRYPTED, PAYLOAD)).toBe(true);
+  for (const attempt of [
+    ['another user', ENCRYPTED, PAYLOAD],
+    ['the owner', {}, PAYLOAD],
+    ['the owner', ENCRYPTED, [PAYLOAD]],
+    ['the owner', ENCRYPTED, 'A'.repeat(100_001)],
+  ])
+    expect(await store(...attempt)).toBe(false);
+});

@@ -79,10 +79,15 @@ const contract = createStore => () => {
   test("the listing has the diarist's files with their sizes, and nobody else's", async () => {
     const other = await aDiarist(createStore);
     const folder = `users/${other.uid}/`;
-    expect(await other.store.list(folder)).toEqual([]);
+    async function list() {
+      const files = [];
+      await other.store.list(folder, page => files.push(...page));
+      return files;
+    }
+    expect(await list()).toEqual([]);
     const {path} = await other.attachment();
     await other.put(path);
-    expect(await other.store.list(folder)).toEqual([
+    expect(await list()).toEqual([
       {name: path.replace(folder, ''), bytes: 100},
     ]);
   });

@@ -38,7 +38,7 @@ describe.each([
   afterEach(() => server.close?.());
 
   test('keeps one user record, whose preferences change without moving the head', async () => {
-    await server.savePreferences({themePref: 'dark'});
+    await server.updateUser({themePref: 'dark'});
     await server.openAccount();
     expect(await server.readHead()).toMatchObject({
       ...DEFAULT_PREFERENCES,

@@ -153,7 +153,9 @@ test('each list in the rules is one of the schemas, no longer and no shorter', (
     ['kind', 'bytes', 'removedAt'],
     ['entry', 'reason'],
     SCHEMAS.attachments.entries.kind.options,
+    // What a device may change in the user record, beside its preferences.
     ['seq', 'mark', 'previousMark'],
+    ['importSalts'],
     COLLECTIONS,
     ...schemas.flatMap(({entries}) => [
       Object.keys(entries),

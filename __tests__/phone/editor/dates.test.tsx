@@ -106,7 +106,9 @@ test('an editor that stays open past midnight says Yesterday', async () => {
   await startEntry('2024-12-01T23:59Z');
   expect(screen.getByText('Today, 23:59')).toBeOnTheScreen();
   await settle(61_000);
-  expect(screen.getByText('Yesterday, 23:59')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Date and time: Yesterday, 23:59'),
+  ).toHaveTextContent(/Yesterday$/);
 });
 
 test("a day before 1970 is not moved to then by Android's clamp", async () => {

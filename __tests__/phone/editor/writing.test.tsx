@@ -129,7 +129,9 @@ test('an empty calendar day offers to write about it', async () => {
   await press(/\b15 \w+ \d{4}/, 'radio');
   await press('Write about this day');
   await press('Put the pin here');
-  expect(screen.getByText(/^15 \w+ \d{4}, 12:00$/)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/^Date and time: 15 \w+ \d{4}, 12:00$/),
+  ).toBeOnTheScreen();
 });
 
 test('an untouched draft closes without a question', async () => {

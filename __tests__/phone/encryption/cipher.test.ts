@@ -9,6 +9,9 @@ import vectors from '../../fixtures/sealed.json';
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK: 'after first unlock',
   setItemAsync: jest.fn(),
+  getItemAsync: jest.fn(async () => null),
+  // On iOS it resolves whatever the keychain answers.
+  deleteItemAsync: async () => {},
 }));
 
 // The native module as its Kotlin source behaves on Android 9, under the library's own JavaScript.
@@ -69,4 +72,10 @@ test('the words are stored so that no new fingerprint can destroy them', async (
       keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
     },
   );
+});
+
+test('words that the keychain has not let go of are not taken for removed', async () => {
+  SecureStore.getItemAsync.mockResolvedValueOnce(vectors.words);
+  await expect(keyStore.remove('uid')).rejects.toThrow('still on this device');
+  await expect(keyStore.remove('uid')).resolves.toBeUndefined();
 });

@@ -3,10 +3,11 @@ import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {currentAccount} from '@/store/accountStore';
 
 import {WORDS} from '../../support/encryption';
-import {anEntry} from '../../support/entries';
+import {anEntry, UID} from '../../support/entries';
 import {previewIn} from '../../support/importing';
 import {nodeCipher} from '../../support/nodeCipher';
 import {press, renderApp, settle} from '../../support/renderApp';
+import {createMemoryServer} from '../../support/sync/memoryServer';
 import {aDayOneEntry, journalOf} from '../../support/transferFiles';
 
 const url = '/settings/encryption';
@@ -75,20 +76,35 @@ test('it is offered before a large import, whose preview waits meanwhile', async
   expect(screen.getByText('100 entries imported')).toBeOnTheScreen();
 });
 
-test('what is typed into place search stays on the device until it is sent', async () => {
-  const {call} = await renderApp();
-  await turnOn();
-  const searches = () =>
-    call.mock.calls.filter(([name]) => name === 'searchPlaces');
+describe('what is typed into place search', () => {
+  const sentBy = call =>
+    call.mock.calls.flatMap(([name, request]) =>
+      name === 'searchPlaces' ? request.query : [],
+    );
   async function type(text) {
     fireEvent.changeText(screen.getByLabelText('Search for a place'), text);
-    await settle(2000);
+    await settle(6000);
   }
 
-  await type('Kyoto');
-  expect(searches()).toEqual([]);
-  await press('Search the world');
-  await settle(2000);
-  await type('Kyoto clinic');
-  expect(searches().map(([, {query}]) => query)).toEqual(['Kyoto']);
+  test('stays on the device until it is sent', async () => {
+    const {call} = await renderApp();
+    await turnOn();
+    await type('Kyoto');
+    expect(sentBy(call)).toEqual([]);
+    await press('Search the world');
+    await settle(2000);
+    await type('Kyoto clinic');
+    expect(sentBy(call)).toEqual(['Kyoto']);
+  });
+
+  test('stays on a device that has yet to sync since another turned encryption on', async () => {
+    const server = createMemoryServer(UID);
+    await server.openAccount();
+    const {call} = await renderApp({syncServer: () => server});
+    await type('Porto');
+    await server.startEncryption({keyId: 'ab'.repeat(8)});
+    await type('Kyoto clinic');
+    expect(sentBy(call)).toEqual(['Porto']);
+    expect(screen.getByText('Search the world')).toBeOnTheScreen();
+  });
 });

@@ -36,6 +36,22 @@ test("the calendar marks a stay's later days, into the next month", async () => 
   expect(screen.getByTestId('entry-card')).toHaveTextContent(/3 nights/);
 });
 
+test('a young year shows no months ahead, and its book lists entries as it prints them', async () => {
+  await renderApp({
+    entries: [on('2027-01-05', {title: 'Frost'}), on('2027-02-03')],
+  });
+  jest.setSystemTime(Date.parse('2027-03-10T12:00Z'));
+  await press('Atlas');
+  await settle(500);
+  expect(screen.getByText('Mar')).toBeOnTheScreen();
+  expect(screen.queryByText('Apr')).toBeNull();
+  expect(screen.queryByText('trips')).toBeNull();
+
+  await press('Make a book');
+  await press(/Leave out/);
+  expect(screen.getAllByTestId('entry-card')[0]).toHaveTextContent(/Frost/);
+});
+
 test('Play goes on by itself, waits while paused or out of sight, and can start again', async () => {
   await renderApp({
     url: '/story/play?of=year:2024',
@@ -61,4 +77,14 @@ test('Play goes on by itself, waits while paused or out of sight, and can start 
   expectScene('Three');
   await press('Play again');
   expectScene('One');
+});
+
+test('Play cuts a long entry after a sentence', async () => {
+  await renderApp({
+    url: '/story/play?of=diary',
+    entries: [on('2024-05-01', {body: 'We walked until dark. '.repeat(20)})],
+  });
+  expect(
+    screen.getByText(/^(We walked until dark\. ?){4,9}$/),
+  ).toBeOnTheScreen();
 });

@@ -104,7 +104,7 @@ test('a refusal leaves the switch off, with a hint that leads to the system sett
   expect(screen.getByText(HINT)).toBeOnTheScreen();
   expect(scheduled()).toEqual([]);
   expect(usePreferencesStore.getState()).toMatchObject(DEFAULT_PREFERENCES);
-  await press('Open system settings');
+  await press('Open settings');
   expect(openSystemSettings).toHaveBeenCalled();
 });
 

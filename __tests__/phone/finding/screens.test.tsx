@@ -59,3 +59,11 @@ test('a group that cannot be stored says so, and keeps what was typed', async ()
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Travel');
 });
+
+test('the Dates chip takes the name of the range that was chosen', async () => {
+  await renderApp({url: '/search', entries: [anEntry()]});
+  await press('Dates');
+  await press('Last 30 days', 'checkbox');
+  await press('Done');
+  expect(screen.getByLabelText('Dates · Last 30 days')).toBeOnTheScreen();
+});

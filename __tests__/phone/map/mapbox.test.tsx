@@ -107,6 +107,28 @@ test('the shared sources and layers reach the native views, in order', () => {
   expect(reactStyle.iconRotate.stylevalue.value).toBe(90);
 });
 
+test('at rest, the map reports the pins and clusters in its whole view', async () => {
+  const query = NativeModules.RNMBXMapViewModule.queryRenderedFeaturesInRect;
+  const drawn = pins(2);
+  // Android answers with text.
+  query.mockResolvedValue({
+    data: Platform.OS === 'android' ? drawn : JSON.parse(drawn),
+  });
+  const onPinsDrawn = jest.fn();
+  showMap({onPinsDrawn});
+  await act(async () =>
+    native('RNMBXMapView').onMapChange({
+      nativeEvent: {type: RNMBXModule.EventTypes.MapIdle, payload: {}},
+    }),
+  );
+  expect(query.mock.lastCall.slice(1)).toEqual([
+    [],
+    [],
+    ['entries-pin', 'cluster-disc'],
+  ]);
+  expect(onPinsDrawn).toHaveBeenCalledWith(JSON.parse(drawn).features);
+});
+
 test('a layer shrinks its images, whose own scale an iOS release would ignore', () => {
   showMap();
   expect(native('RNMBXImages').images['pin-calm'].scale).toBeUndefined();

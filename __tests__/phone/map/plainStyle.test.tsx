@@ -4,7 +4,7 @@ import {MapView} from '@rnmapbox/maps';
 import {act, fireEvent, screen} from 'expo-router/testing-library';
 
 import MapboxView from '@/services/phone/map/MapboxView';
-import {STYLE_PATIENCE_MS} from '@/services/phone/map/mapStyle';
+import {STYLE_TIMEOUT_MS} from '@/services/phone/map/mapStyle';
 import {currentAccount} from '@/store/accountStore';
 
 import {renderApp, settle} from '../../support/renderApp';
@@ -29,7 +29,7 @@ const openMap = () => renderApp({map: {View: MapboxView, clearData() {}}});
 test('a style that arrives in time stays', async () => {
   await openMap();
   engine().props.onDidFinishLoadingStyle();
-  await settle(STYLE_PATIENCE_MS);
+  await settle(STYLE_TIMEOUT_MS);
   expect(native('RNMBXMapView').styleURL).toMatch(/^mapbox:/);
   expect(screen.queryByText(/Map not loaded/)).toBeNull();
 });
@@ -39,7 +39,7 @@ test('without its style the map draws pins on bare ground, says so, and comes ba
   const {presence} = currentAccount();
   act(() => presence.state.setState({online: false}));
   engine().props.onCameraChanged({properties: {center: [-8, 41], zoom: 9}});
-  await settle(STYLE_PATIENCE_MS);
+  await settle(STYLE_TIMEOUT_MS);
 
   expect(JSON.parse(native('RNMBXMapView').styleURL)).toMatchObject({
     sources: {},

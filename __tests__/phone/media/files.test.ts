@@ -86,8 +86,14 @@ test('a folder is listed and removed, and a missing one is no error', async () =
 });
 
 test("a path still leads to its file after an update has moved the app's folder", async () => {
-  jest.spyOn(Paths, 'document', 'get').mockReturnValue({uri: 'file:///moved/'});
-  expect(await files.uri('documents/media/a.jpg')).toBe(
+  let relaunched;
+  jest.isolateModules(() => {
+    jest
+      .spyOn(require('expo-file-system').Paths, 'document', 'get')
+      .mockReturnValue({uri: 'file:///moved/'});
+    relaunched = require('@/services/phone/files').files;
+  });
+  expect(await relaunched.uri('documents/media/a.jpg')).toBe(
     'file:///moved/media/a.jpg',
   );
 });
@@ -246,3 +252,19 @@ test('a video that the player cannot open is refused as damaged', async () => {
   ).rejects.toMatchObject({reason: 'unreadable'});
   expect(player.release).toHaveBeenCalled();
 });
+
+test.each(['size', 'remove'])(
+  'the library blocks, so the screen draws between many calls of %s',
+  async name => {
+    let clock = 0;
+    jest.spyOn(Date, 'now').mockImplementation(() => clock);
+    jest
+      .spyOn(File.prototype, 'validatePath')
+      .mockImplementation(() => clock++);
+    const drawnAt = new Promise(resolve => setTimeout(() => resolve(clock)));
+    for (let count = 0; count < 60; count++)
+      await files[name]('cache/none.jpg');
+    jest.restoreAllMocks();
+    expect(await drawnAt).toBeLessThan(20);
+  },
+);

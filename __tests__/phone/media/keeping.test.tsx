@@ -62,7 +62,7 @@ test('a saved photo leaves on Save, by way of Recently deleted, and then from ev
 });
 
 test('with Wi-Fi only, media waits on mobile data and the Sync screen says so', async () => {
-  const app = await renderApp({url: '/settings'});
+  const app = await renderApp({url: '/settings/sync'});
   fireEvent(screen.getByLabelText('Upload on Wi-Fi only'), 'valueChange', true);
   await settle();
   app.unmount();

@@ -63,3 +63,10 @@ test('a lent stream, which has no size, is read from a copy that then goes', asy
   expect(await middleOf(await files.read(LENT))).toBe('hot');
   expect(await files.list('cache/temporary')).toEqual([]);
 });
+
+test("a file from a maker's own file manager, which takes no handle, is read from a copy", async () => {
+  jest.spyOn(File.prototype, 'open').mockImplementationOnce(() => {
+    throw new Error(`File handle is not supported for ${LENT}`);
+  });
+  expect(await middleOf(await files.read(LENT))).toBe('hot');
+});

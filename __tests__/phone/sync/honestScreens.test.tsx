@@ -7,6 +7,7 @@ import {currentAccount} from '@/store/accountStore';
 import {describeConflict} from '@/store/diaryStore';
 import {changeEntry, draftNewEntry} from '@/store/draftStore';
 
+import {WORDS} from '../../support/encryption';
 import {anEntry, UID} from '../../support/entries';
 import {anAttachment} from '../../support/fakeMedia';
 import {press, renderApp, settle} from '../../support/renderApp';
@@ -26,7 +27,7 @@ const hanging = uid => ({
 });
 
 test.each([
-  ['runs', hanging, /is on its way/],
+  ['runs', hanging, /Checking for a backup/],
   ['fails', createOfflineServer, /has not arrived yet/],
 ])(
   'while a first fetch %s, no screen calls the diary empty',
@@ -52,17 +53,38 @@ test.each([
   },
 );
 
+test('a new phone stops asking for the twelve words once they are typed', async () => {
+  const server = createMemoryServer(UID);
+  const connected = {
+    syncServer: () => server,
+    call: async (name, request) => server[name](request),
+  };
+  const old = await renderApp({...connected, entries: [anEntry()]});
+  await act(() => currentAccount().keyring.turnOn(WORDS));
+  await settle(1000);
+  await old.unmount();
+
+  await renderApp(connected);
+  await settle(1000);
+  expect(screen.getByText(/needs your twelve words/)).toBeOnTheScreen();
+  server.countRange = () => new Promise(() => {});
+  await act(() => currentAccount().keyring.unlock(WORDS));
+  await settle();
+  expect(screen.queryByText(/twelve words/)).toBeNull();
+  expect(screen.getByText(/Checking for a backup/)).toBeOnTheScreen();
+});
+
 test('Settings stops saying "today" once the day of the last sync is over', async () => {
   const server = createMemoryServer(UID);
   await server.openAccount();
   await renderApp({url: '/settings', syncServer: () => server});
-  expect(screen.getByText(/^today at/)).toBeOnTheScreen();
+  expect(screen.getByText(/today at/)).toBeOnTheScreen();
 
   server.readHead = () => Promise.reject(new Error('Offline'));
   await settle(MINUTE_MS);
   jest.setSystemTime(Date.now() + 2 * DAY_MS);
   await settle(MINUTE_MS);
-  expect(screen.queryByText(/^today at/)).toBeNull();
+  expect(screen.queryByText(/today at/)).toBeNull();
   expect(screen.getByText(/\d{4} at .*pending/)).toBeOnTheScreen();
 });
 

@@ -1,14 +1,13 @@
-import * as Network from 'expo-network';
 import {act, screen} from 'expo-router/testing-library';
 
+import {setConnected} from '@/__tests__/support/appState';
 import {anEntry, UID} from '@/__tests__/support/entries';
+import {anAttachment} from '@/__tests__/support/fakeMedia';
 import {press, renderApp, settle} from '@/__tests__/support/renderApp';
 import {twoDevices} from '@/__tests__/support/sync/devices';
 import {accountKey} from '@/services/storage/keys';
 import {interceptRequests} from '@/services/sync/server';
-
-const setConnected = isConnected =>
-  act(() => Network.addNetworkStateListener.mock.lastCall[0]({isConnected}));
+import {currentAccount} from '@/store/accountStore';
 
 async function launch({fails = _request => false, ...options} = {}) {
   const {server} = await twoDevices({lookedUp: true});
@@ -34,6 +33,20 @@ test('a failure is explained, and a connection that returns ends it at once', as
   await settle();
   expect(screen.getByText('Backed up')).toBeTruthy();
   expect(screen.getByText(/^Last synced .* · 0 pending$/)).toBeTruthy();
+});
+
+test('a diary is not called backed up while another device has the only copy of a photo', async () => {
+  const entry = anEntry();
+  await launch({entries: [entry]});
+  expect(screen.getByText('Backed up')).toBeTruthy();
+  await act(() =>
+    currentAccount().diary.put('attachments', [
+      anAttachment({entryId: entry.id}),
+    ]),
+  );
+  await settle(5000);
+  expect(screen.getByText('1 more not backed up')).toBeTruthy();
+  expect(screen.getByText('Partly backed up')).toBeTruthy();
 });
 
 test('a refused entry is named, with the reason', async () => {

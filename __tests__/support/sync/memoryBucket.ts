@@ -51,7 +51,7 @@ export function createMemoryBucket(server: MemoryServer) {
     async remove(path) {
       if (recordOf(path)?.deleted) objects.delete(nameOf(path));
     },
-    list: async () => list(),
+    list: async (_, onPage) => onPage(list()),
     async sweepPlain() {
       const keyId = (await server.readHead())?.keyId;
       if (!keyId) return {files: [], left: 0, sealed: 0};

@@ -125,8 +125,9 @@ export function createMemoryServer(
       if (accepted) write(documents, moved);
       return accepted;
     },
-    async savePreferences(preferences) {
-      head = {...head!, ...preferences};
+    async updateUser(fields) {
+      if (!head) throw new Error('No document to update.');
+      head = {...head, ...fields};
     },
   };
 

@@ -1,5 +1,6 @@
 import {DAY_MS} from '@/domain/dates';
-import {backUpAgain, listOnlyHere} from '@/services/account/backup';
+import {backUpAgain} from '@/services/account/backup';
+import {listOnlyHere} from '@/services/account/onlyHere';
 
 import {anEntry, UID} from '../../support/entries';
 import {anAccount, connectTo} from '../../support/nodeAccount';

@@ -63,3 +63,11 @@ test('a wipe that the first release left unfinished is finished', async () => {
     0, 0,
   ]);
 });
+
+test('a diary that cannot be read is not said to be awaiting a wipe', async () => {
+  await launch();
+  await session.signIn();
+  services.storage.getAllKeys = () => Promise.reject(new Error('Busy'));
+  await launch();
+  expect(onFailure.mock.calls.join()).not.toContain('cleared');
+});

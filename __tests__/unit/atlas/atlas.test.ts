@@ -10,6 +10,7 @@ import {encodeRoute} from '@/domain/walks/route';
 import {anEntry} from '../../support/entries';
 import {anAccount} from '../../support/nodeAccount';
 import {settle} from '../../support/nodeEditing';
+import {servingSites} from '../../support/places';
 
 const LISBON = {lat: 38.72, lng: -9.14, city: 'Lisbon', countryCode: 'PT'};
 const BERLIN = {lat: 52.52, lng: 13.4, city: 'Berlin', countryCode: 'DE'};
@@ -178,4 +179,28 @@ test('a stay that is written at check-in counts its nights as they pass', async 
     [1, 1],
     [4, 2],
   ]);
+});
+
+test('namesakes go by their regions, and by where they lie until those are known', async () => {
+  jest.useFakeTimers();
+  const towns = [
+    {...OREGON, name: 'Portland', region: 'Oregon'},
+    {...MAINE, name: 'Portland', region: 'Maine'},
+  ];
+  const {diary, atlas} = await anAccount({call: servingSites(towns)});
+  const names = () =>
+    rows(atlas.state.getState().counted.atlas, ALL_TIME, 'city').map(
+      ({name}) => name,
+    );
+  await diary.put(
+    'entries',
+    [OREGON, MAINE].map(city => anEntry({...city, lookedUp: true})),
+  );
+  await jest.advanceTimersByTimeAsync(500);
+  const atFirst = names();
+  await jest.advanceTimersByTimeAsync(3000);
+  jest.useRealTimers();
+
+  expect(atFirst).toEqual(['Portland (east)', 'Portland (west)']);
+  expect(names()).toEqual(['Portland (Maine)', 'Portland (Oregon)']);
 });

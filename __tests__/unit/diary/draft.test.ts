@@ -193,7 +193,6 @@ test.each([
     'Down to the river.',
     'And on. '.repeat(9),
   ],
-  [`${'on '.repeat(30)}\nThe end`, 'on '.repeat(30), 'The end'],
   ['', '', ''],
 ])(
   'an untitled card of %j is headed by its first line',
@@ -201,3 +200,7 @@ test.each([
     expect(splitHeadline(body)).toEqual({headline, rest});
   },
 );
+
+test('an opening that runs on is no headline', () => {
+  expect(splitHeadline(`${'on '.repeat(30)}\nThe end`)).toBeNull();
+});

@@ -12,7 +12,7 @@ import {
   findMisspelling,
   listCompletions,
   readWords,
-  spellSecret,
+  secretToWords,
 } from '@/domain/encryption/words';
 import {LIMITS} from '@/domain/limits';
 import {MOODS} from '@/domain/records/schemas';
@@ -41,7 +41,7 @@ async function through(change, bytes, to = path) {
 
 describe('the fixed vectors', () => {
   test('the secret gives these words, and the words these keys', () => {
-    expect(spellSecret(Buffer.from(vectors.secret, 'hex'))).toBe(WORDS);
+    expect(secretToWords(Buffer.from(vectors.secret, 'hex'))).toBe(WORDS);
     const {recordKey, mediaKey, ...ids} = deriveSecrets(WORDS, vectors.uid);
     expect(vectors).toMatchObject({
       ...ids,

@@ -1,7 +1,8 @@
+import {deriveSecrets} from '@/domain/encryption/secrets';
 import {COLLECTIONS} from '@/domain/records/schemas';
 import {traceShot} from '@/services/photos/traceShot';
 
-import {WORDS} from '../../support/encryption';
+import {OTHER_WORDS, WORDS} from '../../support/encryption';
 import {UID} from '../../support/entries';
 import {anAttachment, jpegOf} from '../../support/fakeMedia';
 import {importIn, previewIn} from '../../support/importing';
@@ -73,4 +74,47 @@ test('a photo that was added before turning on is still known after', async () =
   await account.diary.addImported('attachments', [anAttachment({id, entryId})]);
   await account.keyring.turnOn(WORDS);
   expect(traceShot(account, 'shot').added).toBe('here');
+});
+
+describe('a file that was imported under other words adds nothing', () => {
+  async function expectKnownEverywhere(a, words) {
+    await a.sync.backUpAgain();
+    const c = await aSyncedAccount(a.server);
+    await c.keyring.unlock(words);
+    await c.sync.syncNow();
+    for (const account of [a, c])
+      expect(
+        (await importIn(account, exportOf('A'), 'a.zip')).receipt,
+      ).toMatchObject({imported: 0, photos: 0, alreadyHere: 2});
+    expect(JSON.stringify(a.server.peekHead())).not.toContain(
+      deriveSecrets(WORDS, UID).importSalt,
+    );
+  }
+
+  async function importedUnderWords() {
+    const a = await aSyncedAccount();
+    await a.keyring.turnOn(WORDS);
+    await importIn(a, exportOf('A'), 'a.zip');
+    await a.sync.syncNow();
+    return a;
+  }
+
+  test('after Start over on the device that lost them', async () => {
+    const {server, services, close} = await importedUnderWords();
+    await close();
+    await services.keyStore.remove(UID);
+    const {storage} = services;
+    const a = await anAccount({...connectTo(server), storage});
+    await a.keyring.startOver(OTHER_WORDS);
+    await expectKnownEverywhere({...a, server}, OTHER_WORDS);
+  });
+
+  test('after Start over on a device that never had them', async () => {
+    const a = await importedUnderWords();
+    const b = await aSyncedAccount(a.server);
+    await b.keyring.startOver(OTHER_WORDS);
+    await a.sync.syncNow();
+    await a.keyring.unlock(OTHER_WORDS);
+    await expectKnownEverywhere(a, OTHER_WORDS);
+  });
 });

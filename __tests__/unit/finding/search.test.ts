@@ -272,3 +272,13 @@ describe('a passage', () => {
     expect(passageOf('Kites', termsOf('river'), 1)).toBeNull();
   });
 });
+
+test.each([
+  ['usa', 'US', 1],
+  ['burma', 'MM', 1],
+  ['the', 'US', 0],
+  ['of', 'US', 0],
+])("a country's nicknames: %s in %s finds %i", (text, countryCode, count) => {
+  const entry = anEntry({countryCode, body: 'x', placeName: null, city: null});
+  expect(search([entry], {text})).toHaveLength(count);
+});

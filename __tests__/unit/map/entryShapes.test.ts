@@ -40,6 +40,18 @@ test('a change of words leaves the text as it was, so nothing is sent again', as
   expect(drawn[1].pins).toBe(drawn[0].pins);
 });
 
+test.each([{lat: 1}, {mood: 'sad'}, {kind: 'city'}, {id: 'b'}])(
+  'a change to %j redraws the pin',
+  async change => {
+    const {drawn, follow} = aFeed();
+    for (const fields of [{}, change]) {
+      follow([anEntry({id: 'a', ...fields})]);
+      await jest.runAllTimersAsync();
+    }
+    expect(drawn[1].pins).not.toBe(drawn[0].pins);
+  },
+);
+
 test('a map that is out of sight does no work, and catches up once', async () => {
   const {drawn, follow} = aFeed();
   const entries = [anEntry()];

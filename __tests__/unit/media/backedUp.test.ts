@@ -1,6 +1,7 @@
 import {daysLeft} from '@/domain/sync/recentlyDeleted';
-import {backUpEverything, listOnlyHere} from '@/services/account/backup';
+import {backUpEverything} from '@/services/account/backup';
 import {countBackedUp} from '@/services/account/countBackedUp';
+import {listOnlyHere} from '@/services/account/onlyHere';
 
 import {saveDraft, settle} from '../../support/nodeEditing';
 import {

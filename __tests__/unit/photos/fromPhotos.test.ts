@@ -12,41 +12,24 @@ import {
   splitProposal,
 } from '@/domain/photos/proposals';
 import {undoPastImport} from '@/services/import/importFlow';
-import {addRoll, reviewAgain} from '@/services/photos/addRoll';
-import {changeRoll, choosePhotos} from '@/services/photos/choosePhotos';
+import {reviewAgain} from '@/services/photos/addRoll';
 
-import {createMemoryStorage} from '../../support/memoryStorage';
-import {anAccount} from '../../support/nodeAccount';
-import {aPick, onDevice} from '../../support/nodeEditing';
+import {UID} from '../../support/entries';
+import {
+  add,
+  choose,
+  diaryOf,
+  edit,
+  leave,
+  mediaCounts,
+  rollOf,
+  sizes,
+} from '../../support/fromPhotos';
+import {anAccount, connectTo} from '../../support/nodeAccount';
+import {onDevice} from '../../support/nodeEditing';
 import {servingSites} from '../../support/places';
 import {aBurst, aPhoto, JAPAN, SPOTS} from '../../support/roll';
-
-const rollOf = account => account.transfers.photos.state.getState().stage.roll;
-const sizes = account =>
-  rollOf(account).proposals.map(({shots}) => shots.length);
-const diaryOf = account => account.view.state.getState();
-const mediaCounts = account =>
-  diaryOf(account)
-    .entries.map(({id}) => diaryOf(account).attachments.get(id)?.length)
-    .reverse();
-const edit = (account, change) =>
-  changeRoll(account, ({proposals}) => ({proposals: change(proposals)}));
-
-async function choose(files, given?) {
-  const account = given ?? (await anAccount());
-  account.services.picker.pickMany = async () =>
-    files.map(({name, buffer}) => aPick(account, name, buffer));
-  await choosePhotos(account);
-  return account;
-}
-
-async function add(account) {
-  await addRoll(account);
-  return account.transfers.import.state.getState().stage;
-}
-
-const leave = ({transfers}) =>
-  Promise.all([transfers.photos.reset(), transfers.import.reset()]);
+import {createMemoryServer} from '../../support/sync/memoryServer';
 
 test("offline, 40 photos become ten entries on Japan's clock, and leave no picked file behind", async () => {
   const account = await choose([...JAPAN].reverse());
@@ -202,6 +185,50 @@ test('Undo takes entries and group away, and they can be added again', async () 
   expect(mediaCounts(account)).toEqual([6, 2]);
 });
 
+describe('a line that was typed has no other copy, so it', () => {
+  async function addWithLine(words, given?) {
+    const account = await choose(JAPAN.slice(0, 8), given);
+    edit(account, all => changeProposal(all, all[0].key, {words}));
+    const {past} = await add(account);
+    await leave(account);
+    return {account, past};
+  }
+
+  test('waits in Recently deleted after Undo, with its photos', async () => {
+    const {account, past} = await addWithLine('Incense');
+    const onUndone = jest.fn();
+    await undoPastImport(account, past, onUndone);
+    expect(onUndone).toHaveBeenCalledWith(2);
+    expect(diaryOf(account).entries).toEqual([]);
+
+    await account.diary.restoreVersions(
+      diaryOf(account).versions.map(({id}) => id),
+    );
+    expect(diaryOf(account).entries).toMatchObject([{body: 'Incense'}]);
+    expect(mediaCounts(account)).toEqual([6]);
+  });
+
+  test('survives another device adding the same photos', async () => {
+    const server = createMemoryServer(UID);
+    const first = await addWithLine(
+      'Incense',
+      await anAccount(connectTo(server)),
+    );
+    await first.account.sync.syncNow();
+    const {account: offline} = await addWithLine('Rain');
+    await offline.close();
+
+    const {storage} = offline.services;
+    const online = await anAccount({...connectTo(server), storage});
+    await online.sync.syncNow();
+    expect(
+      diaryOf(online)
+        .entries.map(({body}) => body)
+        .sort(),
+    ).toEqual(['', 'Incense', 'Rain']);
+  });
+});
+
 test('after Cancel, only the rest is still ticked', async () => {
   const account = await choose(JAPAN);
   const stop = account.view.state.subscribe(({entries}) => {
@@ -215,33 +242,6 @@ test('after Cancel, only the rest is still ticked', async () => {
   expect((await add(account)).receipt.imported).toBe(10 - receipt.imported);
   expect(mediaCounts(account)).toEqual([6, 2, 3, 1, 5, 7, 4, 3, 4, 5]);
   expect(diaryOf(account).groups).toHaveLength(1);
-});
-
-test('after a kill at any write, choosing the same photos adds each exactly once', async () => {
-  const first = await choose(JAPAN);
-  const {storage} = first.services;
-  const disks = [];
-  const setItem = storage.setItem;
-  storage.setItem = async (key, value) => {
-    await setItem(key, value);
-    if (/\/(entries|attachments|groups)\//.test(key))
-      disks.push(new Map(storage.values));
-  };
-  await add(first);
-  await first.close();
-  expect(disks.length).toBeGreaterThan(3);
-
-  for (const disk of disks.slice(0, 8)) {
-    const account = await choose(
-      JAPAN,
-      await anAccount({storage: createMemoryStorage(disk)}),
-    );
-    if (rollOf(account).proposals.some(({ticked}) => ticked))
-      await add(account);
-    expect(mediaCounts(account)).toEqual([6, 2, 3, 1, 5, 7, 4, 3, 4, 5]);
-    expect(diaryOf(account).groups).toHaveLength(1);
-    expect(account.diary.store.records('attachments')).toHaveLength(40);
-  }
 });
 
 test('a bad file is named, makes no empty entry, and the rest go on', async () => {

@@ -1,4 +1,4 @@
-import {MOST_KEPT_CHARACTERS} from '@/services/places/keptCells';
+import {MAX_KEPT_CHARACTERS} from '@/services/places/keptCells';
 
 import {anEntry} from '../../support/entries';
 import {anAccount} from '../../support/nodeAccount';
@@ -60,7 +60,7 @@ test('wherever one has been is named with no connection, also beside where one h
 test('the cells used longest ago make room, but never a pinned one', async () => {
   const large = {
     ...aCell([PORTO]),
-    names: 'x'.repeat(MOST_KEPT_CHARACTERS / 8.5),
+    names: 'x'.repeat(MAX_KEPT_CHARACTERS / 8.5),
   };
   const account = await anAccount({
     call: async (_name, request) => request.corners.map(() => large),

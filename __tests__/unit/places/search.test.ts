@@ -47,6 +47,11 @@ test.each([
   expect(gazetteer.search(query)[0]).toMatchObject({name, detail});
 });
 
+test('places that are called as typed come before those that only some language calls so', () => {
+  const found = gazetteer.search('Porto', {lat: 41, lng: -9}).slice(0, 5);
+  expect(found.filter(({name}) => !name.includes('Porto'))).toEqual([]);
+});
+
 test('the nearer of two namesakes comes first', () => {
   const country = near => gazetteer.search('cambridge', near)[0].countryCode;
   expect(country({lat: 42, lng: -71})).toBe('US');

@@ -1,4 +1,5 @@
 import {anEntry} from '@/__tests__/support/entries';
+import {groupsNamed} from '@/__tests__/support/groups';
 import {
   aDevice,
   at,
@@ -61,6 +62,40 @@ test('a record that was rewritten during a pull, and put back by a restore, stil
   await b.sync();
   expect(idsOn(b)).toEqual(['entry', 'moved']);
 });
+
+test.each([
+  ['as soon as its page has been read', 'readHead', false],
+  ['while the pull is cut off', 'readPage', true],
+  ['before the device looks again', 'readHead', true],
+])(
+  'so does one in a long pull, if the restore comes %s',
+  async (_when, lastRequest, isCutOff) => {
+    const {server, a, b} = await twoDevices();
+    await a.diary.put('groups', groupsNamed('Moved', 'Stays'));
+    const entries = Array.from({length: 501}, () => anEntry());
+    await a.diary.put('entries', entries);
+    await a.sync();
+    const restore = server.takeBackup();
+    const isOver = () => b.store.checkpoint.cursor > 1;
+    let pages = 0;
+    b.relay = async (send, name) => {
+      if (name === 'readPage' && !pages++) {
+        await a.diary.put('groups', groupsNamed('MOVED'));
+        await a.sync();
+      } else if (pages && name === lastRequest) {
+        if (!isCutOff) restore();
+        else if (name === 'readPage' || isOver()) throw new Error('Cut off');
+      }
+      return send();
+    };
+    await b.sync().catch(() => {});
+
+    restore();
+    b.relay = send => send();
+    await b.sync();
+    expect(b.store.record('groups', 'moved')).toBeDefined();
+  },
+);
 
 test('the repair keeps edits from both histories, and a delete', async () => {
   const {server, a, b} = await twoDevices();

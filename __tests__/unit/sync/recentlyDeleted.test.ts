@@ -122,3 +122,19 @@ test('the days left run from 30 to 0, whatever the clocks say', () => {
     [-5, 0, 1, 29.5, 30, 40].map(days => daysLeft(0, days * DAY_MS)),
   ).toEqual([30, 30, 29, 1, 0, 0]);
 });
+
+test('a deleted entry comes back as it was, and not with the words that once lost a conflict', async () => {
+  const {a, b} = await twoDevices();
+  b.clock = at('10:00');
+  await b.edit('entry', {body: 'Earlier'});
+  a.clock = at('10:05');
+  await a.edit('entry', {body: 'Later'});
+  b.clock = at('10:10');
+  await b.edit('entry', {mood: 'calm'});
+  await syncInTurn(a, b);
+
+  const {undo} = await b.diary.deleteSeveral(['entry']);
+  await undo();
+  expect(b.entry('entry').body).toBe('Later');
+  expect(b.versions()).toEqual(['Earlier']);
+});

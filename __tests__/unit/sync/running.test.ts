@@ -41,7 +41,7 @@ test('a preference chosen offline outlasts a relaunch, and joins those of the ac
   const {sync, preferences} = await relaunch(offline, {
     syncServer: () => server,
   });
-  await server.savePreferences({reminderTime: '21:30'});
+  await server.updateUser({reminderTime: '21:30'});
   await sync.syncNow();
   const both = {themePref: 'dark', reminderTime: '21:30'};
   expect(await server.readHead()).toMatchObject(both);

@@ -67,6 +67,20 @@ describe('a later export of a Polarsteps trip', () => {
     expect(entries()).toMatchObject([{distanceM: 1112}]);
   });
 
+  test('leaves a route that is edited while the import runs', async () => {
+    await importIn(account, trackOf(2));
+    const {history} = account.transfers;
+    const {note} = history;
+    history.note = async (...past) => {
+      history.note = note;
+      await account.diary.changeEntries([entries()[0].id], {distanceM: 500});
+      return note(...past);
+    };
+    const {receipt} = await importIn(account, trackOf(4));
+    expect(entries()).toMatchObject([{distanceM: 500}]);
+    expect(receipt.amendments).toEqual([]);
+  });
+
   test('leaves a route that was edited, and an earlier export shortens none', async () => {
     await importIn(account, trackOf(3));
     expect((await previewIn(account, trackOf(2))).preview.amendments).toEqual(

@@ -199,6 +199,25 @@ test('one to ten photos, upright or wide, leave no page half empty and are sharp
   );
 });
 
+test('a wide and an upright photo with a page to themselves stand in one column', () => {
+  const [{pieces}] = aBook([{photos: [WIDE, UPRIGHT]}]).pages;
+  const [upper, lower] = pieces[0].collage.pictures;
+  expect(lower.x).toBe(upper.x);
+  expect(lower.width).toBeCloseTo(upper.width);
+});
+
+test.each(['a5', 'a4', 'letter'])(
+  'a wide photo on a cover of %s is cropped no further than to 200 ppi',
+  paper => {
+    for (const photo of [WIDE, {width: 2048, height: 1152}, PANORAMA]) {
+      const book = aBook([{photos: [photo]}], {paper});
+      const [[cover]] = book.attachments.values();
+      const [{longEdge}] = listPictures({...book, cover});
+      expect(Math.floor((longEdge / 220) * 200)).toBeLessThanOrEqual(2048);
+    }
+  },
+);
+
 test('a page ends with a sentence if it can, and never inside an emoji', () => {
   expect(cutText('One two three. Four five six seven eight', 6, 2)).toEqual([
     'One two three.',

@@ -125,6 +125,44 @@ test.each([30, 700])(
   },
 );
 
+describe('a recent move', () => {
+  const NEW_HOME = {...BERLIN, placeName: 'Home'};
+
+  /** The trips, as seen on the last of these days after a year in Porto. */
+  function namesAfter(...spells) {
+    const diary = diaryOf('2025-01-01', [365, PORTO], ...spells);
+    return tripsOf(diary, diary.at(-1).localDate).map(nameTrip);
+  }
+
+  test.each([31, 45, 89])('is no trip after %i days there', days => {
+    expect(namesAfter([days, BERLIN])).toEqual([]);
+  });
+
+  test('is no trip as soon as a place there is called Home', () => {
+    expect(namesAfter([4, BERLIN])).toEqual(['Berlin']);
+    expect(namesAfter([3, BERLIN], [1, NEW_HOME])).toEqual([]);
+  });
+
+  test('has trips of its own', () => {
+    expect(namesAfter([35, BERLIN], [3, BERGEN])).toEqual(['Bergen']);
+  });
+
+  test('was a trip after all if one comes back', () => {
+    expect(namesAfter([35, NEW_HOME], [1, PORTO])).toEqual(['Berlin']);
+  });
+
+  test('is not two visits with nothing written between them', () => {
+    expect(namesAfter([3, BERLIN], [60, null], [3, BERLIN])).toEqual([
+      'Berlin',
+      'Berlin',
+    ]);
+  });
+
+  test('is not a long stop on a journey', () => {
+    expect(namesAfter([20, TOKYO], [35, KYOTO])).toEqual(['Tokyo and Kyoto']);
+  });
+});
+
 test.each([
   ['apart', [1, AVEIRO], [1, PORTO], [1, AVEIRO], [4, PORTO]],
   ['in a row', [2, AVEIRO], [5, PORTO]],

@@ -142,3 +142,15 @@ test('a new line takes the pin to its start, to be looked up again', () => {
     lookedUp: false,
   });
 });
+
+test('a route read coarsely keeps its ends, and passes within that spacing of every point', () => {
+  const {route} = encodeRoute([ramble(300)]);
+  const [whole] = decodeRoute(route);
+  const [coarse] = decodeRoute(route, 40);
+  expect(coarse.length).toBeLessThan(whole.length / 2);
+  expect([coarse[0], coarse.at(-1)]).toEqual([whole[0], whole.at(-1)]);
+  const gaps = whole.map(point =>
+    Math.min(...coarse.map(kept => metresBetween(kept, point))),
+  );
+  expect(Math.max(...gaps)).toBeLessThan(40);
+});

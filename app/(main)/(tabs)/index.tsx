@@ -6,6 +6,7 @@ import LocateButton from '@/components/map/LocateButton';
 import MapChips from '@/components/map/MapChips';
 import MapControls from '@/components/map/MapControls';
 import MapNotices from '@/components/map/MapNotices';
+import {ALL_TIME} from '@/domain/atlas/period';
 import {useDraftPin} from '@/hooks/map/useDraftPin';
 import {useMapCamera} from '@/hooks/map/useMapCamera';
 import {useMapPeriod} from '@/hooks/map/useMapPeriod';
@@ -27,6 +28,7 @@ export default function MapRoute() {
         <EntriesMap
           entries={entries}
           framing={target}
+          remembersPins={period === ALL_TIME}
           raised={pin}
           track={track}
           showsPosition={showsPosition}

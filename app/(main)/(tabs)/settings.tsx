@@ -7,7 +7,6 @@ import ScrollBody from '@/components/common/ScrollBody';
 import Section from '@/components/common/Section';
 import Wordmark from '@/components/common/Wordmark';
 import GroupsRow from '@/components/groups/GroupsRow';
-import WifiOnlyRow from '@/components/media/WifiOnlyRow';
 import PlaceCredit from '@/components/places/PlaceCredit';
 import ReminderRow from '@/components/reminder/ReminderRow';
 import AccountSection from '@/components/settings/AccountSection';
@@ -23,17 +22,18 @@ export default function SettingsRoute() {
         <Wordmark />
         <AccountBanner />
         <TotalsCard />
-        <ThemeSection />
         <Section label="Diary">
-          <SyncRow />
-          <WifiOnlyRow />
           <ReminderRow />
           <GroupsRow />
           <AreasRow />
-          <TransferRow />
           <RecentlyDeletedRow />
+        </Section>
+        <Section label="Backup and privacy">
+          <SyncRow />
+          <TransferRow />
           <PrivacyRow />
         </Section>
+        <ThemeSection />
         <AccountSection />
         <PlaceCredit />
       </ScrollBody>

@@ -3,6 +3,7 @@ import {useLocalSearchParams} from 'expo-router';
 import EmptyState from '@/components/common/EmptyState';
 import IconButton from '@/components/common/IconButton';
 import Loading from '@/components/common/Loading';
+import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import EntryPage from '@/components/entry/EntryPage';
 import EntrySteps from '@/components/timeline/EntrySteps';
@@ -20,11 +21,13 @@ export default function EntryRoute() {
         {loading ? (
           <Loading />
         ) : (
-          <EmptyState
-            icon="text-box-remove-outline"
-            title="This entry is not in your diary"
-            hint="If it was deleted, look under Recently deleted in Settings."
-          />
+          <ScrollBody>
+            <EmptyState
+              icon="text-box-remove-outline"
+              title="This entry is not in your diary"
+              hint="If it was deleted, look under Recently deleted in Settings."
+            />
+          </ScrollBody>
         )}
       </StackScreen>
     );

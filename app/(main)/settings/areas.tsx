@@ -4,6 +4,7 @@ import AreaCard from '@/components/areas/AreaCard';
 import AreasWifiRow from '@/components/areas/AreasWifiRow';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
+import PageActions from '@/components/common/PageActions';
 import ScrollBody from '@/components/common/ScrollBody';
 import Section from '@/components/common/Section';
 import StackScreen from '@/components/common/StackScreen';
@@ -24,11 +25,13 @@ export default function AreasRoute() {
             <Section note="Keep Inkmile open until an area is saved. Signing out removes them all.">
               <AreasWifiRow />
             </Section>
-            <Button
-              icon="plus"
-              label="Save another area"
-              onPress={chooseArea}
-            />
+            <PageActions>
+              <Button
+                icon="plus"
+                label="Save another area"
+                onPress={chooseArea}
+              />
+            </PageActions>
           </>
         ) : (
           <EmptyState

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 
+import BottomBar from '@/components/common/BottomBar';
 import Button from '@/components/common/Button';
 import EmptyState from '@/components/common/EmptyState';
 import Loading from '@/components/common/Loading';
-import SafeArea from '@/components/common/SafeArea';
 import ScrollBody from '@/components/common/ScrollBody';
 import StackScreen from '@/components/common/StackScreen';
 import GroupList from '@/components/groups/GroupList';
@@ -37,15 +37,15 @@ export default function GroupsRoute() {
           )}
         </ScrollBody>
       )}
-      <SafeArea bottom>
+      <BottomBar className="p-4">
         <Button
           icon="plus"
           label="New group"
-          className="m-4"
+
           disabled={loading}
           onPress={() => setCreating(true)}
         />
-      </SafeArea>
+      </BottomBar>
       {creating && <GroupSheet onClose={() => setCreating(false)} />}
     </StackScreen>
   );

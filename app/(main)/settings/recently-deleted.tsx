@@ -2,7 +2,7 @@ import Button from '@/components/common/Button';
 import Loading from '@/components/common/Loading';
 import StackScreen from '@/components/common/StackScreen';
 import DeletedList from '@/components/versions/DeletedList';
-import {eraseDeleted} from '@/components/versions/versionActions';
+import {askToDeleteForGood} from '@/components/versions/versionActions';
 import {useRecentlyDeleted} from '@/hooks/versions/useRecentlyDeleted';
 import {useSyncStore} from '@/store/syncStore';
 
@@ -20,7 +20,7 @@ export default function RecentlyDeletedRoute() {
             look="link"
             label="Empty"
             className="mr-2"
-            onPress={() => eraseDeleted(items)}
+            onPress={() => askToDeleteForGood(items)}
           />
         ) : null
       }

@@ -6,26 +6,26 @@ import type {Volume} from './volumes';
 import {countryName} from '../../countries';
 
 /** Under the map, in rows of three. */
-const MOST_PLACES = 18;
+const MAX_PLACES = 18;
 const LEGEND = {heading: 112, row: 27};
 
 function drawCover(book: Book, volume: Volume, read: ReadPicture) {
   const {title, cover, paper, formats} = book;
-  const {width, height} = coverPictureOf(paper);
+  const {width, height} = coverPictureOf(paper, cover);
   const picture = cover
     ? image(read(cover))
     : drawRoute(book, {
         width: width / paper.scale,
         height: height / paper.scale,
       })?.map;
-  return markup`<section class="cover"><figure>${picture}</figure>
+  return markup`<section class="cover"><figure style="max-height: ${height}pt">${picture}</figure>
 <div><h1 dir="auto" style="font-size: ${coverTitleSize(title) * paper.width}pt">${title}</h1><p>${formats.dateRange(volume.first, volume.last)}</p></div>
 <footer><b>Inkmile<span>.</span></b>${volume.name}</footer></section>`;
 }
 
 function drawMapPage(book: Book) {
   const {paper, story, formats} = book;
-  const rows = Math.ceil(Math.min(MOST_PLACES, story.cities) / 3);
+  const rows = Math.ceil(Math.min(MAX_PLACES, story.cities) / 3);
   const route = drawRoute(book, {
     width: paper.width / paper.scale,
     height: paper.height / paper.scale - LEGEND.heading - rows * LEGEND.row,
@@ -33,7 +33,7 @@ function drawMapPage(book: Book) {
   if (!route) return undefined;
 
   const {map, places} = route;
-  const listed = new Set(sortByMostWritten(places).slice(0, MOST_PLACES));
+  const listed = new Set(sortByMostWritten(places).slice(0, MAX_PLACES));
   const others = places.length - listed.size;
   const items = places
     .filter(place => listed.has(place))

@@ -1,9 +1,9 @@
 import {MOOD_LOOKS} from '@/constants/looks';
 
 import {yearOf, yearTextOf} from '../../calendar';
-import {daysBetween} from '../../dates';
+import {groupBy} from '../../lists';
 import type {Entry} from '../../records/schemas';
-import type {Story} from '../../story/story';
+import {nameDay, type Story} from '../../story/story';
 import {joinWithDots} from '../../text';
 import {dateLine, factsOf, type Selection} from '../selection';
 
@@ -27,32 +27,29 @@ export type Heading = {
 type Subject = Selection & {story: Story; journey: boolean};
 
 /** The contents go by days up to so many, then by months, and then by years. */
-const MOST_DAYS = {byDay: 45, byMonth: 3 * 366};
+const MAX_DAYS = {byDay: 45, byMonth: 3 * 366};
 
 export const numberDay = ({story, journey}: Subject, {localDate}: Entry) =>
-  journey ? `Day ${daysBetween(story.first, localDate) + 1}` : undefined;
+  journey ? nameDay(story, localDate) : undefined;
 
 function chooseChapters({story: {days, first, last}, formats}: Subject) {
-  if (days <= MOST_DAYS.byDay) return {name: formats.weekdayAndDay, digits: 10};
-  if (days > MOST_DAYS.byMonth) return {name: yearTextOf, digits: 4};
+  if (days <= MAX_DAYS.byDay) return {name: formats.weekdayAndDay, digits: 10};
+  if (days > MAX_DAYS.byMonth) return {name: yearTextOf, digits: 4};
   const oneYear = yearOf(first) === yearOf(last);
   return {name: oneYear ? formats.longMonth : formats.monthAndYear, digits: 7};
 }
 
 export function listChapters(subject: Subject) {
   const {name, digits} = chooseChapters(subject);
-  const headed = subject.story.days > MOST_DAYS.byDay;
-  const chapters = new Map<string, Chapter>();
-  for (const entry of subject.entries) {
-    const key = entry.localDate.slice(0, digits);
-    if (!chapters.get(key)?.entries.push(entry))
-      chapters.set(key, {
-        name: name(entry.localDate),
-        entries: [entry],
-        headed,
-      });
-  }
-  return [...chapters.values()];
+  const headed = subject.story.days > MAX_DAYS.byDay;
+  const chapters = groupBy(subject.entries, entry =>
+    entry.localDate.slice(0, digits),
+  );
+  return Array.from(chapters.values(), (entries): Chapter => ({
+    name: name(entries[0].localDate),
+    entries,
+    headed,
+  }));
 }
 
 export function headingOf(

@@ -3,8 +3,8 @@ import {SPACE} from './paper';
 import {
   cutPiece,
   isContinued,
-  leastForPictures,
-  leastHeightOf,
+  minPicturesHeight,
+  minHeightOf,
   type Piece,
 } from './pieces';
 import {sumBy} from '../../lists';
@@ -25,10 +25,10 @@ function fillPage(pieces: readonly Piece[], column: Column) {
     (left, {textHeight}) => left - textHeight - SPACE.betweenEntries,
     column.height + SPACE.betweenEntries,
   );
-  let wanted = sumBy(pieces, piece => leastForPictures(piece, column));
+  let wanted = sumBy(pieces, piece => minPicturesHeight(piece, column));
   let narrowing = 0;
   const placed = pieces.map((piece): PlacedPiece => {
-    const least = leastForPictures(piece, column);
+    const least = minPicturesHeight(piece, column);
     if (!least) return piece;
     const collage = column.arrange(piece.pictures, {
       width: column.width,
@@ -57,7 +57,7 @@ function breakIntoPages(pieces: readonly Piece[], column: Column) {
     best[end] = {total: Infinity};
     let needed = -SPACE.betweenEntries;
     for (let start = end - 1; start >= 0; start--) {
-      needed += leastHeightOf(pieces[start], column) + SPACE.betweenEntries;
+      needed += minHeightOf(pieces[start], column) + SPACE.betweenEntries;
       if (best[end].page && needed > column.height) break;
       const page = fillPage(pieces.slice(start, end), column);
       const total = best[start].total + page.cost;
@@ -77,7 +77,7 @@ export function paginate(entries: readonly Piece[], size: Size) {
   const pages: Filled[] = [];
   let waiting: Piece[] = [];
   for (const entry of entries) {
-    if (leastHeightOf(entry, column) <= column.height) {
+    if (minHeightOf(entry, column) <= column.height) {
       waiting.push(entry);
       continue;
     }

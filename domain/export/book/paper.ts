@@ -1,4 +1,5 @@
 import {clamp} from '../../clamp';
+import type {Size} from '../../map/camera';
 
 /** In points, 72 to the inch. */
 export type Paper = {width: number; height: number; margin: number};
@@ -40,13 +41,23 @@ export const columnOf = ({width, height, margin, scale}: BookPaper) => ({
   height: (height - 2 * margin) / scale - SPACE.runningHead - SPACE.spare,
 });
 
-/** As shares of the paper's width and height. A stored photo covers this much of A4 sharply. */
+/** As shares of the paper's width and height. */
 export const COVER = {border: 0.05, pictureHeight: 0.64};
 
-export const coverPictureOf = ({width, height}: Omit<Paper, 'margin'>) => ({
-  width: width * (1 - 2 * COVER.border),
-  height: height * COVER.pictureHeight,
-});
+const SHARP_PIXELS_PER_POINT = 200 / 72;
+
+/** A photo is cropped to the cover only as far as it stays sharp, so a wide one stands lower. */
+export function coverPictureOf(paper: Size, photo?: Size): Size {
+  const width = paper.width * (1 - 2 * COVER.border);
+  const sharpHeight =
+    photo?.width && photo.height
+      ? photo.height / Math.min(SHARP_PIXELS_PER_POINT, photo.width / width)
+      : Infinity;
+  return {
+    width,
+    height: Math.min(paper.height * COVER.pictureHeight, sharpHeight),
+  };
+}
 
 export const LONGEST_TITLE = 60;
 

@@ -10,7 +10,7 @@ type Row = {stacks: Stack[]; aspect: number; gaps: number};
 export type Frame = {x: number; y: number; width: number; height: number};
 
 const GAP = SPACE.betweenPictures;
-const MOST_IN_A_ROW = 4;
+const MAX_IN_A_ROW = 4;
 
 const aspectOf = (stack: Stack) => 1 / sumBy(stack, aspect => 1 / aspect);
 
@@ -56,7 +56,7 @@ function frameRows(rows: Row[], rowWidth: number) {
 /** Each way in which the pictures fill rows of one width, uncropped and in order. */
 export const listPatterns = (aspects: readonly number[]) =>
   divide(aspects, 2)
-    .flatMap(stacks => divide(stacks, MOST_IN_A_ROW))
+    .flatMap(stacks => divide(stacks, MAX_IN_A_ROW))
     // A stack that is alone in its row would be two rows over again.
     .filter(rows => rows.every(row => row.length > 1 || row[0].length === 1))
     .map(stacks => {
@@ -69,17 +69,3 @@ export const listPatterns = (aspects: readonly number[]) =>
         framesAt: (width: number) => frameRows(rows, width),
       };
     });
-
-/** Two pictures of one area, from the top left to the bottom right. */
-export function stagger(
-  aspects: readonly number[],
-  width: number,
-  height: number,
-) {
-  const side = (height - GAP) / sumBy(aspects, aspect => aspect ** -0.5);
-  const [first, second] = aspects.map(aspect => {
-    const own = Math.min(width, side * Math.sqrt(aspect));
-    return {x: 0, y: 0, width: own, height: own / aspect};
-  });
-  return [first, {...second, x: width - second.width, y: first.height + GAP}];
-}

@@ -17,7 +17,7 @@ export type Piece = {
 };
 
 /** The least share of a page's height for an entry's pictures, and for each of them. */
-const LEAST_SHARE = {all: 0.32, each: 0.14};
+const MIN_SHARE = {all: 0.32, each: 0.14};
 const WALK: Picture = {aspect: 1.5, tallest: Infinity};
 const BLURRED_BELOW_PPI = 130;
 /** Spaced capitals take this much more room than the words' own letters. */
@@ -67,19 +67,17 @@ export const wholePiece = (
     column,
   );
 
-export const leastForPictures = ({pictures: {length}}: Piece, column: Size) =>
-  length &&
-  column.height * Math.max(LEAST_SHARE.all, length * LEAST_SHARE.each);
+export const minPicturesHeight = ({pictures: {length}}: Piece, column: Size) =>
+  length && column.height * Math.max(MIN_SHARE.all, length * MIN_SHARE.each);
 
-export const leastHeightOf = (piece: Piece, column: Size) =>
-  piece.textHeight + leastForPictures(piece, column);
+export const minHeightOf = (piece: Piece, column: Size) =>
+  piece.textHeight + minPicturesHeight(piece, column);
 
 /** How many of the pictures stand in the room under the words, and on each page after. */
-function shareOut(count: number, room: number, column: Size) {
-  const perPage = Math.floor(1 / LEAST_SHARE.each) - 1;
+function distributePictures(count: number, room: number, column: Size) {
+  const perPage = Math.floor(1 / MIN_SHARE.each) - 1;
   const share = room / column.height;
-  const fit =
-    share < LEAST_SHARE.all ? 0 : Math.floor(share / LEAST_SHARE.each);
+  const fit = share < MIN_SHARE.all ? 0 : Math.floor(share / MIN_SHARE.each);
   if (count <= fit) return [count];
   const pages = Math.ceil((count - fit) / perPage);
   const here = Math.min(fit, Math.ceil((count * share) / (share + pages)));
@@ -121,7 +119,7 @@ export function cutPiece(whole: Piece, room: number, column: Size) {
 
   const last = pieces.length - 1;
   const pictures = [...whole.pictures];
-  const counts = shareOut(
+  const counts = distributePictures(
     pictures.length,
     room - pieces[last].textHeight,
     column,

@@ -11,7 +11,7 @@ import {columnOf, coverPictureOf, PAPERS, type PaperName} from './paper';
 import {pictureOf, wholePiece} from './pieces';
 
 /** What the diarist has chosen, beside the entries and the title. */
-export type Binding = {set: EntrySet; paper: PaperName; cover?: Attachment};
+export type BookOptions = {set: EntrySet; paper: PaperName; cover?: Attachment};
 
 const {bookEntries} = TRANSFER_LIMITS;
 
@@ -21,7 +21,7 @@ export const TOO_MANY_FOR_A_BOOK = `A book holds up to ${bookEntries.toLocaleStr
 const PIXELS_PER_POINT = 220 / 72;
 
 /** Decides what stands on which page, from records alone. It needs an entry. */
-export function planBook(selection: Selection, binding: Binding) {
+export function planBook(selection: Selection, binding: BookOptions) {
   const {title, entries, attachments} = selection;
   if (entries.length > bookEntries) throw new Error(TOO_MANY_FOR_A_BOOK);
   const story = composeStory(
@@ -71,7 +71,7 @@ export function listPictures({pages, paper, cover}: Book) {
       if (!attachment) continue;
       want(attachment, box, paper.scale);
       if (attachment.id === cover?.id)
-        want(attachment, coverPictureOf(paper), 1);
+        want(attachment, coverPictureOf(paper, cover), 1);
     }
   return [...longEdges].map(([attachment, longEdge]) => ({
     attachment,

@@ -7,7 +7,7 @@ const {paper: white, wash, rail, divider, accent, ink, soft} = PALETTES.light;
 const {land, water, line: coast} = MAP_COLORS.light;
 
 /** Pictures give up as much as this of their height to words that run long. */
-const GIVE = 0.7;
+const MAX_SHRINK = 0.7;
 
 // No box that holds words has a fixed height or hides what overflows. If the
 // pictures have given all they can, the page runs on to another sheet.
@@ -45,7 +45,7 @@ h2 span { color: ${accent}; }
 
 .cover, .places { width: ${width}pt; min-height: ${height - 0.5}pt; }
 .cover { padding: ${COVER.border * width}pt; background: ${ink}; color: ${PALETTES.dark.soft}; ${font(9, 12)} }
-.cover figure { flex: 99 0 0; max-height: ${COVER.pictureHeight * height}pt; background: ${accent}; }
+.cover figure { flex: 99 0 0; background: ${accent}; }
 .cover img { object-fit: cover; }
 .cover div { flex: 1 0 auto; padding: ${u(22)} ${u(6)} ${u(10)}; }
 .cover h1 { line-height: 1.08; color: ${white}; }
@@ -99,7 +99,7 @@ h3 { ${set(TYPE.title)} }
   font-family: Georgia, 'Noto Serif', serif; ${set(TYPE.words)} color: ${ink};
   white-space: pre-wrap; tab-size: 4; unicode-bidi: plaintext; text-align: start;
 }
-.pictures { position: relative; overflow: hidden; flex: 1 0 0; min-height: calc(var(--height) * ${(1 - GIVE).toFixed(2)}); max-height: var(--height); margin-top: ${u(SPACE.abovePictures)}; break-inside: avoid; }
+.pictures { position: relative; overflow: hidden; flex: 1 0 0; min-height: calc(var(--height) * ${(1 - MAX_SHRINK).toFixed(2)}); max-height: var(--height); margin-top: ${u(SPACE.abovePictures)}; break-inside: avoid; }
 .pictures > div { position: absolute; width: 100%; height: 100%; display: flex; justify-content: center; }
 .pictures div div { position: relative; height: 100%; }
 .pictures figure { position: absolute; }

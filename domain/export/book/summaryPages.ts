@@ -11,8 +11,8 @@ import {countBy, sumBy} from '../../lists';
 import type {Entry} from '../../records/schemas';
 import {listFigures} from '../../story/figures';
 
-const MOST_MONTHS = 13;
-const MOST_DISCS = 39;
+const MAX_MONTHS = 13;
+const MAX_DISCS = 39;
 const NAMED_IN_CONTENTS = 3;
 const {paper: UNWRITTEN, rail: NO_MOOD} = PALETTES.light;
 
@@ -26,10 +26,10 @@ type ColorOfDay = (date: string) => string;
 
 /** A row for each month, and a square for each day. */
 function drawMonths({entries, story, formats}: Book, colorOfDay: ColorOfDay) {
-  const months = Array.from({length: MOST_MONTHS + 1}, (_, later) =>
+  const months = Array.from({length: MAX_MONTHS + 1}, (_, later) =>
     firstOfMonth(story.first, later),
   ).filter(month => month <= entries[entries.length - 1].localDate);
-  if (months.length > MOST_MONTHS) return undefined;
+  if (months.length > MAX_MONTHS) return undefined;
 
   return markup`<div class="days">${months.map(month => [
     markup`<span>${formats.month(month)}</span>`,
@@ -49,7 +49,7 @@ function drawDays(book: Book) {
       mood ? colorOf(mood) : (colors.get(localDate) ?? NO_MOOD),
     );
   const colorOfDay: ColorOfDay = date => colors.get(date) ?? UNWRITTEN;
-  if (days > MOST_DISCS) return drawMonths(book, colorOfDay);
+  if (days > MAX_DISCS) return drawMonths(book, colorOfDay);
 
   const discs = daysFrom(first, days).map(
     date =>

@@ -8,13 +8,13 @@ export type Part = {pages: Page[]; bytes: number; file: string};
 
 export type Volume = ReturnType<typeof divideIntoVolumes>[number];
 
-function fill(parts: readonly Part[], mostBytes: number) {
+function fill(parts: readonly Part[], maxBytes: number) {
   const volumes: Part[][] = [];
   let room = -1;
   for (const part of parts) {
     if (part.bytes > room) {
       volumes.push([]);
-      room = mostBytes;
+      room = maxBytes;
     }
     volumes[volumes.length - 1].push(part);
     room -= part.bytes;
@@ -24,13 +24,13 @@ function fill(parts: readonly Part[], mostBytes: number) {
 
 /** As few volumes as a phone can join, and of about one size. */
 export function divideIntoVolumes(parts: readonly Part[]) {
-  let mostBytes: number = TRANSFER_LIMITS.volumeBytes;
-  const {length} = fill(parts, mostBytes);
+  let maxBytes: number = TRANSFER_LIMITS.volumeBytes;
+  const {length} = fill(parts, maxBytes);
   const average = sumBy(parts, part => part.bytes) / length;
-  while (mostBytes > average && fill(parts, mostBytes * 0.98).length === length)
-    mostBytes *= 0.98;
+  while (maxBytes > average && fill(parts, maxBytes * 0.98).length === length)
+    maxBytes *= 0.98;
 
-  return fill(parts, mostBytes).map((own, at) => {
+  return fill(parts, maxBytes).map((own, at) => {
     const pages = own.flatMap(part => part.pages);
     const entries = pages.flatMap(({pieces}) => pieces.map(one => one.entry));
     return {

@@ -8,11 +8,11 @@ import {
   ArchivedEntrySchema,
   ArchivedGroupSchema,
 } from '../../transfer/archiveFormat';
-import {folderOf, nameOf, withoutExtension} from '../../transfer/member';
+import {folderOf, nameOf, withoutExtension} from '../../transfer/paths';
 import {Unreadable} from '../../transfer/unreadable';
 import type {Bundle} from '../bundle';
 import type {Document} from '../document';
-import type {Found} from '../found';
+import type {FoundEntry} from '../found';
 import {hasKey, readJson} from '../json';
 import type {Intake, Reader} from '../reader';
 import {parseOrRefuse} from './fields';
@@ -26,7 +26,11 @@ const EntrySchema = v.object({
 /** These only say again what diary.json holds. */
 const COPIES_TO_READ = /^(markdown\/\d+\.md|diary\.geojson|not-included\.txt)$/;
 
-function entryOf(item: unknown, document: Document, bundle: Bundle): Found {
+function entryOf(
+  item: unknown,
+  document: Document,
+  bundle: Bundle,
+): FoundEntry {
   const {attachments, ...fields} = parseOrRefuse(
     EntrySchema,
     upgradeRecord('entries', item),

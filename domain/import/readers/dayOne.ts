@@ -10,15 +10,15 @@ import {
   maybeNumber,
   maybeText,
   placeNameOf,
-  pointOf,
 } from './fields';
 import {markdownToWords} from './markdown';
 import {richTextToWords} from './richText';
-import {parseTime, whenOf} from './time';
 import {weatherOf} from './weather';
-import {nameOf, withoutExtension} from '../../transfer/member';
+import {pointOf} from '../../geo';
+import {nameOf, withoutExtension} from '../../transfer/paths';
+import {parseTime, whenOf} from '../../zones';
 import type {Document} from '../document';
-import {idFrom, type Found} from '../found';
+import {idFrom, type FoundEntry} from '../found';
 import {hasKey, readJson} from '../json';
 import type {Intake, Reader} from '../reader';
 
@@ -54,7 +54,7 @@ function entryOf(
   groupId: string,
   document: Document,
   {bundle, deviceZone}: Intake,
-): Found {
+): FoundEntry {
   const entry = parseOrRefuse(EntrySchema, item);
   const {uuid, creationDate, text, weather: sky = {}} = entry;
   const place =

@@ -3,7 +3,7 @@ import {guessMood, moodLine} from './moods';
 import {MINUTE_MS} from '../../dates';
 import type {Mood} from '../../records/schemas';
 import {oneLine} from '../../text';
-import {idFrom, type Found} from '../found';
+import {idFrom, type FoundEntry} from '../found';
 
 /** What a row of the CSV and an entry of the backup have in common. */
 type Logged = {
@@ -30,7 +30,9 @@ export function createIdMaker() {
   };
 }
 
-export function describeLogged(logged: Logged): Omit<Found, 'id' | 'when'> {
+export function describeLogged(
+  logged: Logged,
+): Omit<FoundEntry, 'id' | 'when'> {
   const {mood, scales = [], starred = false} = logged;
   const title = oneLine(logged.title ?? '') || null;
   const note = looseHtmlToText(logged.note);

@@ -12,12 +12,12 @@ import {
   parseOrRefuse,
 } from './fields';
 import {SCALE} from './moods';
-import {whenOf} from './time';
 import {atOffset, MINUTE_MS, wallTime} from '../../dates';
-import {nameOf, withoutExtension} from '../../transfer/member';
+import {nameOf, withoutExtension} from '../../transfer/paths';
 import {Unreadable} from '../../transfer/unreadable';
+import {whenOf} from '../../zones';
 import {readWholeText, type Document} from '../document';
-import type {Found} from '../found';
+import type {FoundEntry} from '../found';
 import {hasKey, readJson} from '../json';
 import type {Intake, Reader} from '../reader';
 
@@ -85,7 +85,7 @@ function createEntryReader(
   const makeId = createIdMaker();
   const files = bundle.indexBy(path => withoutExtension(nameOf(path)));
 
-  return (item: unknown): Found => {
+  return (item: unknown): FoundEntry => {
     const entry = parseOrRefuse(EntrySchema, item);
     const onDevice = whenOf(entry.datetime, undefined, undefined, deviceZone);
     const when =

@@ -2,10 +2,10 @@ import {findHeader, readTable, type TableRow} from './csv';
 import {createIdMaker, describeLogged} from './daylio';
 import {createDayReader, readClock, type Days} from './days';
 import {createDetailNamer} from './details';
-import {DAY_MS, startOf, wallInZone} from '../../dates';
+import {NOON_MS, startOf, wallInZone} from '../../dates';
 import {Unreadable} from '../../transfer/unreadable';
 import {readWholeText} from '../document';
-import type {Found} from '../found';
+import type {FoundEntry} from '../found';
 import type {Reader} from '../reader';
 
 const COLUMNS = ['mood'];
@@ -38,9 +38,9 @@ function createRowReader(rows: TableRow[], today: string, zone: string) {
   // Each reading of the dates counts its own turns within a minute.
   const idMakers = [createIdMaker(), createIdMaker()];
 
-  return (row: TableRow): Found => {
+  return (row: TableRow): FoundEntry => {
     const days = narrow(readDays(dateTextOf(row)), row);
-    const clock = row.time ? readClock(row.time) : DAY_MS / 2;
+    const clock = row.time ? readClock(row.time) : NOON_MS;
     if (!days.length)
       throw new Unreadable('Its date cannot be read. Write it as 2024-12-31.');
     if (Number.isNaN(clock))

@@ -58,12 +58,6 @@ export function parseOrRefuse<S extends v.GenericSchema>(
   );
 }
 
-/** Sources write 0, 0 or a huge number for "no place". */
-export const pointOf = (lat = NaN, lng = NaN) =>
-  (lat || lng) && Math.abs(lat) <= 90 && Math.abs(lng) <= 180
-    ? {lat, lng}
-    : undefined;
-
 /** "Dundas Castle, Edinburgh": the first two that differ. */
 export function placeNameOf(...names: (string | undefined)[]) {
   const first = names.find(Boolean);

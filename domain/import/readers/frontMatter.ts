@@ -2,7 +2,8 @@ import {FAILSAFE_SCHEMA, load} from 'js-yaml';
 import * as v from 'valibot';
 
 import {createDetailNamer} from './details';
-import {maybe, maybeFlag, maybeText, pointOf} from './fields';
+import {maybe, maybeFlag, maybeText} from './fields';
+import {pointOf} from '../../geo';
 
 const FRONT_MATTER = /^\s*---[ \t]*\n([^]*?\n)??(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 

@@ -1,14 +1,14 @@
 import {parseGpx, type GpxFile, type Shape} from './gpxShapes';
 import {looseHtmlToText} from './html';
 import {tidy} from './plainText';
-import {whenOf, zoneOf} from './time';
 import {DAY_MS, wallInZone} from '../../dates';
 import {metresBetween} from '../../geo';
 import type {Point} from '../../records/schemas';
 import {Unreadable} from '../../transfer/unreadable';
 import {decodeRoute} from '../../walks/route';
+import {whenOf, zoneOf} from '../../zones';
 import type {Document} from '../document';
-import {idFrom, type Found} from '../found';
+import {idFrom, type FoundEntry} from '../found';
 import type {Reader} from '../reader';
 
 const ON_FOOT = /walk|hik|run|jog|trek|foot|snowshoe/i;
@@ -73,7 +73,11 @@ function listShapes(file: GpxFile): Shape[] {
   );
 }
 
-function entryOf(shape: Shape, time: Shape['time'], deviceZone: string): Found {
+function entryOf(
+  shape: Shape,
+  time: Shape['time'],
+  deviceZone: string,
+): FoundEntry {
   const {start, end, line, words} = shape;
   if (!start || !end) throw new Unreadable('It has no point on the map.');
   const collapseSpaces = (text?: string) => text?.replace(/\s+/g, ' ') || null;

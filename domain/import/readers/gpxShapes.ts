@@ -1,11 +1,11 @@
 import {Parser} from 'htmlparser2';
 
-import {pointOf} from './fields';
-import {parseTime} from './time';
+import {pointOf} from '../../geo';
 import type {Point} from '../../records/schemas';
 import {checkLimit, Unreadable} from '../../transfer/unreadable';
 import {metresRidden, NO_PACE, updatePace, type Timed} from '../../walks/pace';
 import {encodeRoute, type RouteFields} from '../../walks/route';
+import {parseTime} from '../../zones';
 
 type Described = {
   /** Its own name, desc, cmt and type. */

@@ -8,16 +8,17 @@ import {
   maybeList,
   maybeNumber,
   maybeText,
-  pointOf,
 } from './fields';
 import {htmlToWords} from './html';
 import {markdownToWords} from './markdown';
-import {parseTime, whenOf} from './time';
 import {weatherOf} from './weather';
-import {folderOf, withoutExtension, type Member} from '../../transfer/member';
+import {pointOf} from '../../geo';
+import {type Member} from '../../transfer/member';
+import {folderOf, withoutExtension} from '../../transfer/paths';
 import {Unreadable} from '../../transfer/unreadable';
+import {parseTime, whenOf} from '../../zones';
 import type {Document} from '../document';
-import {idFrom, mediaNamed, type Found} from '../found';
+import {idFrom, mediaNamed, type FoundEntry} from '../found';
 import {hasKey, readJson} from '../json';
 import type {Intake, Reader} from '../reader';
 
@@ -67,7 +68,7 @@ function entryOf(
   document: Document,
   neighbours: Member[],
   {bundle, deviceZone}: Intake,
-): Found {
+): FoundEntry {
   const {id, text, location, ...entry} = parseOrRefuse(EntrySchema, root);
   const point =
     pointOf(entry.lat, entry.lon) ?? pointOf(location?.lat, location?.lng);

@@ -1,4 +1,4 @@
-import {folderOf, nameOf} from '../../transfer/member';
+import {folderOf, nameOf} from '../../transfer/paths';
 import type {Bundle} from '../bundle';
 import {mediaNamed, type FoundMedia} from '../found';
 

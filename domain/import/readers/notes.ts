@@ -1,16 +1,16 @@
 import {clockAfterDate, createDayReader, readClock} from './days';
-import {pointOf} from './fields';
 import {splitFrontMatter} from './frontMatter';
 import {markdownToWords} from './markdown';
 import {guessMood, moodLine} from './moods';
 import {createFileFinder, resolveLinks} from './noteLinks';
 import {tidy} from './plainText';
-import {parseTime, whenOf, zoneOf} from './time';
 import {weatherOf} from './weather';
-import {DAY_MS, startOf, wallInZone} from '../../dates';
-import {extensionOf, nameOf} from '../../transfer/member';
+import {NOON_MS, startOf, wallInZone} from '../../dates';
+import {pointOf} from '../../geo';
+import {extensionOf, nameOf} from '../../transfer/paths';
+import {parseTime, whenOf, zoneOf} from '../../zones';
 import {readWholeText} from '../document';
-import {idFrom, type Found} from '../found';
+import {idFrom, type FoundEntry} from '../found';
 import type {Intake, Reader} from '../reader';
 
 const NOTE = /\.(md|markdown|txt)$/i;
@@ -73,16 +73,16 @@ function createNoteReader({bundle, today, deviceZone}: Intake) {
       const clock = [readClock(note.time ?? ''), clockAfterDate(stamp)].find(
         Number.isFinite,
       );
-      return wallInZone(startOf(day) + (clock ?? DAY_MS / 2), zone);
+      return wallInZone(startOf(day) + (clock ?? NOON_MS), zone);
     });
   }
 
   /** The entry, or why there is none. */
-  return (path: string, whole: string): Found | string => {
+  return (path: string, whole: string): FoundEntry | string => {
     const note = splitFrontMatter(whole);
     const [, lat, lng] = GEO_LINK.exec(note.text) ?? [];
     const point = note.point ?? pointOf(Number(lat), Number(lng));
-    const zone = point ? zoneOf(point, deviceZone) : deviceZone;
+    const zone = zoneOf(point, deviceZone);
     const [when, monthFirst] = whensOf(path, note, zone);
     if (!when) return UNDATED;
 

@@ -8,16 +8,17 @@ import {
   maybeText,
   numeric,
   placeNameOf,
-  pointOf,
 } from './fields';
 import {tidy} from './plainText';
-import {whenOf} from './time';
 import {weatherOf} from './weather';
+import {pointOf} from '../../geo';
 import {LIMITS} from '../../limits';
-import {folderOf, type Member} from '../../transfer/member';
+import {type Member} from '../../transfer/member';
+import {folderOf} from '../../transfer/paths';
 import {checkLimit, Unreadable} from '../../transfer/unreadable';
 import {encodeRoute} from '../../walks/route';
-import {idFrom, mediaNamed, type Found, type FoundGroup} from '../found';
+import {whenOf} from '../../zones';
+import {idFrom, mediaNamed, type FoundEntry, type FoundGroup} from '../found';
 import {hasKey, readJson} from '../json';
 import type {Intake, Reader} from '../reader';
 
@@ -82,7 +83,12 @@ const tripDetailsOf = createDetailNamer(
 
 type Trip = {id: string; filesByStep: Map<string, Member[]>};
 
-function stepOf(item: unknown, trip: Trip, about: string, zone: string): Found {
+function stepOf(
+  item: unknown,
+  trip: Trip,
+  about: string,
+  zone: string,
+): FoundEntry {
   const {location: place = {}, ...step} = parseOrRefuse(StepSchema, item);
   const point = pointOf(place.lat, place.lon);
   const title = step.name || step.display_name || null;
@@ -161,7 +167,7 @@ function routeOf(
   {time, start, line}: ReturnType<typeof trackOf>,
   trip: FoundGroup | undefined,
   deviceZone: string,
-): Found {
+): FoundEntry {
   if (!line.route) throw new Unreadable('The route has only one point.');
   return {
     id: idFrom('polarsteps', 'track', time, start.lat),

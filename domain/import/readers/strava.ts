@@ -7,7 +7,7 @@ import {
   folderOf,
   nameOf,
   withoutExtension,
-} from '../../transfer/member';
+} from '../../transfer/paths';
 import {readWholeText, type Document} from '../document';
 import {mediaNamed} from '../found';
 import type {Reader} from '../reader';

@@ -1,16 +1,10 @@
 import type {Visit} from './segments';
-import {
-  DAY_MS,
-  MINUTE_MS,
-  wallAtOffset,
-  wallTime,
-  type When,
-} from '../../dates';
+import {DAY_MS, HOUR_MS, wallAtOffset, wallTime, type When} from '../../dates';
 import {metresBetween} from '../../geo';
 import type {Place} from '../../places/place';
 import type {Point} from '../../records/schemas';
-import type {Surroundings} from '../reader';
-import {whenOf} from '../readers/time';
+import {whenOf} from '../../zones';
+import type {ImportContext} from '../reader';
 
 export type FirstVisit = {key: string; visit: Visit; place: Place; when: When};
 
@@ -18,7 +12,7 @@ export type FirstVisit = {key: string; visit: Visit; place: Place; when: When};
 type Tally = FirstVisit & {day: number; ms: number};
 
 /** Less is only passing through. */
-const LONG_ENOUGH_MS = 3 * 60 * MINUTE_MS;
+const LONG_ENOUGH_MS = 3 * HOUR_MS;
 /** Further apart, two places of one name are two cities. */
 const NAMESAKE_M = 100_000;
 
@@ -26,7 +20,7 @@ const NAMESAKE_M = 100_000;
 export async function findFirstVisits(
   visits: Visit[],
   placeAt: (point: Point) => Place | null | undefined,
-  {deviceZone, job}: Surroundings,
+  {deviceZone, job}: ImportContext,
 ): Promise<FirstVisit[]> {
   const cities = new Map<string, Tally[]>();
   for (const visit of visits) {

@@ -3,7 +3,7 @@ import {findSpan} from './spans';
 import {countLeading} from '../../binarySearch';
 import {MINUTE_MS} from '../../dates';
 import type {Pin} from '../plan';
-import type {Surroundings} from '../reader';
+import type {ImportContext} from '../reader';
 
 /** On the move, an older position says too little. */
 const FRESH_MS = 15 * MINUTE_MS;
@@ -11,7 +11,7 @@ const FRESH_MS = 15 * MINUTE_MS;
 /** Where the diarist was when each placeless entry was written, if the history knows. */
 export async function findPins(
   {visits, fixes}: History,
-  {placeless, job}: Surroundings,
+  {placeless, job}: ImportContext,
 ) {
   const pins: Pin[] = [];
   const moving: {id: string; at: number; gap: number; pin?: Pin}[] = [];

@@ -7,9 +7,9 @@ import {chunk} from '../../lists';
 import type {Place} from '../../places/place';
 import type {Point} from '../../records/schemas';
 import {encodeRoute} from '../../walks/route';
-import {idFrom, type Found} from '../found';
+import {whenOf} from '../../zones';
+import {idFrom, type FoundEntry} from '../found';
 import type {Intake} from '../reader';
-import {whenOf} from '../readers/time';
 
 const BODY = 'From Google Timeline.';
 
@@ -50,7 +50,7 @@ const inCity = (place?: Place | null) =>
 const proposeStay = (
   {visit, when, nights}: Stay,
   place?: Place | null,
-): Found => ({
+): FoundEntry => ({
   id: idFrom('timeline', 'stay', when.localDate),
   when,
   optional: 'stays',
@@ -65,7 +65,7 @@ const proposeStay = (
   },
 });
 
-const proposeCity = ({key, visit, place, when}: FirstVisit): Found => ({
+const proposeCity = ({key, visit, place, when}: FirstVisit): FoundEntry => ({
   id: idFrom('timeline', 'city', key),
   when,
   optional: 'cities',
@@ -87,7 +87,7 @@ const proposeWalk = (
   {start, line, metres}: Walk,
   place: Place | null | undefined,
   deviceZone: string,
-): Found => ({
+): FoundEntry => ({
   id: idFrom('timeline', 'walk', Math.floor(start / 1000)),
   when: whenOf(start, undefined, line[0], deviceZone),
   optional: 'walks',

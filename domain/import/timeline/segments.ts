@@ -2,16 +2,11 @@ import * as v from 'valibot';
 
 import {createFixes} from './fixes';
 import {MINUTE_MS} from '../../dates';
+import {pointOf} from '../../geo';
 import type {Point} from '../../records/schemas';
 import {checkLimit} from '../../transfer/unreadable';
-import {
-  maybe,
-  maybeList,
-  maybeNumber,
-  maybeText,
-  pointOf,
-} from '../readers/fields';
-import {parseTime} from '../readers/time';
+import {parseTime} from '../../zones';
+import {maybe, maybeList, maybeNumber, maybeText} from '../readers/fields';
 
 type Span = {start: number; end: number};
 

@@ -2,6 +2,7 @@ import type {Visit} from './segments';
 import {
   dateOf,
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
   shiftDate,
   startOf,
@@ -12,8 +13,8 @@ import {
 import {metresBetween} from '../../geo';
 import type {Point} from '../../records/schemas';
 import {findHomes} from '../../trips/homes';
-import type {Surroundings} from '../reader';
-import {whenOf} from '../readers/time';
+import {whenOf} from '../../zones';
+import type {ImportContext} from '../reader';
 
 /** `localDate` is that of the evening on which it began. */
 type Night = Point & {localDate: string; visit: Visit; arrival: When};
@@ -21,16 +22,16 @@ type Night = Point & {localDate: string; visit: Visit; arrival: When};
 export type Stay = {visit: Visit; when: When; nights: number};
 
 /** A night belongs to the visit that covers three in the morning. */
-const DEAD_OF_NIGHT_MS = 3 * 60 * MINUTE_MS;
+const THREE_AM_MS = 3 * HOUR_MS;
 /** A phone that was left in a drawer can report one visit for years. */
 const LONGEST_VISIT_MS = 366 * DAY_MS;
 const SAME_STAY_M = 25_000;
 
-async function listNights(visits: Visit[], {deviceZone, job}: Surroundings) {
+async function listNights(visits: Visit[], {deviceZone, job}: ImportContext) {
   const nights = new Map<string, Night>();
   for (const visit of visits) {
     const arrival = whenOf(visit.start, undefined, visit, deviceZone);
-    const from = wallTime(arrival) - DEAD_OF_NIGHT_MS;
+    const from = wallTime(arrival) - THREE_AM_MS;
     const to = from + Math.min(visit.end - visit.start, LONGEST_VISIT_MS);
     for (let day = Math.ceil(from / DAY_MS); day * DAY_MS <= to; day++) {
       const localDate = dateOf((day - 1) * DAY_MS);
@@ -60,9 +61,9 @@ function stayOf(nights: Night[]): Stay {
 }
 
 /** Runs of nights in one area, away from home. Google's own "home" is only the latest. */
-export async function findStays(visits: Visit[], surroundings: Surroundings) {
-  const nights = await listNights(visits, surroundings);
-  const homes = findHomes(nights, surroundings.today);
+export async function findStays(visits: Visit[], context: ImportContext) {
+  const nights = await listNights(visits, context);
+  const homes = findHomes(nights, context.today);
   const runs: Night[][] = [];
   for (const night of nights.filter(homes.isAway)) {
     const run = runs.at(-1);

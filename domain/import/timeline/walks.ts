@@ -9,7 +9,7 @@ import {metresAlong} from '../../walks/route';
 export type Walk = {start: number; line: Point[]; metres: number};
 
 /** With only its two ends, a walk would be drawn as a straight line. */
-const FEWEST_POINTS = 3;
+const MIN_POINTS = 3;
 
 function walkOf({start, end, from, to, ...leg}: Leg, fixes: Fix[] = []) {
   const between = [...leg.line, ...fixes.sort((a, b) => a.at - b.at)];
@@ -21,7 +21,7 @@ function walkOf({start, end, from, to, ...leg}: Leg, fixes: Fix[] = []) {
   const distinct = new Set(line.map(({lat, lng}) => `${lat},${lng}`)).size;
   return metres >= SHORTEST_WALK_M &&
     metres <= (end - start) * FASTEST_M_PER_MS &&
-    distinct >= FEWEST_POINTS
+    distinct >= MIN_POINTS
     ? {start, line, metres}
     : undefined;
 }

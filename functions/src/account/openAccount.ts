@@ -27,7 +27,7 @@ const stamp = (uid: string, email = '') =>
           'This account is being deleted.',
         );
 
-      const tellIfAway = (lastActiveAt: number, removed: boolean) => ({
+      const describeAbsence = (lastActiveAt: number, removed: boolean) => ({
         absence:
           lastActiveAt <= dormancyCutoff('notice', now)
             ? {lastActiveAt, removed}
@@ -37,7 +37,7 @@ const stamp = (uid: string, email = '') =>
         const {diaryId, lastActiveAt} = record;
         if (diaryId === null) return null;
         transaction.update(reference, {email, lastActiveAt: now});
-        return tellIfAway(lastActiveAt, false);
+        return describeAbsence(lastActiveAt, false);
       }
 
       const dormancy = (await transaction.get(dormancies().doc(uid))).data();
@@ -54,7 +54,7 @@ const stamp = (uid: string, email = '') =>
       });
       if (!dormancy) return {absence: null};
       transaction.delete(dormancies().doc(uid));
-      return tellIfAway(dormancy.lastActiveAt, true);
+      return describeAbsence(dormancy.lastActiveAt, true);
     },
   );
 

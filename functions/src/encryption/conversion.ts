@@ -17,7 +17,7 @@ import {
 } from '../media/bucket';
 import {removeIfDeleted} from '../media/leftovers';
 import {readPlainSignedAt} from '../media/quota';
-import {pagesOf} from '../sync/review';
+import {pagesOf} from '../pagesOf';
 
 const OPTIONS = {
   secrets: MEDIA_SECRETS,

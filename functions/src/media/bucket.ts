@@ -4,6 +4,8 @@ import {HttpsError} from 'firebase-functions/https';
 import {defineSecret} from 'firebase-functions/params';
 import pLimit from 'p-limit';
 
+import {HOUR_MS} from '@/domain/dates';
+import {chunk} from '@/domain/lists';
 import {remoteFolder} from '@/domain/media/names';
 
 const SECRET_KEY = defineSecret('MEDIA_SECRET_KEY');
@@ -13,7 +15,7 @@ export const MEDIA_SECRETS = [SECRET_KEY];
 
 export const URL_LIFE_SECONDS = 300;
 /** An upload need only begin within its URL's life, and can land this much later. */
-export const LATE_UPLOAD_MS = 60 * 60 * 1000;
+export const LATE_UPLOAD_MS = HOUR_MS;
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const PRIVATE_IN_TRANSIT =
@@ -131,12 +133,8 @@ export async function* listKeys(prefix: string) {
 export async function removeKeys(keys: string[]) {
   if (!hasBucket()) return;
   // In rounds, so that a server that has gone down costs one wait and not hundreds.
-  for (let start = 0; start < keys.length; start += MAX_CONNECTIONS)
-    await Promise.all(
-      keys
-        .slice(start, start + MAX_CONNECTIONS)
-        .map(key => askBucket('DELETE', {key})),
-    );
+  for (const round of chunk(keys, MAX_CONNECTIONS))
+    await Promise.all(round.map(key => askBucket('DELETE', {key})));
 }
 
 /** Cut short, it can be run again. With no media server there is nothing to do. */

@@ -4,13 +4,8 @@ import pLimit from 'p-limit';
 
 import {users} from '../account/documents';
 import {defineCall, requireSignIn} from '../defineCall';
-import {
-  pagesOf,
-  READ_FIELDS,
-  reviewDiary,
-  reviewDocuments,
-  toStored,
-} from './review';
+import {pagesOf} from '../pagesOf';
+import {READ_FIELDS, reviewDiary, reviewDocuments, toStored} from './review';
 
 const DIARIES_AT_ONCE = 20;
 

@@ -3,10 +3,10 @@ import {
   getFirestore,
   type DocumentReference,
   type DocumentSnapshot,
-  type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
 
+import {chunk} from '@/domain/lists';
 import {isReservedId, type Collection} from '@/domain/records/schemas';
 import type {UserRecord} from '@/domain/records/userRecord';
 import {
@@ -18,9 +18,9 @@ import {
   type StoredDocument,
 } from '@/domain/sync/endings';
 
+import {pagesOf} from '../pagesOf';
 import {moveHead} from './moveHead';
 
-const PAGE_SIZE = 300;
 const IDS_PER_QUERY = 30;
 
 export const READ_FIELDS = ['seq', ...CLEAR_FIELDS];
@@ -32,15 +32,6 @@ const LINKS = [
   ['attachments', 'entryId'],
 ];
 
-export async function* pagesOf(query: Query) {
-  let {docs} = await query.limit(PAGE_SIZE).get();
-  while (docs.length) {
-    yield docs;
-    if (docs.length < PAGE_SIZE) return;
-    ({docs} = await query.startAfter(docs.at(-1)).limit(PAGE_SIZE).get());
-  }
-}
-
 export const toStored = (snapshot: DocumentSnapshot): StoredDocument => ({
   collection: snapshot.ref.parent.id as Collection,
   id: snapshot.id,
@@ -50,7 +41,7 @@ export const toStored = (snapshot: DocumentSnapshot): StoredDocument => ({
 });
 
 /** The documents as they are now, with all others of their entries. */
-async function readFamilies(
+async function readWithSiblings(
   transaction: Transaction,
   user: DocumentReference,
   documents: StoredDocument[],
@@ -80,8 +71,8 @@ const applyEndings = (
   now: number,
 ) =>
   getFirestore().runTransaction(async transaction => {
-    const families = await readFamilies(transaction, user, documents);
-    const endings = planEndings(families, now);
+    const withSiblings = await readWithSiblings(transaction, user, documents);
+    const endings = planEndings(withSiblings, now);
     if (!endings.length) return;
     const head = (await transaction.get(user)).data() as UserRecord | undefined;
     if (!head?.diaryId || head.pendingDelete) return;
@@ -107,12 +98,8 @@ export async function reviewDocuments(
   documents: StoredDocument[],
   now: number,
 ) {
-  for (let start = 0; start < documents.length; start += IDS_PER_QUERY)
-    await applyEndings(
-      user,
-      documents.slice(start, start + IDS_PER_QUERY),
-      now,
-    );
+  for (const some of chunk(documents, IDS_PER_QUERY))
+    await applyEndings(user, some, now);
 }
 
 /** Reviews what has been written to a diary since its last review. */

@@ -5,6 +5,7 @@ import {MARKER_IMAGES} from '@/assets/map';
 import {PALETTES} from '@/constants/theme';
 import {pointAt, ZOOM, type Region} from '@/domain/map/camera';
 import type {MapViewProps} from '@/services/map/mapView';
+import {PIN_LAYER_IDS} from '@/services/map/sources';
 
 import Anchors from './Anchors';
 import MapboxSource from './MapboxSource';
@@ -65,12 +66,23 @@ export default function MapboxView({
   onSourceTap,
   onLongPress,
   onMove,
+  onPinsDrawn,
 }: MapViewProps) {
+  const map = useRef<MapView>(null);
   const mapStyle = useMapStyle({scheme, plain, onStyleFailure});
   const photos = useImageFiles(images);
   const allImages = useMemo(() => ({...MARKER_IMAGES, ...photos}), [photos]);
+
+  // An empty box is the whole view. A map that has gone meanwhile refuses.
+  const reportPins = () =>
+    map.current?.queryRenderedFeaturesInRect([], [], PIN_LAYER_IDS).then(
+      drawn => drawn && onPinsDrawn?.(drawn.features),
+      () => {},
+    );
+
   return (
     <MapView
+      ref={map}
       accessibilityLabel={label}
       style={{flex: 1}}
       {...mapStyle}
@@ -86,6 +98,7 @@ export default function MapboxView({
       tintColor={PALETTES[scheme].soft}
       onPress={({geometry}) => onPress?.(pointAt(geometry.coordinates))}
       onLongPress={({geometry}) => onLongPress?.(pointAt(geometry.coordinates))}
+      onMapIdle={onPinsDrawn && reportPins}
       onCameraChanged={
         onMove &&
         (({properties: {center, zoom}}) => onMove({...pointAt(center), zoom}))

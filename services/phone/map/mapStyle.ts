@@ -3,7 +3,7 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {PALETTES, type Scheme} from '@/constants/theme';
 import type {MapViewProps} from '@/services/map/mapView';
 
-export const STYLE_PATIENCE_MS = 6000;
+export const STYLE_TIMEOUT_MS = 6000;
 
 export const styleUrlOf = (scheme: Scheme) =>
   `mapbox://styles/mapbox/${scheme}-v11`;
@@ -35,7 +35,7 @@ export function useMapStyle({
 
   useEffect(() => {
     if (plain) return;
-    waiting.current = setTimeout(() => giveUp(), STYLE_PATIENCE_MS);
+    waiting.current = setTimeout(() => giveUp(), STYLE_TIMEOUT_MS);
     return () => clearTimeout(waiting.current);
   }, [scheme, plain]);
 

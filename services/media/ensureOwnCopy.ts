@@ -12,12 +12,12 @@ import {prepareMedia} from './prepare';
  * For a file that the server lacks. A fetched copy may then be the last, so it
  * becomes one of the device's own. Resolves to its size, or null if there is none.
  */
-export function createFileSecurer(
+export function createOwnCopyKeeper(
   services: Services,
   own: OwnFiles,
   fetched: FetchedFiles,
 ) {
-  const inTurn = pLimit(1);
+  const enqueue = pLimit(1);
 
   async function adoptFetched(named: Named) {
     const name = fileName(named, 'full');
@@ -33,7 +33,10 @@ export function createFileSecurer(
     await fetched.forget([name]);
   }
 
-  return async (named: Named) =>
-    (await own.size(named)) ||
-    inTurn(adoptFetched, named).then(() => own.size(named));
+  return async (named: Named) => {
+    const isFetched = await fetched.find(fileName(named, 'full'));
+    if (isFetched && !(await own.size(named)))
+      await enqueue(adoptFetched, named);
+    return own.size(named);
+  };
 }

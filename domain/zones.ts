@@ -1,10 +1,10 @@
 import zoneAt from '@photostructure/tz-lookup';
 import {parseISO} from 'date-fns/parseISO';
 
-import {atOffset, inZone} from '../../dates';
-import {LIMITS} from '../../limits';
-import type {Point} from '../../records/schemas';
-import {Unreadable} from '../../transfer/unreadable';
+import {atOffset, inZone} from './dates';
+import {LIMITS} from './limits';
+import type {Point} from './records/schemas';
+import {Unreadable} from './transfer/unreadable';
 
 // Date.parse is far quicker than parseISO, but lets 30 February through.
 const SURELY_VALID =
@@ -33,9 +33,10 @@ function inStatedZone(instant: number, zone: string) {
   }
 }
 
-/** An older phone may not know a place's zone by its newest name. */
-export function zoneOf({lat, lng}: Point, deviceZone: string) {
-  const zone = zoneAt(lat, lng);
+/** The device's zone stands in without a point, or if an older phone lacks the place's. */
+export function zoneOf(point: Point | undefined, deviceZone: string) {
+  if (!point) return deviceZone;
+  const zone = zoneAt(point.lat, point.lng);
   return inStatedZone(0, zone) ? zone : deviceZone;
 }
 
@@ -51,6 +52,6 @@ export function whenOf(
     throw new Unreadable('Its date cannot be read.');
   return (
     (stated && inStatedZone(instant, stated)) ||
-    inZone(instant, point ? zoneOf(point, deviceZone) : deviceZone)
+    inZone(instant, zoneOf(point, deviceZone))
   );
 }

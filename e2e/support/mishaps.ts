@@ -1,0 +1,55 @@
+import type {Page} from '@playwright/test';
+
+type Method = {owner: string; name: string; argument?: string};
+
+/** The browser's methods behind the dev entry's disk, store and fake media server. */
+const METHODS = {
+  reading: {owner: 'Blob', name: 'arrayBuffer'},
+  writing: {owner: 'FileSystemFileHandle', name: 'createWritable'},
+  uploading: {
+    owner: 'FileSystemDirectoryHandle',
+    name: 'getDirectoryHandle',
+    argument: 'fake-media-server',
+  },
+} satisfies Record<string, Method>;
+
+/** Holds that work up, so that its progress stays in view. Returns how to let it go on. */
+export async function stall(page: Page, work: keyof typeof METHODS) {
+  const gate = await page.evaluateHandle(({owner, name, argument}: Method) => {
+    const {prototype} = window[owner];
+    const original = prototype[name];
+    const opened = Promise.withResolvers();
+    prototype[name] = async function (...given) {
+      if (!argument || given[0] === argument) await opened.promise;
+      return original.apply(this, given);
+    };
+    return opened;
+  }, METHODS[work]);
+  return () => gate.evaluate(({resolve}) => resolve());
+}
+
+/** Has every save fail. Returns how to make room again. */
+export async function fillDisk(page: Page) {
+  const original = await page.evaluateHandle(() => {
+    const {put} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    return {put};
+  });
+  return () =>
+    original.evaluate(({put}) => void (IDBObjectStore.prototype.put = put));
+}
+
+/** Has the next launch fail to read the diary. Returns how to mend the store. */
+export async function breakStoreAtLaunch(page: Page) {
+  await page.addInitScript(() => {
+    const {prototype} = IDBObjectStore;
+    const {getAllKeys} = prototype;
+    prototype.getAllKeys = () => {
+      throw new DOMException('The store did not answer.', 'UnknownError');
+    };
+    window.mendStore = () => void (prototype.getAllKeys = getAllKeys);
+  });
+  return () => page.evaluate(() => window.mendStore());
+}
