@@ -61,7 +61,7 @@ export const moveDate = (entry: Entry, when: When): Partial<Entry> => ({
 const tidy = (text: string | null) =>
   text === null || isBlank(text) ? null : wellFormed(text).trim();
 
-/** The entry to store. A draft keeps what another kind needed, in case of a slip. */
+/** The entry to store. A draft keeps what another kind needed, in case of a stray tap. */
 export function finishEntry({entry}: Draft): Entry {
   const isWalk = entry.kind === 'walk';
   return {

@@ -111,7 +111,7 @@ test('the calendar jumps to a year and opens a day, from which the diary can be 
   await expect(page.getByRole('heading', {name: 'Calendar'})).toBeVisible();
 });
 
-test('a tag completes as it is typed, opens a search, and a slip is mended', async ({
+test('a tag completes as it is typed, opens a search, and a typo is corrected', async ({
   openDevice,
 }) => {
   const {page} = await openDevice({

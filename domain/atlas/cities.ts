@@ -14,6 +14,10 @@ export type City = Point & {
 /** Wider than any city, so two points further apart are namesakes. */
 const WIDEST_CITY_M = 120_000;
 
+/** For two points whose cities have the same name and country. */
+export const inSameCity = (a: Point, b: Point) =>
+  metresBetween(a, b) < WIDEST_CITY_M;
+
 /** Tells Portland, Oregon from Portland, Maine, which entries name alike. */
 export function createCityRegister() {
   const namesakes = new Map<string, City[]>();
@@ -37,9 +41,7 @@ export function createCityRegister() {
       const {city: name, countryCode, lat, lng} = entry;
       const known = namesakes.get(name) ?? [];
       const near = known.find(
-        city =>
-          city.countryCode === countryCode &&
-          metresBetween(city, entry) < WIDEST_CITY_M,
+        city => city.countryCode === countryCode && inSameCity(city, entry),
       );
       if (near) return near;
 

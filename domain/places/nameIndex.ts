@@ -59,40 +59,40 @@ export const findStarts = (indexes: NameIndex[], typed: string) =>
   });
 
 const KEYS = [...'abcdefghijklmnopqrstuvwxyz '];
-/** A shorter word is one slip away from too many, and no name is much longer. */
+/** A shorter word is one typo away from too many, and no name is much longer. */
 const TYPO_LENGTHS = {least: 5, most: 40};
-/** Reading so many spellings costs less than looking up one letter's mendings. */
+/** Reading so many spellings costs less than looking up one letter's corrections. */
 const FEW_SPELLINGS = 1000;
 
-/** What was meant, if the letter at `slip` is extra, out of turn, wrong or missing. */
-function listCorrections(typed: string, slip: number) {
-  const rest = typed.slice(slip);
+/** What was meant, if the letter at `typoAt` is extra, out of turn, wrong or missing. */
+function listCorrections(typed: string, typoAt: number) {
+  const rest = typed.slice(typoAt);
   return [
     rest.slice(1),
     rest.slice(1, 2) + rest.slice(0, 1) + rest.slice(2),
     ...KEYS.flatMap(key => [key + rest.slice(1), key + rest]),
-  ].map(ending => typed.slice(0, slip) + ending);
+  ].map(ending => typed.slice(0, typoAt) + ending);
 }
 
-/** The whole names that are one slip away. */
+/** The whole names that are one typo away. */
 export function findTypos(indexes: NameIndex[], typed: string) {
   if (typed.length < TYPO_LENGTHS.least || typed.length > TYPO_LENGTHS.most)
     return [];
-  const bySlip = Array.from({length: typed.length + 1}, (_, slip) =>
-    listCorrections(typed, slip),
+  const byTypoAt = Array.from({length: typed.length + 1}, (_, typoAt) =>
+    listCorrections(typed, typoAt),
   );
-  const corrections = new Set(bySlip.flat());
+  const corrections = new Set(byTypoAt.flat());
 
-  function findIn(index: NameIndex, slip: number): number[] {
-    // Every mending from this letter on starts with what was typed before it.
-    const range = locate(index, typed.slice(0, slip), 'start');
-    if (range.end - range.first <= FEW_SPELLINGS || slip === typed.length)
+  function findIn(index: NameIndex, typoAt: number): number[] {
+    // Every correction from this letter on starts with what was typed before it.
+    const range = locate(index, typed.slice(0, typoAt), 'start');
+    if (range.end - range.first <= FEW_SPELLINGS || typoAt === typed.length)
       return listPositions(range).filter(at =>
         corrections.has(index.spellingAt(at)),
       );
-    return bySlip[slip]
+    return byTypoAt[typoAt]
       .flatMap(meant => listPositions(locate(index, meant, 'whole')))
-      .concat(findIn(index, slip + 1));
+      .concat(findIn(index, typoAt + 1));
   }
 
   return indexes.flatMap(index =>

@@ -89,7 +89,7 @@ const isWhole = (match: Match) => match.spelling !== undefined;
 const isExact = ({site, spelling = ''}: Match) =>
   spelling.length >= SHORTEST_OTHER_NAME || isSameName(spelling, site.name);
 
-/** As typed if that is a name, or else with a slip mended, or else without its last words. */
+/** As typed if that is a name, or else with a typo corrected, or else without its last words. */
 function matchLeniently(indexes: NameIndex[], words: string[]): Match[] {
   const typed = matchWords(indexes, words, findStarts);
   if (typed.some(isWhole)) return typed;

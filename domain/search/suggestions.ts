@@ -8,7 +8,7 @@ import {fold} from './fold';
 import {passageOf} from './passage';
 import {ENTRIES_PER_STEP, type Scan, type Searchable} from './scan';
 import type {Searcher} from './searcher';
-import {findNearWords, mayHaveSlip} from './slips';
+import {findNearWords, mayHaveTypo} from './typos';
 import {termsOf, type Term} from './terms';
 import type {Entry} from '../records/schemas';
 
@@ -18,7 +18,7 @@ type Suggestion = {filter: SearchFilter; count: number};
 /** Work that pauses now and then, so that it can be done in slices. */
 type Steps<Result> = Generator<undefined, Result>;
 
-const MAX_MENDED = 4;
+const MAX_CORRECTED = 4;
 const MAX_SHORTENED = 3;
 /** Each word costs a pass over the diary, and more than this is a paste. */
 const MAX_TERMS = 6;
@@ -52,7 +52,7 @@ function spell(word: string, {title, placeName, city, body}: Entry) {
 }
 
 /**
- * For a filter with no matches, the nearest that have some: a slip mended, a
+ * For a filter with no matches, the nearest that have some: a typo corrected, a
  * word dropped, or the facets taken off. The last step gives them, best first.
  */
 export function* suggestSearches(
@@ -81,47 +81,49 @@ export function* suggestSearches(
   }
 
   /** The searches with a near word in a term's place. `among` holds all their matches. */
-  function* mend(
+  function* correct(
     term: Term,
     among: Scan,
     searchFor: (word: string) => SearchFilter,
   ): Steps<Suggestion[]> {
     const hash = term.kind === 'tag' ? '#' : '';
     const typed = term.text.slice(hash.length);
-    if (term.kind === 'quoted' || !mayHaveSlip(typed)) return [];
+    if (term.kind === 'quoted' || !mayHaveTypo(typed)) return [];
 
     const {whole, start} = findNearWords(typed, yield* listWords(diary, among));
-    const mended: Suggestion[] = [];
+    const corrected: Suggestion[] = [];
     for (const words of [whole, start]) {
       for (const word of words) {
         const {matches} = yield* search(searchFor(hash + word));
         if (!matches.length) continue;
         const spelled = spell(hash + word, matches[0]);
-        mended.push({filter: searchFor(spelled), count: matches.length});
+        corrected.push({filter: searchFor(spelled), count: matches.length});
       }
-      if (mended.length) break;
+      if (corrected.length) break;
     }
-    return mended.sort(mostFirst);
+    return corrected.sort(mostFirst);
   }
 
   function* changeOneWord(): Steps<Suggestion[]> {
-    const mended: Suggestion[] = [];
+    const corrected: Suggestion[] = [];
     const shortened: Suggestion[] = [];
     for (const term of terms) {
       const without = replacing(term, '');
       const rest = yield* search(without);
       if (without.text && term.kind !== 'quoted' && rest.matches.length)
         shortened.push({filter: without, count: rest.matches.length});
-      mended.push(...(yield* mend(term, rest, word => replacing(term, word))));
+      corrected.push(
+        ...(yield* correct(term, rest, word => replacing(term, word))),
+      );
     }
     return [
-      ...mended.sort(mostFirst).slice(0, MAX_MENDED),
+      ...corrected.sort(mostFirst).slice(0, MAX_CORRECTED),
       // The fewer that are left, the more the remaining words say.
       ...shortened.sort(mostFirst).reverse().slice(0, MAX_SHORTENED),
     ];
   }
 
-  /** The words that the diary has, mended if need be: together, or else each alone. */
+  /** The words that the diary has, corrected if need be: together, or else each alone. */
   function* changeSeveralWords(): Steps<Suggestion[]> {
     const all = yield* search(withWords([]));
     const alone: Suggestion[] = [];
@@ -129,7 +131,7 @@ export function* suggestSearches(
       const asTyped = yield* offer(withWords([term.typed]));
       const found = asTyped.length
         ? asTyped
-        : yield* mend(term, all, word => withWords([word]));
+        : yield* correct(term, all, word => withWords([word]));
       alone.push(...found.slice(0, 1));
     }
     const together = yield* offer(withWords(alone.map(one => one.filter.text)));

@@ -22,7 +22,7 @@ export const losesAnything = (before: Entry, after: Entry) =>
   isMissing(before.route, after.route) ||
   isMissing(ownName(before), ownName(after));
 
-/** Whether a save takes away more than the mending of a slip does. */
+/** Whether a save takes away more than correcting a typo does. */
 export function losesMuch(before: Entry, after: Entry) {
   if (isMissing(before.route, after.route)) return true;
   const left = countBy(wordsOf(after), word => word);

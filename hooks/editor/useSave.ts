@@ -15,7 +15,7 @@ import {useDraft, useDraftId} from './useDraft';
 
 const NO_ERRORS: DraftErrors = {};
 
-/** Errors show from the first refused save on, and go as they are mended. */
+/** Errors show from the first refused save on, and go as they are corrected. */
 export function useSave(onRefused: () => void) {
   const {drafts, picks} = useAccount();
   const id = useDraftId();

@@ -1,29 +1,13 @@
-import pLimit from 'p-limit';
-
 import type {Draft} from '@/domain/draft';
 import {StoredDraftSchema} from '@/domain/records/storedDraft';
 import {accountKey, type KeyValueStore} from '@/services/storage/keys';
 import {parseStored} from '@/services/storage/storedValue';
+import {createWriteQueue} from '@/services/storage/writeQueue';
 
-/**
- * Writes each draft as it changes, with no timer that a kill could outrun.
- * What is typed during one write goes out together in the next.
- */
 export function createDraftStorage(storage: KeyValueStore, uid: string) {
   const prefix = accountKey(uid, 'drafts/');
   const damagedPrefix = accountKey(uid, 'damagedDrafts/');
-  const waiting = new Map<string, Draft | null>();
-  const queue = pLimit(1);
-  let closed = false;
-
-  async function flush(id: string) {
-    const draft = waiting.get(id);
-    if (draft === undefined) return;
-    if (draft) await storage.setItem(prefix + id, JSON.stringify(draft));
-    else await storage.multiRemove([prefix + id]);
-    // Only now, so that after a failure the next in line tries, and fails, too.
-    if (waiting.get(id) === draft) waiting.delete(id);
-  }
+  const writes = createWriteQueue(storage);
 
   /** A damaged one moves to where no launch trips over it and no edit overwrites it. */
   async function read(key: string) {
@@ -48,13 +32,8 @@ export function createDraftStorage(storage: KeyValueStore, uid: string) {
         hadDamage: keys.some(key => key.startsWith(damagedPrefix)),
       };
     },
-    write(id: string, draft: Draft | null) {
-      if (!closed) waiting.set(id, draft);
-      return queue(() => flush(id));
-    },
-    async close() {
-      closed = true;
-      await queue(() => waiting.clear());
-    },
+    write: (id: string, draft: Draft | null) =>
+      writes.write(prefix + id, draft),
+    close: writes.close,
   };
 }

@@ -11,7 +11,10 @@ import {readWhole} from '@/services/files/wholeFile';
 import type {Services} from '@/services/services';
 
 /** What a book is made with. */
-export type Press = Pick<Services, 'files' | 'documents' | 'encodeJpeg'> & {
+export type BookContext = Pick<
+  Services,
+  'files' | 'documents' | 'encodeJpeg'
+> & {
   job: Job;
   /** For the pictures, the parts and the finished volumes. */
   folder: FilePath;
@@ -28,8 +31,8 @@ const pathOf = (folder: FilePath, {id}: Attachment): FilePath =>
  * Stores each picture at its printed size, before any page is printed. Resolves
  * to those that cannot be had, by their ids.
  */
-export async function gatherPictures(book: Book, press: Press) {
-  const {job, files, folder, findPicture, encodeJpeg} = press;
+export async function gatherPictures(book: Book, context: BookContext) {
+  const {job, files, folder, findPicture, encodeJpeg} = context;
   const entries = new Map(book.entries.map(entry => [entry.id, entry]));
   const pictures = listPictures(book);
   const missing = new Map<string, Omission>();
@@ -52,7 +55,7 @@ export async function gatherPictures(book: Book, press: Press) {
 
 /** Brings some of the gathered pictures into memory. */
 export async function loadPictures(
-  {files, folder}: Press,
+  {files, folder}: BookContext,
   attachments: (Attachment | undefined)[],
 ): Promise<ReadPicture> {
   const loaded = new Map<string, string>();

@@ -8,7 +8,7 @@ import type {Omission} from '@/domain/import/found';
 import {chooseCover} from '@/domain/story/covers';
 import type {Account} from '@/services/account/openAccount';
 
-import {gatherPictures, type Press} from './bookPictures';
+import {gatherPictures, type BookContext} from './bookPictures';
 import {runExport, selectEntries} from './exportFlow';
 import {listAbsent} from './listAbsent';
 import {printBook, STEPS_FOR_A_PAGE} from './printBook';
@@ -30,7 +30,7 @@ export function makeBook(
       {...selection, attachments},
       {...order, cover: chooseCover(order.entries, attachments, order.cover)},
     );
-    const press: Press = {
+    const context: BookContext = {
       ...account.services,
       job,
       folder,
@@ -42,7 +42,7 @@ export function makeBook(
     };
     job.begin(listPictures(book).length + book.pages.length * STEPS_FOR_A_PAGE);
 
-    const missing = await gatherPictures(book, press);
+    const missing = await gatherPictures(book, context);
     if (missing.size)
       return {
         step: 'missing',
@@ -54,7 +54,7 @@ export function makeBook(
       };
     return {
       kind: 'pdf',
-      names: await printBook(book, press),
+      names: await printBook(book, context),
       entries: order.entries.length,
       omissions: [...listAbsent(account, false), ...without.values()],
     };

@@ -11,7 +11,7 @@ import {TRANSFER_LIMITS} from '@/domain/transfer/limits';
 import {TimeoutError, withTimeout} from '@/services/backend/timeout';
 import type {FilePath} from '@/services/files/files';
 
-import {loadPictures, type Press} from './bookPictures';
+import {loadPictures, type BookContext} from './bookPictures';
 
 /** A WebView that the system has killed for its memory never answers. */
 const PRINT_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -25,8 +25,8 @@ export const STEPS_FOR_A_PAGE = 2;
 
 type Print = (pages: Markup[], margin?: number) => Promise<FilePath>;
 
-function createPrinter(book: Book, press: Press): Print {
-  const {job, files, documents, folder} = press;
+function createPrinter(book: Book, context: BookContext): Print {
+  const {job, files, documents, folder} = context;
   let count = 0;
   return async (pages, margin = book.paper.margin) => {
     const paper = {...book.paper, margin};
@@ -52,13 +52,13 @@ function createPrinter(book: Book, press: Press): Print {
 }
 
 /** Only one part's pictures are in memory at a time. */
-async function printEntries(book: Book, press: Press, print: Print) {
+async function printEntries(book: Book, context: BookContext, print: Print) {
   const parts: Part[] = [];
   const drawn = new Map<Page, Markup>();
   let characters = 0;
   async function printPart() {
     const file = await print([...drawn.values()]);
-    const bytes = (await press.files.size(file)) ?? 0;
+    const bytes = (await context.files.size(file)) ?? 0;
     parts.push({file, bytes, pages: [...drawn.keys()]});
     drawn.clear();
     characters = 0;
@@ -69,7 +69,7 @@ async function printEntries(book: Book, press: Press, print: Print) {
       ({collage}) => collage?.pictures ?? [],
     );
     const read = await loadPictures(
-      press,
+      context,
       pictures.map(picture => picture.attachment),
     );
     const markup = drawEntryPage(book, page, read);
@@ -81,18 +81,18 @@ async function printEntries(book: Book, press: Press, print: Print) {
       await printPart();
     drawn.set(page, markup);
     characters += length;
-    await press.job.advance(1);
+    await context.job.advance(1);
   }
   await printPart();
   return parts;
 }
 
 /** Prints a book whose pictures have been gathered. Resolves to its volumes' file names. */
-export async function printBook(book: Book, press: Press) {
-  const {job, files, documents, folder} = press;
-  const print = createPrinter(book, press);
-  const parts = await printEntries(book, press, print);
-  const cover = await loadPictures(press, [book.cover]);
+export async function printBook(book: Book, context: BookContext) {
+  const {job, files, documents, folder} = context;
+  const print = createPrinter(book, context);
+  const parts = await printEntries(book, context, print);
+  const cover = await loadPictures(context, [book.cover]);
   await files.remove(`${folder}/pictures`);
 
   const names: string[] = [];

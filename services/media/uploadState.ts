@@ -39,11 +39,11 @@ export function noteUnsent(
 
   const count = (each?: UnsentFile) => (each && hasFailed(each) ? 1 : 0);
   const failed = state.failed - count(before) + count(file);
-  const mended = before?.lastFailure && !failed;
+  const recovered = before?.lastFailure && !failed;
   return {
     failed,
     waiting: state.unsent.size - failed,
-    cause: file?.lastFailure?.cause ?? (mended ? undefined : state.cause),
+    cause: file?.lastFailure?.cause ?? (recovered ? undefined : state.cause),
   };
 }
 

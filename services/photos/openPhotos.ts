@@ -1,8 +1,10 @@
-import pLimit from 'p-limit';
 import {shallow} from 'zustand/vanilla/shallow';
 
 import {StoredRollSchema, type StoredRoll} from '@/domain/photos/storedRoll';
 import type {AccountContext} from '@/services/account/context';
+import {accountKey} from '@/services/storage/keys';
+import {createStoredValue} from '@/services/storage/storedValue';
+import {createWriteQueue} from '@/services/storage/writeQueue';
 import {createTransfer, type StartStage} from '@/services/transfer/transfer';
 
 import type {PhotosStage} from './photosStage';
@@ -15,19 +17,17 @@ function toStored(stage: PhotosStage | StartStage): StoredRoll | null {
 
 /** From photos, whose proposals go to the disk at each change, as a draft does. */
 export function openPhotos(context: AccountContext) {
-  const {lifetime, report} = context;
-  const stored = context.storedValue('roll', StoredRollSchema);
-  const queue = pLimit(1);
-  lifetime.onEnd(() => queue(() => {}));
+  const {uid, services, lifetime, report} = context;
+  const key = accountKey(uid, 'roll');
+  const stored = createStoredValue(services.storage, key, StoredRollSchema);
+  const writes = createWriteQueue(services.storage);
+  lifetime.onEnd(writes.close);
   const transfer = createTransfer<PhotosStage>(context);
-  let latest: StoredRoll | null = null;
 
-  function store(roll: StoredRoll | null) {
-    latest = roll;
-    return queue(() => {
-      if (roll === latest) return roll ? stored.write(roll) : stored.remove();
-    }).catch(report('Your choice of photos is not being kept.'));
-  }
+  const store = (roll: StoredRoll | null) =>
+    writes
+      .write(key, roll)
+      .catch(report('Your choice of photos is not being kept.'));
 
   transfer.state.subscribe((now, before) => {
     const roll = toStored(now.stage);
@@ -37,7 +37,7 @@ export function openPhotos(context: AccountContext) {
 
   return {
     ...transfer,
-    readStored: () => queue(stored.read),
+    readStored: () => writes.afterWrites(stored.read),
     removeStored: () => store(null),
   };
 }

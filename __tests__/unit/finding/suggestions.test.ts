@@ -1,4 +1,4 @@
-import {seededSlips} from '@/bench/lib/slips';
+import {seededTypos} from '@/bench/lib/typos';
 import {variedEntries} from '@/bench/lib/variedEntries';
 import {NO_FILTER} from '@/domain/search/filter';
 import {Searcher} from '@/domain/search/searcher';
@@ -71,12 +71,12 @@ describe('a search with no matches', () => {
   });
 });
 
-test('95% of 500 slips are offered a search that finds their entry, each with its true count', () => {
+test('95% of 500 typos are offered a search that finds their entry, each with its true count', () => {
   const entries = variedEntries(600, 18).sort(newestFirst);
   const {search, suggest} = searching(entries);
-  const slips = seededSlips(entries, 500, 18, text => search({text}).length);
+  const typos = seededTypos(entries, 500, 18, text => search({text}).length);
 
-  const mended = slips.filter(({query, entry}) =>
+  const corrected = typos.filter(({query, entry}) =>
     suggest({text: query})
       .flatMap(({filter, count}) => {
         const matches = search(filter);
@@ -85,5 +85,5 @@ test('95% of 500 slips are offered a search that finds their entry, each with it
       })
       .includes(entry),
   );
-  expect(mended.length).toBeGreaterThanOrEqual(475);
+  expect(corrected.length).toBeGreaterThanOrEqual(475);
 });

@@ -207,7 +207,7 @@ test.each([
     ['edited'],
   ],
   ['a route', WALK, {kind: 'moment', route: null}, ['edited']],
-  ['a slip', {body: 'Cofee by teh river'}, {body: 'Coffee by the river'}, []],
+  ['a typo', {body: 'Cofee by teh river'}, {body: 'Coffee by the river'}, []],
   ['nothing', WALK, {route: `${WALK.route}_mqNvxq`}, []],
 ])('a save that removes %s', async (_, before, fields, kept) => {
   const {a} = await twoDevices(before);

@@ -1,6 +1,6 @@
 import type {Visit} from './segments';
+import {inSameCity} from '../../atlas/cities';
 import {DAY_MS, HOUR_MS, wallAtOffset, wallTime, type When} from '../../dates';
-import {metresBetween} from '../../geo';
 import type {Place} from '../../places/place';
 import type {Point} from '../../records/schemas';
 import {whenOf} from '../../zones';
@@ -13,8 +13,6 @@ type Tally = FirstVisit & {day: number; ms: number};
 
 /** Less is only passing through. */
 const LONG_ENOUGH_MS = 3 * HOUR_MS;
-/** Further apart, two places of one name are two cities. */
-const NAMESAKE_M = 100_000;
 
 /** For each city, the first day on which the visits there come to three hours. */
 export async function findFirstVisits(
@@ -30,9 +28,7 @@ export async function findFirstVisits(
     const name = `${place.countryCode}/${place.city}`;
     const namesakes = cities.get(name) ?? [];
     cities.set(name, namesakes);
-    const known = namesakes.findIndex(
-      tally => metresBetween(tally.visit, visit) < NAMESAKE_M,
-    );
+    const known = namesakes.findIndex(tally => inSameCity(tally.visit, visit));
     const at = known < 0 ? namesakes.length : known;
     const isDone = () => namesakes[at]?.ms >= LONG_ENOUGH_MS;
     if (isDone()) continue;

@@ -1,6 +1,6 @@
 import {isInWord} from './locate';
 
-/** Shorter words lie one slip from too many others. */
+/** Shorter words lie one typo from too many others. */
 const SHORTEST = 4;
 /** So that ligthouse is offered lighthouses, but best is not offered restaurant. */
 const LONGEST_ENDING = 3;
@@ -9,7 +9,7 @@ const NEVER_GUESSED =
   /[\p{N}\u0e00-\u0eff\u1100-\u11ff\u2e80-\u9fff\uac00-\ufaff]|[^\p{L}\p{M}]/u;
 const HAS_DIGIT = /\p{N}/u;
 
-export const mayHaveSlip = (word: string) =>
+export const mayHaveTypo = (word: string) =>
   word.length >= SHORTEST && !NEVER_GUESSED.test(word);
 
 type Likeness = 'whole' | 'start' | null;
@@ -23,29 +23,29 @@ function compare(typed: string, word: string): Likeness {
   const tail = word.slice(same);
   const [first, second = ''] = typed.slice(same, same + 2);
   const rest = typed.slice(same + 2);
-  const mended = [
+  const corrected = [
     second + rest,
     second + first + rest,
     tail.slice(0, 1) + second + rest,
     tail.slice(0, 1) + first + second + rest,
   ];
-  if (mended.includes(tail)) return 'whole';
+  if (corrected.includes(tail)) return 'whole';
   const mayBeInflected = word.length <= typed.length + LONGEST_ENDING;
-  return mayBeInflected && mended.some(start => tail.startsWith(start))
+  return mayBeInflected && corrected.some(start => tail.startsWith(start))
     ? 'start'
     : null;
 }
 
 /**
- * The words of a folded text that lie one slip from a typed one: whole, or by
- * their start. A slip cannot touch both sides of
- * the middle letter, so only the words that hold one of those sides are compared.
+ * The words of a folded text that lie one typo from a typed one: whole, or by
+ * their start. A typo cannot touch both sides of the middle letter, so only the
+ * words that hold one of those sides are compared.
  */
 export function findNearWords(typed: string, text: string) {
   const near = {whole: new Set<string>(), start: new Set<string>()};
   function consider(start: number) {
     if (isInWord(text, start - 1) || !isInWord(text, start)) return;
-    // A hyphen within the typed length may be the slip: wifi for Wi-Fi.
+    // A hyphen within the typed length may be the typo: wifi for Wi-Fi.
     const reach = start + typed.length - 1;
     let end = start + 1;
     while (
