@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Metro takes the source. In the CommonJS build, worklets capture all of React Native.
+jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );

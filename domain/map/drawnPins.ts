@@ -10,7 +10,10 @@ export const DrawnPinsSchema = v.array(
       type: v.literal('Point'),
       coordinates: v.tuple([v.number(), v.number()]),
     }),
-    properties: v.record(v.string(), v.unknown()),
+    properties: v.pipe(
+      v.record(v.string(), v.unknown()),
+      v.transform(({cluster_id: _, ...ours}) => ours),
+    ),
   }),
 );
 

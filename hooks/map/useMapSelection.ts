@@ -2,6 +2,7 @@ import {useCallback, useMemo, useState} from 'react';
 
 import type {Framing, Region} from '@/domain/map/camera';
 import {newestFirst, positionOf, type Timeline} from '@/domain/timeline';
+import {useAccount} from '@/hooks/account/useAccount';
 import {haptics} from '@/services/haptics';
 import type {SourceTap} from '@/services/map/mapView';
 import {readTap} from '@/services/map/readTap';
@@ -27,18 +28,20 @@ export function useMapSelection(
   framing: Framing,
   onZoom: (region: Region) => void,
 ) {
+  const {view} = useAccount();
   const [selection, select] = useState<{tapped: Timeline; framing: Framing}>();
   const tapped = selection?.framing === framing ? selection.tapped : NONE;
 
   async function choose(tap: SourceTap) {
     haptics.select();
     const asked = await readTap(tap);
-    select(
-      'ids' in asked
-        ? {tapped: asked.ids.flatMap(findEntry), framing}
-        : undefined,
-    );
-    if ('region' in asked) onZoom(asked.region);
+    if ('region' in asked) {
+      select(undefined);
+      return onZoom(asked.region);
+    }
+    // The Map's last pins can be tapped while the diary is loading.
+    await view.ready;
+    select({tapped: asked.ids.flatMap(findEntry), framing});
   }
 
   return {

@@ -19,10 +19,11 @@ export async function readTap(
   );
   if (!nearest.properties?.cluster) return {ids: idOf(nearest)};
 
-  const {south, north, west, east} = nearest.properties;
+  const {cluster_id: id, south, north, west, east} = nearest.properties;
   const region = regionToSplit(
     [pointAt([west, south]), pointAt([east, north])],
-    await tap.splitZoomOf(nearest),
+    // No engine knows a cluster that was stored at the last visit.
+    id === undefined ? 0 : await tap.splitZoomOf(nearest),
   );
   return region
     ? {region}

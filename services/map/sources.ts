@@ -56,6 +56,7 @@ const define = (scheme: Scheme) =>
     {id: 'position', layers: positionLayers(scheme)},
     {
       id: 'lastPins',
+      tappable: true,
       layers: [
         ...pinLayers('last', scheme),
         ...clusterLayers('last-cluster', scheme),

@@ -13,7 +13,14 @@ const ENTRIES = ['2019', '2024'].map(year =>
 const CLUSTER = {
   type: 'Feature',
   geometry: {type: 'Point', coordinates: [ENTRIES[0].lng, ENTRIES[0].lat]},
-  properties: {cluster: true, point_count: 2},
+  properties: {
+    cluster: true,
+    point_count: 2,
+    south: 41.1,
+    north: 41.2,
+    west: -8.7,
+    east: -8.5,
+  },
 };
 
 const map = () => screen.getByLabelText('Map of entries');
@@ -39,16 +46,20 @@ async function launch(options) {
 async function afterAVisit(beforeLeaving = async () => {}) {
   const {storage, unmount} = await launch({entries: ENTRIES});
   // An engine adds fields of its own, and lists a cluster on a tile's edge twice.
-  await restOn([
-    {...CLUSTER, id: 7},
-    {...CLUSTER, id: 7},
-  ]);
+  await restOn(
+    Array(2).fill({
+      ...CLUSTER,
+      id: 7,
+      properties: {...CLUSTER.properties, cluster_id: 7},
+    }),
+  );
   await beforeLeaving();
   await unmount();
   return storage;
 }
 
-test('the Map opens on its last pins while the diary loads, and until the engine has drawn the real ones', async () => {
+/** Resolves to what lets the diary load. */
+async function launchSlowly() {
   const disk = await afterAVisit();
   let load;
   const loading = new Promise(resolve => (load = resolve));
@@ -57,6 +68,21 @@ test('the Map opens on its last pins while the diary loads, and until the engine
     return disk.getItem(key);
   }
   await launch({storage: {...disk, getItem}});
+  return load;
+}
+
+async function tap(feature) {
+  const [lng, lat] = feature.geometry.coordinates;
+  fireEvent(map(), 'sourceTap', {
+    point: {lat, lng},
+    features: [feature],
+    splitZoomOf: () => Promise.reject(new Error('It is not clustered.')),
+  });
+  await settle();
+}
+
+test('the Map opens on its last pins while the diary loads, and until the engine has drawn the real ones', async () => {
+  const load = await launchSlowly();
   await restOn([]);
   expect(drawn('entries')).toEqual([]);
   expect(drawn('lastPins')).toEqual([CLUSTER]);
@@ -70,6 +96,23 @@ test('the Map opens on its last pins while the diary loads, and until the engine
 
   await restOn([CLUSTER]);
   expect(drawn('lastPins')).toEqual([]);
+});
+
+test('while the diary loads, a tap zooms in on a last cluster, and opens a last pin as soon as it can', async () => {
+  const load = await launchSlowly();
+  expect(map().props.sources).toContainEqual(
+    expect.objectContaining({id: 'lastPins', tappable: true}),
+  );
+  await tap(drawn('lastPins')[0]);
+  expect(map().props.region).toMatchObject({
+    lat: expect.closeTo(41.15),
+    lng: expect.closeTo(-8.6),
+  });
+
+  await tap({...CLUSTER, properties: {id: ENTRIES[0].id}});
+  load();
+  await settle();
+  expect(screen.getByTestId('entry-card')).toHaveTextContent(/2019/);
 });
 
 test('the pins of entries that have since been deleted leave the Map and the disk', async () => {

@@ -8,8 +8,6 @@ import {pause} from '@/services/slices';
 import {currentAccount} from '@/store/accountStore';
 import {useSyncStore} from '@/store/syncStore';
 
-// Metro takes the source. In the CommonJS build, worklets capture all of React Native.
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/src'));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
