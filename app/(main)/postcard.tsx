@@ -23,7 +23,7 @@ export default function PostcardRoute() {
         <ScrollBody>
           <EmptyState
             icon="text-box-remove-outline"
-            title="Nothing to make a postcard of"
+            title="Nothing to share"
             hint="It may have been deleted. Go back, and open it again."
           />
         </ScrollBody>

@@ -22,9 +22,11 @@ export default function Tally({
   const figures = [
     {amount: found, unit: 'found'},
     added,
-    {amount: alreadyHere, unit: 'already here'},
-    ...(deleted ? [{amount: deleted, unit: 'deleted'}] : []),
-    {amount: skipped.length, unit: 'skipped'},
+    ...[
+      {amount: alreadyHere, unit: 'already here'},
+      {amount: deleted, unit: 'deleted'},
+      {amount: skipped.length, unit: 'skipped'},
+    ].filter(({amount}) => amount > 0),
   ].map(({amount, unit}) => ({value: formats.number(amount), unit}));
   return (
     <View
