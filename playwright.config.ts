@@ -21,6 +21,15 @@ const UNUSED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+const V8_FLAGS = [
+  // Otherwise the first stack trace has V8 parse the whole bundle again.
+  '--no-enable-lazy-source-positions',
+  // A page lives for seconds, on cores that other tests keep busy.
+  '--no-opt',
+  '--single-threaded-gc',
+  '--min-semi-space-size=32',
+];
+
 const {executablePath, args} = launchOptions();
 
 export default defineConfig({
@@ -40,8 +49,7 @@ export default defineConfig({
       args: [
         ...args,
         `--disable-features=${UNUSED_FEATURES}`,
-        // Otherwise the first stack trace has V8 parse the whole bundle again.
-        '--js-flags=--no-enable-lazy-source-positions',
+        `--js-flags=${V8_FLAGS.join(' ')}`,
       ],
     },
   },

@@ -10,6 +10,7 @@ import {tourEmptyDiary} from './support/tourEmpty';
 import {tourEncryption} from './support/tourEncryption';
 import {tourFilledDiary} from './support/tourFilled';
 import {tourFinding} from './support/tourFinding';
+import {tourRare} from './support/tourRare';
 import {tourTrouble} from './support/tourTrouble';
 import {tourWaiting} from './support/tourWaiting';
 import {tourWriting} from './support/tourWriting';
@@ -22,6 +23,7 @@ const TOURS = {
   'a filled diary': tourFilledDiary,
   'work under way': tourWaiting,
   'things going wrong': tourTrouble,
+  'rare mishaps': tourRare,
 };
 
 const schemes: Scheme[] = ['dark', 'light'];

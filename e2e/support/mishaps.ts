@@ -28,6 +28,43 @@ export async function stall(page: Page, work: keyof typeof METHODS) {
   return () => gate.evaluate(({resolve}) => resolve());
 }
 
+/** Has that work fail for want of room. Returns how to let it succeed again. */
+export async function refuse(page: Page, work: keyof typeof METHODS) {
+  const undo = await page.evaluateHandle(({owner, name}: Method) => {
+    const {prototype} = window[owner];
+    const original = prototype[name];
+    prototype[name] = async () => {
+      throw new DOMException('The disk is full.', 'QuotaExceededError');
+    };
+    return () => void (prototype[name] = original);
+  }, METHODS[work]);
+  return () => undo.evaluate(run => run());
+}
+
+/** Holds back the end of every save. Returns how to let them end. */
+export async function stallSaving(page: Page) {
+  const gate = await page.evaluateHandle(() => {
+    const opened = Promise.withResolvers();
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', {
+      set(listener) {
+        this.addEventListener('complete', () => opened.promise.then(listener));
+      },
+    });
+    return opened;
+  });
+  return () => gate.evaluate(({resolve}) => resolve());
+}
+
+/** Has any screen throw that draws a date. */
+export const breakDates = (page: Page) =>
+  page.evaluate(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      get() {
+        throw new RangeError('Invalid time value');
+      },
+    });
+  });
+
 /** Has every save fail. Returns how to make room again. */
 export async function fillDisk(page: Page) {
   const original = await page.evaluateHandle(() => {
@@ -53,3 +90,12 @@ export async function breakStoreAtLaunch(page: Page) {
   });
   return () => page.evaluate(() => window.mendStore());
 }
+
+/** Has every later launch wait for the diary for ever. */
+export const stallStoreAtLaunch = (page: Page) =>
+  page.addInitScript(() => {
+    const {get} = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      return String(key).includes('/entries/') ? {} : get.call(this, key);
+    };
+  });
