@@ -21,6 +21,7 @@ export async function renderApp({
   signedIn = true,
   entries = [],
   groups = [],
+  attachments = [],
   ...overrides
 } = {}) {
   await useSessionStore.getState().session?.close();
@@ -33,6 +34,7 @@ export async function renderApp({
     const diary = await aDiary({storage: services.storage});
     await diary.put('groups', groups);
     await diary.put('entries', entries);
+    await diary.put('attachments', attachments);
     if (hasSynced) await diary.store.saveCheckpoint({diaryId: 'diary-1'});
   }
   if (signedIn)

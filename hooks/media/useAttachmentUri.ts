@@ -1,3 +1,4 @@
+import {useNavigation} from 'expo-router';
 import {useEffect, useState} from 'react';
 
 import {backoffMs} from '@/domain/backoff';
@@ -12,13 +13,15 @@ const RETRY = {firstMs: 3000, maxMs: 60_000};
 
 type Outcome = {id: string; uri?: string; failure?: string};
 
-/** Finds or fetches the file, once `wanted`. It is tried again until it comes. */
+/** Finds or fetches the file, once `wanted`. While its screen is in front, it is tried until it comes. */
 export function useAttachmentUri(
   {id, kind, remotePath}: Attachment,
   variant: Variant,
   wanted = true,
 ) {
   const {media, presence} = useAccount();
+  // Not useIsFocused, which would redraw every picture on leaving the screen.
+  const navigation = useNavigation();
   const [outcome, setOutcome] = useState<Outcome>();
   const [tries, setTries] = useState(0);
   // A recycled card must not show the last entry's picture.
@@ -29,25 +32,38 @@ export function useAttachmentUri(
     const control = new AbortController();
     const settle = (result: Omit<Outcome, 'id'>) =>
       control.signal.aborted || setOutcome({id, ...result});
-    const tryAgain = () => setTries(count => count + 1);
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    const tryAgain = () => navigation.isFocused() && setTries(tries + 1);
+    const stops = [presence.onWake(tryAgain)];
     function fail(error: unknown) {
       settle({failure: remotePath ? causeOf(error) : NOT_SENT});
+      if (!remotePath || control.signal.aborted) return;
       // The end of a server's outage is nothing that the phone hears of.
-      if (remotePath && !control.signal.aborted)
-        timer = setTimeout(tryAgain, backoffMs(tries + 1, RETRY));
+      const timer = setTimeout(tryAgain, backoffMs(tries + 1, RETRY));
+      stops.push(
+        () => clearTimeout(timer),
+        navigation.addListener('focus', tryAgain),
+      );
     }
     media
       .findFile({id, kind}, variant, control.signal)
       .then(path => services().files.uri(path))
       .then(found => settle({uri: found}), fail);
-    const stopWaiting = presence.onWake(tryAgain);
     return () => {
       control.abort();
-      clearTimeout(timer);
-      stopWaiting();
+      stops.forEach(stop => stop());
     };
-  }, [media, presence, id, kind, remotePath, variant, wanted, uri, tries]);
+  }, [
+    media,
+    presence,
+    navigation,
+    id,
+    kind,
+    remotePath,
+    variant,
+    wanted,
+    uri,
+    tries,
+  ]);
 
   return {
     uri,
