@@ -53,7 +53,11 @@ export default function StoryReader({story, set}: Props) {
         keyExtractor={({id}) => id}
         CellRendererComponent={ListCell}
         ListHeaderComponent={<StoryHeader story={story} set={set} />}
-        ListFooterComponent={<TheEnd count={entries.length} />}
+        ListFooterComponent={
+          listProps.data.length === entries.length ? (
+            <TheEnd count={entries.length} />
+          ) : null
+        }
         renderItem={({item, index}) => (
           <StoryEntry
             entry={item}

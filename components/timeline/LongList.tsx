@@ -4,7 +4,6 @@ import {
   type FlashListRef,
 } from '@shopify/flash-list';
 import {
-  useEffect,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -19,6 +18,7 @@ import {yearTextOf} from '@/domain/calendar';
 import {yearsOf} from '@/domain/entrySet';
 import type {Entry} from '@/domain/records/schemas';
 import type {Timeline} from '@/domain/timeline';
+import {useFirstFrameDrawn} from '@/hooks/common/useFirstFrameDrawn';
 import {useScrubbing} from '@/hooks/timeline/useScrubbing';
 
 import ListCell from './ListCell';
@@ -80,14 +80,7 @@ export default function LongList<Row>({
   const list = useRef<FlashListRef<Row>>(null);
   const [grown, setGrown] = useState({subject, reach: FIRST_REACH});
   const reach = grown.subject === subject ? grown.reach : FIRST_REACH;
-  // FlashList fills its whole window before a frame is drawn. So that a tap is
-  // answered at once, the screen opens on one entry and the rest follow.
-  // Not useDeferredValue: FlashList breaks if a render of it is interrupted.
-  const [opened, setOpened] = useState(false);
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setOpened(true));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  const opened = useFirstFrameDrawn();
   const given = opened ? reach : 1;
   const rows = useMemo(
     () => layOut(entries.slice(0, given)),

@@ -4,6 +4,7 @@ import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 
 import {countLeading} from '@/domain/binarySearch';
 import type {Entry} from '@/domain/records/schemas';
+import {useFirstFrameDrawn} from '@/hooks/common/useFirstFrameDrawn';
 
 // FlashList places every item that it is given, so it gets a growing head.
 const FIRST_REACH = 30;
@@ -16,7 +17,9 @@ export function useReading(entries: readonly Entry[]) {
   const [reach, setReach] = useState(FIRST_REACH);
   const [index, setIndex] = useState(-1);
   const [goal, setGoal] = useState<{index: number}>();
-  const data = useMemo(() => entries.slice(0, reach), [entries, reach]);
+  const opened = useFirstFrameDrawn();
+  const given = opened ? reach : 1;
+  const data = useMemo(() => entries.slice(0, given), [entries, given]);
 
   // The last entries cannot scroll up to the line, so a jump stands until one scrolls on.
   const landedAt = useRef<number | 'moving'>(NaN);
@@ -59,7 +62,8 @@ export function useReading(entries: readonly Entry[]) {
       ref: list,
       data,
       onScroll,
-      onEndReached: () => reach < entries.length && setReach(reach * 2),
+      onEndReached: () =>
+        opened && reach < entries.length && setReach(reach * 2),
       onEndReachedThreshold: 4,
     },
   };
