@@ -11,7 +11,6 @@ import {showSelection} from '@/hooks/atlas/useAtlas';
 import {useIsCramped} from '@/hooks/common/useIsCramped';
 import {formats} from '@/services/formats';
 
-import {describeTally} from './describeAtlas';
 import MoodBar from './MoodBar';
 
 export type Bar = Selection & {name: string; icon?: IconName; tally: Tally};
@@ -21,11 +20,7 @@ function BarRow({bar, most}: {bar: Bar; most: number}) {
   const isCramped = useIsCramped();
   const mood = tally.commonestMood();
   return (
-    <Tap
-      aria-label={`${name}: ${describeTally(tally)}`}
-      className="gap-2 py-3"
-      onPress={() => showSelection(bar)}
-    >
+    <Tap className="gap-2 py-3" onPress={() => showSelection(bar)}>
       <View className="flex-row flex-wrap items-center gap-x-2">
         {icon && <Icon name={icon} size={20} />}
         <Text
@@ -33,7 +28,7 @@ function BarRow({bar, most}: {bar: Bar; most: number}) {
         >
           {name}{' '}
           <Text className="text-caption text-soft">
-            · {formats.number(tally.entries)}
+            · {formats.entries(tally.entries)}
           </Text>
         </Text>
         {tally.hasMoods() && (

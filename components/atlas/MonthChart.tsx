@@ -34,7 +34,7 @@ export default function MonthChart({
           return (
             <Tap
               key={month}
-              aria-label={`${formats.longMonth(dayIn(month))}: ${describeTally(tally)}`}
+              aria-label={`${formats.month(dayIn(month))}: ${describeTally(tally)}`}
               className="w-[16.6%] items-center gap-1 pt-9"
               onPress={() =>
                 showSelection({period, facet: 'month', key: month})
