@@ -1,6 +1,14 @@
 import {anEntry} from '@/__tests__/support/entries';
 
-import {button, cards, chip, field, openTab, text} from './support/actions';
+import {
+  button,
+  cards,
+  chip,
+  field,
+  openTab,
+  scrollDownTo,
+  text,
+} from './support/actions';
 import {journeyToJapan, KYOTO} from './support/journey';
 import {
   drawnIn,
@@ -110,7 +118,9 @@ test('the Map shows one year, and each part of that year opens its entries', asy
     await expect(opened).toBeVisible();
     await button(page, 'Back').click();
   }
-  await button(page, /^Tokyo.*10–11 March 2026/).click();
+  const tokyo = button(page, /^Tokyo.*10–11 March 2026/);
+  await scrollDownTo(page, tokyo);
+  await tokyo.click();
   await expect(cards(page)).toHaveCount(2);
   await button(page, 'Read').click();
   await expect(page.getByTestId('story-entry')).toHaveCount(2);

@@ -64,12 +64,13 @@ export default function AtlasSections({
     moodChart('Mood by city', cities.slice(0, PLACES_SHOWN)),
   ].filter(section => section !== false);
 
-  // A list, so that the charts' hundreds of stripes wait until the screen is open.
+  // A list, so that the charts' hundreds of stripes wait until they are near.
   return (
     <FlatList
       data={sections}
       initialNumToRender={period === ALL_TIME ? 2 : 1}
       maxToRenderPerBatch={1}
+      windowSize={5}
       renderItem={({item}) => <View className="px-4 pb-4">{item}</View>}
       className="rounded-t-sheet bg-wash"
       contentContainerClassName="pt-4"

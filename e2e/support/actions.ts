@@ -1,4 +1,9 @@
-import {expect, type BrowserContext, type Page} from '@playwright/test';
+import {
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', {name, exact: true});
@@ -18,6 +23,15 @@ export const cards = (page: Page) =>
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', {name, exact: true}).click();
+
+/** For what a long list draws only once it is near. */
+export const scrollDownTo = (page: Page, wanted: Locator) =>
+  expect(async () => {
+    if (await wanted.isVisible()) return;
+    await page.mouse.move(160, 400);
+    await page.mouse.wheel(0, 200);
+    throw new Error(`${wanted} is not there yet.`);
+  }).toPass({intervals: [100], timeout: 20_000});
 
 export async function signIn(page: Page, login = 'Empty diary') {
   await button(page, 'Continue with Google').click();

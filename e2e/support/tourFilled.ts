@@ -3,7 +3,15 @@ import {sampleEntries, sampleGroups, sampleId} from '@/dev/sample/records';
 import {inZone} from '@/domain/dates';
 import {PHONE} from '@/scripts/lib/chromium';
 
-import {button, cards, chip, field, openTab, text} from './actions';
+import {
+  button,
+  cards,
+  chip,
+  field,
+  openTab,
+  scrollDownTo,
+  text,
+} from './actions';
 import {tapPin} from './map';
 import {attach} from './media';
 import {guide, type Inspect} from './tour';
@@ -61,7 +69,13 @@ export async function tourFilledDiary(openDevice, inspect: Inspect) {
   await chip(page, '2026').click();
   await stop('Atlas, a year', text(page, 'Month by month'));
   await chip(page, 'All time').click();
-  await stop('Atlas', text(page, 'Mood by city'));
+  await stop('Atlas', text(page, /^\d+ cities in/));
+  // Some of axe's rules look only at what is in view.
+  for (const chart of [button(page, /^Jan:/), button(page, /^Sunny/)]) {
+    await scrollDownTo(page, chart);
+    await chart.scrollIntoViewIfNeeded();
+    await stop(`Atlas, ${chart}`, chart);
+  }
   await press(/^All \d+ countries/);
   await stop('Atlas, countries', text(page, /^Countries$/));
   await press(/^Portugal/);
