@@ -8,8 +8,8 @@ import {fold} from './fold';
 import {passageOf} from './passage';
 import {ENTRIES_PER_STEP, type Scan, type Searchable} from './scan';
 import type {Searcher} from './searcher';
-import {findNearWords, mayHaveTypo} from './typos';
 import {termsOf, type Term} from './terms';
+import {findNearWords, mayHaveTypo} from './typos';
 import type {Entry} from '../records/schemas';
 
 /** A search that has matches, and how many. */

@@ -1,5 +1,5 @@
-import {screen, within} from 'expo-router/testing-library';
 import {Image} from 'expo-image';
+import {screen, within} from 'expo-router/testing-library';
 
 import {anEntry, UID} from '../../support/entries';
 import {anAttachment, jpegOf} from '../../support/fakeMedia';
