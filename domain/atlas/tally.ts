@@ -30,14 +30,8 @@ export class Tally {
 
   /** Null if there is none, or no one mood came more often than every other. */
   commonestMood() {
-    let commonest: Mood | null = null;
-    let most = 0;
-    for (const mood of MOODS) {
-      const entries = this.countOf(mood);
-      if (entries >= most) commonest = entries > most ? mood : null;
-      most = Math.max(most, entries);
-    }
-    return commonest;
+    const [top, second] = this.moods().sort((a, b) => b.entries - a.entries);
+    return top && top.entries !== second?.entries ? top.mood : null;
   }
 }
 
