@@ -6,11 +6,14 @@ import {importPlan} from '@/services/import/importFlow';
 import {planRoll} from './planRoll';
 import {traceShot} from './traceShot';
 
-export const untickAdded = (account: Account, proposals: readonly Proposal[]) =>
+export const traceShots = (account: Account, proposals: readonly Proposal[]) =>
   mapShots(proposals, shot => ({
     ...shot,
     added: traceShot(account, shot.key).added,
-  })).map(each => ({
+  }));
+
+export const untickAdded = (proposals: readonly Proposal[]) =>
+  proposals.map(each => ({
     ...each,
     ticked: each.ticked && each.shots.every(({added}) => added !== 'here'),
   }));
@@ -21,7 +24,7 @@ export async function reviewAgain(account: Account) {
   const {stage} = transfers.photos.state.getState();
   const ended = transfers.import.state.getState().stage;
   if (stage.step !== 'adding') return;
-  const proposals = untickAdded(account, stage.roll.proposals);
+  const proposals = untickAdded(traceShots(account, stage.roll.proposals));
   transfers.photos.show({
     step: 'review',
     roll: {...stage.roll, proposals},

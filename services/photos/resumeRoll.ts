@@ -3,9 +3,8 @@ import {EMPTY_ROLL} from '@/domain/photos/roll';
 import type {StoredRoll} from '@/domain/photos/storedRoll';
 import type {Account} from '@/services/account/openAccount';
 
-import {untickAdded} from './addRoll';
+import {traceShots, untickAdded} from './addRoll';
 import {namePins} from './choosePhotos';
-import {traceShot} from './traceShot';
 
 /**
  * Shows the proposals again after a kill. By then the system may have emptied the
@@ -26,15 +25,14 @@ export const resumeRoll = (account: Account, stored: StoredRoll) =>
       else missing.add(key);
     await account.view.ready.catch(() => {});
 
-    const proposals = mapShots(stored.proposals, shot => ({
+    const proposals = mapShots(traceShots(account, stored.proposals), shot => ({
       ...shot,
-      added: traceShot(account, shot.key).added,
       isMissing: missing.has(shot.key),
     }));
     const roll = {
       ...EMPTY_ROLL,
       groupId: stored.groupId,
-      proposals: stored.isAdding ? untickAdded(account, proposals) : proposals,
+      proposals: stored.isAdding ? untickAdded(proposals) : proposals,
     };
     transfer.show({step: 'review', roll});
     void namePins(account, roll);
