@@ -6,6 +6,7 @@ type Method = {owner: string; name: string; argument?: string};
 const METHODS = {
   reading: {owner: 'Blob', name: 'arrayBuffer'},
   writing: {owner: 'FileSystemFileHandle', name: 'createWritable'},
+  saving: {owner: 'IDBObjectStore', name: 'put'},
   uploading: {
     owner: 'FileSystemDirectoryHandle',
     name: 'getDirectoryHandle',
@@ -29,11 +30,11 @@ export async function stall(page: Page, work: keyof typeof METHODS) {
 }
 
 /** Has that work fail for want of room. Returns how to let it succeed again. */
-export async function refuse(page: Page, work: keyof typeof METHODS) {
+export async function fillDisk(page: Page, work: keyof typeof METHODS) {
   const undo = await page.evaluateHandle(({owner, name}: Method) => {
     const {prototype} = window[owner];
     const original = prototype[name];
-    prototype[name] = async () => {
+    prototype[name] = () => {
       throw new DOMException('The disk is full.', 'QuotaExceededError');
     };
     return () => void (prototype[name] = original);
@@ -64,19 +65,6 @@ export const breakDates = (page: Page) =>
       },
     });
   });
-
-/** Has every save fail. Returns how to make room again. */
-export async function fillDisk(page: Page) {
-  const original = await page.evaluateHandle(() => {
-    const {put} = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('The disk is full.', 'QuotaExceededError');
-    };
-    return {put};
-  });
-  return () =>
-    original.evaluate(({put}) => void (IDBObjectStore.prototype.put = put));
-}
 
 /** Has the next launch fail to read the diary. Returns how to mend the store. */
 export async function breakStoreAtLaunch(page: Page) {

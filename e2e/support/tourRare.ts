@@ -16,7 +16,7 @@ import {
 } from './actions';
 import {longPress} from './map';
 import {attach, chooseWith, fakeServerFiles} from './media';
-import {breakDates, refuse, stallSaving, stallStoreAtLaunch} from './mishaps';
+import {breakDates, fillDisk, stallSaving, stallStoreAtLaunch} from './mishaps';
 import {storeValues} from './storage';
 import {guide, type Inspect} from './tour';
 import {chooseFile, sharedFile} from './transfer';
@@ -66,7 +66,7 @@ export async function tourRare(openDevice, inspect: Inspect) {
   await page.evaluate(() => localStorage.removeItem('mediaStore'));
 
   await press('Back', /^Import and export/, /^Export an archive/);
-  const makeRoom = await refuse(page, 'writing');
+  const makeRoom = await fillDisk(page, 'writing');
   await press('Make the archive');
   await stop('Export, failed', text(page, 'Nothing was exported.'));
   await makeRoom();
@@ -95,7 +95,7 @@ export async function tourRare(openDevice, inspect: Inspect) {
 
   await followLink(page, '/photos');
   await stop('From photos, nothing chosen', button(page, 'Choose photos'));
-  await refuse(page, 'writing');
+  await fillDisk(page, 'writing');
   await chooseWith(page, 'Choose photos', JAPAN[0]);
   await press('Add 1 entry');
   await stop('From photos, failed', page.getByRole('alert'));

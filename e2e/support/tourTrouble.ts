@@ -68,7 +68,7 @@ export async function tourTrouble(openDevice, inspect: Inspect) {
   await openTab(page, 'Search');
   await cards(page).first().click();
   await press('Edit');
-  const makeRoom = await fillDisk(page);
+  const makeRoom = await fillDisk(page, 'saving');
   await field(page, 'Body').fill('No room for this.');
   await press('Save');
   await stop('Editor, not saved', text(page, 'Your words are still here'));
